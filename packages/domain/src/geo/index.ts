@@ -1,0 +1,3 @@
+export * from './bounds';
+export * from './coordinates';
+export * from './mercator';
