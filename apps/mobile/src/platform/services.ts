@@ -1,0 +1,39 @@
+import type { FetchFunction } from '@hiking/api/client';
+import type { Clock } from '@hiking/domain/time';
+import type { BackgroundTask } from './background-task';
+import type { DatabaseAdapterFactory } from './database-adapter';
+import type { DeviceInfo } from './device-info';
+import type { DocumentPicker } from './document-picker';
+import type { ExternalApps } from './external-apps';
+import type { FileSystem } from './file-system';
+import type { Haptics } from './haptics';
+import type { LocalNotifier } from './local-notifier';
+import type { LocationProvider } from './location-provider';
+import type { MapView } from './map-view';
+import type { NetworkMonitor } from './network-monitor';
+import type { PermissionService } from './permission-service';
+import type { SecureStorage } from './secure-storage';
+import type { ShareSheet } from './share-sheet';
+
+/** Everything that the app needs from the device. An entry point passes it to `<App>`. */
+export interface Services {
+  /** The API origin, without a trailing slash. */
+  serverUrl: string;
+  clock: Clock;
+  fetch: FetchFunction;
+  createUuid: () => string;
+  createDatabaseAdapter: DatabaseAdapterFactory;
+  backgroundTask: BackgroundTask;
+  deviceInfo: DeviceInfo;
+  documentPicker: DocumentPicker;
+  externalApps: ExternalApps;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  localNotifier: LocalNotifier;
+  locationProvider: LocationProvider;
+  networkMonitor: NetworkMonitor;
+  permissionService: PermissionService;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+  MapView: MapView;
+}
