@@ -1,0 +1,100 @@
+import { clamp } from '../math/interpolation';
+import type { Heightmap } from './elevation-grid';
+
+/** Samples farther than this from any data stay void. */
+const MAX_FILL_DISTANCE = 32;
+const FILL_RELAXATION_COUNT = 24;
+const MIN_TERRACE_STEP_M = 8;
+const MAX_TERRACE_STEP_M = 50;
+const TERRACE_SMOOTHING_COUNT = 3;
+
+/** Applies the 3x3 binomial filter `passCount` times. Each pass adds a variance of 0.5 samples². */
+export function blurHeightmap<Map extends Heightmap>(heightmap: Map, passCount: number): Map {
+  const { columnCount } = heightmap;
+  const elevations = heightmap.elevations.slice();
+  const rowBlurred = elevations.slice();
+  for (let pass = 0; pass < passCount; pass++) {
+    for (let rowStart = 0; rowStart < elevations.length; rowStart += columnCount) {
+      for (let index = rowStart + 1; index < rowStart + columnCount - 1; index++) {
+        const sum = elevations[index - 1]! + 2 * elevations[index]! + elevations[index + 1]!;
+        rowBlurred[index] = sum / 4;
+      }
+    }
+    for (let index = columnCount; index < elevations.length - columnCount; index++) {
+      const neighborSum = rowBlurred[index - columnCount]! + rowBlurred[index + columnCount]!;
+      elevations[index] = (neighborSum + 2 * rowBlurred[index]!) / 4;
+    }
+  }
+  return { ...heightmap, elevations };
+}
+
+/** Returns NaN when none of the four neighbors has data. */
+function averageNeighbors({ columnCount, elevations }: Heightmap, index: number): number {
+  const column = index % columnCount;
+  const neighbors = [
+    elevations[index - columnCount],
+    elevations[index + columnCount],
+    column > 0 ? elevations[index - 1] : undefined,
+    column < columnCount - 1 ? elevations[index + 1] : undefined,
+  ];
+  let sum = 0;
+  let count = 0;
+  for (const elevationM of neighbors) {
+    if (elevationM === undefined || Number.isNaN(elevationM)) continue;
+    sum += elevationM;
+    count++;
+  }
+  return sum / count;
+}
+
+/** Interpolates voids in place, from their edges inward. */
+export function fillVoids(heightmap: Heightmap): void {
+  const { columnCount, elevations } = heightmap;
+  const isVoid = (index: number) => Number.isNaN(elevations[index]);
+  const isFillable = (index: number) =>
+    isVoid(index) && !Number.isNaN(averageNeighbors(heightmap, index));
+
+  let frontier: number[] = [];
+  for (let index = 0; index < elevations.length; index++) {
+    if (isFillable(index)) frontier.push(index);
+  }
+
+  const filledIndexes: number[] = [];
+  for (let distance = 0; distance < MAX_FILL_DISTANCE; distance++) {
+    for (const index of frontier) {
+      elevations[index] = averageNeighbors(heightmap, index);
+      filledIndexes.push(index);
+    }
+    const neighborIndexes = frontier.flatMap((index) =>
+      [-columnCount, -1, 1, columnCount].map((offset) => index + offset),
+    );
+    frontier = [...new Set(neighborIndexes)].filter(isFillable);
+  }
+
+  for (let pass = 0; pass < FILL_RELAXATION_COUNT; pass++) {
+    for (const index of filledIndexes) elevations[index] = averageNeighbors(heightmap, index);
+  }
+}
+
+/** Returns the height step of coarsely quantized data, or null for ordinary data. */
+function findTerraceStepM({ elevations }: Heightmap): number | null {
+  let stepM = Infinity;
+  for (let index = 1; index < elevations.length; index++) {
+    const isLand = elevations[index]! > 0 && elevations[index - 1]! > 0;
+    const differenceM = Math.abs(elevations[index]! - elevations[index - 1]!);
+    if (isLand && differenceM > 0 && differenceM < stepM) stepM = differenceM;
+    if (stepM < MIN_TERRACE_STEP_M) return null;
+  }
+  return stepM <= MAX_TERRACE_STEP_M ? stepM : null;
+}
+
+/** Smooths coarsely quantized data in place, moving no sample by more than half a height step. */
+export function smoothTerraces(heightmap: Heightmap): void {
+  const stepM = findTerraceStepM(heightmap);
+  if (stepM === null) return;
+  const { elevations } = heightmap;
+  const blurred = blurHeightmap(heightmap, TERRACE_SMOOTHING_COUNT).elevations;
+  for (let index = 0; index < elevations.length; index++) {
+    elevations[index]! += clamp(blurred[index]! - elevations[index]!, -stepM / 2, stepM / 2);
+  }
+}

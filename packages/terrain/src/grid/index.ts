@@ -1,0 +1,5 @@
+export * from './elevation-grid';
+export * from './encoding';
+export * from './filters';
+export * from './hgt';
+export * from './resampling';

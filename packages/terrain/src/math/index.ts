@@ -1,0 +1,2 @@
+export * from './interpolation';
+export * from './noise';
