@@ -4,4 +4,8 @@ import type { LatLon } from '@hiking/domain/geo';
 export interface ExternalApps {
   openWebPage(url: string): Promise<void>;
   openDirections(destination: LatLon, label: string): Promise<void>;
+  /** Shows the number in the phone app; the user starts the call. */
+  openDialer(phoneNumber: string): Promise<void>;
+  /** Shows a draft in the messaging app; without `phoneNumber`, the user picks the recipient. */
+  openSms(message: { phoneNumber?: string; body: string }): Promise<void>;
 }

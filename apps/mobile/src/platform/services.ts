@@ -1,6 +1,8 @@
 import type { FetchFunction } from '@hiking/api/client';
+import type { CatalogBundle } from '@hiking/domain/catalog';
 import type { Clock } from '@hiking/domain/time';
 import type { BackgroundTask } from './background-task';
+import type { CameraView } from './camera-view';
 import type { DatabaseAdapterFactory } from './database-adapter';
 import type { DeviceInfo } from './device-info';
 import type { DocumentPicker } from './document-picker';
@@ -12,6 +14,7 @@ import type { LocationProvider } from './location-provider';
 import type { MapView } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
 import type { PermissionService } from './permission-service';
+import type { PhotoPicker } from './photo-picker';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
 
@@ -23,6 +26,8 @@ export interface Services {
   fetch: FetchFunction;
   createUuid: () => string;
   createDatabaseAdapter: DatabaseAdapterFactory;
+  /** Returns the catalog that is built into the app, or null when there is none. */
+  loadCatalogBundle: () => CatalogBundle | null;
   backgroundTask: BackgroundTask;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;
@@ -33,7 +38,9 @@ export interface Services {
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   permissionService: PermissionService;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
+  CameraView: CameraView;
   MapView: MapView;
 }

@@ -1,0 +1,23 @@
+import { configure } from '@testing-library/react-native/pure';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { removeTemporaryDirectories } from '../temporary-directory';
+
+// The preset resolves `.native.js` first; this selects WatermelonDB's own better-sqlite3 driver.
+jest.mock('@nozbe/watermelondb/adapters/sqlite/makeDispatcher', () =>
+  jest.requireActual('@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+if (expect.getState().testPath.endsWith('.tsx')) {
+  // The module registers matchers and cleanup hooks, which a lazy import would do too late.
+  jest.requireActual('@testing-library/react-native');
+  configure({ asyncUtilTimeout: 30_000 });
+  // Reanimated warns about the dependency arrays that @gorhom/bottom-sheet passes.
+  configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+}
+
+afterAll(removeTemporaryDirectories);

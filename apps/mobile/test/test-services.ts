@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { Services } from '../src/platform/services';
+import {
+  FakeBackgroundTask,
+  FakeCameraView,
+  FakeClock,
+  FakeDeviceInfo,
+  FakeDocumentPicker,
+  FakeExternalApps,
+  FakeHaptics,
+  FakeLocalNotifier,
+  FakeLocationProvider,
+  FakeMapView,
+  FakeNetworkMonitor,
+  FakePermissionService,
+  FakePhotoPicker,
+  FakeSecureStorage,
+  FakeShareSheet,
+  fetchOffline,
+} from './fakes';
+import { NodeFileSystem } from './node-file-system';
+import { createSqliteAdapterFactory } from './sqlite-adapter';
+
+/**
+ * Returns the services of one phone, with real files and real SQLite. Requests fail unless
+ * `overrides.fetch` is given. Passing the same services to a new runtime simulates a restart.
+ */
+export function createTestServices<Overrides extends Partial<Services>>(
+  overrides = {} as Overrides,
+) {
+  const { fetch = fetchOffline } = overrides;
+  const services = {
+    serverUrl: 'https://api.example.com',
+    clock: new FakeClock(),
+    fetch,
+    createUuid: () => randomUUID(),
+    createDatabaseAdapter: createSqliteAdapterFactory(),
+    loadCatalogBundle: () => null,
+    backgroundTask: new FakeBackgroundTask(),
+    deviceInfo: new FakeDeviceInfo(),
+    documentPicker: new FakeDocumentPicker(),
+    externalApps: new FakeExternalApps(),
+    fileSystem: new NodeFileSystem({ fetch }),
+    haptics: new FakeHaptics(),
+    localNotifier: new FakeLocalNotifier(),
+    locationProvider: new FakeLocationProvider(),
+    networkMonitor: new FakeNetworkMonitor(),
+    permissionService: new FakePermissionService(),
+    photoPicker: new FakePhotoPicker(),
+    secureStorage: new FakeSecureStorage(),
+    shareSheet: new FakeShareSheet(),
+    CameraView: FakeCameraView,
+    MapView: FakeMapView,
+  } satisfies Services;
+  return { ...services, ...overrides };
+}
