@@ -1,12 +1,8 @@
-import { clamp } from '../math/interpolation';
 import type { Heightmap } from './elevation-grid';
 
 /** Samples farther than this from any data stay void. */
 const MAX_FILL_DISTANCE = 32;
 const FILL_RELAXATION_COUNT = 24;
-const MIN_TERRACE_STEP_M = 8;
-const MAX_TERRACE_STEP_M = 50;
-const TERRACE_SMOOTHING_COUNT = 3;
 
 /** Applies the 3x3 binomial filter `passCount` times. Each pass adds a variance of 0.5 samples². */
 export function blurHeightmap<Map extends Heightmap>(heightmap: Map, passCount: number): Map {
@@ -73,28 +69,5 @@ export function fillVoids(heightmap: Heightmap): void {
 
   for (let pass = 0; pass < FILL_RELAXATION_COUNT; pass++) {
     for (const index of filledIndexes) elevations[index] = averageNeighbors(heightmap, index);
-  }
-}
-
-/** Returns the height step of coarsely quantized data, or null for ordinary data. */
-function findTerraceStepM({ elevations }: Heightmap): number | null {
-  let stepM = Infinity;
-  for (let index = 1; index < elevations.length; index++) {
-    const isLand = elevations[index]! > 0 && elevations[index - 1]! > 0;
-    const differenceM = Math.abs(elevations[index]! - elevations[index - 1]!);
-    if (isLand && differenceM > 0 && differenceM < stepM) stepM = differenceM;
-    if (stepM < MIN_TERRACE_STEP_M) return null;
-  }
-  return stepM <= MAX_TERRACE_STEP_M ? stepM : null;
-}
-
-/** Smooths coarsely quantized data in place, moving no sample by more than half a height step. */
-export function smoothTerraces(heightmap: Heightmap): void {
-  const stepM = findTerraceStepM(heightmap);
-  if (stepM === null) return;
-  const { elevations } = heightmap;
-  const blurred = blurHeightmap(heightmap, TERRACE_SMOOTHING_COUNT).elevations;
-  for (let index = 0; index < elevations.length; index++) {
-    elevations[index]! += clamp(blurred[index]! - elevations[index]!, -stepM / 2, stepM / 2);
   }
 }

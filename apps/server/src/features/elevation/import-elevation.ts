@@ -10,7 +10,6 @@ import {
   MAX_HGT_BYTES,
   parseHgt,
   parseHgtFileName,
-  smoothTerraces,
   type ElevationGrid,
 } from '@hiking/terrain/grid';
 import type { Database } from '../../database/database';
@@ -79,7 +78,6 @@ export async function importElevationTiles(
     const storedCell = storedCells.get(cellKey);
     if (storedCell?.checksum !== checksum) {
       const grid = parseElevationFile(filePath, bytes, bounds);
-      smoothTerraces(grid);
       fillVoids(grid);
       if (storedCell) await deleteCell(transaction, storedCell.id);
       await storePyramid(transaction, grid, checksum);
