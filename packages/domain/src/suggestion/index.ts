@@ -1,0 +1,3 @@
+export * from './outing';
+export * from './seasonal-picks';
+export * from './trail-suggestions';

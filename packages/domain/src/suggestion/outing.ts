@@ -1,0 +1,29 @@
+import { estimateDurationMin, type TrailSummary } from '../catalog';
+
+/** A one-way trail that keeps this fraction of its gain ends on the mountain, not at a road. */
+const MIN_NET_ASCENT_FRACTION = 0.5;
+
+function computeNetAscentM({ previewPolyline }: TrailSummary): number | null {
+  const startElevM = previewPolyline[0]?.[2] ?? null;
+  const endElevM = previewPolyline.at(-1)?.[2] ?? null;
+  return startElevM === null || endElevM === null ? null : endElevM - startElevM;
+}
+
+/** Returns true when the hiker must walk back from the end of `trail`; false for a traverse. */
+export function needsReturnLeg(trail: TrailSummary): boolean {
+  if (trail.shape === 'loop' || trail.forestTrailId !== null) return false;
+  // A routed trail ends at the summit.
+  if (trail.source === 'routed') return true;
+  const netAscentM = computeNetAscentM(trail);
+  // Without elevations, the longer outing is the safe assumption.
+  if (netAscentM === null || trail.elevGainM === null) return true;
+  return netAscentM >= trail.elevGainM * MIN_NET_ASCENT_FRACTION;
+}
+
+/** Returns the duration of `trail` plus that of its return leg, if it needs one. */
+export function estimateOutingDurationMin(trail: TrailSummary): number {
+  if (!needsReturnLeg(trail)) return trail.estDurationMin;
+  const elevGainM = trail.elevGainM ?? 0;
+  const returnGainM = Math.max(0, elevGainM - (computeNetAscentM(trail) ?? elevGainM));
+  return trail.estDurationMin + estimateDurationMin(trail.distanceM, returnGainM);
+}

@@ -1,0 +1,133 @@
+import { estimateDurationMin, type TrailSummary } from '../catalog';
+import { estimateOutingDurationMin } from './outing';
+
+export const SUGGESTION_GROUPS = ['short', 'long', 'popular'] as const;
+export type SuggestionGroup = (typeof SUGGESTION_GROUPS)[number];
+
+/** Short and long are divided at the mountain's median duration, clamped to these limits. */
+const MIN_SHORT_LIMIT_MIN = 90;
+const MAX_SHORT_LIMIT_MIN = 240;
+
+const MIN_HISTORY_HIKE_COUNT = 2;
+/** Shorter recordings are trials and false starts, which say nothing about the hiker's range. */
+const MIN_HISTORY_DISTANCE_M = 1000;
+const SIMILAR_EFFORT_TOLERANCE = 0.25;
+
+export interface PastHike {
+  trailId: string | null;
+  distanceM: number;
+  elevGainM: number | null;
+}
+
+export type SuggestionReason =
+  | 'hikedBefore'
+  | 'similarEffort'
+  | 'quickestToSummit'
+  | 'leastClimbToSummit'
+  | 'longest'
+  | 'mostClimb'
+  | 'recordedHikes';
+
+export interface TrailSuggestion {
+  trail: TrailSummary;
+  reason: SuggestionReason | null;
+}
+
+export interface TrailSuggestions extends Record<SuggestionGroup, TrailSuggestion[]> {
+  /** The longest duration in `short`; `long` holds every other trail. */
+  shortLimitMin: number;
+  /** True when the hiker's history has enough hikes to affect the order. */
+  isPersonalized: boolean;
+}
+
+/**
+ * Orders `short` and `long` by three keys: summit routes first, then routes that are new to the
+ * hiker and close to their usual effort, then duration. `popular` has only trails with recorded hikes.
+ */
+export function suggestTrails(
+  trails: readonly TrailSummary[],
+  history: readonly PastHike[],
+): TrailSuggestions {
+  const medianDurationMin = computeMedian(trails.map((trail) => trail.estDurationMin)) ?? 0;
+  const shortLimitMin = Math.min(
+    MAX_SHORT_LIMIT_MIN,
+    Math.max(MIN_SHORT_LIMIT_MIN, medianDurationMin),
+  );
+  const usualDurationMin = computeUsualDurationMin(history);
+  const hikedTrailIds = new Set(history.map((hike) => hike.trailId));
+  const superlativeByTrailId = findSuperlatives(trails);
+
+  const suggestions = trails.map((trail): TrailSuggestion => {
+    if (hikedTrailIds.has(trail.id)) return { trail, reason: 'hikedBefore' };
+    if (hasSimilarEffort(trail, usualDurationMin)) return { trail, reason: 'similarEffort' };
+    return { trail, reason: superlativeByTrailId.get(trail.id) ?? null };
+  });
+
+  return {
+    shortLimitMin,
+    isPersonalized: usualDurationMin !== null,
+    short: suggestions
+      .filter(({ trail }) => trail.estDurationMin <= shortLimitMin)
+      .sort((first, second) => comparePriority(first, second) || compareDuration(first, second)),
+    long: suggestions
+      .filter(({ trail }) => trail.estDurationMin > shortLimitMin)
+      .sort((first, second) => comparePriority(first, second) || compareDuration(second, first)),
+    popular: trails
+      .filter((trail) => trail.popularity > 0)
+      .sort((first, second) => second.popularity - first.popularity)
+      .map((trail) => ({ trail, reason: 'recordedHikes' })),
+  };
+}
+
+function comparePriority(first: TrailSuggestion, second: TrailSuggestion): number {
+  return (
+    Number(second.trail.reachesSummit) - Number(first.trail.reachesSummit) ||
+    Number(second.reason === 'similarEffort') - Number(first.reason === 'similarEffort')
+  );
+}
+
+function compareDuration(first: TrailSuggestion, second: TrailSuggestion): number {
+  return first.trail.estDurationMin - second.trail.estDurationMin;
+}
+
+/** Returns the lower median, or null for no values. */
+function computeMedian(values: readonly number[]): number | null {
+  return [...values].sort((first, second) => first - second)[(values.length - 1) >> 1] ?? null;
+}
+
+function computeUsualDurationMin(history: readonly PastHike[]): number | null {
+  const hikes = history.filter((hike) => hike.distanceM >= MIN_HISTORY_DISTANCE_M);
+  if (hikes.length < MIN_HISTORY_HIKE_COUNT) return null;
+  return computeMedian(hikes.map((hike) => estimateDurationMin(hike.distanceM, hike.elevGainM)));
+}
+
+/** A recorded hike includes the descent, so a one-way trail is compared as a round trip. */
+function hasSimilarEffort(trail: TrailSummary, usualDurationMin: number | null): boolean {
+  if (usualDurationMin === null || trail.elevGainM === null) return false;
+  const differenceMin = Math.abs(estimateOutingDurationMin(trail) - usualDurationMin);
+  return differenceMin <= usualDurationMin * SIMILAR_EFFORT_TOLERANCE;
+}
+
+function findSuperlatives(trails: readonly TrailSummary[]): Map<string, SuggestionReason> {
+  const measuredTrails = trails.filter((trail) => trail.elevGainM !== null);
+  const summitTrails = measuredTrails.filter((trail) => trail.reachesSummit);
+  const reasonByTrailId = new Map<string, SuggestionReason>();
+
+  function assignToMaximum(
+    reason: SuggestionReason,
+    candidates: readonly TrailSummary[],
+    getValue: (trail: TrailSummary) => number,
+  ): void {
+    if (candidates.length < 2) return;
+    const { id } = candidates.reduce((best, trail) =>
+      getValue(trail) > getValue(best) ? trail : best,
+    );
+    if (!reasonByTrailId.has(id)) reasonByTrailId.set(id, reason);
+  }
+
+  assignToMaximum('quickestToSummit', summitTrails, (trail) => -trail.estDurationMin);
+  assignToMaximum('leastClimbToSummit', summitTrails, (trail) => -(trail.elevGainM ?? 0));
+  assignToMaximum('longest', trails, (trail) => trail.distanceM);
+  assignToMaximum('mostClimb', measuredTrails, (trail) => trail.elevGainM ?? 0);
+  return reasonByTrailId;
+}
