@@ -1,0 +1,6 @@
+export * from './path';
+export { hasUsableTimes, isValidPosition } from './point-validation';
+export { buildSpeedRuns, SpeedRunBuilder } from './speed-runs';
+export * from './stop-detector';
+export * from './track-analyzer';
+export * from './types';

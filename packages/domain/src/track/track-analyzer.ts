@@ -1,0 +1,161 @@
+import { computeBounds } from '../geo';
+import { hasUsableTimes, isValidPosition, MAX_TRACK_ACCURACY_M } from './point-validation';
+import type { Fix } from './stage';
+import type { Step } from './step-measurement';
+import { TrackPipeline } from './track-pipeline';
+import type {
+  ExcludedPart,
+  FlaggedTrackPoint,
+  PathPoint,
+  RejectionReason,
+  TimeRange,
+  TrackAnalysis,
+  TrackOptions,
+  TrackPoint,
+  TrackStats,
+} from './types';
+
+export interface TrackAnalyzerOptions extends TrackOptions {
+  /** True for a recording, and the result of hasUsableTimes for an import. */
+  hasTimes: boolean;
+}
+
+/** The result that finishing the track now would give. */
+export interface TrackPreview {
+  stats: TrackStats;
+  /** The vertices after `TrackAnalyzer.path`, which later points can still change. */
+  pendingPath: PathPoint[];
+}
+
+function computeTimeRange(points: readonly TrackPoint[]): TimeRange | null {
+  if (points.length === 0) return null;
+  const range = { startedAt: Infinity, endedAt: -Infinity };
+  for (const { t } of points) {
+    range.startedAt = Math.min(range.startedAt, t!);
+    range.endedAt = Math.max(range.endedAt, t!);
+  }
+  return range;
+}
+
+/** Analyzes a track one point at a time, at a constant cost per point. */
+export class TrackAnalyzer {
+  /** The final vertices so far. Entries are only appended. */
+  readonly path: PathPoint[] = [];
+  private readonly points: FlaggedTrackPoint[] = [];
+  private readonly excludedParts: ExcludedPart[] = [];
+  private readonly pipeline: TrackPipeline;
+  private finalPointCount = 0;
+
+  constructor(private readonly options: TrackAnalyzerOptions) {
+    this.pipeline = new TrackPipeline(
+      { hasTimes: options.hasTimes, onFootRanges: options.onFootRanges ?? [] },
+      {
+        onFix: (fix, isExcluded) => this.acceptPoint(fix, isExcluded),
+        onStep: (step, pathPoint) => this.appendStep(step, pathPoint),
+      },
+    );
+  }
+
+  /** Returns the points whose flags became final. While walking, that is `point` itself. */
+  addPoint(point: TrackPoint): FlaggedTrackPoint[] {
+    const { lat, lon, t, altM, accM, segmentIndex } = point;
+    const index = this.points.length;
+    const previousFinalCount = this.finalPointCount;
+    if (index > 0 && segmentIndex !== this.points[index - 1]!.segmentIndex) {
+      this.pipeline.endSegment();
+    }
+
+    const invalidReason = this.validatePoint(point);
+    // The jump filter drops fixes silently, so a valid point is a jump until it is accepted.
+    const rejection = invalidReason ?? 'jump';
+    this.points.push({
+      lat,
+      lon,
+      t,
+      altM,
+      accM,
+      segmentIndex,
+      speedMps: 0,
+      excluded: false,
+      rejection,
+    });
+    if (invalidReason === null) {
+      const fixTime = this.options.hasTimes ? t! : 0;
+      this.pipeline.addFix({
+        index,
+        lat,
+        lon,
+        t: fixTime,
+        altM,
+        accM: accM ?? 0,
+        speedMps: 0,
+        partStartedAt: null,
+      });
+    }
+    return this.points.slice(previousFinalCount, this.finalPointCount);
+  }
+
+  computePreview(): TrackPreview {
+    const pendingPath: PathPoint[] = [];
+    const pipeline = this.pipeline.clone({
+      onFix: () => {},
+      onStep: (_step, pathPoint) => pendingPath.push(pathPoint),
+    });
+    pipeline.endSegment();
+    return { stats: pipeline.getStats(), pendingPath };
+  }
+
+  finishAnalysis(): TrackAnalysis {
+    this.pipeline.endSegment();
+    const acceptedPoints = this.points.filter((point) => point.rejection === null);
+    return {
+      stats: this.pipeline.getStats(),
+      timeRange: this.options.hasTimes ? computeTimeRange(acceptedPoints) : null,
+      bounds: computeBounds(acceptedPoints),
+      points: this.points,
+      path: this.path,
+      excludedParts: this.excludedParts,
+    };
+  }
+
+  private validatePoint(point: TrackPoint): RejectionReason | null {
+    const { hasTimes, startedAt = -Infinity } = this.options;
+    const { t, accM } = point;
+    if (!isValidPosition(point)) return 'invalidPosition';
+    if (hasTimes && (t === null || t < startedAt || !this.pipeline.isTimeAdvancing(t))) {
+      return 'invalidTime';
+    }
+    return accM !== null && accM > MAX_TRACK_ACCURACY_M ? 'lowAccuracy' : null;
+  }
+
+  private acceptPoint(fix: Fix, isExcluded: boolean): void {
+    const point = this.points[fix.index]!;
+    point.rejection = null;
+    point.speedMps = fix.speedMps;
+    point.excluded = isExcluded;
+    this.finalPointCount = fix.index + 1;
+  }
+
+  private appendStep({ vertex, distanceM }: Step, pathPoint: PathPoint): void {
+    this.path.push(pathPoint);
+    const startedAt = vertex.partStartedAt;
+    if (startedAt === null) return;
+    if (this.excludedParts.at(-1)?.startedAt !== startedAt) {
+      this.excludedParts.push({ startedAt, endedAt: startedAt, distanceM: 0, isOnFoot: false });
+    }
+    const part = this.excludedParts.at(-1)!;
+    part.endedAt = vertex.t;
+    part.distanceM += distanceM;
+    part.isOnFoot ||= !pathPoint.excluded;
+  }
+}
+
+export function analyzeTrack(
+  points: readonly TrackPoint[],
+  options: TrackOptions = {},
+): TrackAnalysis {
+  const hasTimes = options.startedAt !== undefined || hasUsableTimes(points);
+  const analyzer = new TrackAnalyzer({ ...options, hasTimes });
+  for (const point of points) analyzer.addPoint(point);
+  return analyzer.finishAnalysis();
+}
