@@ -1,0 +1,79 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import type { LatLon } from '../geo';
+import { MINUTE_MS } from '../time';
+
+/** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
+export interface LocalDateParts {
+  year: number;
+  month: number;
+  day: number;
+  weekday: number;
+  hour: number;
+  minute: number;
+}
+
+// Constructing a formatter is far slower than using one.
+const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  });
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = formatterByTimeZone.get(timeZone) ?? createFormatter(timeZone);
+  formatterByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    createFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the IANA time zone at a position, offline. The table is read on call, not on import. */
+export function getTimeZone({ lat, lon }: LatLon): string {
+  return lookUpTimeZone(lat, lon);
+}
+
+/** Returns the offset of `timeZone` at `timeMs`, positive east of UTC. */
+export function getUtcOffsetMin(timeMs: number, timeZone: string): number {
+  // The fields are read from format(), because formatToParts is unreliable in Hermes on iOS.
+  const fields = getFormatter(timeZone).format(timeMs).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+  // With hour12 set to false, midnight is formatted as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs / MINUTE_MS - Math.floor(timeMs / MINUTE_MS);
+}
+
+function getWallClockDate(timeMs: number, timeZone: string): Date {
+  return new Date(timeMs + getUtcOffsetMin(timeMs, timeZone) * MINUTE_MS);
+}
+
+export function getLocalDateParts(timeMs: number, timeZone: string): LocalDateParts {
+  const date = getWallClockDate(timeMs, timeZone);
+  return {
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+    weekday: date.getUTCDay(),
+    hour: date.getUTCHours(),
+    minute: date.getUTCMinutes(),
+  };
+}
+
+/** Returns the calendar date in `timeZone` as YYYY-MM-DD. */
+export function getLocalDate(timeMs: number, timeZone: string): string {
+  return getWallClockDate(timeMs, timeZone).toISOString().slice(0, 10);
+}
