@@ -1,0 +1,33 @@
+import type { FastifyInstance, RouteOptions } from 'fastify';
+import type { Dependencies } from './dependencies';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerMediaRoutes } from './features/media/routes';
+import { registerUserRoutes } from './features/users/routes';
+import { registerAuthentication } from './http/authentication';
+import { createHttpServer } from './http/http-server';
+import { createServices, type Services } from './services';
+
+export interface Application {
+  app: FastifyInstance;
+  services: Services;
+  /** Every registered route; complete once `app` is ready. */
+  routes: RouteOptions[];
+}
+
+/** Builds the API without listening or starting a job runner. */
+export async function buildApp(dependencies: Dependencies): Promise<Application> {
+  const { config, database, logStream } = dependencies;
+  const app = await createHttpServer(config, logStream);
+  const services = createServices({ ...dependencies, logger: app.log });
+  const routes: RouteOptions[] = [];
+  app.addHook('onRoute', (route) => void routes.push(route));
+
+  registerAuthentication(app, services.sessions);
+  registerHealthRoutes(app, database);
+  registerAuthRoutes(app, services.emailSignIn, services.sessions);
+  registerUserRoutes(app, database);
+  registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
+
+  return { app, services, routes };
+}

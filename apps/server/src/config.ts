@@ -1,0 +1,91 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import * as v from 'valibot';
+import { UsageError } from './usage-error';
+
+export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/hiking';
+const MIN_SECRET_KEY_LENGTH = 32;
+
+export type Environment = Record<string, string | undefined>;
+
+const directorySchema = v.pipe(
+  v.string(),
+  v.transform((path) => resolve(path)),
+);
+const integerSchema = v.pipe(v.string(), v.digits('must be an integer'), v.toNumber());
+export const httpUrlSchema = createUrlSchema(/^https?:\/\//, 'must be an http(s):// URL');
+const databaseUrlSchema = createUrlSchema(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
+
+function createUrlSchema(pattern: RegExp, message: string) {
+  return v.pipe(v.string(), v.url(message), v.regex(pattern, message));
+}
+
+// Each key is read from the environment variable of the same name in upper snake case.
+const baseConfigSchema = v.object({
+  databaseUrl: v.optional(databaseUrlSchema, DEFAULT_DATABASE_URL),
+  dataDirectory: v.optional(directorySchema, 'data'),
+  storageDirectory: v.optional(directorySchema, 'storage'),
+});
+
+const configSchema = v.object({
+  ...baseConfigSchema.entries,
+  databaseUrl: databaseUrlSchema,
+  databasePoolSize: v.optional(integerSchema, '10'),
+  host: v.optional(v.string(), '127.0.0.1'),
+  port: v.optional(integerSchema, '3000'),
+  publicUrl: httpUrlSchema,
+  trustProxy: v.optional(v.string()),
+  logLevel: v.optional(
+    v.picklist(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    ),
+    'info',
+  ),
+  secretKey: v.pipe(
+    v.string(),
+    v.minLength(MIN_SECRET_KEY_LENGTH, `must have at least ${MIN_SECRET_KEY_LENGTH} characters`),
+  ),
+  smtpUrl: createUrlSchema(/^smtps?:\/\//, 'must be an smtp(s):// URL'),
+  mailFrom: v.string(),
+  maxRequestsPerMinute: v.optional(integerSchema, '1200'),
+  maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
+});
+
+/** The settings that the command-line tools share with the server. None is required. */
+export type BaseConfig = v.InferOutput<typeof baseConfigSchema>;
+export type Config = v.InferOutput<typeof configSchema>;
+
+function toVariableName(key: string): string {
+  return key.replace(/[A-Z]/g, '_$&').toUpperCase();
+}
+
+/** Returns the non-empty variables of the process, with those of `.env` as defaults. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+}
+
+/** Throws a UsageError that lists every invalid variable, without its value. */
+export function parseEnvironment<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
+  schema: Schema,
+  environment: Environment,
+): v.InferOutput<Schema> {
+  const entries = Object.keys(schema.entries).map((key) => [key, environment[toVariableName(key)]]);
+  const result = v.safeParse(schema, Object.fromEntries(entries), { abortPipeEarly: true });
+  if (result.success) return result.output;
+
+  const lines = result.issues.map((issue) => {
+    const reason = issue.input === undefined ? 'is required' : issue.message;
+    return `  ${toVariableName(v.getDotPath(issue) ?? '')} ${reason}`;
+  });
+  throw new UsageError(['Invalid configuration; see .env.example:', ...lines].join('\n'));
+}
+
+export function loadBaseConfig(environment = loadEnvironment()): BaseConfig {
+  return parseEnvironment(baseConfigSchema, environment);
+}
+
+export function loadConfig(environment = loadEnvironment()): Config {
+  return parseEnvironment(configSchema, environment);
+}

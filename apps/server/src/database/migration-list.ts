@@ -1,0 +1,15 @@
+import type { Migration } from 'kysely';
+import * as users from './migrations/0001-users';
+import * as auth from './migrations/0002-auth';
+import * as media from './migrations/0003-media';
+import * as catalog from './migrations/0004-catalog';
+import * as elevation from './migrations/0006-elevation';
+
+/** Applied in key order. The list is static so that the production bundle includes it. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-users': users,
+  '0002-auth': auth,
+  '0003-media': media,
+  '0004-catalog': catalog,
+  '0006-elevation': elevation,
+};

@@ -1,0 +1,13 @@
+import type { AttemptTables } from '../features/attempts/tables';
+import type { AuthTables } from '../features/auth/tables';
+import type { CatalogTables } from '../features/catalog/tables';
+import type { ElevationTables } from '../features/elevation/tables';
+import type { MediaTables } from '../features/media/tables';
+import type { UserTables } from '../features/users/tables';
+
+export type Tables = AttemptTables &
+  AuthTables &
+  CatalogTables &
+  ElevationTables &
+  MediaTables &
+  UserTables;

@@ -1,0 +1,18 @@
+import type { Clock } from '@hiking/domain/time';
+import type { Config } from './config';
+import type { Database } from './database/database';
+import type { EmailSender } from './features/auth/email-sender';
+import type { LogStream } from './http/logging';
+
+/** The interfaces to the outside world. An entry point or a test chooses the implementations. */
+export interface Adapters {
+  clock: Clock;
+  emailSender: EmailSender;
+  /** Defaults to standard output. */
+  logStream?: LogStream;
+}
+
+export interface Dependencies extends Adapters {
+  config: Config;
+  database: Database;
+}

@@ -1,0 +1,3 @@
+export interface AttemptTables {
+  attemptCounters: { key: string; attemptCount: number; expiresAt: number };
+}

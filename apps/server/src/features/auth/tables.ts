@@ -1,0 +1,6 @@
+import type { Generated } from 'kysely';
+
+export interface AuthTables {
+  sessions: { id: Generated<string>; userId: string; createdAt: number; expiresAt: number };
+  signInCodes: { email: string; codeHash: Buffer; attemptCount: number; expiresAt: number };
+}

@@ -1,0 +1,18 @@
+import { ApiError } from '@hiking/api/errors';
+import { getHealthEndpoint } from '@hiking/api/health';
+import type { FastifyInstance } from 'fastify';
+import { pingDatabase, type Database } from '../../database/database';
+import { registerEndpoint } from '../../http/register-endpoint';
+
+export function registerHealthRoutes(app: FastifyInstance, database: Database): void {
+  async function getHealth() {
+    try {
+      await pingDatabase(database);
+      return { status: 'ok' } as const;
+    } catch {
+      throw new ApiError('unavailable', 'PostgreSQL is unreachable');
+    }
+  }
+
+  registerEndpoint(app, getHealthEndpoint, getHealth, { config: { rateLimit: false } });
+}

@@ -1,0 +1,43 @@
+import type { ProfileChanges, User, UserSettings } from '@hiking/api/users';
+import { toTimestamp } from '../../database/columns';
+import type { Database } from '../../database/database';
+
+export function getUser(database: Database, userId: string): Promise<User> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the user with `email`. `settings` apply only when that user is created. */
+export function findOrInsertUser(
+  database: Database,
+  email: string,
+  settings: UserSettings,
+  nowMs: number,
+): Promise<User> {
+  return (
+    database
+      .insertInto('users')
+      .values({ email, ...settings, createdAt: toTimestamp(nowMs) })
+      // Unlike doNothing, an update makes the statement return the existing row.
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  );
+}
+
+export function updateUser(
+  database: Database,
+  userId: string,
+  changes: ProfileChanges,
+): Promise<User> {
+  if (Object.keys(changes).length === 0) return getUser(database, userId);
+  return database
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

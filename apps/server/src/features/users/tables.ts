@@ -1,0 +1,17 @@
+import type { Language, UnitSystem } from '@hiking/domain/locale';
+import type { Generated } from 'kysely';
+
+export interface UserTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    displayName: Generated<string>;
+    lang: Language;
+    units: UnitSystem;
+    timeZone: string;
+    isPremium: Generated<boolean>;
+    premiumUntil: number | null;
+    arTriesUsed: Generated<number>;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { createJobHandler, defineJob, type JobHandler } from './jobs/job';
+import type { Services } from './services';
+
+export const deleteExpiredDataJob = defineJob({
+  name: 'deleteExpiredData',
+  runner: 'standard',
+  maxAttempts: 1,
+  payloadSchema: v.object({}),
+  cronSchedule: '17 * * * *',
+});
+
+export function createJobHandlers(services: Services): JobHandler[] {
+  return [
+    createJobHandler(deleteExpiredDataJob, async () => {
+      await services.attemptLimiter.deleteExpiredCounters();
+      await services.emailSignIn.deleteExpiredCodes();
+      await services.sessions.deleteExpiredSessions();
+      await services.mediaStore.deleteInterruptedUploads();
+    }),
+  ];
+}

@@ -1,0 +1,25 @@
+import type { Dependencies } from './dependencies';
+import { createAttemptLimiter } from './features/attempts/attempt-limiter';
+import { createEmailSignInService } from './features/auth/email-sign-in-service';
+import { createSessionService } from './features/auth/session-service';
+import { createMediaSigner } from './features/media/media-signer';
+import { createMediaStore } from './features/media/media-store';
+import type { Logger } from './http/logging';
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(dependencies: Dependencies & { logger: Logger }) {
+  const attemptLimiter = createAttemptLimiter(dependencies);
+  const sessions = createSessionService(dependencies);
+  const emailSignIn = createEmailSignInService({ ...dependencies, attemptLimiter, sessions });
+  const mediaStore = createMediaStore(dependencies);
+  const mediaSigner = createMediaSigner(dependencies);
+
+  return {
+    attemptLimiter,
+    emailSignIn,
+    mediaSigner,
+    mediaStore,
+    sessions,
+  };
+}

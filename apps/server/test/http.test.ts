@@ -1,0 +1,191 @@
+import { defineEndpoint } from '@hiking/api/endpoint';
+import { getHealthEndpoint } from '@hiking/api/health';
+import { getProfileEndpoint } from '@hiking/api/users';
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import { describe, expect, onTestFinished } from 'vitest';
+import { getDatabaseName, runAdminQuery } from '../dev/postgres-admin';
+import { DEFAULT_DATABASE_URL, loadConfig } from '../src/config';
+import { openDatabase } from '../src/database/open-database';
+import { registerAuthentication } from '../src/http/authentication';
+import { createHttpServer } from '../src/http/http-server';
+import { registerEndpoint } from '../src/http/register-endpoint';
+import { test } from './support/fixtures';
+import { createTestServer, TEST_ENVIRONMENT } from './support/test-server';
+
+const ENVIRONMENT = { ...TEST_ENVIRONMENT, DATABASE_URL: DEFAULT_DATABASE_URL };
+
+const echoEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/echo/:name',
+  summary: 'Return the body',
+  isPublic: true,
+  body: v.object({ text: v.string() }),
+  response: v.object({ text: v.string() }),
+});
+
+async function createEchoServer(handler = ({ body }) => body, environment = {}) {
+  const logLines = [];
+  const config = loadConfig({ ...ENVIRONMENT, ...environment });
+  const app = await createHttpServer(config, { write: (line) => logLines.push(line) });
+  registerAuthentication(app, { verifySession: async () => null });
+  registerEndpoint(app, echoEndpoint, handler);
+  const sendRequest = (options = {}) =>
+    app.inject({ method: 'POST', url: '/api/echo/a', body: { text: 'a' }, ...options });
+  return { app, logLines, sendRequest };
+}
+
+describe('configuration', () => {
+  test('names every missing required variable', () => {
+    expect(() => loadConfig({})).toThrow(
+      /DATABASE_URL.*PUBLIC_URL.*SECRET_KEY.*SMTP_URL.*MAIL_FROM/s,
+    );
+  });
+
+  test('refuses a short SECRET_KEY without printing it', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, SECRET_KEY: 'abc123' })).toThrow(
+      /:\n {2}SECRET_KEY must have at least 32 characters$/,
+    );
+  });
+});
+
+describe('responses', () => {
+  test('removes undeclared fields', async () => {
+    const { sendRequest } = await createEchoServer(() => ({ text: 'a', codeHash: 'b' }));
+
+    expect((await sendRequest()).json()).toEqual({ text: 'a' });
+  });
+
+  test('compresses a large body', async () => {
+    const { sendRequest } = await createEchoServer(() => ({ text: 'a'.repeat(10_000) }));
+
+    const response = await sendRequest({ headers: { 'accept-encoding': 'gzip' } });
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+
+  test.for([
+    ['an unknown path', 'notFound', { url: '/api/unknown' }],
+    ['a malformed URL', 'invalidRequest', { url: '/api/echo/%c0' }],
+    ['a field of the wrong type', 'invalidRequest', { body: { text: 1 } }],
+    [
+      'malformed JSON',
+      'invalidRequest',
+      { body: '{', headers: { 'content-type': 'application/json' } },
+    ],
+    ['XML', 'unsupportedMediaType', { body: '<a/>', headers: { 'content-type': 'text/xml' } }],
+    ['a 2 MB body', 'payloadTooLarge', { body: { text: 'a'.repeat(2e6) } }],
+  ])('answers %s with the error code %s', async ([, expectedCode, options]) => {
+    const { sendRequest } = await createEchoServer();
+
+    expect((await sendRequest(options)).json().error.code).toBe(expectedCode);
+  });
+
+  test('writes the detail of an unexpected error only to the log', async () => {
+    const { sendRequest, logLines } = await createEchoServer(() =>
+      Promise.reject(new Error('detail')),
+    );
+
+    const response = await sendRequest();
+
+    expect(response.json()).toEqual({
+      error: { code: 'internal', message: 'Internal server error' },
+    });
+    expect(logLines.join()).toContain('detail');
+  });
+});
+
+describe('logging', () => {
+  test('logs the route pattern and no value from the request or the row', async () => {
+    const error = Object.assign(new Error('duplicate key'), { detail: 'Key (lat)=(private)' });
+    const { sendRequest, logLines } = await createEchoServer(() => Promise.reject(error));
+
+    await sendRequest({
+      url: '/api/echo/private?token=private',
+      headers: { authorization: 'Bearer private' },
+      body: { text: 'private' },
+    });
+
+    expect(logLines.join()).toContain('/api/echo/:name');
+    expect(logLines.join()).not.toMatch(/\bprivate\b[^/]/);
+  });
+});
+
+describe('access', () => {
+  test('requires a session on a route that declares nothing', async () => {
+    const { app } = await createEchoServer();
+    app.get('/api/plain', async () => 'content');
+
+    expect(await app.inject('/api/plain')).toHaveProperty('statusCode', 401);
+  });
+
+  test('refuses a missing session on every route that is not public', async ({ sharedServer }) => {
+    const privateRoutes = sharedServer.routes.filter((route) => !route.config?.isPublic);
+
+    const responses = await Promise.all(
+      privateRoutes.map(({ method, url }) => sharedServer.app.inject({ method, url })),
+    );
+
+    expect(new Set(responses.map((response) => response.statusCode))).toEqual(new Set([401]));
+  });
+
+  test.for([
+    { trustProxy: undefined, expectedAddress: '127.0.0.1' },
+    { trustProxy: 'loopback', expectedAddress: '203.0.113.7' },
+  ])(
+    'sees client $expectedAddress when TRUST_PROXY is $trustProxy',
+    async ({ trustProxy, expectedAddress }) => {
+      const handler = ({ clientAddress }) => ({ text: clientAddress });
+      const { sendRequest } = await createEchoServer(handler, { TRUST_PROXY: trustProxy });
+
+      const response = await sendRequest({ headers: { 'x-forwarded-for': '203.0.113.7' } });
+
+      expect(response.json().text).toBe(expectedAddress);
+    },
+  );
+
+  test('applies the request limit to each user separately', async () => {
+    const server = await createTestServer({ environment: { MAX_REQUESTS_PER_MINUTE: '1' } });
+    onTestFinished(server.close);
+    const [first, second] = [await server.signIn(), await server.signIn()];
+
+    await first.api.request(getProfileEndpoint);
+
+    await expect(first.api.request(getProfileEndpoint)).rejects.toMatchObject({
+      code: 'rateLimited',
+    });
+    await expect(second.api.request(getProfileEndpoint)).resolves.toEqual(second.user);
+  });
+});
+
+describe('database outage', () => {
+  async function setConnectionsAllowed({ config: { databaseUrl } }, isAllowed) {
+    const name = getDatabaseName(databaseUrl);
+    await runAdminQuery(
+      databaseUrl,
+      sql`alter database ${sql.id(name)} allow_connections ${sql.lit(isAllowed)}`,
+    );
+    await runAdminQuery(
+      databaseUrl,
+      sql`select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = ${name}`,
+    );
+  }
+
+  test('reports unavailable during the outage and recovers after it', async ({ server }) => {
+    await server.api.request(getHealthEndpoint);
+
+    await setConnectionsAllowed(server, false);
+    await expect(server.api.request(getHealthEndpoint)).rejects.toMatchObject({
+      code: 'unavailable',
+    });
+
+    await setConnectionsAllowed(server, true);
+    await expect(server.api.request(getHealthEndpoint)).resolves.toEqual({ status: 'ok' });
+  });
+
+  test('names DATABASE_URL when the first connection fails', async ({ server }) => {
+    await setConnectionsAllowed(server, false);
+
+    await expect(openDatabase(server.config.databaseUrl)).rejects.toThrow(/set DATABASE_URL/);
+  });
+});

@@ -1,0 +1,27 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { inject } from 'vitest';
+import { getDatabaseName, replaceDatabaseName, runAdminQuery } from '../../dev/postgres-admin';
+import { createDatabase } from '../../src/database/database';
+
+/** Clones the migrated, empty template database. */
+export async function createTestDatabase() {
+  const templateUrl = inject('templateDatabaseUrl');
+  const templateName = getDatabaseName(templateUrl);
+  const name = `${templateName}_${randomBytes(6).toString('hex')}`;
+  await runAdminQuery(
+    templateUrl,
+    sql`create database ${sql.id(name)} template ${sql.id(templateName)}`,
+  );
+  const databaseUrl = replaceDatabaseName(templateUrl, name);
+  const database = createDatabase(databaseUrl, 5);
+
+  return {
+    database,
+    databaseUrl,
+    async close() {
+      await database.destroy();
+      await runAdminQuery(templateUrl, sql`drop database ${sql.id(name)} with (force)`);
+    },
+  };
+}

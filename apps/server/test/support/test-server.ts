@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createApiClient } from '@hiking/api/client';
+import { buildApp } from '../../src/app';
+import { loadConfig } from '../../src/config';
+import { findOrInsertUser, updateUser } from '../../src/features/users/repository';
+import { createJobHandlers } from '../../src/job-handlers';
+import { FakeClock } from './fake-clock';
+import { FakeEmailSender } from './fake-email-sender';
+import { runPendingJobs } from './pending-jobs';
+import { createTestDatabase } from './test-database';
+
+export const TEST_ENVIRONMENT = {
+  PUBLIC_URL: 'https://hiking.example.com',
+  SECRET_KEY: 'test-secret-key-with-32-characters',
+  SMTP_URL: 'smtp://127.0.0.1',
+  MAIL_FROM: 'sign-in@example.com',
+};
+
+function createFakeAdapters() {
+  return {
+    clock: new FakeClock(),
+    emailSender: new FakeEmailSender(),
+  };
+}
+
+async function insertUser(
+  { database, clock },
+  { email = `${randomUUID()}@example.com`, ...profile },
+) {
+  const settings = { lang: 'en', units: 'metric', timeZone: 'Asia/Seoul' };
+  const { id } = await findOrInsertUser(database, email, settings, clock.getTimeMs());
+  return updateUser(database, id, { displayName: 'Hiker A', ...profile });
+}
+
+/**
+ * Starts the real app on a free port, with its own database and directories and with fake adapters.
+ * `environment` overrides configuration variables; any other option replaces that adapter. Jobs
+ * run only through `runPendingJobs`.
+ */
+export async function createTestServer({ environment = {}, ...adapters } = {}) {
+  const { database, databaseUrl, close: closeDatabase } = await createTestDatabase();
+  const directory = await mkdtemp(join(tmpdir(), 'hiking-test-'));
+  const config = loadConfig({
+    ...TEST_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    DATA_DIRECTORY: join(directory, 'data'),
+    STORAGE_DIRECTORY: join(directory, 'storage'),
+    ...environment,
+  });
+  const logLines = [];
+  const logStream = { write: (line) => logLines.push(line) };
+  const dependencies = { config, database, logStream, ...createFakeAdapters(), ...adapters };
+  const { app, services, routes } = await buildApp(dependencies);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  function createClient(sessionToken) {
+    const client = createApiClient({ baseUrl: url, fetch, getSessionToken: () => sessionToken });
+    // The app's own timeout is too short for a loaded CI machine.
+    return {
+      request: (endpoint, input = {}) => client.request(endpoint, input, { timeoutMs: 60_000 }),
+    };
+  }
+
+  return {
+    ...dependencies,
+    app,
+    services,
+    routes,
+    url,
+    logLines,
+    createClient,
+    /** A client without a session. */
+    api: createClient(null),
+
+    /** Signs in as a new user, or as an existing one when `profile.email` is theirs. */
+    async signIn(profile = {}) {
+      const user = await insertUser(dependencies, profile);
+      const sessionToken = await services.sessions.createSession(user.id);
+      return { user, sessionToken, api: createClient(sessionToken) };
+    },
+
+    runPendingJobs: () => runPendingJobs(databaseUrl, createJobHandlers(services), app.log),
+
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+      await Promise.all([closeDatabase(), rm(directory, { recursive: true, force: true })]);
+    },
+  };
+}

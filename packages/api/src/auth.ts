@@ -1,0 +1,53 @@
+import * as v from 'valibot';
+import { languageSchema } from './common';
+import { defineEndpoint } from './endpoint';
+import { userSchema, userSettingsSchema } from './users';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_TTL_MIN = 10;
+
+export const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.maxLength(254),
+  v.rfcEmail(),
+  // rfcEmail accepts a domain without a dot, which is always a typing error here.
+  v.regex(/\.[^.@]+$/),
+);
+
+export const signInCodeSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.digits(),
+  v.length(SIGN_IN_CODE_LENGTH),
+);
+
+export const sessionSchema = v.object({ sessionToken: v.string(), user: userSchema });
+export type Session = v.InferOutput<typeof sessionSchema>;
+
+/** Errors: rateLimited (with retryAfterSec), unavailable (the SMTP server refused). */
+export const requestSignInCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/auth/email-codes',
+  summary: 'Send a sign-in code by e-mail',
+  isPublic: true,
+  body: v.object({ email: emailSchema, lang: languageSchema }),
+  response: v.object({ resendAfterSec: v.number() }),
+});
+
+/** Errors: signInCodeInvalid (try again), signInCodeExpired (request a new code), rateLimited. */
+export const verifySignInCodeEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/auth/email-sessions',
+  summary: 'Exchange a sign-in code for a session, creating the account on first use',
+  isPublic: true,
+  body: v.object({ email: emailSchema, code: signInCodeSchema, ...userSettingsSchema.entries }),
+  response: sessionSchema,
+});
+
+export const signOutEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/api/auth/session',
+  summary: 'Revoke the current session',
+});

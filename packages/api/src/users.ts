@@ -1,0 +1,54 @@
+import { UNIT_SYSTEMS } from '@hiking/domain/locale';
+import { isTimeZone } from '@hiking/domain/time-zone';
+import * as v from 'valibot';
+import { createTextSchema, languageSchema, timeMsSchema, uuidSchema } from './common';
+import { defineEndpoint } from './endpoint';
+
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+
+export const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
+const unitsSchema = v.picklist(UNIT_SYSTEMS);
+
+/** The settings that a new account takes from the phone. */
+export const userSettingsSchema = v.object({
+  lang: languageSchema,
+  units: unitsSchema,
+  timeZone: v.pipe(v.string(), v.maxLength(64), v.check(isTimeZone, 'Expected an IANA time zone')),
+});
+
+export const userSchema = v.object({
+  id: uuidSchema,
+  email: v.string(),
+  /** Empty until the user has chosen one. */
+  displayName: v.string(),
+  lang: languageSchema,
+  units: unitsSchema,
+  timeZone: v.string(),
+  isPremium: v.boolean(),
+  premiumUntil: v.nullable(timeMsSchema),
+  arTriesUsed: v.number(),
+  createdAt: timeMsSchema,
+});
+
+const profileChangesSchema = v.partial(
+  v.object({ displayName: displayNameSchema, ...userSettingsSchema.entries }),
+);
+
+export type User = v.InferOutput<typeof userSchema>;
+export type UserSettings = v.InferOutput<typeof userSettingsSchema>;
+export type ProfileChanges = v.InferOutput<typeof profileChangesSchema>;
+
+export const getProfileEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/api/profile',
+  summary: 'Get the signed-in user',
+  response: userSchema,
+});
+
+export const updateProfileEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/api/profile',
+  summary: 'Change the display name or settings of the signed-in user',
+  body: profileChangesSchema,
+  response: userSchema,
+});
