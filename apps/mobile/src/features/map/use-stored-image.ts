@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../platform/services-context';
+import { ensureMapFile, type MapFile } from './map-storage';
+
+/**
+ * Returns the URI of the image at `path`, or null while there is none. `createFile` runs when the
+ * file is missing and, after a failure, again on reconnection. It may decline to create the file.
+ */
+export function useStoredImage(path: string, createFile: () => Promise<void>): string | null {
+  const { fileSystem } = useServices();
+  const { data: uri } = useQuery({
+    queryKey: ['storedImage', path],
+    async queryFn() {
+      if (!(await fileSystem.exists(path))) await createFile();
+      return (await fileSystem.exists(path)) ? fileSystem.getFileUri(path) : null;
+    },
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+    retry: false,
+  });
+  return uri ?? null;
+}
+
+export function useMapFileImage(file: MapFile): string | null {
+  const services = useServices();
+  return useStoredImage(file.path, () => ensureMapFile(services, file));
+}

@@ -1,0 +1,32 @@
+import { MAX_RELIEF_POSITION_COUNT, renderRouteReliefEndpoint } from '@hiking/api/terrain';
+import { simplifyRuns, type RouteRun } from '@hiking/terrain/route';
+import type { Season } from '@hiking/terrain/season';
+import { toByteArray } from 'base64-js';
+import { useServices } from '../../platform/services-context';
+import { useAccountRuntime } from '../../runtime/runtime-context';
+import { getRouteReliefDirectory } from '../map/map-storage';
+import { useStoredImage } from '../map/use-stored-image';
+
+/** Returns the URI of the record's relief image, or null while there is none. */
+export function useRouteRelief(
+  recordId: string,
+  runs: readonly RouteRun[],
+  season: Season,
+): string | null {
+  const services = useServices();
+  const { api, userId } = useAccountRuntime();
+  // A recalculated track has other runs, and so gets another file.
+  const positionCount = runs.reduce((sum, run) => sum + run.positions.length, 0);
+  const fileName = `${season}-${runs.length}-${positionCount}.jpg`;
+  const path = `${getRouteReliefDirectory(services, userId)}/${recordId}/${fileName}`;
+
+  return useStoredImage(path, async () => {
+    if (positionCount === 0) return;
+    const { jpegBase64 } = await api.request(renderRouteReliefEndpoint, {
+      body: { season, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) },
+    });
+    if (jpegBase64 === null) return;
+    await services.fileSystem.writeBytes(`${path}.partial`, toByteArray(jpegBase64));
+    await services.fileSystem.moveFile(`${path}.partial`, path);
+  });
+}
