@@ -1,0 +1,14 @@
+/** Equivalent to Map.groupBy, which Node 20 lacks. */
+export function groupItems<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const itemsByKey = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = itemsByKey.get(key);
+    if (group) group.push(item);
+    else itemsByKey.set(key, [item]);
+  }
+  return itemsByKey;
+}

@@ -1,0 +1,54 @@
+import type { LocalizedNames } from '@hiking/domain/locale';
+import { containsHangul } from '../names/korean';
+import { localizeName, normalizeName, romanizeKana } from '../names/localize-name';
+import type { PeakNames } from './peak';
+
+/** GSI writes `mountain（alternative name）＜summit＞`, with both brackets optional. */
+const GSI_NAME_PATTERN = /^([^（＜]*)(?:（([^）]*)）)?(?:＜([^（＞]*))?/;
+
+/** Matches "summit" and the amateur radio reference that mappers append to Korean names. */
+const KOREAN_ANNOTATION_PATTERN = /(?<=..) ?(정상|HL\/.*)$/;
+
+/** Splits a Korean name such as 북한산(백운대) into the mountain and its summit or alias. */
+export function parsePeakName(text: string, translations: LocalizedNames = {}): PeakNames {
+  const fullName = normalizeName(text);
+  if (!containsHangul(fullName)) {
+    return { ...localizeName(fullName, translations), summitName: null, aliases: [] };
+  }
+
+  const [, baseName = fullName, qualifier = ''] = /^(.+?) ?\((.*?)\)/.exec(fullName) ?? [];
+  const name = baseName.replace(KOREAN_ANNOTATION_PATTERN, '');
+  const isSummitQualifier = name.endsWith('산') && /^[가-힣]+[봉대]$/.test(qualifier);
+  return {
+    ...localizeName(name, translations),
+    summitName: isSummitQualifier ? localizeName(qualifier) : null,
+    aliases: /(산|봉|대|오름)$/.test(qualifier) ? [qualifier] : [],
+  };
+}
+
+function localizeJapaneseName(name: string, romanizedName: string) {
+  return localizeName(name, { ja: name, en: romanizedName });
+}
+
+/** A massif has one GSI row per summit. Only its main summit takes the massif's name alone. */
+export function parseGsiPeakName(text: string, reading: string, isMainSummit: boolean): PeakNames {
+  const [, name = '', alternativeName, summit] = GSI_NAME_PATTERN.exec(normalizeName(text))!;
+  const [, nameKana = '', alternativeKana, summitKana = ''] = GSI_NAME_PATTERN.exec(reading)!;
+  const aliases = [nameKana, summitKana, alternativeName ?? '', alternativeKana ?? ''].filter(
+    Boolean,
+  );
+
+  if (summit && !isMainSummit) {
+    const romanizedName = `${romanizeKana(nameKana)} ${romanizeKana(summitKana)}`;
+    return {
+      ...localizeJapaneseName(`${name} ${summit}`, romanizedName),
+      summitName: null,
+      aliases: [summit, ...aliases],
+    };
+  }
+  return {
+    ...localizeJapaneseName(name, romanizeKana(nameKana)),
+    summitName: summit ? localizeJapaneseName(summit, romanizeKana(summitKana)) : null,
+    aliases,
+  };
+}

@@ -1,0 +1,78 @@
+import type { LatLon } from '@hiking/domain/geo';
+import type { SpatialGrid } from '../geometry/spatial-grid';
+import type { Landmark, LandmarkKind } from '../landmark';
+import type { MergedMountain } from '../mountains/merge-peaks';
+import { containsHangul } from './korean';
+import { listAllNames, localizeName } from './localize-name';
+import { getNameKey } from './name-key';
+import { toTranslations, type Translations } from './trail-name-formats';
+
+const SETTLEMENT_RADIUS_M = 1500;
+const BUS_STOP_RADIUS_M = 250;
+
+/** In order of preference, each kind with the distance within which it names a position. */
+const LABEL_RADII_M: [LandmarkKind, number][] = [
+  ['trailhead', 300],
+  ['station', 250],
+  ['temple', 450],
+  ['hut', 300],
+  ['pass', 250],
+  ['settlement', 900],
+  ['parking', 250],
+  ['locality', 400],
+  ['busStop', BUS_STOP_RADIUS_M],
+  ['settlement', SETTLEMENT_RADIUS_M],
+];
+
+const KOREAN_FACILITY_PATTERN =
+  /^.*[국도군]립공원 ?|( ?(탐방 ?지원 ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내)?버스|정류[장소]|종점|앞))+$/g;
+const KOREAN_LABEL_PATTERN = /^[가-힣][가-힣\d ]{1,9}$/;
+
+/**
+ * Returns the toponym in a landmark's name, such as 정릉 in 정릉탐방지원센터. Returns null when it
+ * has none, or when it would only repeat the name of `mountain`.
+ */
+export function getLandmarkLabel(
+  landmark: Landmark,
+  mountain: MergedMountain,
+): Translations | null {
+  const isKorean = containsHangul(landmark.name);
+  const name = isKorean
+    ? landmark.name.replace(KOREAN_FACILITY_PATTERN, '').replace(`${mountain.name} `, '')
+    : landmark.name.replace(/^\d+ /, '');
+  if (name === '' || (isKorean && !KOREAN_LABEL_PATTERN.test(name))) return null;
+
+  const nameKey = getNameKey(name);
+  const mountainKeys = [...listAllNames(mountain), ...mountain.aliases].map(getNameKey);
+  if (mountainKeys.some((key) => key !== '' && nameKey.endsWith(key))) return null;
+  return toTranslations(localizeName(name, name === landmark.name ? landmark.translations : {}));
+}
+
+/** A bus stop that has the name of a settlement marks what hikers call by that name. */
+function findSettlementOfBusStop(position: LatLon, landmarkGrid: SpatialGrid<Landmark>) {
+  const busStopNames = landmarkGrid
+    .listNearbyItems(position, BUS_STOP_RADIUS_M)
+    .filter(({ kind }) => kind === 'busStop')
+    .map(({ name }) => name);
+  return landmarkGrid
+    .listNearbyItems(position, SETTLEMENT_RADIUS_M)
+    .find(({ kind, name }) => kind === 'settlement' && busStopNames.includes(name));
+}
+
+/** Names the start or the end of a trail after the best landmark around it. */
+export function findPositionLabel(
+  position: LatLon,
+  mountain: MergedMountain,
+  landmarkGrid: SpatialGrid<Landmark>,
+): Translations | null {
+  const neighbors = landmarkGrid.listNeighbors(position, SETTLEMENT_RADIUS_M);
+  const landmarks = LABEL_RADII_M.flatMap(([kind, radiusM]) =>
+    neighbors.filter(({ item, distanceM }) => item.kind === kind && distanceM <= radiusM),
+  ).map(({ item }) => item);
+
+  for (const landmark of [findSettlementOfBusStop(position, landmarkGrid), ...landmarks]) {
+    const label = landmark && getLandmarkLabel(landmark, mountain);
+    if (label) return label;
+  }
+  return null;
+}

@@ -1,0 +1,84 @@
+import { createReadStream } from 'node:fs';
+import type { TransformCallback } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { LatLon } from '@hiking/domain/geo';
+import type { LocalizedNames } from '@hiking/domain/locale';
+import { OSMTransform } from 'osm-pbf-parser-node';
+import { containsHangul } from '../names/korean';
+
+export type OsmTags = Partial<Record<string, string>>;
+
+export interface OsmNode extends LatLon {
+  type: 'node';
+  id: number;
+  tags?: OsmTags;
+}
+
+export interface OsmWay {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: OsmTags;
+}
+
+export interface OsmRelation {
+  type: 'relation';
+  id: number;
+  members: { type: OsmElement['type']; ref: number; role: string }[];
+  tags?: OsmTags;
+}
+
+export type OsmElement = OsmNode | OsmWay | OsmRelation;
+
+/** OSMTransform throws on corrupt input, which a stream turns into an uncaught exception. */
+class ErrorForwardingOsmTransform extends OSMTransform {
+  override _transform(chunk: Buffer, encoding: BufferEncoding, callback: TransformCallback): void {
+    try {
+      super._transform(chunk, encoding, callback);
+    } catch (error) {
+      callback(error as Error);
+    }
+  }
+}
+
+/** Streams a PBF file one block, of about 8,000 elements, at a time. */
+export async function readOsmBlocks(
+  filePath: string,
+  onBlock: (elements: OsmElement[]) => void | Promise<void>,
+): Promise<void> {
+  let blockCount = 0;
+  const parser = new ErrorForwardingOsmTransform({ withTags: true }, { readableHighWaterMark: 1 });
+  await pipeline(
+    createReadStream(filePath),
+    parser,
+    async (blocks: AsyncIterable<OsmElement[]>) => {
+      for await (const block of blocks) {
+        const isHeaderBlock = blockCount++ === 0;
+        if (!isHeaderBlock) await onBlock(block);
+      }
+    },
+  );
+  if (blockCount === 0) throw new Error('the file has no OSM header block');
+}
+
+/** `name:en` is unreliable in Korea, so a Hangul name is romanized instead. */
+export function getOsmTranslations(tags: OsmTags): LocalizedNames {
+  if (containsHangul(tags.name ?? '')) return { ja: tags['name:ja'] };
+  return { ko: tags['name:ko'], en: tags['name:en'], ja: tags['name:ja'] };
+}
+
+export function hasTagValue(tags: OsmTags, key: string, values: readonly string[]): boolean {
+  return values.includes(tags[key] ?? '');
+}
+
+/** Returns the entry of `entryByTag`, whose keys are `key=value`, for the first matching tag. */
+export function findTagEntry<Entry>(
+  tags: OsmTags,
+  entryByTag: Record<string, Entry>,
+): Entry | undefined {
+  for (const [key, value] of Object.entries(tags)) {
+    const entry = entryByTag[`${key}=${value}`];
+    if (entry !== undefined) return entry;
+  }
+  return undefined;
+}

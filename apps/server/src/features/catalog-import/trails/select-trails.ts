@@ -1,0 +1,55 @@
+import { toLatLon } from '@hiking/domain/geo';
+import { getPointAtDistance, projectOntoRoute, type Route } from '@hiking/domain/route';
+import type { MeasuredTrail } from './measure-trail';
+
+const OVERLAP_SAMPLE_COUNT = 40;
+const MAX_OVERLAP_OFFSET_M = 60;
+const MIN_DUPLICATE_FRACTION = 0.8;
+const MAX_HEIGHT_ABOVE_SUMMIT_M = 80;
+
+/** Returns the fraction of `route` that runs along `otherRoute`. */
+function computeOverlapFraction(route: Route, otherRoute: Route): number {
+  let overlapCount = 0;
+  for (let sampleIndex = 0; sampleIndex < OVERLAP_SAMPLE_COUNT; sampleIndex++) {
+    const alongM = (route.lengthM * (sampleIndex + 0.5)) / OVERLAP_SAMPLE_COUNT;
+    const position = toLatLon(getPointAtDistance(route, alongM));
+    if (projectOntoRoute(otherRoute, position).offsetM <= MAX_OVERLAP_OFFSET_M) overlapCount++;
+  }
+  return overlapCount / OVERLAP_SAMPLE_COUNT;
+}
+
+function areNearDuplicates(first: MeasuredTrail, second: MeasuredTrail): boolean {
+  return (
+    first.reachesSummit === second.reachesSummit &&
+    computeOverlapFraction(first.route, second.route) >= MIN_DUPLICATE_FRACTION &&
+    computeOverlapFraction(second.route, first.route) >= MIN_DUPLICATE_FRACTION
+  );
+}
+
+/** True for a computed route that crosses, or starts on, ground well above its own summit. */
+function descendsToSummit({ source, route }: MeasuredTrail): boolean {
+  const endElevM = route.vertices.at(-1)!.elevM;
+  if (source !== 'routed' || endElevM === null) return false;
+  return route.vertices.some(({ elevM }) => (elevM ?? 0) > endElevM + MAX_HEIGHT_ABOVE_SUMMIT_M);
+}
+
+/** Of two near-duplicates, the lower rank is kept. OSM geometry is cleaner than a GPS track. */
+function getPrecedenceRank({ forestTrailId, source, title }: MeasuredTrail): number {
+  return [forestTrailId !== null, source === 'routed', title !== null, true].indexOf(true);
+}
+
+/** Removes the implausible and the near-duplicate trails of one mountain. */
+export function selectTrails(trails: readonly MeasuredTrail[]): MeasuredTrail[] {
+  const candidates = trails
+    .filter((trail) => !descendsToSummit(trail))
+    .sort(
+      (first, second) =>
+        getPrecedenceRank(first) - getPrecedenceRank(second) || first.distanceM - second.distanceM,
+    );
+  const selectedTrails: MeasuredTrail[] = [];
+  for (const trail of candidates) {
+    if (!selectedTrails.some((other) => areNearDuplicates(trail, other)))
+      selectedTrails.push(trail);
+  }
+  return selectedTrails;
+}
