@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerUserRoutes } from './features/users/routes';
+import { registerWeatherRoutes } from './features/weather/routes';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer } from './http/http-server';
 import { createServices, type Services } from './services';
@@ -27,6 +28,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerHealthRoutes(app, database);
   registerAuthRoutes(app, services.emailSignIn, services.sessions);
   registerUserRoutes(app, database);
+  registerWeatherRoutes(app, services.weather);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
 
   return { app, services, routes };

@@ -48,6 +48,10 @@ const configSchema = v.object({
   ),
   smtpUrl: createUrlSchema(/^smtps?:\/\//, 'must be an smtp(s):// URL'),
   mailFrom: v.string(),
+  metNorwayUrl: v.optional(
+    httpUrlSchema,
+    'https://api.met.no/weatherapi/locationforecast/2.0/complete',
+  ),
   maxRequestsPerMinute: v.optional(integerSchema, '1200'),
   maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
 });

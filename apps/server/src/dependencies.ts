@@ -2,12 +2,14 @@ import type { Clock } from '@hiking/domain/time';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { EmailSender } from './features/auth/email-sender';
+import type { WeatherProvider } from './features/weather/weather-provider';
 import type { LogStream } from './http/logging';
 
 /** The interfaces to the outside world. An entry point or a test chooses the implementations. */
 export interface Adapters {
   clock: Clock;
   emailSender: EmailSender;
+  weatherProvider: WeatherProvider;
   /** Defaults to standard output. */
   logStream?: LogStream;
 }

@@ -4,6 +4,7 @@ import { createEmailSignInService } from './features/auth/email-sign-in-service'
 import { createSessionService } from './features/auth/session-service';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
+import { createWeatherService } from './features/weather/service';
 import type { Logger } from './http/logging';
 
 export type Services = ReturnType<typeof createServices>;
@@ -12,6 +13,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const attemptLimiter = createAttemptLimiter(dependencies);
   const sessions = createSessionService(dependencies);
   const emailSignIn = createEmailSignInService({ ...dependencies, attemptLimiter, sessions });
+  const weather = createWeatherService({ ...dependencies, attemptLimiter });
   const mediaStore = createMediaStore(dependencies);
   const mediaSigner = createMediaSigner(dependencies);
 
@@ -21,5 +23,6 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     mediaSigner,
     mediaStore,
     sessions,
+    weather,
   };
 }

@@ -1,11 +1,14 @@
 import type { Config } from '../config';
 import type { Adapters } from '../dependencies';
+import { createMetNorwayWeatherProvider } from './met-norway-weather-provider';
 import { createSmtpEmailSender } from './smtp-email-sender';
 
 /** No adapter opens a connection before its first use. */
 export function createProductionAdapters(config: Config): Adapters {
+  const clock = { getTimeMs: () => Date.now() };
   return {
-    clock: { getTimeMs: () => Date.now() },
+    clock,
     emailSender: createSmtpEmailSender(config),
+    weatherProvider: createMetNorwayWeatherProvider(config, clock),
   };
 }

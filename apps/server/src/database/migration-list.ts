@@ -4,6 +4,7 @@ import * as auth from './migrations/0002-auth';
 import * as media from './migrations/0003-media';
 import * as catalog from './migrations/0004-catalog';
 import * as elevation from './migrations/0006-elevation';
+import * as weather from './migrations/0007-weather';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003-media': media,
   '0004-catalog': catalog,
   '0006-elevation': elevation,
+  '0007-weather': weather,
 };

@@ -4,10 +4,12 @@ import type { CatalogTables } from '../features/catalog/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { UserTables } from '../features/users/tables';
+import type { WeatherTables } from '../features/weather/tables';
 
 export type Tables = AttemptTables &
   AuthTables &
   CatalogTables &
   ElevationTables &
   MediaTables &
-  UserTables;
+  UserTables &
+  WeatherTables;

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@hiking/api/client';
+import { createSampleWeatherProvider } from '../../dev/sample-weather-provider';
 import { buildApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
 import { findOrInsertUser, updateUser } from '../../src/features/users/repository';
@@ -20,9 +21,11 @@ export const TEST_ENVIRONMENT = {
 };
 
 function createFakeAdapters() {
+  const clock = new FakeClock();
   return {
-    clock: new FakeClock(),
+    clock,
     emailSender: new FakeEmailSender(),
+    weatherProvider: createSampleWeatherProvider(clock),
   };
 }
 
