@@ -1,6 +1,7 @@
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { registerAuthRoutes } from './features/auth/routes';
+import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerUserRoutes } from './features/users/routes';
@@ -29,6 +30,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerAuthRoutes(app, services.emailSignIn, services.sessions);
   registerUserRoutes(app, database);
   registerWeatherRoutes(app, services.weather);
+  registerCatalogRoutes(app, database);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
 
   return { app, services, routes };

@@ -1,1 +1,2 @@
+export { toSearchWords } from './normalize';
 export * from './search-index';
