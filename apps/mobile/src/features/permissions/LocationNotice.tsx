@@ -1,0 +1,21 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui';
+import { usePermission } from './use-permission';
+
+/** The inline form of LocationExplainer. It renders nothing while location is granted. */
+export function LocationNotice({ isFloating }: { isFloating?: boolean }) {
+  const { t } = useTranslation('permissions');
+  const { status, requestAccess } = usePermission('location');
+
+  if (status === 'granted') return null;
+  return (
+    <Notice
+      icon={MapPinOff}
+      tone="warning"
+      isFloating={isFloating}
+      message={t(`location.${status}.summary`)}
+      action={{ label: t(`location.${status}.action`), onPress: requestAccess }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@hiking/api/users';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { useAppRuntime } from '../../runtime/runtime-context';
+import { Avatar, Button, IconButton, ListGroup, ListRow, Notice, useOverlays } from '../../ui';
+import { useSession } from '../session/use-session';
+
+export function AccountSection() {
+  const { t } = useTranslation(['settings', 'onboarding']);
+  const navigation = useNavigation();
+  const { setDisplayName } = useAppRuntime().session;
+  const { requestText, showError } = useOverlays();
+  const session = useSession();
+
+  if (session === null) return null;
+  const { displayName, email } = session.user;
+
+  async function editDisplayName() {
+    const newDisplayName = await requestText({
+      title: t('editName'),
+      label: t('onboarding:displayName.label'),
+      initialValue: displayName,
+      schema: displayNameSchema,
+      invalidMessage: t('onboarding:displayName.invalid', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
+    });
+    if (newDisplayName !== null) await setDisplayName(newDisplayName).catch(showError);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          leading={
+            <Avatar name={displayName} size={52} backgroundColor="accent" color="onAccent" />
+          }
+          title={displayName}
+          subtitle={email}
+          trailing={
+            <IconButton
+              icon={Pencil}
+              variant="muted"
+              label={t('editName')}
+              onPress={editDisplayName}
+            />
+          }
+        />
+      </ListGroup>
+      {session.isExpired && (
+        <>
+          <Notice
+            icon={CloudOff}
+            tone="warning"
+            title={t('onboarding:expired.title')}
+            message={t('onboarding:expired.message')}
+          />
+          <Button
+            label={t('onboarding:expired.action')}
+            onPress={() => navigation.navigate('SignInEmail')}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+export const en = {
+  editName: 'Change name',
+  display: 'Display',
+  language: 'Language',
+  units: { label: 'Units', metric: 'Metric (km)', imperial: 'Imperial (mi)' },
+  theme: { label: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  permissions: {
+    title: 'Permissions',
+    location: { title: 'Location', purpose: 'Needed to record hikes' },
+    notifications: { title: 'Notifications', purpose: 'Summit and route alerts' },
+    status: { granted: 'On', approximate: 'Not precise', requestable: 'Off', blocked: 'Off' },
+  },
+  about: 'About',
+  credits: {
+    title: 'Data credits',
+    coverage:
+      'Trail and safety coverage varies by country. Check the local weather and official guidance before you hike.',
+    sources: {
+      openStreetMap: 'Trails, places and maps · ODbL',
+      elevation: 'Elevation and relief',
+      peaks: 'Mountains of the world · CC0',
+      geoNames: 'Peaks and place names · CC BY 4.0',
+      korea:
+        'Korean mountains and trails, from the Korea Forest Service and the Korea National Park Service',
+      japan: 'Japanese summits, from the Geospatial Information Authority of Japan',
+      weather: 'Weather forecasts · CC BY 4.0',
+      font: 'Typeface · SIL Open Font License 1.1',
+    },
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your hikes will be here when you sign in again. Signing in needs a connection.',
+    unsentMessage_one:
+      '{{count}} item isn’t backed up yet. It stays on this phone only, until you sign in here again.',
+    unsentMessage_other:
+      '{{count}} items aren’t backed up yet. They stay on this phone only, until you sign in here again.',
+    recordingTitle: 'Finish your hike first',
+    recordingMessage: 'You can’t sign out while a hike is being recorded.',
+    recordingAction: 'Go to hike',
+  },
+} as const;

@@ -1,0 +1,43 @@
+import type { Translation } from '../../../i18n';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  editName: '닉네임 변경',
+  display: '화면',
+  language: '언어',
+  units: { label: '단위', metric: '미터법 (km)', imperial: '야드법 (mi)' },
+  theme: { label: '테마', system: '자동', light: '밝게', dark: '어둡게' },
+  permissions: {
+    title: '권한',
+    location: { title: '위치', purpose: '산행 기록에 필요해요' },
+    notifications: { title: '알림', purpose: '정상 도착, 코스 이탈 알림' },
+    status: { granted: '켜짐', approximate: '대략적', requestable: '꺼짐', blocked: '꺼짐' },
+  },
+  about: '앱 정보',
+  credits: {
+    title: '데이터 출처',
+    coverage:
+      '코스와 안전 정보의 제공 범위는 나라마다 달라요. 산행 전에 현지 날씨와 공식 안내를 꼭 확인하세요.',
+    sources: {
+      openStreetMap: '등산로, 장소, 지도 · ODbL',
+      elevation: '고도와 지형',
+      peaks: '세계의 산 · CC0',
+      geoNames: '봉우리와 지명 · CC BY 4.0',
+      korea: '한국의 산과 등산로',
+      japan: '일본의 산 (일본 국토지리원)',
+      weather: '날씨 예보 · CC BY 4.0',
+      font: '글꼴 · SIL Open Font License 1.1',
+    },
+  },
+  signOut: {
+    action: '로그아웃',
+    title: '로그아웃할까요?',
+    message:
+      '다시 로그인하면 산행 기록을 그대로 볼 수 있어요. 로그인하려면 인터넷 연결이 필요해요.',
+    unsentMessage_other:
+      '아직 백업되지 않은 항목이 {{count}}개 있어요. 여기서 다시 로그인할 때까지 이 휴대폰에만 남아요.',
+    recordingTitle: '산행을 먼저 마쳐 주세요',
+    recordingMessage: '산행을 기록하는 동안에는 로그아웃할 수 없어요.',
+    recordingAction: '산행 보기',
+  },
+};

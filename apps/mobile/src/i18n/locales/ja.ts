@@ -1,0 +1,60 @@
+import type { Translation } from '../translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  appName: 'Hiking Map GPS',
+  loading: '読み込み中',
+  offlineBanner: 'オフラインです。端末に保存済みの情報を表示しています。',
+  actions: {
+    back: '戻る',
+    cancel: 'キャンセル',
+    close: '閉じる',
+    closeMenu: 'メニューを閉じる',
+    continue: '続ける',
+    delete: '削除',
+    dismiss: 'お知らせを閉じる',
+    done: '完了',
+    more: 'その他の操作',
+    notNow: 'あとで',
+    ok: 'OK',
+    openMenu: 'メニューを開く',
+    retry: '再試行',
+    save: '保存',
+    seeAll: 'すべて見る',
+    share: '共有',
+  },
+  navigation: {
+    map: '地図',
+    records: '記録',
+    hike: '登山',
+    settings: '設定',
+  },
+  elevationChart: {
+    label: '標高グラフ',
+    range: '距離{{distance}}、最低{{lowest}}、最高{{highest}}',
+    cursor: '{{distance}}地点、標高{{elevation}}',
+  },
+  errors: {
+    offline: { title: 'オフラインです', message: '電波の届く場所でもう一度お試しください。' },
+    unreachable: {
+      title: 'サーバーに接続できません',
+      message: '通信状況を確認して、もう一度お試しください。',
+    },
+    server: {
+      title: 'サーバーで問題が発生しました',
+      message: 'しばらくしてからもう一度お試しください。',
+    },
+    sessionExpired: {
+      title: 'ログインの有効期限が切れました',
+      message: '設定からもう一度ログインしてください。',
+    },
+    forbidden: { title: '権限がありません', message: 'このアカウントでは表示や変更ができません。' },
+    notFound: { title: '見つかりませんでした', message: '削除された可能性があります。' },
+    tooLarge: { title: 'サイズが大きすぎます', message: '小さいファイルでお試しください。' },
+    rateLimited: {
+      title: '試行回数が多すぎます',
+      message: '少し待ってからもう一度お試しください。',
+    },
+    unknown: { title: '問題が発生しました', message: 'もう一度お試しください。' },
+  },
+};

@@ -1,0 +1,27 @@
+import * as gpx from '../features/gpx/locales';
+import * as map from '../features/map/locales';
+import * as onboarding from '../features/onboarding/locales';
+import * as permissions from '../features/permissions/locales';
+import * as records from '../features/records/locales';
+import * as settings from '../features/settings/locales';
+import * as common from './locales';
+
+/** Each i18next namespace with its `en`, `ko` and `ja` messages. */
+export const localesByNamespace = {
+  common,
+  gpx,
+  map,
+  onboarding,
+  permissions,
+  records,
+  settings,
+};
+
+type LocalesByNamespace = typeof localesByNamespace;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Namespace in keyof LocalesByNamespace]: LocalesByNamespace[Namespace]['en'] };
+  }
+}

@@ -1,0 +1,45 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProfileHeader } from '../features/settings/ProfileHeader';
+import { ListRow, spacing } from '../ui';
+
+/** Each entry opens a screen of the root stack. */
+const DRAWER_ENTRIES = [
+  { routeName: 'Settings', labelKey: 'navigation.settings', icon: Settings },
+] as const;
+
+export function DrawerContent({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isClosed = useDrawerStatus() === 'closed';
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <View aria-hidden={isClosed}>
+        <ProfileHeader />
+        <View style={styles.entries}>
+          {DRAWER_ENTRIES.map(({ routeName, labelKey, icon }) => (
+            <ListRow
+              key={routeName}
+              title={t(labelKey)}
+              icon={icon}
+              onPress={() => {
+                onClose();
+                navigation.navigate(routeName);
+              }}
+            />
+          ))}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  entries: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

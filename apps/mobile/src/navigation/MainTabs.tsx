@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMemo, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
+      tabBar={(tabBarProps) => (
+        <TabBar {...tabBarProps}>
+          <ExpiredSessionBar />
+        </TabBar>
+      )}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** The tab bar covers the bottom inset, so a tab's screen has none. */
+function TabSafeArea({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const tabInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={tabInsets}>{children}</SafeAreaInsetsContext>;
+}

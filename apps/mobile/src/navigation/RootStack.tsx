@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DisplayNameScreen } from '../features/onboarding/DisplayNameScreen';
+import { getOnboardingStep } from '../features/onboarding/onboarding-step';
+import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScreen';
+import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
+import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
+import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { useSession } from '../features/session/use-session';
+import { DataCreditsScreen } from '../features/settings/DataCreditsScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { MainDrawer } from './MainDrawer';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const accountScreens = (
+  <>
+    <Stack.Screen name="Main" component={MainDrawer} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
+  </>
+);
+
+/** The session selects the routes that exist, so no screen navigates after a sign-in or sign-out. */
+export function RootStack() {
+  const session = useSession();
+  const step = getOnboardingStep(session);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {step === 'signIn' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {step === 'displayName' && <Stack.Screen name="DisplayName" component={DisplayNameScreen} />}
+      {step === 'permissions' && (
+        <Stack.Screen name="PermissionSetup" component={PermissionSetupScreen} />
+      )}
+      {step === 'complete' && accountScreens}
+      {(session === null || session.isExpired) && (
+        <>
+          <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  createNativeStackNavigator,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Map: undefined;
+  Records: undefined;
+  Hike: undefined;
+};
+
+export type DrawerParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string; resendAtMs: number };
+  DisplayName: undefined;
+  PermissionSetup: undefined;
+  Main: NavigatorScreenParams<DrawerParamList> | undefined;
+  Settings: undefined;
+  DataCredits: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+type TypedRootNavigator = ReturnType<typeof createNativeStackNavigator<RootStackParamList>>;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+  interface RootNavigator extends TypedRootNavigator {}
+}

@@ -1,0 +1,45 @@
+import { openAccountDatabase } from '../database/open-account-database';
+import { createRecordServices } from '../features/records/record-services';
+import { startProfileSync } from '../features/session/profile-sync';
+import { createSessionApi } from '../features/session/session-api';
+import { Outbox } from '../sync/outbox';
+import type { DeviceRuntime } from './app-runtime';
+import { subscribeToSyncTriggers } from './sync-triggers';
+
+export type AccountRuntime = ReturnType<typeof createAccountRuntime>;
+
+/** Builds and starts the objects of one account. They run until that account signs out. */
+export function createAccountRuntime(device: DeviceRuntime, userId: string) {
+  const { services, session, preferences } = device;
+  const api = createSessionApi(services, session, userId);
+  const database = openAccountDatabase(userId, services.createDatabaseAdapter);
+  const outbox = new Outbox({ ...services, database });
+  const records = createRecordServices({ ...device, userId, api, database, outbox });
+  const profileSync = startProfileSync({ ...services, api, session, preferences });
+
+  function resumeSync(): void {
+    void outbox.resume();
+    void records.sync.synchronize();
+    void profileSync.syncProfile();
+  }
+
+  outbox.start();
+  const stopFunctions = [
+    subscribeToSyncTriggers(session, resumeSync),
+    records.start(),
+    profileSync.stop,
+    () => outbox.stop(),
+  ];
+
+  return {
+    userId,
+    /** Sends only this account's token, even for a request that starts after its sign-out. */
+    api,
+    database,
+    outbox,
+    records,
+    stop() {
+      for (const stop of stopFunctions) stop();
+    },
+  };
+}

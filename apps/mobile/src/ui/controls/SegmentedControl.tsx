@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Text } from '../content/Text';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text variant="control" color={isSelected ? 'text' : 'textSecondary'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+  touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
+}));

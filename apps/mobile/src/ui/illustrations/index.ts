@@ -1,0 +1,3 @@
+export * from './panoramas';
+export { RidgeIllustration } from './RidgeIllustration';
+export * from './vignettes';

@@ -1,0 +1,121 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { SheetHandle } from './SheetHandle';
+
+export type MapSheetHandle = BottomSheet;
+
+interface MapSheetProps {
+  ref?: RefObject<MapSheetHandle | null>;
+  children: ReactNode;
+  /** Ascending heights: points, or percentages of the space below the FloatingHeader. */
+  snapPoints?: (number | string)[];
+  /** Adds a snap point at the height of the content. Defaults to true without `snapPoints`. */
+  fitsContent?: boolean;
+  initialIndex?: number;
+  /** Map controls that follow the top edge. They are hidden when they would reach the header. */
+  accessory?: ReactNode;
+  /** Set it when an ActionBar below the sheet's parent covers the bottom inset. */
+  hasFooter?: boolean;
+  /** When false, `children` supply their own bottom-sheet scrollable and margins. */
+  isScrollable?: boolean;
+  /** Called with the height of the sheet each time it stops at a snap point. */
+  onHeightChange?: (height: number) => void;
+}
+
+/** A draggable sheet. Render it after the map, in a parent that they both fill. */
+export function MapSheet({
+  ref,
+  children,
+  snapPoints,
+  fitsContent = snapPoints === undefined,
+  initialIndex = 0,
+  accessory,
+  hasFooter,
+  isScrollable = true,
+  onHeightChange,
+}: MapSheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const topInset = insets.top + sizes.header;
+  const paddingBottom = spacing.lg + (hasFooter ? 0 : insets.bottom);
+  const parentHeight = useRef(0);
+  const sheetTop = useSharedValue(0);
+  const accessoryHeight = useSharedValue(0);
+  const accessoryStyle = useAnimatedStyle(() => {
+    const top = sheetTop.value - accessoryHeight.value;
+    // Without room above the sheet, the accessory moves behind it.
+    return top < topInset
+      ? { opacity: 0, transform: [{ translateY: sheetTop.value }] }
+      : { opacity: 1, transform: [{ translateY: top }] };
+  });
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => (parentHeight.current = nativeEvent.layout.height)}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      <Animated.View
+        onLayout={({ nativeEvent }) => accessoryHeight.set(nativeEvent.layout.height)}
+        pointerEvents="box-none"
+        style={[styles.accessory, accessoryStyle]}
+      >
+        {accessory}
+      </Animated.View>
+      <BottomSheet
+        ref={ref}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={initialIndex}
+        snapPoints={snapPoints}
+        enableDynamicSizing={fitsContent}
+        topInset={topInset}
+        animatedPosition={sheetTop}
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        onChange={(_index, position) =>
+          onHeightChange?.(parentHeight.current - topInset - position)
+        }
+      >
+        {isScrollable ? (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom }]}>{children}</View>
+          </BottomSheetScrollView>
+        ) : (
+          children
+        )}
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { overflow: 'hidden', pointerEvents: 'box-none' },
+  accessory: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: shadows.sheet,
+    pointerEvents: 'none',
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+}));

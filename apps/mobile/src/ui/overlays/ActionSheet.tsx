@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { ListRow } from '../content/ListRow';
+import type { Action } from '../controls/Button';
+import { ModalSheet } from './ModalSheet';
+
+export interface SheetAction extends Action {
+  description?: string;
+  isDestructive?: boolean;
+}
+
+export interface ActionSheetOptions {
+  title: string;
+  actions: readonly SheetAction[];
+}
+
+export function ActionSheet({
+  title,
+  actions,
+  onClose,
+}: ActionSheetOptions & { onClose: () => void }) {
+  return (
+    <ModalSheet isOpen title={title} onClose={onClose}>
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            color={action.isDestructive ? 'danger' : 'text'}
+            hasChevron={false}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </ModalSheet>
+  );
+}

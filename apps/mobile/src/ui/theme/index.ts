@@ -1,0 +1,2 @@
+export * from './theme-context';
+export * from './tokens';
