@@ -1,6 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { LatLon } from '../geo';
-import { MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS } from '../time';
 
 /** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
 export interface LocalDateParts {
@@ -76,4 +76,12 @@ export function getLocalDateParts(timeMs: number, timeZone: string): LocalDatePa
 /** Returns the calendar date in `timeZone` as YYYY-MM-DD. */
 export function getLocalDate(timeMs: number, timeZone: string): string {
   return getWallClockDate(timeMs, timeZone).toISOString().slice(0, 10);
+}
+
+/** Returns the instant at which clocks in `timeZone` show `hour` (0 to 24) on `date` (YYYY-MM-DD). */
+export function toTimeMs(date: string, hour: number, timeZone: string): number {
+  const wallClockMs = Date.parse(date) + hour * HOUR_MS;
+  // The second lookup corrects the offset when a daylight saving change falls between the two.
+  const estimateMs = wallClockMs - getUtcOffsetMin(wallClockMs, timeZone) * MINUTE_MS;
+  return wallClockMs - getUtcOffsetMin(estimateMs, timeZone) * MINUTE_MS;
 }

@@ -1,0 +1,4 @@
+export * from './fire-outlook';
+export * from './forecast';
+export * from './summarize-days';
+export * from './weather-steps';

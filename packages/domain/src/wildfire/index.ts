@@ -1,0 +1,2 @@
+export * from './fire-risk';
+export * from './moisture-codes';
