@@ -15,3 +15,9 @@ export function createSeededRandom(seed: number): () => number {
 export function createSeededNoise(seed: number): Noise {
   return createNoise2D(createSeededRandom(seed));
 }
+
+/** Returns a value in [0, 1) that is unrelated to those of the neighboring integer points. */
+export function hashPoint(x: number, y: number): number {
+  const mixed = Math.imul(x, 374761393) + Math.imul(y, 668265263);
+  return (Math.imul(mixed ^ (mixed >>> 13), 1274126177) >>> 0) / 2 ** 32;
+}

@@ -1,0 +1,19 @@
+import { getElevationGridEndpoint } from '@hiking/api/terrain';
+import { METERS_PER_DEGREE } from '@hiking/domain/geo';
+import { encodeGrid } from '@hiking/terrain/grid';
+import type { FastifyInstance } from 'fastify';
+import { registerRawEndpoint } from '../../http/register-endpoint';
+import type { ElevationReader } from './elevation-reader';
+import { sendPublicBytes } from './send-public-bytes';
+
+/** Alignment to the stored lattice adds up to three samples, for at most 512 a side. */
+const MAX_GRID_INTERVAL_COUNT = 509;
+
+export function registerElevationRoutes(app: FastifyInstance, reader: ElevationReader): void {
+  registerRawEndpoint(app, getElevationGridEndpoint, async ({ query: bounds }, reply) => {
+    const spanDeg = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
+    const minSpacingM = (spanDeg * METERS_PER_DEGREE) / MAX_GRID_INTERVAL_COUNT;
+    const grid = await reader.loadGrid(bounds, minSpacingM);
+    return sendPublicBytes(reply, 'application/octet-stream', grid && encodeGrid(grid));
+  });
+}

@@ -1,0 +1,113 @@
+import type { ReliefSize } from '@hiking/api/terrain';
+import {
+  computeBounds,
+  computeDistanceM,
+  getBoundsAround,
+  getBoundsCenter,
+  type LatLon,
+} from '@hiking/domain/geo';
+import {
+  chooseMountainView,
+  chooseRouteView,
+  createGridSampler,
+  MOUNTAIN_SURVEY_RADIUS_M,
+  toGroundPoint,
+  type ImageSize,
+} from '@hiking/terrain/camera';
+import { sampleElevation } from '@hiking/terrain/grid';
+import type { RouteRun } from '@hiking/terrain/route';
+import type { LayerSource } from '@hiking/terrain/scene';
+import type { Season } from '@hiking/terrain/season';
+import type { ElevationReader } from '../elevation/elevation-reader';
+import type { ReliefTask } from './relief.worker';
+
+const MOUNTAIN_IMAGE_SIZES: Record<ReliefSize, ImageSize> = {
+  card: { width: 660, height: 440 },
+  hero: { width: 1170, height: 780 },
+};
+const ROUTE_IMAGE_SIZE: ImageSize = { width: 1170, height: 960 };
+
+const MAX_ROUTE_RADIUS_M = 40_000;
+/** Nearer to a pole, a scene would span too many degrees of longitude. */
+const MAX_ABSOLUTE_LAT = 80;
+const SURVEY_SIDE_LENGTH = 400;
+/** From the left and slightly behind the camera, which models ridges best. */
+const SUN_OFFSET_DEG = -105;
+
+/** Radii are in camera distances, and side lengths in image widths. */
+const LAYER_SCALES = [
+  { radius: 0.66, sideLength: 0.9 },
+  { radius: 2.2, sideLength: 0.5 },
+  { radius: 8, sideLength: 0.4 },
+];
+
+async function loadGridAround(
+  reader: ElevationReader,
+  origin: LatLon,
+  radiusM: number,
+  sideLength: number,
+) {
+  if (Math.abs(origin.lat) > MAX_ABSOLUTE_LAT) return null;
+  return reader.loadGrid(getBoundsAround(origin, radiusM), (1.5 * radiusM) / sideLength);
+}
+
+async function loadTask(
+  reader: ElevationReader,
+  origin: LatLon,
+  season: Season,
+  picture: Omit<ReliefTask, 'source'>,
+): Promise<ReliefTask | null> {
+  const { view, size } = picture;
+  const layers: LayerSource[] = [];
+  for (const scale of LAYER_SCALES) {
+    const radiusM = scale.radius * view.distanceM;
+    const sideLength = Math.round(scale.sideLength * size.width);
+    const grid = await loadGridAround(reader, origin, radiusM, sideLength);
+    if (grid === null) return null;
+    layers.push({ grid, radiusM, sideLength });
+  }
+  const sunAzimuthDeg = view.camera.headingDeg + SUN_OFFSET_DEG;
+  return { ...picture, source: { origin, season, sunAzimuthDeg, layers } };
+}
+
+/** Returns null where the elevation data has no land at the summit. */
+export async function prepareMountainTask(
+  reader: ElevationReader,
+  summit: LatLon,
+  sizeName: ReliefSize,
+  season: Season,
+): Promise<ReliefTask | null> {
+  const [summitElevationM] = await reader.sampleElevations([summit]);
+  if (!summitElevationM || summitElevationM < 0) return null;
+  const grid = await loadGridAround(reader, summit, MOUNTAIN_SURVEY_RADIUS_M, SURVEY_SIDE_LENGTH);
+  if (grid === null) return null;
+
+  const size = MOUNTAIN_IMAGE_SIZES[sizeName];
+  const view = chooseMountainView(summitElevationM, createGridSampler(grid, summit), size);
+  return loadTask(reader, summit, season, { view, size, runs: [] });
+}
+
+/** Returns null where part of the route has no elevation, or it exceeds MAX_ROUTE_RADIUS_M. */
+export async function prepareRouteTask(
+  reader: ElevationReader,
+  runs: readonly RouteRun[],
+  season: Season,
+): Promise<ReliefTask | null> {
+  // A drive home must not shrink the hike to a dot.
+  const walkedRuns = runs.filter((run) => run.style !== 'excluded');
+  const positions = (walkedRuns.length > 0 ? walkedRuns : runs).flatMap((run) => run.positions);
+  const bounds = computeBounds(positions);
+  if (bounds === null) return null;
+  const origin = getBoundsCenter(bounds);
+  const radiusM = Math.max(...positions.map((position) => computeDistanceM(origin, position)));
+  if (radiusM > MAX_ROUTE_RADIUS_M) return null;
+
+  const grid = await loadGridAround(reader, origin, 3 * radiusM + 2500, SURVEY_SIDE_LENGTH);
+  if (grid === null || positions.some((position) => sampleElevation(grid, position) === null))
+    return null;
+
+  const sampleGround = createGridSampler(grid, origin);
+  const points = positions.map((position) => toGroundPoint(position, origin, sampleGround));
+  const view = chooseRouteView(points, sampleGround, ROUTE_IMAGE_SIZE);
+  return loadTask(reader, origin, season, { view, size: ROUTE_IMAGE_SIZE, runs });
+}

@@ -1,0 +1,64 @@
+import path from 'node:path';
+import { ApiError } from '@hiking/api/errors';
+import type { ReliefSize } from '@hiking/api/terrain';
+import type { RouteRun } from '@hiking/terrain/route';
+import type { Season } from '@hiking/terrain/season';
+import { createWorkerPool } from '../../workers/worker-pool';
+import { findMountain, getCatalogInfo } from '../catalog/repository';
+import { createImageCache } from '../tiles/image-cache';
+import { createRenderQueue } from '../tiles/render-queue';
+import type { RenderingDependencies } from '../tiles/service';
+import { prepareMountainTask, prepareRouteTask } from './relief-task';
+import type { ReliefTask } from './relief.worker';
+
+/** Part of every cache key. Increment it with any change to how an image looks. */
+const RELIEF_STYLE_VERSION = 1;
+const MAX_CACHE_BYTES = 1024 ** 3;
+const THREAD_COUNT = 2;
+
+/** Each image is a JPEG, or null where there is no elevation. */
+export interface ReliefService {
+  getMountainImage(
+    mountainId: string,
+    size: ReliefSize,
+    season: Season,
+  ): Promise<Uint8Array | null>;
+  renderRouteImage(runs: readonly RouteRun[], season: Season): Promise<Uint8Array | null>;
+  close(): Promise<void>;
+}
+
+export function createReliefService(dependencies: RenderingDependencies): ReliefService {
+  const { config, database, elevationReader, logger } = dependencies;
+  const pool = createWorkerPool<ReliefTask, Uint8Array>(
+    new URL('./relief.worker', import.meta.url),
+    { maxThreadCount: THREAD_COUNT },
+  );
+  const enqueueRender = createRenderQueue({ concurrency: THREAD_COUNT, maxPendingCount: 100 });
+  const cache = createImageCache({
+    directory: path.join(config.storageDirectory, 'cache', 'relief'),
+    maxByteCount: MAX_CACHE_BYTES,
+    logger,
+  });
+
+  function renderImage(prepareTask: () => Promise<ReliefTask | null>) {
+    return enqueueRender(async () => {
+      const task = await prepareTask();
+      return task && pool.runTask(task);
+    });
+  }
+
+  return {
+    async getMountainImage(mountainId, size, season) {
+      const { version } = await getCatalogInfo(database);
+      const key = [RELIEF_STYLE_VERSION, version, mountainId, size, season].join('/');
+      return cache.getImage(key, async () => {
+        const mountain = await findMountain(database, mountainId);
+        if (!mountain) throw new ApiError('notFound', `mountainId ${mountainId} does not exist`);
+        return renderImage(() => prepareMountainTask(elevationReader, mountain, size, season));
+      });
+    },
+    renderRouteImage: (runs, season) =>
+      renderImage(() => prepareRouteTask(elevationReader, runs, season)),
+    close: () => pool.close(),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './camera';
+export * from './mountain-view';
+export * from './route-view';
+export * from './scene-point';

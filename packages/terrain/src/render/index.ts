@@ -1,0 +1,3 @@
+export * from './frame';
+export * from './ray-caster';
+export * from './route-projection';

@@ -1,0 +1,3 @@
+export * from './color';
+export * from './light';
+export * from './topographic-relief';
