@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native/pure';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { runCleanups } from '../cleanup';
 import { removeTemporaryDirectories } from '../temporary-directory';
 
 // The preset resolves `.native.js` first; this selects WatermelonDB's own better-sqlite3 driver.
@@ -20,4 +21,5 @@ if (expect.getState().testPath.endsWith('.tsx')) {
   configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 }
 
+afterEach(runCleanups);
 afterAll(removeTemporaryDirectories);
