@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerRecordRoutes } from './features/records/routes';
 import { registerUserRoutes } from './features/users/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
 import { registerAuthentication } from './http/authentication';
@@ -32,6 +33,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerWeatherRoutes(app, services.weather);
   registerCatalogRoutes(app, database);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
+  registerRecordRoutes(app, database, services.records);
 
   return { app, services, routes };
 }

@@ -19,5 +19,6 @@ export function createJobHandlers(services: Services): JobHandler[] {
       await services.weather.deleteExpiredForecasts();
       await services.mediaStore.deleteInterruptedUploads();
     }),
+    services.recordRecalculationHandler,
   ];
 }

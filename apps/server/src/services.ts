@@ -5,6 +5,9 @@ import { createSessionService } from './features/auth/session-service';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
 import { createWeatherService } from './features/weather/service';
+import { createRecalculationHandler } from './features/records/recalculation-job';
+import { RecordService } from './features/records/service';
+import { updateTrailPopularity } from './features/records/trail-popularity';
 import type { Logger } from './http/logging';
 
 export type Services = ReturnType<typeof createServices>;
@@ -16,12 +19,17 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const weather = createWeatherService({ ...dependencies, attemptLimiter });
   const mediaStore = createMediaStore(dependencies);
   const mediaSigner = createMediaSigner(dependencies);
+  // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
+  const recordListeners = [updateTrailPopularity];
+  const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
 
   return {
     attemptLimiter,
     emailSignIn,
     mediaSigner,
     mediaStore,
+    recordRecalculationHandler: createRecalculationHandler({ ...dependencies, records }),
+    records,
     sessions,
     weather,
   };

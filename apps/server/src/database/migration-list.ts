@@ -3,6 +3,7 @@ import * as users from './migrations/0001-users';
 import * as auth from './migrations/0002-auth';
 import * as media from './migrations/0003-media';
 import * as catalog from './migrations/0004-catalog';
+import * as records from './migrations/0005-records';
 import * as elevation from './migrations/0006-elevation';
 import * as weather from './migrations/0007-weather';
 
@@ -12,6 +13,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0002-auth': auth,
   '0003-media': media,
   '0004-catalog': catalog,
+  '0005-records': records,
   '0006-elevation': elevation,
   '0007-weather': weather,
 };

@@ -3,6 +3,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
+import type { RecordTables } from '../features/records/tables';
 import type { UserTables } from '../features/users/tables';
 import type { WeatherTables } from '../features/weather/tables';
 
@@ -11,5 +12,6 @@ export type Tables = AttemptTables &
   CatalogTables &
   ElevationTables &
   MediaTables &
+  RecordTables &
   UserTables &
   WeatherTables;
