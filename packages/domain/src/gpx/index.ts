@@ -1,0 +1,3 @@
+export * from './gpx-error';
+export * from './parse-gpx';
+export * from './write-gpx';
