@@ -2,9 +2,12 @@ import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
+import { registerElevationRoutes } from './features/elevation/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerRecordRoutes } from './features/records/routes';
+import { registerReliefRoutes } from './features/relief/routes';
+import { registerTileRoutes } from './features/tiles/routes';
 import { registerUserRoutes } from './features/users/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
 import { registerAuthentication } from './http/authentication';
@@ -32,6 +35,9 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerUserRoutes(app, database);
   registerWeatherRoutes(app, services.weather);
   registerCatalogRoutes(app, database);
+  registerElevationRoutes(app, services.elevationReader);
+  registerTileRoutes(app, services.tiles);
+  registerReliefRoutes(app, services.relief);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
   registerRecordRoutes(app, database, services.records);
 

@@ -2,8 +2,11 @@ import type { Dependencies } from './dependencies';
 import { createAttemptLimiter } from './features/attempts/attempt-limiter';
 import { createEmailSignInService } from './features/auth/email-sign-in-service';
 import { createSessionService } from './features/auth/session-service';
+import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
+import { createReliefService } from './features/relief/service';
+import { createTileService } from './features/tiles/service';
 import { createWeatherService } from './features/weather/service';
 import { createRecalculationHandler } from './features/records/recalculation-job';
 import { RecordService } from './features/records/service';
@@ -22,15 +25,21 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
   const recordListeners = [updateTrailPopularity];
   const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
+  const elevationReader = createElevationReader(dependencies.database);
+  const tiles = createTileService({ ...dependencies, elevationReader });
+  const relief = createReliefService({ ...dependencies, elevationReader });
 
   return {
     attemptLimiter,
+    elevationReader,
     emailSignIn,
     mediaSigner,
     mediaStore,
     recordRecalculationHandler: createRecalculationHandler({ ...dependencies, records }),
     records,
+    relief,
     sessions,
+    tiles,
     weather,
   };
 }
