@@ -44,9 +44,15 @@ export function createQuantityFormatter(language: Language, units: UnitSystem) {
   }
 
   /** "1.4 km/h" or "0.9 mph" */
-  function formatSpeed(speedMps: number): string {
-    const speed = formatNumber((speedMps * SECONDS_PER_HOUR) / long.lengthM, 1);
+  function formatSpeed(speedMps: number, fractionDigits = 1): string {
+    const speed = formatNumber((speedMps * SECONDS_PER_HOUR) / long.lengthM, fractionDigits);
     return `${speed} ${isMetric ? 'km/h' : 'mph'}`;
+  }
+
+  /** "18 km/h" or "11 mph", and "5 m/s" in Korean and Japanese, whose forecasts use that unit. */
+  function formatWindSpeed(speedMps: number): string {
+    if (isMetric && language !== 'en') return `${formatNumber(speedMps)} m/s`;
+    return formatSpeed(speedMps, 0);
   }
 
   /** "14°", in Celsius or Fahrenheit */
@@ -73,6 +79,7 @@ export function createQuantityFormatter(language: Language, units: UnitSystem) {
     formatLongDistance,
     formatDistance,
     formatSpeed,
+    formatWindSpeed,
     formatTemperature,
     formatRain,
     formatByteCount,

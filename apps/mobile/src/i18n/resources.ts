@@ -4,6 +4,7 @@ import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as records from '../features/records/locales';
 import * as settings from '../features/settings/locales';
+import * as weather from '../features/weather/locales';
 import * as common from './locales';
 
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
@@ -15,6 +16,7 @@ export const localesByNamespace = {
   permissions,
   records,
   settings,
+  weather,
 };
 
 type LocalesByNamespace = typeof localesByNamespace;

@@ -19,7 +19,8 @@ import {
 
 export interface NoticeProps {
   icon: IconComponent;
-  message: string;
+  /** A string, or inline Text elements. */
+  message: ReactNode;
   title?: string;
   /** Further content below the message. */
   children?: ReactNode;

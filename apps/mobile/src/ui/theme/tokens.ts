@@ -38,6 +38,8 @@ const lightColors = {
   warningSurface: '#FFF0D4',
   success: '#1E7245',
   successSurface: '#DFF2E5',
+  weatherSun: '#C47F00',
+  weatherCloud: '#4F86B0',
   backdrop: 'rgba(15, 21, 18, 0.45)',
 };
 
@@ -64,6 +66,8 @@ const darkColors: Record<ColorName, string> = {
   warningSurface: '#382B10',
   success: '#6FD79A',
   successSurface: '#173226',
+  weatherSun: '#FFC966',
+  weatherCloud: '#8DBCE0',
   backdrop: 'rgba(0, 0, 0, 0.64)',
 };
 
