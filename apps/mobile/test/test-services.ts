@@ -36,6 +36,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     createUuid: () => randomUUID(),
     createDatabaseAdapter: createSqliteAdapterFactory(),
     loadCatalogBundle: () => null,
+    loadLocalityTable: async () => ({}),
     backgroundTask: new FakeBackgroundTask(),
     deviceInfo: new FakeDeviceInfo(),
     documentPicker: new FakeDocumentPicker(),

@@ -4,7 +4,7 @@ import type { LatLon } from '@hiking/domain/geo';
 export interface ExternalApps {
   openWebPage(url: string): Promise<void>;
   openDirections(destination: LatLon, label: string): Promise<void>;
-  /** Shows the number in the phone app; the user starts the call. */
+  /** Shows the number; the user starts the call. Only Android can open an empty dialer. */
   openDialer(phoneNumber: string): Promise<void>;
   /** Shows a draft in the messaging app; without `phoneNumber`, the user picks the recipient. */
   openSms(message: { phoneNumber?: string; body: string }): Promise<void>;

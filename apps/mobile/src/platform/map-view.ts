@@ -24,6 +24,7 @@ export interface MapTileOverlay {
   urlTemplate: string;
   /** Tiles are read from and written to `<cacheDirectory>/{z}/{x}/{y}`. */
   cacheDirectory: string;
+  /** Android also requests lower zooms, so the source must answer them with a blank tile. */
   minZoom: number;
   /** Above this zoom, tiles are upscaled instead of requested. */
   maxNativeZoom: number;
@@ -70,9 +71,11 @@ export interface MapViewProps {
   tileOverlay: MapTileOverlay | null;
   polylines: readonly MapPolyline[];
   markers: readonly MapMarker[];
+  /** The height that overlays cover at the bottom; the base map's logo is drawn above it. */
+  logoInsetBottom?: number;
   /** The handle works only after this call, which never comes when the native map fails. */
   onReady?: () => void;
-  /** Called when the map becomes ready and each time the camera stops. */
+  /** Called when the map becomes ready, for the target of a handle call, and when the camera stops. */
   onViewportChange?: (viewport: MapViewport) => void;
   /** Called when the user drags the map. */
   onPan?: () => void;

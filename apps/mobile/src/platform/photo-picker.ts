@@ -27,6 +27,6 @@ export class PhotoError extends Error {
 export interface PhotoPicker {
   /** Needs no permission. Resolves with [] when the user cancels. */
   pickPhotos(options: PhotoOptions & { maxCount: number }): Promise<Photo[]>;
-  /** Needs the `camera` permission. Resolves with null when the user cancels. */
+  /** Requests the `camera` permission. Resolves with null when the user cancels. */
   takePhoto(options?: PhotoOptions): Promise<Photo | null>;
 }

@@ -1,5 +1,6 @@
 import type { FetchFunction } from '@hiking/api/client';
 import type { CatalogBundle } from '@hiking/domain/catalog';
+import type { LocalityTable } from '@hiking/domain/locality';
 import type { Clock } from '@hiking/domain/time';
 import type { BackgroundTask } from './background-task';
 import type { CameraView } from './camera-view';
@@ -28,6 +29,7 @@ export interface Services {
   createDatabaseAdapter: DatabaseAdapterFactory;
   /** Returns the catalog that is built into the app, or null when there is none. */
   loadCatalogBundle: () => CatalogBundle | null;
+  loadLocalityTable: () => Promise<LocalityTable>;
   backgroundTask: BackgroundTask;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;

@@ -1,0 +1,95 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import type { FileEntry, FileSystem } from '../../platform/file-system';
+import { createUuid } from '../uuid';
+import { downloadToPath, uploadFile } from './file-transfer';
+import { toFileUri } from './file-uri';
+
+export const nativeFileSystem: FileSystem = {
+  documentDirectory: fs.DocumentDirectoryPath,
+  cacheDirectory: fs.CachesDirectoryPath,
+  exists: (path) => fs.exists(path),
+  readBytes: async (path) => toByteArray(await fs.readFile(path, 'base64')),
+  readText: (path) => fs.readFile(path, 'utf8'),
+  async writeBytes(path, bytes) {
+    await createParentDirectory(path);
+    await fs.writeFile(path, fromByteArray(bytes), 'base64');
+  },
+  async appendBytes(path, bytes) {
+    await createParentDirectory(path);
+    await fs.appendFile(path, fromByteArray(bytes), 'base64');
+  },
+  async writeText(path, text) {
+    await createParentDirectory(path);
+    await fs.writeFile(path, text, 'utf8');
+  },
+  async copyFile(sourcePath, destinationPath) {
+    await prepareDestination(sourcePath, destinationPath);
+    await fs.copyFile(sourcePath, destinationPath);
+  },
+  moveFile,
+  removePath,
+  listDirectory,
+  // The option applies to iOS; the Android manifest disables cloud backup for all files.
+  createNoBackupDirectory: (path) => fs.mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
+  getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
+  getFileUri: async (path) => toFileUri(path),
+  downloadFile,
+  async uploadFile(upload) {
+    // The request would report a missing file as a network error, which callers retry.
+    await getFileByteCount(upload.path);
+    return uploadFile(upload);
+  },
+};
+
+export function createTemporaryPath(extension: string): string {
+  return `${fs.CachesDirectoryPath}/${createUuid()}.${extension}`;
+}
+
+export async function getFileByteCount(path: string): Promise<number> {
+  return (await fs.stat(path)).size;
+}
+
+function createParentDirectory(path: string): Promise<void> {
+  return fs.mkdir(path.slice(0, path.lastIndexOf('/')));
+}
+
+async function prepareDestination(sourcePath: string, destinationPath: string): Promise<void> {
+  await createParentDirectory(destinationPath);
+  // Android replaces an existing destination, whereas iOS rejects it.
+  if (Platform.OS === 'ios' && (await fs.exists(sourcePath))) await removePath(destinationPath);
+}
+
+async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+  await prepareDestination(sourcePath, destinationPath);
+  await fs.moveFile(sourcePath, destinationPath);
+}
+
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) await fs.unlink(path);
+}
+
+async function listDirectory(path: string): Promise<FileEntry[]> {
+  const items = (await fs.exists(path)) ? await fs.readDir(path) : [];
+  return items.map((item) => ({
+    name: item.name,
+    // On iOS, item.path resolves the /var symbolic link and so does not start with `path`.
+    path: `${path}/${item.name}`,
+    byteCount: item.size,
+    isDirectory: item.isDirectory(),
+    modifiedAtMs: item.mtime?.getTime() ?? 0,
+  }));
+}
+
+async function downloadFile(url: string, path: string): Promise<{ byteCount: number }> {
+  const temporaryPath = createTemporaryPath('download');
+  try {
+    const byteCount = await downloadToPath(url, temporaryPath);
+    await moveFile(temporaryPath, path);
+    return { byteCount };
+  } catch (error) {
+    await removePath(temporaryPath);
+    throw error;
+  }
+}

@@ -1,0 +1,59 @@
+import type { Services } from '../platform/services';
+import { createNativeDatabaseAdapter } from './database-adapter';
+import { nativeDeviceInfo } from './device-info';
+import { nativeExternalApps } from './external-apps';
+import { NativeDocumentPicker } from './files/document-picker';
+import { nativeFileSystem } from './files/file-system';
+import { nativeShareSheet } from './files/share-sheet';
+import { nativeHaptics } from './haptics';
+import { nativeLocalNotifier } from './local-notifier';
+import { NativeBackgroundTask } from './location/background-task';
+import type { GeoidGrid } from './location/geoid';
+import { NativeLocationProvider } from './location/location-provider';
+import { NativeMapView } from './map/NativeMapView';
+import { createNativeNetworkMonitor } from './network-monitor';
+import { createNativePermissionService } from './permission-service';
+import { NativeCameraView } from './photos/NativeCameraView';
+import { createNativePhotoPicker } from './photos/photo-picker';
+import { nativeSecureStorage } from './secure-storage';
+import { createUuid } from './uuid';
+
+/** The settings and generated tables that are compiled into the bundle. */
+interface BuildInputs extends Pick<
+  Services,
+  'serverUrl' | 'loadCatalogBundle' | 'loadLocalityTable'
+> {
+  loadGeoidGrid: () => GeoidGrid;
+}
+
+/** Call once per process: the services subscribe to OS events and never unsubscribe. */
+export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInputs): Services {
+  const permissionService = createNativePermissionService();
+  const backgroundTask = new NativeBackgroundTask(permissionService);
+  return {
+    ...buildInputs,
+    clock: { getTimeMs: () => Date.now() },
+    fetch: (url, init) => fetch(url, init),
+    createUuid,
+    createDatabaseAdapter: createNativeDatabaseAdapter,
+    backgroundTask,
+    deviceInfo: nativeDeviceInfo,
+    documentPicker: new NativeDocumentPicker(),
+    externalApps: nativeExternalApps,
+    fileSystem: nativeFileSystem,
+    haptics: nativeHaptics,
+    localNotifier: nativeLocalNotifier,
+    locationProvider: new NativeLocationProvider({
+      permissionService,
+      isBackgroundTaskRunning: () => backgroundTask.isRunning(),
+      loadGeoidGrid,
+    }),
+    networkMonitor: createNativeNetworkMonitor(),
+    permissionService,
+    photoPicker: createNativePhotoPicker(permissionService),
+    secureStorage: nativeSecureStorage,
+    shareSheet: nativeShareSheet,
+    CameraView: NativeCameraView,
+    MapView: NativeMapView,
+  };
+}
