@@ -1,5 +1,5 @@
 /** A rise or a fall counts, in full, once it reaches this height. Smaller ones are noise. */
-const MIN_ELEVATION_CHANGE_M = 10;
+const MIN_ELEVATION_CHANGE_M = 8;
 
 export interface ElevationChange {
   gainM: number;
@@ -17,12 +17,18 @@ export const NO_ELEVATION_CHANGE: ElevationChange = {
   direction: 0,
 };
 
-export function addElevation(change: ElevationChange, elevM: number | null): ElevationChange {
+/** `noiseM` raises the height from which a change counts. */
+export function addElevation(
+  change: ElevationChange,
+  elevM: number | null,
+  noiseM = 0,
+): ElevationChange {
   if (elevM === null) return change;
   if (change.extremeM === null) return { ...change, extremeM: elevM };
   const deltaM = elevM - change.extremeM;
   const direction = Math.sign(deltaM);
-  if (direction !== change.direction && Math.abs(deltaM) < MIN_ELEVATION_CHANGE_M) return change;
+  const minChangeM = Math.max(MIN_ELEVATION_CHANGE_M, noiseM);
+  if (direction !== change.direction && Math.abs(deltaM) < minChangeM) return change;
   return {
     gainM: change.gainM + Math.max(0, deltaM),
     lossM: change.lossM + Math.max(0, -deltaM),

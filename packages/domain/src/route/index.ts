@@ -1,5 +1,6 @@
 export * from './arrival';
 export * from './progress';
 export { projectOntoRoute, type RouteProjection } from './projection';
+export * from './return-route';
 export { createRoute, getPointAtDistance, type Route } from './route';
 export * from './simplify';

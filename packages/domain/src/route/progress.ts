@@ -113,7 +113,8 @@ export function matchRouteProgress(
 
 export interface RouteRemainder {
   distanceM: number;
-  climbM: number;
+  /** Null for a route without elevation. */
+  climbM: number | null;
 }
 
 /** Returns what is left of the route in the hiker's direction. */
@@ -122,6 +123,9 @@ export function computeRouteRemainder(
   { alongM, isReversed }: Pick<RouteProgress, 'alongM' | 'isReversed'>,
 ): RouteRemainder {
   const vertex = getVertexAtDistance(route, alongM);
-  if (isReversed) return { distanceM: alongM, climbM: vertex.lossM };
-  return { distanceM: route.lengthM - alongM, climbM: route.vertices.at(-1)!.gainM - vertex.gainM };
+  const climbM = isReversed ? vertex.lossM : route.vertices.at(-1)!.gainM - vertex.gainM;
+  return {
+    distanceM: isReversed ? alongM : route.lengthM - alongM,
+    climbM: route.hasElevation ? climbM : null,
+  };
 }

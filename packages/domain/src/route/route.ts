@@ -16,6 +16,7 @@ export interface Route {
   /** At least two. */
   vertices: readonly RouteVertex[];
   lengthM: number;
+  hasElevation: boolean;
   /** The bounding boxes of the segments, in degrees. */
   segmentTree: Flatbush;
 }
@@ -61,7 +62,8 @@ export function createRoute(polyline: readonly PolylinePoint[]): Route {
     );
   }
   segmentTree.finish();
-  return { vertices, lengthM: vertices.at(-1)!.alongM, segmentTree };
+  const hasElevation = vertices.some((vertex) => vertex.elevM !== null);
+  return { vertices, lengthM: vertices.at(-1)!.alongM, hasElevation, segmentTree };
 }
 
 function findSegmentIndex({ vertices }: Route, alongM: number): number {

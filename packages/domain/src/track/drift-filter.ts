@@ -11,8 +11,11 @@ const CLUSTER_RADIUS_PER_ACCURACY = 2;
 /** A cluster that lasts longer is a rest, and its fixes are no longer kept. */
 const MAX_MOVING_CLUSTER_MS = 10 * MINUTE_MS;
 
-/** Turns made more slowly than this inside a cluster are drift. */
-const MAX_DRIFT_SPEED_MPS = 0.18;
+/** Small, frequent turns count only at a pace that drift does not reach. */
+const PACE_LEVELS = [
+  { minSpeedMps: 0.45, maxTurnIntervalSec: 45 },
+  { minSpeedMps: 0.18, maxTurnIntervalSec: Infinity },
+];
 
 /** Slower progress than this is a rest. */
 export const MIN_MOVING_SPEED_MPS = 0.08;
@@ -21,8 +24,7 @@ export const MIN_MOVING_SPEED_MPS = 0.08;
 const MIN_JITTER_FIX_COUNT = 5;
 
 const MIN_TOLERANCE_M = 1;
-const MAX_TOLERANCE_PER_RADIUS = 0.85;
-const TOLERANCE_PER_DRIFT = 1.5;
+const DRIFT_PER_JITTER = 1.5;
 
 function getDurationSec(fixes: readonly Fix[]): number {
   return (fixes.at(-1)!.t - fixes[0]!.t) / SECOND_MS;
@@ -45,13 +47,18 @@ function computeJitterM(fixes: readonly Fix[]): number {
   return computeMedian(residualsM);
 }
 
-/** Returns the ends of a cluster and the turns in it that drift cannot explain. */
-function findCorners(fixes: readonly Fix[], radiusM: number): readonly Fix[] {
-  if (fixes.length < MIN_JITTER_FIX_COUNT) return fixes;
-  // Drift is a random walk: it grows with the square root of the number of fixes.
-  const driftM = computeJitterM(fixes) * Math.sqrt(fixes.length);
-  const toleranceM = Math.min(TOLERANCE_PER_DRIFT * driftM, MAX_TOLERANCE_PER_RADIUS * radiusM);
-  return simplifyPositions(fixes, Math.max(MIN_TOLERANCE_M, toleranceM));
+/** Returns the ends of a cluster and the turns that drift cannot explain, or null for a halt. */
+function findCorners(fixes: readonly Fix[], radiusM: number): Fix[] | null {
+  const durationSec = getDurationSec(fixes);
+  const jitterM = fixes.length < MIN_JITTER_FIX_COUNT ? 0 : computeJitterM(fixes);
+  for (const { minSpeedMps, maxTurnIntervalSec } of PACE_LEVELS) {
+    // Drift is a random walk: it grows with the square root of the fix count between two turns.
+    const fixCount = fixes.length * Math.min(1, maxTurnIntervalSec / durationSec);
+    const driftM = Math.min(DRIFT_PER_JITTER * jitterM * Math.sqrt(fixCount), radiusM);
+    const corners = simplifyPositions(fixes, Math.max(MIN_TOLERANCE_M, driftM));
+    if (computeLengthM(corners) / durationSec > minSpeedMps) return corners;
+  }
+  return null;
 }
 
 function getClusterRadiusM(fix: Fix): number {
@@ -124,11 +131,8 @@ export class DriftFilter implements Stage<Fix, Fix> {
   private findInnerVertices(radiusM: number): Fix[] {
     const { fixes, centroid } = this;
     if (fixes.length < 3) return [];
-    if (!this.isLongRest()) {
-      const corners = findCorners(fixes, radiusM);
-      const speedMps = computeLengthM(corners) / getDurationSec(fixes);
-      if (speedMps > MAX_DRIFT_SPEED_MPS) return corners.slice(1, -1);
-    }
+    const corners = this.isLongRest() ? null : findCorners(fixes, radiusM);
+    if (corners !== null) return corners.slice(1, -1);
     return [{ ...fixes[Math.floor(fixes.length / 2)]!, lat: centroid.lat, lon: centroid.lon }];
   }
 }

@@ -25,6 +25,7 @@ export interface TrackPreview {
   stats: TrackStats;
   /** The vertices after `TrackAnalyzer.path`, which later points can still change. */
   pendingPath: PathPoint[];
+  lastAcceptedPoint: FlaggedTrackPoint | null;
 }
 
 function computeTimeRange(points: readonly TrackPoint[]): TimeRange | null {
@@ -97,12 +98,15 @@ export class TrackAnalyzer {
 
   computePreview(): TrackPreview {
     const pendingPath: PathPoint[] = [];
+    let lastAcceptedPoint = this.points[this.finalPointCount - 1] ?? null;
     const pipeline = this.pipeline.clone({
-      onFix: () => {},
+      onFix: ({ index, speedMps }, excluded) => {
+        lastAcceptedPoint = { ...this.points[index]!, speedMps, excluded, rejection: null };
+      },
       onStep: (_step, pathPoint) => pendingPath.push(pathPoint),
     });
     pipeline.endSegment();
-    return { stats: pipeline.getStats(), pendingPath };
+    return { stats: pipeline.getStats(), pendingPath, lastAcceptedPoint };
   }
 
   finishAnalysis(): TrackAnalysis {

@@ -4,6 +4,12 @@ import type { Fix } from './stage';
 import type { Step } from './step-measurement';
 import type { TrackStats } from './types';
 
+/** The weight of a vertex in the running mean of altitude residuals. */
+const RESIDUAL_WEIGHT = 0.05;
+
+/** The height that smoothed noise reaches, as a multiple of the mean residual. */
+const NOISE_PER_RESIDUAL = 7;
+
 /** The running sums behind TrackStats. */
 export class TrackTotals {
   distanceM = 0;
@@ -11,6 +17,7 @@ export class TrackTotals {
   private durationMs = 0;
   private movingSec = 0;
   private elevationChange = NO_ELEVATION_CHANGE;
+  private meanResidualM = 0;
   private maxAltM: number | null = null;
   private lastFixTime: number | null = null;
 
@@ -27,7 +34,7 @@ export class TrackTotals {
     } else {
       this.distanceM += step.distanceM;
       this.movingSec += step.movingSec;
-      this.elevationChange = addElevation(this.elevationChange, step.smoothedAltM);
+      this.addAltitude(step);
     }
   }
 
@@ -50,5 +57,13 @@ export class TrackTotals {
 
   clone(): TrackTotals {
     return Object.assign(new TrackTotals(), this);
+  }
+
+  private addAltitude({ vertex, smoothedAltM }: Step): void {
+    if (smoothedAltM === null) return;
+    const residualM = Math.abs(smoothedAltM - (vertex.altM ?? smoothedAltM));
+    this.meanResidualM += RESIDUAL_WEIGHT * (residualM - this.meanResidualM);
+    const noiseM = NOISE_PER_RESIDUAL * this.meanResidualM;
+    this.elevationChange = addElevation(this.elevationChange, smoothedAltM, noiseM);
   }
 }

@@ -1,0 +1,51 @@
+import { toLatLon, type LatLon } from '@hiking/domain/geo';
+import type { SpeedRun } from '@hiking/domain/track';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MapPolyline } from '../../../platform/map-view';
+import { useFollowerState } from '../../follow/use-follower-state';
+import { TopoMap } from '../../map/TopoMap';
+import { useMapArtwork } from '../../map/use-map-artwork';
+import { toRouteRuns } from '../route-runs';
+import { useRecorderState } from '../use-recorder';
+import type { HikeCamera } from './use-hike-camera';
+import { useSummitMarkers } from './use-summit-markers';
+
+/** A polyline keeps its id and its positions while its run does, so the map redraws only the end. */
+function useRunPolylines(idPrefix: string, runs: readonly SpeedRun[]): MapPolyline[] {
+  const { createRoutePolylines } = useMapArtwork();
+  return useMemo(
+    () => runs.flatMap((run) => createRoutePolylines(`${idPrefix}-${run.id}`, toRouteRuns([run]))),
+    [createRoutePolylines, idPrefix, runs],
+  );
+}
+
+export function HikeMap({ camera, position }: { camera: HikeCamera; position: LatLon | null }) {
+  const artwork = useMapArtwork();
+  const { track } = useRecorderState();
+  const { route } = useFollowerState();
+  const routePositions = useMemo(() => route?.polyline.map(toLatLon) ?? [], [route]);
+  const routePolylines = artwork.createRoutePolylines('route', [
+    { style: 'planned', positions: routePositions },
+  ]);
+  const finalPolylines = useRunPolylines('final', track.finalRuns);
+  const pendingPolylines = useRunPolylines('pending', track.pendingRuns);
+  const summitMarkers = useSummitMarkers(camera.viewport, track.summitIds);
+
+  const startPosition = track.startPosition ?? routePositions[0];
+  const endPosition = routePositions.at(-1);
+  const markers = [...summitMarkers];
+  if (startPosition) markers.push(artwork.createStartMarker(startPosition));
+  if (endPosition) markers.push(artwork.createEndMarker(endPosition));
+  if (position) markers.push(artwork.createPositionMarker(position));
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={camera.onLayout}>
+      <TopoMap
+        {...camera.mapProps}
+        polylines={[...routePolylines, ...finalPolylines, ...pendingPolylines]}
+        markers={markers}
+      />
+    </View>
+  );
+}

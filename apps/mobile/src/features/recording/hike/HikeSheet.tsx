@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, MapSheet, Row, Text } from '../../../ui';
+import type { LocationStatus } from '../../location/use-current-position';
+import { useRecorderState } from '../use-recorder';
+import { DaylightTag, GpsTag } from './ConditionTags';
+import { MainFigures, SecondaryFigures } from './LiveFigures';
+
+/** The height of the sheet's handle plus the gap below its first child. */
+const SHEET_CHROME_HEIGHT = 36;
+const ESTIMATED_CONTENT_HEIGHT = 148;
+
+interface HikeSheetProps {
+  locationStatus: LocationStatus;
+  accessory: ReactNode;
+  onHeightChange: (height: number) => void;
+}
+
+/** Rests at the height of the main figures. Dragging it up reveals the others. */
+export function HikeSheet({ locationStatus, ...sheetProps }: HikeSheetProps) {
+  const hasHike = useRecorderState().recordId !== null;
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+
+  if (!hasHike) {
+    return (
+      <MapSheet key="ready" hasFooter {...sheetProps}>
+        <ReadyContent locationStatus={locationStatus} />
+      </MapSheet>
+    );
+  }
+  return (
+    <MapSheet
+      key="figures"
+      hasFooter
+      fitsContent
+      snapPoints={[contentHeight + SHEET_CHROME_HEIGHT]}
+      {...sheetProps}
+    >
+      <Column gap="md" onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
+        <MainFigures locationStatus={locationStatus} />
+      </Column>
+      <SecondaryFigures />
+    </MapSheet>
+  );
+}
+
+function ReadyContent({ locationStatus }: { locationStatus: LocationStatus }) {
+  const { t } = useTranslation('recording');
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="title">
+        {t('ready.title')}
+      </Text>
+      <Row gap="sm" canWrap>
+        <GpsTag {...locationStatus} />
+        {locationStatus.fix && <DaylightTag position={locationStatus.fix} />}
+      </Row>
+      <Text color="textSecondary">{t('ready.message')}</Text>
+    </Column>
+  );
+}

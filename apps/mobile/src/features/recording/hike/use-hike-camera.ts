@@ -1,0 +1,70 @@
+import { computeBounds, toLatLon, type LatLon } from '@hiking/domain/geo';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { MapCamera, MapViewport } from '../../../platform/map-view';
+import { useFollowerState } from '../../follow/use-follower-state';
+import { projectToView } from '../../map/camera-math';
+import type { TopoMapHandle } from '../../map/TopoMap';
+import { useMeasuredSize } from '../../map/use-measured-size';
+
+const HIKING_ZOOM = 15;
+const MIN_HIKING_ZOOM = 10;
+const EDGE_MARGIN = 20;
+const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
+
+export type HikeCamera = ReturnType<typeof useHikeCamera>;
+
+/**
+ * Shows a new route in full, and keeps the hiker in view until they drag the map. The camera moves
+ * only when the hiker nears an edge, because each move redraws the whole map.
+ */
+export function useHikeCamera(position: LatLon | null, padding: { top: number; bottom: number }) {
+  const mapRef = useRef<TopoMapHandle>(null);
+  const { route } = useFollowerState();
+  const { measuredSize, onLayout } = useMeasuredSize();
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [isTracking, setIsTracking] = useState(true);
+  /** The route whose overview the camera has left. */
+  const dismissedRouteRef = useRef<typeof route>(null);
+
+  function centerPosition(zoom: number) {
+    dismissedRouteRef.current = route;
+    if (position !== null) mapRef.current?.moveTo(position, zoom);
+  }
+
+  useEffect(() => {
+    if (route === null || route === dismissedRouteRef.current) return;
+    const bounds = computeBounds(route.polyline.map(toLatLon));
+    if (bounds !== null) mapRef.current?.fitBounds(bounds);
+  }, [route, padding.top, padding.bottom]);
+
+  const keepPositionInView = useEffectEvent(() => {
+    if (!isTracking || position === null || viewport === null || measuredSize === null) return;
+    if (route === null && viewport.zoom < MIN_HIKING_ZOOM) return centerPosition(HIKING_ZOOM);
+    const { x, y } = projectToView(position, viewport, measuredSize);
+    const { width, height } = measuredSize;
+    const edgeDistance = Math.min(x, width - x, y - padding.top, height - padding.bottom - y);
+    if (edgeDistance < EDGE_MARGIN) centerPosition(Math.max(viewport.zoom, MIN_HIKING_ZOOM));
+  });
+  useEffect(() => keepPositionInView(), [position]);
+
+  return {
+    viewport,
+    isTracking: isTracking && position !== null,
+    hasPosition: position !== null,
+    onLayout,
+    showPosition() {
+      setIsTracking(true);
+      centerPosition(Math.max(viewport?.zoom ?? 0, HIKING_ZOOM));
+    },
+    mapProps: {
+      ref: mapRef,
+      padding,
+      initialView: position === null ? WORLD_CAMERA : { center: position, zoom: HIKING_ZOOM },
+      onViewportChange: setViewport,
+      onPan() {
+        dismissedRouteRef.current = route;
+        setIsTracking(false);
+      },
+    },
+  };
+}
