@@ -1,7 +1,9 @@
+import * as follow from '../features/follow/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
 import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
+import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as settings from '../features/settings/locales';
 import * as weather from '../features/weather/locales';
@@ -10,10 +12,12 @@ import * as common from './locales';
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
 export const localesByNamespace = {
   common,
+  follow,
   gpx,
   map,
   onboarding,
   permissions,
+  recording,
   records,
   settings,
   weather,

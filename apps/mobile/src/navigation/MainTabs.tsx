@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
+import { RecordingBar } from '../features/recording/RecordingBar';
+import { RecoveryDialog } from '../features/recording/RecoveryDialog';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -16,6 +18,8 @@ export function MainTabs() {
       tabBar={(tabBarProps) => (
         <TabBar {...tabBarProps}>
           <ExpiredSessionBar />
+          {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
+          <RecoveryDialog />
         </TabBar>
       )}
     >

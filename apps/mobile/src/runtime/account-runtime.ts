@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { createHikeServices } from '../features/recording/hike-services';
 import { createRecordServices } from '../features/records/record-services';
 import { startProfileSync } from '../features/session/profile-sync';
 import { createSessionApi } from '../features/session/session-api';
@@ -15,6 +16,8 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const database = openAccountDatabase(userId, services.createDatabaseAdapter);
   const outbox = new Outbox({ ...services, database });
   const records = createRecordServices({ ...device, userId, api, database, outbox });
+  const { recordingRepository } = records;
+  const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
 
   function resumeSync(): void {
@@ -27,6 +30,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const stopFunctions = [
     subscribeToSyncTriggers(session, resumeSync),
     records.start(),
+    hike.start(),
     profileSync.stop,
     () => outbox.stop(),
   ];
@@ -38,6 +42,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     database,
     outbox,
     records,
+    hike,
     stop() {
       for (const stop of stopFunctions) stop();
     },

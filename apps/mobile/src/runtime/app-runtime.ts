@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Catalog } from '../features/catalog/catalog';
+import { BackgroundTaskCoordinator } from '../features/location/background-task-coordinator';
 import {
   loadPermissionStore,
   type PermissionStore,
@@ -30,6 +31,7 @@ export interface DeviceRuntime {
   getFormatter: () => Formatter;
   queryClient: QueryClient;
   catalog: Catalog;
+  backgroundTaskCoordinator: BackgroundTaskCoordinator;
 }
 
 export interface AppRuntime extends DeviceRuntime {
@@ -56,6 +58,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     permissions,
     queryClient,
     catalog,
+    backgroundTaskCoordinator: new BackgroundTaskCoordinator(services.backgroundTask),
     ...createLocalization(preferences),
   };
   const accountStore = createStore<{ account: AccountRuntime | null }>(() => ({ account: null }));
