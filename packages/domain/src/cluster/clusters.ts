@@ -53,7 +53,9 @@ export function computeClusters<Item extends LatLon>(
   const boxHeight = MARKER_BOX_HEIGHT_PX / worldSizePx;
   const groups: CellGroup<Item>[] = [];
   for (const cell of cells) {
-    const { item, mercatorX, mercatorY } = cell.topEntry;
+    const { item } = cell.topEntry;
+    const mercatorX = toMercatorX(item.lon);
+    const mercatorY = toMercatorY(item.lat);
     let nearestGroup: CellGroup<Item> | undefined;
     // Distances are in marker boxes: two boxes overlap below 1.
     let nearestDistance = groups.length < MAX_CLUSTER_COUNT ? 1 : Infinity;

@@ -1,2 +1,3 @@
 export * from './clusters';
+export * from './overlaps';
 export * from './quadtree';

@@ -9,9 +9,12 @@ import {
   type LatLon,
 } from '../geo';
 
-const LEAF_CAPACITY = 8;
+/** Insertion leaves large leaves, and a query subdivides only those that it visits. */
+const INSERTION_LEAF_CAPACITY = 128;
+const QUERY_LEAF_CAPACITY = 8;
 /** Ends the subdivision of identical positions. A node at this depth is about 10 m wide. */
 const MAX_DEPTH = 22;
+const TILE_COUNT = 2 ** MAX_DEPTH;
 const INITIAL_NEAREST_RADIUS_M = 2000;
 const MAX_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
 
@@ -19,8 +22,9 @@ interface Entry<Item> extends LatLon {
   item: Item;
   /** The insertion index. */
   rank: number;
-  mercatorX: number;
-  mercatorY: number;
+  /** The coordinates of the tile at MAX_DEPTH. */
+  tileX: number;
+  tileY: number;
 }
 
 /** A summary of the items in one quadtree node, or of a single item. */
@@ -33,6 +37,7 @@ export interface QuadtreeCell<Item> {
 }
 
 interface QuadtreeNode<Item> extends QuadtreeCell<Item> {
+  depth: number;
   /** Null once the node is subdivided. */
   entries: Entry<Item>[] | null;
   children: (QuadtreeNode<Item> | undefined)[];
@@ -51,16 +56,11 @@ export class Quadtree<Item extends LatLon> {
     for (const item of items) {
       const { lat, lon } = item;
       const rank = this.root?.itemCount ?? 0;
-      const entry = {
-        item,
-        rank,
-        lat,
-        lon,
-        mercatorX: toMercatorX(lon),
-        mercatorY: toMercatorY(lat),
-      };
-      if (this.root === undefined) this.root = createLeaf(entry);
-      else insertEntry(this.root, entry, 0);
+      const tileX = toTileCoordinate(toMercatorX(lon));
+      const tileY = toTileCoordinate(toMercatorY(lat));
+      const entry = { item, rank, lat, lon, tileX, tileY };
+      if (this.root === undefined) this.root = createLeaf(entry, 0);
+      else insertEntry(this.root, entry);
     }
   }
 
@@ -94,63 +94,62 @@ export class Quadtree<Item extends LatLon> {
   }
 }
 
-function createLeaf<Item>(entry: Entry<Item>): QuadtreeNode<Item> {
+function toTileCoordinate(mercatorCoordinate: number): number {
+  return mercatorCoordinate >= 1 ? TILE_COUNT - 1 : Math.trunc(mercatorCoordinate * TILE_COUNT);
+}
+
+function createLeaf<Item>(entry: Entry<Item>, depth: number): QuadtreeNode<Item> {
   const bounds = { west: entry.lon, south: entry.lat, east: entry.lon, north: entry.lat };
-  return { topEntry: entry, itemCount: 1, bounds, entries: [entry], children: [] };
+  return { topEntry: entry, itemCount: 1, bounds, depth, entries: [entry], children: [] };
 }
 
-function insertEntry<Item>(node: QuadtreeNode<Item>, entry: Entry<Item>, depth: number): void {
-  const { bounds, entries } = node;
-  const { lat, lon } = entry;
-  node.itemCount += 1;
-  if (lon < bounds.west) bounds.west = lon;
-  if (lon > bounds.east) bounds.east = lon;
-  if (lat < bounds.south) bounds.south = lat;
-  if (lat > bounds.north) bounds.north = lat;
+/** Iterates instead of recursing, because function calls dominate this path on an interpreter. */
+function insertEntry<Item>(startNode: QuadtreeNode<Item>, entry: Entry<Item>): void {
+  const { lat, lon, tileX, tileY } = entry;
+  let node: QuadtreeNode<Item> | undefined = startNode;
+  while (node !== undefined) {
+    const { bounds, entries, children, depth }: QuadtreeNode<Item> = node;
+    node.itemCount += 1;
+    if (lon < bounds.west) bounds.west = lon;
+    if (lon > bounds.east) bounds.east = lon;
+    if (lat < bounds.south) bounds.south = lat;
+    if (lat > bounds.north) bounds.north = lat;
 
-  if (entries === null) {
-    insertIntoChild(node, entry, depth + 1);
-    return;
+    if (entries !== null) {
+      entries.push(entry);
+      subdivideFullLeaf(node, INSERTION_LEAF_CAPACITY);
+      return;
+    }
+    const depthBit = TILE_COUNT >> (depth + 1);
+    const quadrant = (tileX & depthBit ? 1 : 0) + (tileY & depthBit ? 2 : 0);
+    node = children[quadrant];
+    if (node === undefined) children[quadrant] = createLeaf(entry, depth + 1);
   }
-  entries.push(entry);
-  if (entries.length > LEAF_CAPACITY && depth < MAX_DEPTH) {
-    node.entries = null;
-    for (const movedEntry of entries) insertIntoChild(node, movedEntry, depth + 1);
-  }
 }
 
-function insertIntoChild<Item>(
-  parent: QuadtreeNode<Item>,
-  entry: Entry<Item>,
-  childDepth: number,
-): void {
-  const quadrant =
-    getTileParity(entry.mercatorX, childDepth) + 2 * getTileParity(entry.mercatorY, childDepth);
-  const child = parent.children[quadrant];
-  if (child === undefined) parent.children[quadrant] = createLeaf(entry);
-  else insertEntry(child, entry, childDepth);
-}
-
-/** The coordinate 1, the east or south edge of the world, belongs to the last tile. */
-function getTileParity(mercatorCoordinate: number, depth: number): number {
-  return mercatorCoordinate >= 1 ? 1 : (mercatorCoordinate * (1 << depth)) & 1;
+function subdivideFullLeaf<Item>(node: QuadtreeNode<Item>, capacity: number): void {
+  const { entries } = node;
+  if (entries === null || entries.length <= capacity || node.depth === MAX_DEPTH) return;
+  node.entries = null;
+  node.itemCount = 0;
+  for (const entry of entries) insertEntry(node, entry);
 }
 
 function collectCells<Item>(
   node: QuadtreeNode<Item> | undefined,
   bounds: Bounds,
-  remainingDepth: number,
+  cellDepth: number,
   cells: QuadtreeCell<Item>[],
 ): void {
   if (node === undefined || !doBoundsIntersect(node.bounds, bounds)) return;
-  if (remainingDepth <= 0) {
+  if (node.depth >= cellDepth) {
     if (isInBounds(node.topEntry, bounds)) cells.push(node);
-  } else if (node.entries === null) {
-    for (const child of node.children) collectCells(child, bounds, remainingDepth - 1, cells);
-  } else {
-    for (const entry of node.entries) {
-      if (isInBounds(entry, bounds)) cells.push(createLeaf(entry));
-    }
+    return;
+  }
+  subdivideFullLeaf(node, QUERY_LEAF_CAPACITY);
+  for (const child of node.children) collectCells(child, bounds, cellDepth, cells);
+  for (const entry of node.entries ?? []) {
+    if (isInBounds(entry, bounds)) cells.push(createLeaf(entry, MAX_DEPTH));
   }
 }
 

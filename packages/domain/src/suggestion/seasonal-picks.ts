@@ -1,5 +1,4 @@
 import { SEASON_TAGS, type Mountain, type SeasonTag } from '../catalog';
-import { computeDistanceM, type LatLon } from '../geo';
 
 /** Months from 1 to 12, in the northern hemisphere. Every month has at least one tag. */
 const MONTHS_BY_SEASON_TAG: Record<SeasonTag, number[]> = {
@@ -27,14 +26,4 @@ export function listSeasonTags(mountain: Mountain, month: number): SeasonTag[] {
   return SEASON_TAGS.filter((tag) => mountain.tags.includes(tag)).sort(
     (first, second) => getOrder(first) - getOrder(second),
   );
-}
-
-export function sortByDistance<Item extends LatLon>(
-  items: readonly Item[],
-  origin: LatLon,
-): Item[] {
-  return items
-    .map((item) => ({ item, distanceM: computeDistanceM(origin, item) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ item }) => item);
 }

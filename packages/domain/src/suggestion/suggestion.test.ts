@@ -5,6 +5,7 @@ import {
   estimateOutingDurationMin,
   getCurrentSeasonTag,
   listSeasonTags,
+  rankNearbyMountains,
   suggestTrails,
 } from './index';
 
@@ -83,9 +84,26 @@ describe('suggestTrails', () => {
   });
 
   test('ignores past hikes shorter than 1 km', () => {
-    const history = Array(5).fill({ trailId: null, distanceM: 200, elevGainM: 0 });
+    const history = [10_000, 10_000, 200, 200, 200].map((distanceM) => ({
+      trailId: null,
+      distanceM,
+      elevGainM: 400,
+    }));
 
-    expect(suggestTrails(TRAILS, history).isPersonalized).toBe(false);
+    expect(suggestTrails(TRAILS, history).short[0]).toEqual({
+      trail: gentleTrail,
+      reason: 'similarEffort',
+    });
+  });
+
+  test('does not pass the superlative of an unlisted trail to a listed one', () => {
+    const { long } = suggestTrails(
+      [ridgeTrail, { ...ridgeTrail, id: 'shorter', distanceM: 13_000 }],
+      [],
+      ({ id }) => id === 'shorter',
+    );
+
+    expect(long).toMatchObject([{ reason: null }]);
   });
 
   test('marks a trail that the hiker has recorded', () => {
@@ -145,4 +163,11 @@ describe('seasons', () => {
 
     expect(listSeasonTags(mountain, 1)).toEqual(['season:snow', 'season:springFlowers']);
   });
+});
+
+test('ranks a mountain with trails before a slightly nearer one without', () => {
+  const minorPeak = buildMountain({ lat: 36.01 });
+  const trailMountain = buildMountain({ lat: 36.03, trailCount: 2 });
+
+  expect(rankNearbyMountains([minorPeak, trailMountain], buildMountain())[0]).toBe(trailMountain);
 });

@@ -36,17 +36,17 @@ export interface TrailSuggestion {
 export interface TrailSuggestions extends Record<SuggestionGroup, TrailSuggestion[]> {
   /** The longest duration in `short`; `long` holds every other trail. */
   shortLimitMin: number;
-  /** True when the hiker's history has enough hikes to affect the order. */
-  isPersonalized: boolean;
 }
 
 /**
  * Orders `short` and `long` by three keys: summit routes first, then routes that are new to the
- * hiker and close to their usual effort, then duration. `popular` has only trails with recorded hikes.
+ * hiker and close to their usual effort, then duration. `popular` has only trails with recorded
+ * hikes. A trail that fails `isListed` is omitted, but still counts for superlatives.
  */
 export function suggestTrails(
   trails: readonly TrailSummary[],
   history: readonly PastHike[],
+  isListed: (trail: TrailSummary) => boolean = () => true,
 ): TrailSuggestions {
   const medianDurationMin = computeMedian(trails.map((trail) => trail.estDurationMin)) ?? 0;
   const shortLimitMin = Math.min(
@@ -57,7 +57,8 @@ export function suggestTrails(
   const hikedTrailIds = new Set(history.map((hike) => hike.trailId));
   const superlativeByTrailId = findSuperlatives(trails);
 
-  const suggestions = trails.map((trail): TrailSuggestion => {
+  const listedTrails = trails.filter(isListed);
+  const suggestions = listedTrails.map((trail): TrailSuggestion => {
     if (hikedTrailIds.has(trail.id)) return { trail, reason: 'hikedBefore' };
     if (hasSimilarEffort(trail, usualDurationMin)) return { trail, reason: 'similarEffort' };
     return { trail, reason: superlativeByTrailId.get(trail.id) ?? null };
@@ -65,14 +66,13 @@ export function suggestTrails(
 
   return {
     shortLimitMin,
-    isPersonalized: usualDurationMin !== null,
     short: suggestions
       .filter(({ trail }) => trail.estDurationMin <= shortLimitMin)
       .sort((first, second) => comparePriority(first, second) || compareDuration(first, second)),
     long: suggestions
       .filter(({ trail }) => trail.estDurationMin > shortLimitMin)
       .sort((first, second) => comparePriority(first, second) || compareDuration(second, first)),
-    popular: trails
+    popular: listedTrails
       .filter((trail) => trail.popularity > 0)
       .sort((first, second) => second.popularity - first.popularity)
       .map((trail) => ({ trail, reason: 'recordedHikes' })),

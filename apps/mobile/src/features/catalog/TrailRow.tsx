@@ -1,0 +1,48 @@
+import type { TrailSummary } from '@hiking/domain/catalog';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { ListRow, Text } from '../../ui';
+import { RouteThumbnail } from '../map/RouteThumbnail';
+import { toPlannedRun } from './trail-geometry';
+import { joinDetails, useCatalogText } from './use-catalog-text';
+
+export function TrailThumbnail({
+  trail,
+  width = 92,
+  height = 72,
+}: {
+  trail: TrailSummary;
+  width?: number;
+  height?: number;
+}) {
+  const runs = useMemo(() => [toPlannedRun(trail.previewPolyline)], [trail.previewPolyline]);
+  return <RouteThumbnail runs={runs} width={width} height={height} />;
+}
+
+interface TrailRowProps {
+  trail: TrailSummary;
+  /** For a list that mixes the trails of several mountains. */
+  mountainName?: string;
+  /** Further lines. */
+  children?: ReactNode;
+}
+
+/** Opens Trail detail. */
+export function TrailRow({ trail, mountainName, children }: TrailRowProps) {
+  const navigation = useNavigation();
+  const { formatName, formatRouteType, formatTrailFigures } = useCatalogText();
+
+  return (
+    <ListRow
+      title={formatName(trail)}
+      subtitle={formatTrailFigures(trail)}
+      leading={<TrailThumbnail trail={trail} />}
+      onPress={() => navigation.navigate('TrailDetail', { trailId: trail.id })}
+    >
+      <Text variant="label" color="textSecondary">
+        {joinDetails([mountainName, formatRouteType(trail)])}
+      </Text>
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,33 @@
+export const en = {
+  top100: 'Top 100',
+  forestTrail: 'National forest trail',
+  seasons: {
+    springFlowers: 'Spring flowers',
+    summerValleys: 'Summer valleys',
+    autumnLeaves: 'Autumn leaves',
+    silverGrass: 'Silver grass',
+    snow: 'Snow scenery',
+  },
+  mountainCount_one: '{{count, number}} mountain',
+  mountainCount_other: '{{count, number}} mountains',
+  trailCount_one: '{{count, number}} trail',
+  trailCount_other: '{{count, number}} trails',
+  distanceAway: '{{distance}} away',
+  unknown: 'Unknown',
+  unknownGain: 'Climb unknown',
+  figures: {
+    distance: 'Distance',
+    duration: 'Without breaks',
+    flatDuration: 'On flat ground',
+    gain: 'Elevation gain',
+  },
+  difficulty: { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' },
+  routeTypes: {
+    toSummit: 'One way to the summit',
+    overSummit: 'One way over the summit',
+    oneWay: 'One way, no summit',
+    summitLoop: 'Loop over the summit',
+    loop: 'Loop, no summit',
+    section: 'Forest trail section',
+  },
+} as const;

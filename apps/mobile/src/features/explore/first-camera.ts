@@ -1,0 +1,31 @@
+import type { LatLon } from '@hiking/domain/geo';
+import type { MapCamera } from '../../platform/map-view';
+import type { MountainLookup } from '../catalog/mountain-lookup';
+
+/** Shows a mountain with its neighboring peaks. */
+export const MOUNTAIN_ZOOM = 12.4;
+/** Shows South Korea. */
+export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 36.3, lon: 127.8 }, zoom: 6.5 };
+
+const DAY_TRIP_RADIUS_M = 25_000;
+
+/**
+ * Centers the most famous mountain that has trails: near the user, or else in the device's region,
+ * or else anywhere. A catalog without trails gets the overview.
+ */
+export function chooseFirstCamera(
+  mountains: MountainLookup,
+  userPosition: LatLon | null,
+  regionCode: string,
+): MapCamera {
+  const nearbyMountains = userPosition
+    ? mountains.findInRadius(userPosition, DAY_TRIP_RADIUS_M)
+    : [];
+  const [nearbyMountain] = nearbyMountains
+    .filter(({ trailCount }) => trailCount > 0)
+    .sort((first, second) => second.fame - first.fame);
+  const mountain = nearbyMountain ?? mountains.findMostFamousWithTrails(regionCode);
+  return mountain
+    ? { center: { lat: mountain.lat, lon: mountain.lon }, zoom: MOUNTAIN_ZOOM }
+    : OVERVIEW_CAMERA;
+}

@@ -1,0 +1,92 @@
+import type { Mountain } from '@hiking/domain/catalog';
+import { removeOverlaps, type Cluster } from '@hiking/domain/cluster';
+import type { LatLon } from '@hiking/domain/geo';
+import MountainIcon from 'lucide-react-native/icons/mountain';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapMarker, MapViewport } from '../../platform/map-view';
+import { useOverlays } from '../../ui';
+import type { MountainLookup } from '../catalog/mountain-lookup';
+import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
+import { estimatePeakLabelWidth } from '../map/peak-label';
+import { useMapArtwork } from '../map/use-map-artwork';
+
+/** Below this zoom a marker stands for a whole country, so it shows a count, not its famous peak. */
+const MIN_FAMOUS_PEAK_ZOOM = 5;
+const MAX_EXPANSION_ZOOM = 17;
+
+interface MountainMarkerOptions {
+  mountains: MountainLookup | null;
+  viewport: MapViewport | null;
+  moveCamera: (center: LatLon, zoom: number) => void;
+  openMountain: (mountain: Mountain) => void;
+}
+
+function isDrawnAsPeak({ topItem, itemCount }: Cluster<Mountain>, zoom: number): boolean {
+  return itemCount === 1 || (zoom >= MIN_FAMOUS_PEAK_ZOOM && topItem.tags.includes('featured'));
+}
+
+export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] {
+  const { mountains, viewport, openMountain } = options;
+  const artwork = useMapArtwork();
+  const { formatName } = useCatalogText();
+  const expandCluster = useClusterExpansion(options);
+
+  return useMemo(() => {
+    if (mountains === null || viewport === null) return [];
+    const { zoom } = viewport;
+    const clusters = mountains.computeClusters(viewport);
+    const peaks = clusters
+      .filter((cluster) => isDrawnAsPeak(cluster, zoom))
+      .map(({ topItem }) => topItem);
+    const labeledPeaks = removeOverlaps(peaks, zoom, (peak) =>
+      estimatePeakLabelWidth(formatName(peak)),
+    );
+
+    return clusters.map((cluster) => {
+      const mountain = cluster.topItem;
+      if (!peaks.includes(mountain)) {
+        return artwork.createClusterMarker({
+          id: `cluster/${mountain.id}`,
+          position: mountain,
+          count: cluster.itemCount,
+          onPress: () => expandCluster(cluster, zoom),
+        });
+      }
+      return artwork.createPeakMarker({
+        id: mountain.id,
+        position: mountain,
+        name: formatName(mountain),
+        elevationM: mountain.summitElevM,
+        isFeatured: mountain.tags.includes('featured'),
+        hasLabel: labeledPeaks.includes(mountain),
+        onPress: () => openMountain(mountain),
+      });
+    });
+  }, [mountains, viewport, artwork, formatName, expandCluster, openMountain]);
+}
+
+/** Zooms into a cluster, or lists its members when the map cannot zoom in further. */
+function useClusterExpansion({ mountains, moveCamera, openMountain }: MountainMarkerOptions) {
+  const { t } = useTranslation('explore');
+  const { showActionSheet } = useOverlays();
+  const { formatName, formatMountainFigures } = useCatalogText();
+
+  return useCallback(
+    ({ topItem, itemCount, expansionZoom }: Cluster<Mountain>, zoom: number) => {
+      if (Math.round(zoom) < MAX_EXPANSION_ZOOM) {
+        moveCamera(topItem, Math.min(expansionZoom, MAX_EXPANSION_ZOOM));
+        return;
+      }
+      showActionSheet({
+        title: t('samePosition'),
+        actions: (mountains?.findNearest(topItem, itemCount) ?? []).map((mountain) => ({
+          label: joinDetails([formatName(mountain), formatMountainFigures(mountain, null)]),
+          icon: MountainIcon,
+          onPress: () => openMountain(mountain),
+        })),
+      });
+    },
+    [mountains, moveCamera, openMountain, showActionSheet, t, formatName, formatMountainFigures],
+  );
+}

@@ -1,0 +1,83 @@
+import type { Translation } from '../../../i18n';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  summit: '山頂：{{name}}',
+  unsupportedSummit: '山頂の位置が正確ではないため、登頂は自動で記録されません。',
+  shareText: '{{name}}（{{elevation}}）\n{{url}}',
+  trails: {
+    title: '登山コース',
+    routeCount_other: '{{count}}コース',
+    groupLabel: 'おすすめコース',
+    groups: { short: 'ショート', long: 'ロング', popular: '人気' },
+    explanations: {
+      short: '{{duration}}以内。山頂を通るコースから、短い順です。',
+      long: '{{duration}}超。山頂を通るコースから、長い順です。',
+      popular: 'このアプリで記録された山行の多い順です。',
+    },
+    personalized: 'これまでの山行に近いコースを優先しています。',
+    emptyGroups: {
+      short: '{{duration}}以内のコースはありません。',
+      long: '{{duration}}を超えるコースはありません。',
+      popular: 'まだ山行の記録がありません。最初の記録を残しましょう。',
+    },
+    reasons: {
+      hikedBefore: '歩いたことのあるコース',
+      similarEffort: 'いつもの山行に近い',
+      quickestToSummit: '山頂まで最短',
+      leastClimbToSummit: '山頂までの登りが最少',
+      longest: '最長のコース',
+      mostClimb: '登りが最多',
+      recordedHikes_other: '山行記録{{count, number}}件',
+    },
+    showMore: 'あと{{count}}件を表示',
+    filtered: '{{totalCount}}コース中{{matchCount}}コースが条件に合います',
+    showAll: 'すべて表示',
+    noTrails: {
+      title: 'コースはまだ登録されていません',
+      message: 'コースがなくても山行は記録できます。',
+      action: '山行を記録する',
+    },
+  },
+  comparison: {
+    title: 'コースを比較',
+    open: '比較する',
+    change: '変更',
+    choose: 'コースを選択',
+    view: 'コースを見る',
+    steepness: '登りの平均勾配',
+    difficulty: '体力度',
+    routeType: 'コースの形',
+    recordedHikes: '山行記録の数',
+  },
+  seasons: {
+    title: 'おすすめの季節',
+    inSeason: '今が見頃',
+    notes: {
+      springFlowers: '春の花で知られる山です。標高が高いほど遅く咲きます。',
+      summerValleys: '木陰の涼しい渓谷で知られる山です。大雨の後は急な増水に注意してください。',
+      autumnLeaves: '山頂から色づく紅葉で知られる山です。日が短いので早めに出発しましょう。',
+      silverGrass: '秋のススキで知られる山です。稜線は風が強いので上着をお忘れなく。',
+      snow: '雪景色で知られる山です。凍結に備え、コースに必要な冬山装備を確認してください。',
+    },
+  },
+  points: {
+    title: '周辺スポット',
+    viewMap: '地図で見る',
+    all: 'すべて',
+    none: 'この山の周辺スポットはまだ登録されていません。',
+    fromSummit: '山頂から{{distance}}',
+    directions: '{{name}}への経路',
+    trailheadDirections: '登山口への経路',
+    types: {
+      trailhead: '登山口',
+      parking: '駐車場',
+      transit: '駅・バス停',
+      viewpoint: '展望地',
+      spring: '水場',
+      campsite: 'キャンプ場',
+      shelter: '小屋・休憩所',
+    },
+    springWarning: '水場は涸れていたり、飲用に適さなかったりします。水は十分に持参してください。',
+  },
+};

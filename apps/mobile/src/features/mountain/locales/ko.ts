@@ -1,0 +1,83 @@
+import type { Translation } from '../../../i18n';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  summit: '정상: {{name}}',
+  unsupportedSummit: '정상 위치가 정확하지 않아 등정이 자동으로 인증되지 않아요.',
+  shareText: '{{name}} ({{elevation}})\n{{url}}',
+  trails: {
+    title: '등산 코스',
+    routeCount_other: '{{count}}개 코스',
+    groupLabel: '추천 코스',
+    groups: { short: '짧은 코스', long: '긴 코스', popular: '인기 코스' },
+    explanations: {
+      short: '{{duration}} 이하. 정상 코스부터 빠른 순이에요.',
+      long: '{{duration}} 초과. 정상 코스부터 긴 순이에요.',
+      popular: '이 앱으로 기록된 산행이 많은 순이에요.',
+    },
+    personalized: '지난 산행과 비슷한 코스를 먼저 보여 드려요.',
+    emptyGroups: {
+      short: '{{duration}} 이하인 코스가 없어요.',
+      long: '{{duration}} 넘게 걸리는 코스가 없어요.',
+      popular: '아직 기록된 산행이 없어요. 첫 기록을 남겨 보세요.',
+    },
+    reasons: {
+      hikedBefore: '다녀온 코스',
+      similarEffort: '평소 산행과 비슷해요',
+      quickestToSummit: '정상까지 가장 빨라요',
+      leastClimbToSummit: '정상까지 오르막이 가장 적어요',
+      longest: '가장 긴 코스',
+      mostClimb: '오르막이 가장 많아요',
+      recordedHikes_other: '산행 기록 {{count, number}}건',
+    },
+    showMore: '{{count}}개 더 보기',
+    filtered: '{{totalCount}}개 코스 중 {{matchCount}}개가 필터에 맞아요',
+    showAll: '전체 보기',
+    noTrails: {
+      title: '아직 등록된 코스가 없어요',
+      message: '코스가 없어도 산행은 기록할 수 있어요.',
+      action: '산행 기록하기',
+    },
+  },
+  comparison: {
+    title: '코스 비교',
+    open: '코스 비교',
+    change: '변경',
+    choose: '코스 선택',
+    view: '코스 보기',
+    steepness: '평균 오르막 경사',
+    difficulty: '난이도',
+    routeType: '코스 형태',
+    recordedHikes: '산행 기록 수',
+  },
+  seasons: {
+    title: '가기 좋은 계절',
+    inSeason: '지금 제철',
+    notes: {
+      springFlowers: '봄꽃으로 이름난 산이에요. 높이 올라갈수록 꽃이 늦게 피어요.',
+      summerValleys: '그늘지고 시원한 계곡으로 이름난 산이에요. 큰비가 오면 물이 빠르게 불어나요.',
+      autumnLeaves: '정상부터 물드는 단풍으로 이름난 산이에요. 해가 짧으니 일찍 출발하세요.',
+      silverGrass: '가을 억새로 이름난 산이에요. 능선에 바람이 강하니 겉옷을 챙기세요.',
+      snow: '설경으로 이름난 산이에요. 빙판에 대비하고, 코스에 필요한 겨울 장비를 확인하세요.',
+    },
+  },
+  points: {
+    title: '주변 시설',
+    viewMap: '지도 보기',
+    all: '전체',
+    none: '이 산 주변에는 아직 등록된 시설이 없어요.',
+    fromSummit: '정상에서 {{distance}}',
+    directions: '{{name}} 길찾기',
+    trailheadDirections: '들머리 길찾기',
+    types: {
+      trailhead: '들머리',
+      parking: '주차장',
+      transit: '대중교통',
+      viewpoint: '전망대',
+      spring: '샘터',
+      campsite: '야영장',
+      shelter: '대피소·쉼터',
+    },
+    springWarning: '샘이 말랐거나 마실 수 없는 물일 수 있어요. 식수를 넉넉히 챙기세요.',
+  },
+};

@@ -1,0 +1,136 @@
+import { POI_TYPES, type MountainDetail, type Poi, type PoiType } from '@hiking/domain/catalog';
+import { computeBounds, computeDistanceM, type LatLon } from '@hiking/domain/geo';
+import { sortByDistance } from '@hiking/domain/suggestion';
+import Navigation from 'lucide-react-native/icons/navigation';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n';
+import type { RootScreenProps } from '../../../navigation/routes';
+import {
+  Chip,
+  Column,
+  IconButton,
+  ListRow,
+  Notice,
+  Row,
+  SectionHeader,
+  type MapSheetHandle,
+} from '../../../ui';
+import { useMountainDetail } from '../../catalog/hooks';
+import { HorizontalList } from '../../catalog/HorizontalList';
+import { INITIAL_SNAP_INDEX, MapSheetScreen } from '../../catalog/MapSheetScreen';
+import { QueryFallback } from '../../catalog/QueryFallback';
+import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
+import { POI_ICONS } from '../../map/poi-icons';
+import type { TopoMapHandle } from '../../map/TopoMap';
+import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hooks';
+import { usePoiMarkers } from './use-poi-markers';
+
+const POINT_ZOOM = 16;
+
+export function MountainPointsScreen({ route }: RootScreenProps<'MountainPoints'>) {
+  const query = useMountainDetail(route.params.mountainId);
+  if (query.data === undefined) return <QueryFallback query={query} />;
+  return <MountainPoints detail={query.data} initialType={route.params.type} />;
+}
+
+function MountainPoints({
+  detail,
+  initialType,
+}: {
+  detail: MountainDetail;
+  initialType?: PoiType;
+}) {
+  const { mountain } = detail;
+  const { t } = useTranslation('mountain');
+  const { formatName } = useCatalogText();
+  const mapRef = useRef<TopoMapHandle>(null);
+  const sheetRef = useRef<MapSheetHandle>(null);
+  const [selectedType, setSelectedType] = useState(initialType);
+  const pois = useMemo(
+    () =>
+      sortByDistance(
+        detail.pois.filter(({ type }) => selectedType === undefined || type === selectedType),
+        mountain,
+      ),
+    [detail.pois, selectedType, mountain],
+  );
+  const bounds = useMemo(() => computeBounds([mountain, ...pois])!, [mountain, pois]);
+  useEffect(() => mapRef.current?.fitBounds(bounds), [bounds]);
+  const { markers, onViewportChange } = usePoiMarkers(mountain, pois);
+
+  function showOnMap(poi: Poi): void {
+    sheetRef.current?.snapToIndex(INITIAL_SNAP_INDEX);
+    mapRef.current?.moveTo(poi, POINT_ZOOM);
+  }
+
+  return (
+    <MapSheetScreen
+      sheetRef={sheetRef}
+      map={{ ref: mapRef, initialView: bounds, markers, onViewportChange }}
+    >
+      <Column gap="sm">
+        <SectionHeader title={t('points.title')} detail={formatName(mountain)} />
+        <HorizontalList>
+          <Chip
+            label={t('points.all')}
+            isSelected={selectedType === undefined}
+            onPress={() => setSelectedType(undefined)}
+          />
+          {POI_TYPES.filter((type) => detail.pois.some((poi) => poi.type === type))
+            .sort((first, second) => Number(second === initialType) - Number(first === initialType))
+            .map((type) => (
+              <Chip
+                key={type}
+                icon={POI_ICONS[type]}
+                label={t(`points.types.${type}`)}
+                isSelected={type === selectedType}
+                onPress={() => setSelectedType(type)}
+              />
+            ))}
+        </HorizontalList>
+        {selectedType === 'spring' && (
+          <Notice icon={TriangleAlert} tone="warning" message={t('points.springWarning')} />
+        )}
+        <Column>
+          {pois.map((poi) => (
+            <PointRow key={poi.id} poi={poi} summit={mountain} onPress={() => showOnMap(poi)} />
+          ))}
+        </Column>
+      </Column>
+    </MapSheetScreen>
+  );
+}
+
+function PointRow({ poi, summit, onPress }: { poi: Poi; summit: LatLon; onPress: () => void }) {
+  const { t } = useTranslation('mountain');
+  const name = useFormatPoiName()(poi);
+  const openDirections = useOpenDirections();
+  const distance = useFormatter().formatDistance(computeDistanceM(summit, poi));
+
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <ListRow
+          icon={POI_ICONS[poi.type]}
+          title={name}
+          subtitle={joinDetails([
+            poi.name !== '' && t(`points.types.${poi.type}`),
+            t('points.fromSummit', { distance }),
+          ])}
+          hasChevron={false}
+          onPress={onPress}
+        />
+      </Column>
+      {isRoadAccessible(poi) && (
+        <IconButton
+          variant="muted"
+          icon={Navigation}
+          label={t('points.directions', { name })}
+          onPress={() => openDirections(poi, name)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Mountain, Poi } from '@hiking/domain/catalog';
+import { MAX_CLUSTER_COUNT, removeOverlaps } from '@hiking/domain/cluster';
+import { isInBounds } from '@hiking/domain/geo';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapViewport } from '../../../platform/map-view';
+import { useOverlays } from '../../../ui';
+import { useSummitMarker } from '../../catalog/use-summit-marker';
+import { useMapArtwork } from '../../map/use-map-artwork';
+import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hooks';
+
+const POI_MARKER_WIDTH_PX = 30;
+
+/** Returns the summit marker and the markers of the visible points that overlap no other point. */
+export function usePoiMarkers(mountain: Mountain, pois: readonly Poi[]) {
+  const artwork = useMapArtwork();
+  const formatPoiName = useFormatPoiName();
+  const describePoi = useDescribePoi();
+  const summitMarker = useSummitMarker(mountain);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+
+  const markers = useMemo(() => {
+    if (viewport === null) return [summitMarker];
+    const visiblePois = pois.filter((poi) => isInBounds(poi, viewport.bounds));
+    const poiMarkers = removeOverlaps(visiblePois, viewport.zoom, () => POI_MARKER_WIDTH_PX)
+      .slice(0, MAX_CLUSTER_COUNT)
+      .map((poi) =>
+        artwork.createPoiMarker({
+          id: poi.id,
+          position: poi,
+          type: poi.type,
+          label: formatPoiName(poi),
+          onPress: () => describePoi(poi),
+        }),
+      );
+    return [summitMarker, ...poiMarkers];
+  }, [pois, viewport, summitMarker, artwork, formatPoiName, describePoi]);
+
+  return { markers, onViewportChange: setViewport };
+}
+
+/** Returns a function that names a point, and offers directions where a road leads to it. */
+export function useDescribePoi(): (poi: Poi) => void {
+  const { t } = useTranslation('mountain');
+  const { showActionSheet, showToast } = useOverlays();
+  const formatPoiName = useFormatPoiName();
+  const openDirections = useOpenDirections();
+
+  return useCallback(
+    (poi) => {
+      const name = formatPoiName(poi);
+      const typeName = t(`points.types.${poi.type}`);
+      if (!isRoadAccessible(poi)) {
+        showToast({ title: poi.name === '' ? undefined : name, message: typeName });
+        return;
+      }
+      const label = t('points.directions', { name });
+      showActionSheet({
+        title: typeName,
+        actions: [{ label, icon: Navigation, onPress: () => openDirections(poi, name) }],
+      });
+    },
+    [t, showActionSheet, showToast, formatPoiName, openDirections],
+  );
+}
