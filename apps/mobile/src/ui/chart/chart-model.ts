@@ -4,6 +4,7 @@ import { LENGTH_UNITS } from '../../i18n/units';
 const BUCKET_COUNT = 120;
 const MAX_ELEVATION_INTERVAL_COUNT = 3;
 const MAX_DISTANCE_INTERVAL_COUNT = 5;
+const TOP_MARGIN_FRACTION = 0.05;
 
 /** Keeps altitude noise on a flat walk from filling the height of the chart. */
 const MIN_ELEVATION_SPAN_M = 60;
@@ -73,7 +74,8 @@ export function buildChartModel(
   const elevationStepM =
     roundStepUp(spanM / short.lengthM / MAX_ELEVATION_INTERVAL_COUNT) * short.lengthM;
   const minFactor = Math.floor(lowestElevM / elevationStepM);
-  const maxFactor = Math.ceil((lowestElevM + spanM) / elevationStepM);
+  const axisMaxM = lowestElevM + spanM * (1 + TOP_MARGIN_FRACTION);
+  const maxFactor = Math.floor(axisMaxM / elevationStepM);
   const distanceStep = roundStepUp(lengthM / long.lengthM / MAX_DISTANCE_INTERVAL_COUNT);
   const distanceStepM = distanceStep * long.lengthM;
 
@@ -83,7 +85,7 @@ export function buildChartModel(
     lowestElevM,
     highestElevM,
     axisMinM: minFactor * elevationStepM,
-    axisMaxM: maxFactor * elevationStepM,
+    axisMaxM,
     elevationTicksM: listMultiples(elevationStepM, minFactor, maxFactor),
     distanceTicksM: listMultiples(
       distanceStepM,
