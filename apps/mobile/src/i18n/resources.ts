@@ -1,25 +1,35 @@
+import * as catalog from '../features/catalog/locales';
+import * as explore from '../features/explore/locales';
 import * as follow from '../features/follow/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
+import * as mountain from '../features/mountain/locales';
 import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
+import * as search from '../features/search/locales';
 import * as settings from '../features/settings/locales';
+import * as trail from '../features/trail/locales';
 import * as weather from '../features/weather/locales';
 import * as common from './locales';
 
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
 export const localesByNamespace = {
+  catalog,
   common,
+  explore,
   follow,
   gpx,
   map,
+  mountain,
   onboarding,
   permissions,
   recording,
   records,
+  search,
   settings,
+  trail,
   weather,
 };
 

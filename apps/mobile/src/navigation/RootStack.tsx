@@ -1,13 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDetailScreen';
+import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
+import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
+import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
+import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
+import { MountainPointsScreen } from '../features/mountain/points/MountainPointsScreen';
 import { DisplayNameScreen } from '../features/onboarding/DisplayNameScreen';
 import { getOnboardingStep } from '../features/onboarding/onboarding-step';
 import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScreen';
 import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
 import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { useSession } from '../features/session/use-session';
 import { DataCreditsScreen } from '../features/settings/DataCreditsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { TrailDetailScreen } from '../features/trail/TrailDetailScreen';
 import { MainDrawer } from './MainDrawer';
 import type { RootStackParamList } from './routes';
 
@@ -16,6 +24,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const accountScreens = (
   <>
     <Stack.Screen name="Main" component={MainDrawer} />
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="MountainList" component={MountainListScreen} />
+    <Stack.Screen name="ForestTrailList" component={ForestTrailListScreen} />
+    <Stack.Screen name="ForestTrailDetail" component={ForestTrailDetailScreen} />
+    <Stack.Screen name="MountainDetail" component={MountainDetailScreen} />
+    <Stack.Screen name="MountainPoints" component={MountainPointsScreen} />
+    <Stack.Screen name="TrailComparison" component={TrailComparisonScreen} />
+    <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
   </>

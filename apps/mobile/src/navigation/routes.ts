@@ -1,3 +1,6 @@
+import type { PoiType, SeasonTag } from '@hiking/domain/catalog';
+import type { MountainFilter } from '@hiking/domain/filter';
+import type { LatLon } from '@hiking/domain/geo';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   createNativeStackNavigator,
@@ -21,6 +24,14 @@ export type RootStackParamList = {
   DisplayName: undefined;
   PermissionSetup: undefined;
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
+  Search: undefined;
+  MountainList: { tag: 'top100' | SeasonTag; mapCenter: LatLon };
+  ForestTrailList: undefined;
+  ForestTrailDetail: { forestTrailId: string };
+  MountainDetail: { mountainId: string; filter?: MountainFilter };
+  MountainPoints: { mountainId: string; type?: PoiType };
+  TrailComparison: { mountainId: string; trailIds: string[] };
+  TrailDetail: { trailId: string };
   Settings: undefined;
   DataCredits: undefined;
 };
