@@ -1,0 +1,21 @@
+import { createStore } from 'zustand/vanilla';
+import type { BackgroundNotification, BackgroundTask } from '../../src/platform/background-task';
+
+/** Holds the persistent notification for the panel to show. */
+export class SimulatedBackgroundTask implements BackgroundTask {
+  readonly store = createStore<{ notification: BackgroundNotification | null }>(() => ({
+    notification: null,
+  }));
+
+  async start(notification: BackgroundNotification): Promise<void> {
+    this.store.setState({ notification });
+  }
+
+  async updateNotification(notification: BackgroundNotification): Promise<void> {
+    if (this.store.getState().notification !== null) this.store.setState({ notification });
+  }
+
+  async stop(): Promise<void> {
+    this.store.setState({ notification: null });
+  }
+}

@@ -1,0 +1,32 @@
+import { BrowserDatabases } from './device/browser-storage';
+import { EventLog } from './device/event-log';
+import { SimulatedBackgroundTask } from './device/simulated-background-task';
+import { createSimulatedCamera } from './device/simulated-camera';
+import { SimulatedClock } from './device/simulated-clock';
+import { SimulatedDeviceInfo } from './device/simulated-device-info';
+import { SimulatedLocationProvider } from './device/simulated-location-provider';
+import { SimulatedNetwork } from './device/simulated-network';
+import { SimulatedPermissionService } from './device/simulated-permission-service';
+import { WalkSimulator } from './device/walk-simulator';
+
+/** The controllable parts of the simulated phone. The panel and the e2e tests both drive them. */
+export function createSimulator() {
+  const clock = new SimulatedClock();
+  const eventLog = new EventLog();
+  const permissionService = new SimulatedPermissionService(eventLog);
+  const locationProvider = new SimulatedLocationProvider(clock, permissionService);
+  return {
+    backgroundTask: new SimulatedBackgroundTask(),
+    camera: createSimulatedCamera(),
+    clock,
+    databases: new BrowserDatabases(),
+    deviceInfo: new SimulatedDeviceInfo(),
+    eventLog,
+    locationProvider,
+    network: new SimulatedNetwork(),
+    permissionService,
+    walkSimulator: new WalkSimulator(clock, locationProvider),
+  };
+}
+
+export type Simulator = ReturnType<typeof createSimulator>;
