@@ -106,9 +106,9 @@ function createLeaf<Item>(entry: Entry<Item>, depth: number): QuadtreeNode<Item>
 /** Iterates instead of recursing, because function calls dominate this path on an interpreter. */
 function insertEntry<Item>(startNode: QuadtreeNode<Item>, entry: Entry<Item>): void {
   const { lat, lon, tileX, tileY } = entry;
-  let node: QuadtreeNode<Item> | undefined = startNode;
-  while (node !== undefined) {
-    const { bounds, entries, children, depth }: QuadtreeNode<Item> = node;
+  let node = startNode;
+  while (true) {
+    const { bounds, entries, children, depth } = node;
     node.itemCount += 1;
     if (lon < bounds.west) bounds.west = lon;
     if (lon > bounds.east) bounds.east = lon;
@@ -122,8 +122,12 @@ function insertEntry<Item>(startNode: QuadtreeNode<Item>, entry: Entry<Item>): v
     }
     const depthBit = TILE_COUNT >> (depth + 1);
     const quadrant = (tileX & depthBit ? 1 : 0) + (tileY & depthBit ? 2 : 0);
-    node = children[quadrant];
-    if (node === undefined) children[quadrant] = createLeaf(entry, depth + 1);
+    const child = children[quadrant];
+    if (child === undefined) {
+      children[quadrant] = createLeaf(entry, depth + 1);
+      return;
+    }
+    node = child;
   }
 }
 

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -18,7 +18,7 @@ export const INITIAL_SNAP_INDEX = 1;
 
 interface MapSheetScreenProps {
   map: Omit<ComponentProps<typeof TopoMap>, 'padding'>;
-  sheetRef?: Ref<MapSheetHandle>;
+  sheetRef?: RefObject<MapSheetHandle | null>;
   /** Floating IconButtons. */
   actions?: ReactNode;
   footer?: ReactNode;

@@ -1,0 +1,93 @@
+import { findMountain, openMountain, openTrail } from '../support/catalog';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+
+async function dragToTop({ page }, locator) {
+  const { x, y } = await locator.boundingBox();
+  await page.mouse.move(x + 20, y - 10);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, 60, { steps: 8 });
+  await page.mouse.up();
+}
+
+function scrollToHeading({ page }, name) {
+  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '120px';
+    heading.scrollIntoView();
+  });
+}
+
+test('map home', async ({ hiker }) => {
+  const { page, t } = hiker;
+  const { lat, lon } = await findMountain(hiker, MOUNTAIN_NAME);
+  await hiker.setPosition({ lat: lat - 0.004, lon: lon - 0.02 });
+  await hiker.getText(t('explore:nearby')).waitFor();
+  await captureScreen(hiker, 'explore-map-home');
+
+  await dragToTop(hiker, page.getByRole('heading').first());
+  await captureScreen(hiker, 'explore-map-home-sheet');
+});
+
+test('map filters and layers', async ({ hiker }) => {
+  const { page, t } = hiker;
+  await hiker.tapButton(t('explore:filters.distanceM'));
+  await captureScreen(hiker, 'explore-map-filter-options');
+  await page.getByRole('radio').nth(2).click();
+  await captureScreen(hiker, 'explore-map-filtered');
+
+  await hiker.setOnline(false);
+  await hiker.tapButton(t('explore:layers.title'));
+  await captureScreen(hiker, 'explore-map-offline-layers');
+});
+
+test('search', async ({ hiker }) => {
+  const { page, t } = hiker;
+  await hiker.tapButton(t('search:placeholder'));
+  await captureScreen(hiker, 'explore-search-suggestions');
+  await page.getByRole('textbox').fill(MOUNTAIN_NAME.slice(0, 7));
+  await hiker.getText(t('search:trails')).first().waitFor();
+  await captureScreen(hiker, 'explore-search-results');
+  await page.getByRole('textbox').fill('qqqqq');
+  await captureScreen(hiker, 'explore-search-empty');
+});
+
+test('lists', async ({ hiker }) => {
+  await hiker.openScreen('MountainList', {
+    tag: 'top100',
+    mapCenter: await findMountain(hiker, MOUNTAIN_NAME),
+  });
+  await captureScreen(hiker, 'explore-list-top100');
+  await hiker.openScreen('ForestTrailList');
+  await captureScreen(hiker, 'explore-list-forest-trails');
+});
+
+test('forest trail', async ({ hiker }) => {
+  test.skip(!process.env.DATA_DIRECTORY, 'The sample region has no forest trail');
+  await hiker.openScreen('ForestTrailList');
+  await hiker.page.getByRole('button', { name: /km/ }).first().click();
+  await captureScreen(hiker, 'explore-forest-trail');
+});
+
+test('mountain detail', async ({ hiker }) => {
+  const { t } = hiker;
+  await openMountain(hiker, MOUNTAIN_NAME);
+  await captureScreen(hiker, 'explore-mountain-detail');
+  await scrollToHeading(hiker, t('mountain:trails.title'));
+  await captureScreen(hiker, 'explore-mountain-trails');
+  await scrollToHeading(hiker, t('mountain:points.title'));
+  await captureScreen(hiker, 'explore-mountain-points');
+
+  await hiker.tapButton(t('mountain:points.viewMap'));
+  await captureScreen(hiker, 'explore-mountain-points-map');
+  await hiker.tapButton(t('common:actions.back'));
+  await hiker.tapButton(t('mountain:comparison.open'));
+  await captureScreen(hiker, 'explore-trail-comparison');
+});
+
+test('trail detail', async ({ hiker }) => {
+  const { page } = hiker;
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await page.getByRole('slider').click({ position: { x: 190, y: 10 } });
+  await captureScreen(hiker, 'explore-trail-detail');
+  await dragToTop(hiker, page.getByRole('heading').first());
+  await captureScreen(hiker, 'explore-trail-detail-sheet');
+});
