@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const CONFIG_PATH = 'apps/mobile/dev/vite.config.mts';
+
+export interface PreviewProcess {
+  /** Calls `listener` if Vite exits with an error, such as a port in use. */
+  onFailure(listener: () => void): void;
+  stop(): Promise<void>;
+}
+
+/** Starts Vite, which prints the preview's address once it is listening. */
+export function startPreview(apiUrl: string): PreviewProcess {
+  const vitePath = fileURLToPath(new URL('bin/vite.js', import.meta.resolve('vite/package.json')));
+  const child = spawn(process.execPath, [vitePath, '--config', CONFIG_PATH], {
+    env: { ...process.env, API_URL: apiUrl },
+    // Vite exits when its standard input closes, so the pipe also ends it if this process is killed.
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  return {
+    onFailure(listener) {
+      child.on('exit', (exitCode) => {
+        if (exitCode === 1) listener();
+      });
+    },
+
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
