@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo';
+import { wrapDegrees, type LatLon } from '../geo';
 import { getLocalDate } from '../time-zone';
 import type { FireRisk } from '../wildfire';
 
@@ -58,7 +58,7 @@ export interface Forecast {
 export function getAreaCenter({ lat, lon }: LatLon): LatLon {
   const roundToCell = (degrees: number) =>
     Math.round(degrees * AREA_CELLS_PER_DEGREE) / AREA_CELLS_PER_DEGREE;
-  return { lat: roundToCell(lat), lon: roundToCell(lon) };
+  return { lat: roundToCell(lat), lon: roundToCell(wrapDegrees(lon)) };
 }
 
 /** Returns up to 7 days, from the local date of `nowMs`. An old forecast has fewer, or none. */
