@@ -1,25 +1,25 @@
 @font-face {
-  font-family: 'Pretendard-Regular';
+  font-family: 'PretendardJP-Regular';
   font-weight: 100 900;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2');
+  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Regular.woff2');
 }
 
 @font-face {
-  font-family: 'Pretendard-Medium';
+  font-family: 'PretendardJP-Medium';
   font-weight: 100 900;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Medium.woff2');
+  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Medium.woff2');
 }
 
 @font-face {
-  font-family: 'Pretendard-SemiBold';
+  font-family: 'PretendardJP-SemiBold';
   font-weight: 100 900;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-SemiBold.woff2');
+  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-SemiBold.woff2');
 }
 
 @font-face {
-  font-family: 'Pretendard-Bold';
+  font-family: 'PretendardJP-Bold';
   font-weight: 100 900;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2');
+  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Bold.woff2');
 }
 
 html,

@@ -27,7 +27,7 @@ export function createSimulatedCamera() {
         <div
           style={{ ...FILL_STYLE, display: 'grid', placeItems: 'center', background: '#232D28' }}
         >
-          <p style={{ color: '#F1F4EF', fontFamily: 'Pretendard-Regular' }}>
+          <p style={{ color: '#F1F4EF', fontFamily: 'PretendardJP-Regular' }}>
             Choose a camera image in the panel.
           </p>
         </div>

@@ -1,5 +1,3 @@
-@import 'pretendard/dist/web/static/pretendard-subset.css';
-
 body {
   display: flex;
   justify-content: center;
@@ -9,7 +7,7 @@ body {
   background: #e3e2d9;
   color: #17211b;
   font:
-    14px/1.4 Pretendard,
+    14px/1.4 system-ui,
     sans-serif;
 }
 

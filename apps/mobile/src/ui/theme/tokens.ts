@@ -113,10 +113,10 @@ export const sizes = {
 } as const;
 
 export const fonts = {
-  regular: 'Pretendard-Regular',
-  medium: 'Pretendard-Medium',
-  semiBold: 'Pretendard-SemiBold',
-  bold: 'Pretendard-Bold',
+  regular: 'PretendardJP-Regular',
+  medium: 'PretendardJP-Medium',
+  semiBold: 'PretendardJP-SemiBold',
+  bold: 'PretendardJP-Bold',
 } as const;
 
 export type FontWeight = keyof typeof fonts;
