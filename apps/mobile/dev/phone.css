@@ -1,25 +1,25 @@
 @font-face {
   font-family: 'PretendardJP-Regular';
   font-weight: 100 900;
-  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Regular.woff2');
+  src: url('pretendard-jp/dist/public/static/PretendardJP-Regular.otf');
 }
 
 @font-face {
   font-family: 'PretendardJP-Medium';
   font-weight: 100 900;
-  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Medium.woff2');
+  src: url('pretendard-jp/dist/public/static/PretendardJP-Medium.otf');
 }
 
 @font-face {
   font-family: 'PretendardJP-SemiBold';
   font-weight: 100 900;
-  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-SemiBold.woff2');
+  src: url('pretendard-jp/dist/public/static/PretendardJP-SemiBold.otf');
 }
 
 @font-face {
   font-family: 'PretendardJP-Bold';
   font-weight: 100 900;
-  src: url('pretendard-jp/dist/web/static/woff2/PretendardJP-Bold.woff2');
+  src: url('pretendard-jp/dist/public/static/PretendardJP-Bold.otf');
 }
 
 html,
