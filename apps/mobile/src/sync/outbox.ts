@@ -52,6 +52,7 @@ export class Outbox {
   private initialLoad = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private lastSequenceNumber = 0;
+  private resumeCount = 0;
   private isStarted = false;
 
   constructor(dependencies: OutboxDependencies) {
@@ -158,6 +159,7 @@ export class Outbox {
 
   /** Ends the pause and every backoff, then flushes: for a new session, connection or refresh. */
   resume(): Promise<void> {
+    this.resumeCount += 1;
     this.store.setState({ isPaused: false });
     for (const schedule of this.schedules) schedule.resetBackoff();
     return this.flush();
@@ -195,9 +197,13 @@ export class Outbox {
   }
 
   private startAttempt(entry: OutboxEntry, schedule: QueueSchedule): void {
+    const { resumeCount } = this;
     const attempt = this.sendEntry(entry)
       .then(() => schedule.recordCompletion(entry))
-      .catch((error: unknown) => this.postponeEntry(entry, schedule, error))
+      .catch((error: unknown) => {
+        // A request from before `resume` used the old session or connection, so it is repeated now.
+        if (resumeCount === this.resumeCount) this.postponeEntry(entry, schedule, error);
+      })
       .finally(() => {
         this.attempts.delete(entry.queue);
         this.store.setState(({ sendingEntryIds }) => ({

@@ -1,0 +1,133 @@
+import { GpxError, parseGpx, type GpxErrorCode, type GpxTrack } from '@hiking/domain/gpx';
+import {
+  computeTrackHash,
+  isRoute,
+  type HikeRecord,
+  type TrackContext,
+} from '@hiking/domain/record';
+import { createStore } from 'zustand/vanilla';
+import type { PickedDocument } from '../../platform/document-picker';
+import type { Services } from '../../platform/services';
+import { coalesceRuns } from '../../sync/coalesce-runs';
+import type { Catalog } from '../catalog/catalog';
+import type { RecordRepository } from '../records/storage/record-repository';
+import { computeTrackSummary } from '../records/storage/track-summarizer';
+import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
+
+/** Parsing is about a third of a file's work; analysis and compression are the rest. */
+const PARSING_FRACTION = 1 / 3;
+
+export type ImportFailure = GpxErrorCode | 'unreadable' | 'notSaved';
+
+export type ImportResult =
+  | { fileName: string; outcome: 'hike' | 'route' | 'duplicate'; record: HikeRecord }
+  | { fileName: string; outcome: 'failed'; failure: ImportFailure };
+
+export interface ImportState {
+  /** The results of the latest batch so far, in file order. */
+  results: readonly ImportResult[];
+  /** The files of the batch that have no result. The first one is being imported. */
+  remainingFiles: readonly PickedDocument[];
+  /** The completed fraction of the file that is being imported. */
+  fileFraction: number;
+}
+
+export interface GpxImporterDependencies extends Pick<
+  Services,
+  'clock' | 'createUuid' | 'deviceInfo'
+> {
+  catalog: Catalog;
+  recordRepository: RecordRepository;
+}
+
+/** Imports GPX files one at a time. A file that fails creates nothing and stops no other file. */
+export class GpxImporter {
+  readonly store = createStore<ImportState>(() => ({
+    results: [],
+    remainingFiles: [],
+    fileFraction: 0,
+  }));
+
+  private readonly dependencies: GpxImporterDependencies;
+  private readonly requestRun = coalesceRuns(() => this.importRemainingFiles());
+
+  constructor(dependencies: GpxImporterDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  /** Starts a batch, or extends the running one. Resolves when every file has a result. */
+  importFiles(files: readonly PickedDocument[]): Promise<void> {
+    this.store.setState(({ results, remainingFiles }) => ({
+      results: remainingFiles.length > 0 ? results : [],
+      remainingFiles: [...remainingFiles, ...files],
+    }));
+    return this.requestRun();
+  }
+
+  /** Skips the files after the current one. */
+  cancelImport(): void {
+    this.store.setState(({ remainingFiles }) => ({ remainingFiles: remainingFiles.slice(0, 1) }));
+  }
+
+  private async importRemainingFiles(): Promise<void> {
+    const getNextFile = () => this.store.getState().remainingFiles[0];
+    for (let file = getNextFile(); file !== undefined; file = getNextFile()) {
+      const result = await this.importFile(file);
+      this.store.setState(({ results, remainingFiles }) => ({
+        results: [...results, result],
+        remainingFiles: remainingFiles.slice(1),
+        fileFraction: 0,
+      }));
+    }
+  }
+
+  private async importFile(file: PickedDocument): Promise<ImportResult> {
+    const fileName = file.name;
+    let track: GpxTrack;
+    try {
+      track = await parseGpx(file, (fraction) => {
+        this.store.setState({ fileFraction: fraction * PARSING_FRACTION });
+        return yieldToEventLoop(fraction);
+      });
+    } catch (error) {
+      return {
+        fileName,
+        outcome: 'failed',
+        failure: error instanceof GpxError ? error.code : 'unreadable',
+      };
+    }
+    return this.saveTrack(fileName, track).catch(() => ({
+      fileName,
+      outcome: 'failed',
+      failure: 'notSaved',
+    }));
+  }
+
+  private async saveTrack(fileName: string, { title, points }: GpxTrack): Promise<ImportResult> {
+    const { catalog, clock, createUuid, deviceInfo, recordRepository } = this.dependencies;
+    const trackHash = computeTrackHash(points);
+    const duplicate = await recordRepository.findRecordByTrackHash(trackHash);
+    if (duplicate !== null) return { fileName, outcome: 'duplicate', record: duplicate };
+
+    const { timeZone } = deviceInfo.getLocale();
+    const context: TrackContext = {
+      source: 'imported',
+      startedAt: null,
+      endedAt: null,
+      timeZone,
+      onFootRanges: [],
+    };
+    const record: HikeRecord = {
+      ...context,
+      ...(await computeTrackSummary(points, context, catalog)),
+      id: createUuid(),
+      state: 'finished',
+      trailId: null,
+      title,
+      trackHash,
+      createdAt: clock.getTimeMs(),
+    };
+    await recordRepository.saveRecord(record, points);
+    return { fileName, outcome: isRoute(record) ? 'route' : 'hike', record };
+  }
+}

@@ -1,0 +1,34 @@
+import { NetworkError } from '@hiking/api/errors';
+import type { HikeRecord } from '@hiking/domain/record';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountRuntime } from '../../runtime/runtime-context';
+import { useOverlays } from '../../ui';
+import type { GpxExporter, NamedPolyline } from './gpx-exporter';
+
+/** Each function opens the share sheet or shows the failure; none rejects. */
+export function useGpxExport() {
+  const { t } = useTranslation('gpx');
+  const { gpxExporter } = useAccountRuntime().records;
+  const { showToast } = useOverlays();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function waitForExport(activeExport: Promise<void>): Promise<void> {
+    setIsExporting(true);
+    try {
+      await activeExport;
+    } catch (error) {
+      const message = t(error instanceof NetworkError ? 'export.trackMissing' : 'export.notSaved');
+      showToast({ tone: 'danger', title: t('export.failed'), message });
+    }
+    setIsExporting(false);
+  }
+
+  return {
+    isExporting,
+    exportRecord: (record: HikeRecord) => waitForExport(gpxExporter.exportRecord(record)),
+    exportTrail: (trail: NamedPolyline) => waitForExport(gpxExporter.exportTrail(trail)),
+    exportArchive: (...parameters: Parameters<GpxExporter['exportArchive']>) =>
+      waitForExport(gpxExporter.exportArchive(...parameters)),
+  };
+}

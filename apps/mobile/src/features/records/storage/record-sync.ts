@@ -1,0 +1,183 @@
+import type { ApiClient } from '@hiking/api/client';
+import { hasErrorCode, isRetryableError } from '@hiking/api/errors';
+import {
+  deleteRecordEndpoint,
+  listRecordChangesEndpoint,
+  saveRecordEndpoint,
+  updateRecordEndpoint,
+  type RecordChanges,
+} from '@hiking/api/records';
+import type { HikeRecord, RecordEdits } from '@hiking/domain/record';
+import { MINUTE_MS } from '@hiking/domain/time';
+import { TRACK_RULE_VERSION } from '@hiking/domain/track';
+import { createStore } from 'zustand/vanilla';
+import type { AccountDatabase } from '../../../database/account-database';
+import type { Transaction } from '../../../database/transaction';
+import type { NetworkMonitor } from '../../../platform/network-monitor';
+import type { Unsubscribe } from '../../../platform/subscription';
+import { coalesceRuns } from '../../../sync/coalesce-runs';
+import type { Outbox } from '../../../sync/outbox';
+import { isEntryOf } from '../../../sync/outbox-entry';
+import {
+  deleteRecordOperation,
+  isRecordEntry,
+  updateRecordOperation,
+  uploadRecordOperation,
+  type RecordWrite,
+} from './record-operations';
+import type { RecordRepository } from './record-repository';
+import { recordsTable } from './tables';
+import type { TrackStore } from './track-store';
+
+const CURSOR_KEY = 'records.cursor';
+
+/** The server analyzes the whole track before it responds. */
+const ANALYSIS_REQUEST_OPTIONS = { timeoutMs: MINUTE_MS };
+
+export interface RecordSyncState {
+  /** The outcome of the latest pull since launch. */
+  pullStatus: 'pending' | 'succeeded' | 'failed';
+}
+
+export interface RecordSyncDependencies {
+  api: ApiClient;
+  database: AccountDatabase;
+  outbox: Outbox;
+  networkMonitor: NetworkMonitor;
+  recordRepository: RecordRepository;
+  trackStore: TrackStore;
+}
+
+/** Sends the records' outbox entries, and pulls the server's changes and missing tracks. */
+export class RecordSync {
+  readonly store = createStore<RecordSyncState>(() => ({ pullStatus: 'pending' }));
+
+  private readonly dependencies: RecordSyncDependencies;
+  private readonly requestPull = coalesceRuns(() => this.pullChanges());
+  private readonly requestMaintenance = coalesceRuns(() => this.maintainRecords());
+  private isStarted = false;
+
+  constructor(dependencies: RecordSyncDependencies) {
+    this.dependencies = dependencies;
+    const { api, outbox } = dependencies;
+    outbox.registerHandler(uploadRecordOperation, (write) =>
+      this.pullAfter(this.uploadRecord(write)),
+    );
+    outbox.registerHandler(updateRecordOperation, ({ recordId, edits }) =>
+      this.pullAfter(
+        api.request(
+          updateRecordEndpoint,
+          { params: { recordId }, body: edits },
+          ANALYSIS_REQUEST_OPTIONS,
+        ),
+      ),
+    );
+    outbox.registerHandler(deleteRecordOperation, ({ recordId }) =>
+      this.pullAfter(api.request(deleteRecordEndpoint, { params: { recordId } })),
+    );
+  }
+
+  start(): Unsubscribe {
+    this.isStarted = true;
+    void this.synchronize();
+    const unsubscribe = this.dependencies.networkMonitor.subscribe((isOnline) => {
+      if (isOnline) void this.synchronize();
+    });
+    return () => {
+      this.isStarted = false;
+      unsubscribe();
+    };
+  }
+
+  /** Resolves after the pull, whose outcome is in `store`. Tracks are downloaded afterwards. */
+  async synchronize(): Promise<void> {
+    await this.requestPull();
+    void this.requestMaintenance();
+  }
+
+  private async uploadRecord({ recordId }: RecordWrite): Promise<void> {
+    const { api, recordRepository, trackStore } = this.dependencies;
+    await trackStore.uploadTrack(recordId);
+    const record = await recordRepository.findRecord(recordId);
+    // A deletion that overtook the upload found no track on the server, so it is repeated.
+    if (record === null) return api.request(deleteRecordEndpoint, { params: { recordId } });
+    const { title, onFootRanges, source, trailId, startedAt, endedAt, timeZone, createdAt } =
+      record;
+    const body = { title, onFootRanges, source, trailId, startedAt, endedAt, timeZone, createdAt };
+    await api.request(saveRecordEndpoint, { params: { recordId }, body }, ANALYSIS_REQUEST_OPTIONS);
+  }
+
+  /** The pull brings the server's figures or, after `gone`, the record's tombstone. */
+  private async pullAfter(request: Promise<void>): Promise<void> {
+    try {
+      await request;
+    } catch (error) {
+      if (!hasErrorCode(error, 'gone')) throw error;
+    }
+    void this.requestPull();
+  }
+
+  private async pullChanges(): Promise<void> {
+    const { api, database } = this.dependencies;
+    try {
+      let hasMore = true;
+      while (hasMore && this.isStarted) {
+        const cursor = (await database.localStorage.get<number>(CURSOR_KEY)) ?? 0;
+        const changes = await api.request(listRecordChangesEndpoint, { query: { cursor } });
+        if (!this.isStarted) return;
+        await this.applyChanges(changes);
+        await database.localStorage.set(CURSOR_KEY, changes.cursor);
+        hasMore = changes.hasMore;
+      }
+      this.store.setState({ pullStatus: 'succeeded' });
+    } catch {
+      this.store.setState({ pullStatus: 'failed' });
+    }
+  }
+
+  /** Idempotent, because a kill before the cursor is stored repeats the page. */
+  private async applyChanges({ records, deletedRecordIds }: RecordChanges): Promise<void> {
+    const { database, outbox, trackStore } = this.dependencies;
+    await database.write(async (transaction) => {
+      for (const record of records) await this.mergeRecord(transaction, record);
+      for (const recordId of deletedRecordIds) {
+        transaction.deleteRow(recordsTable, recordId);
+        await outbox.cancelEntries(transaction, recordId);
+      }
+    });
+    for (const recordId of deletedRecordIds) await trackStore.removeTrack(recordId);
+  }
+
+  /** Unsent local writes win. Sending one changes the record again, so a later pull brings it. */
+  private async mergeRecord(transaction: Transaction, record: HikeRecord): Promise<void> {
+    const entries = (await this.dependencies.outbox.getEntries(record.id)).filter(isRecordEntry);
+    if (entries.some((entry) => isEntryOf(entry, deleteRecordOperation))) return;
+
+    const { title, onFootRanges } = entries.reduce<RecordEdits>(
+      (edits, entry) => ({ ...edits, ...entry.payload.edits }),
+      record,
+    );
+    const hasCurrentFigures = JSON.stringify(onFootRanges) === JSON.stringify(record.onFootRanges);
+    if (hasCurrentFigures) transaction.upsertRow(recordsTable, { ...record, title });
+  }
+
+  /** Downloads missing tracks and applies a new rule version. The next pull retries a failure. */
+  private async maintainRecords(): Promise<void> {
+    const { recordRepository, trackStore } = this.dependencies;
+    const storedRecordIds = await trackStore.listStoredRecordIds();
+    let isServerReachable = this.store.getState().pullStatus === 'succeeded';
+
+    for (const record of await recordRepository.listRecords()) {
+      if (!this.isStarted) return;
+      const hasTrack = storedRecordIds.has(record.id);
+      if (!hasTrack && !isServerReachable) continue;
+      try {
+        if (!hasTrack) await trackStore.downloadMissingTrack(record.id);
+        if (record.ruleVersion < TRACK_RULE_VERSION)
+          await recordRepository.recalculateRecord(record);
+      } catch (error) {
+        if (isRetryableError(error)) isServerReachable = false;
+      }
+    }
+  }
+}

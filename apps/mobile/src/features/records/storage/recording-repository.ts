@@ -1,0 +1,199 @@
+import {
+  computeTrackHash,
+  normalizeTitle,
+  summarizeTrack,
+  type HikeRecord,
+  type TrackContext,
+  type TrackSummary,
+} from '@hiking/domain/record';
+import { analyzeTrack, type TrackPoint } from '@hiking/domain/track';
+import { Q } from '@nozbe/watermelondb';
+import type { AccountDatabase } from '../../../database/account-database';
+import type { Services } from '../../../platform/services';
+import type { Catalog } from '../../catalog/catalog';
+import type { RecordRepository } from './record-repository';
+import { recordsTable, trackPointsTable } from './tables';
+import { computeTrackSummary } from './track-summarizer';
+
+/** WatermelonDB rebuilds every index for a batch of 1,000 or more operations. */
+const DELETION_BATCH_SIZE = 500;
+
+export interface UnfinishedRecord {
+  id: string;
+  startedAt: number;
+  state: 'recording' | 'paused';
+  trailId: string | null;
+}
+
+export interface RecordingRepositoryDependencies extends Pick<
+  Services,
+  'createUuid' | 'deviceInfo'
+> {
+  database: AccountDatabase;
+  catalog: Catalog;
+  recordRepository: RecordRepository;
+  createDefaultTitle: (summary: TrackSummary) => Promise<string>;
+}
+
+/** The record in progress and its fixes, each of which is a row. */
+export class RecordingRepository {
+  private readonly dependencies: RecordingRepositoryDependencies;
+  private readonly nextPointIndexByRecordId = new Map<string, number>();
+
+  constructor(dependencies: RecordingRepositoryDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  /** Returns the id of the new record. Without a `title`, it gets a default one when finished. */
+  async createRecording({
+    trailId,
+    title,
+    startedAt,
+  }: {
+    trailId: string | null;
+    title?: string | null;
+    startedAt: number;
+  }): Promise<string> {
+    const { database, createUuid, deviceInfo } = this.dependencies;
+    const { timeZone } = deviceInfo.getLocale();
+    const context: TrackContext = {
+      source: 'recorded',
+      startedAt,
+      endedAt: null,
+      timeZone,
+      onFootRanges: [],
+    };
+    const record: HikeRecord = {
+      ...context,
+      ...summarizeTrack(analyzeTrack([]), context, []),
+      id: createUuid(),
+      state: 'recording',
+      trailId,
+      title: normalizeTitle(title ?? ''),
+      trackHash: '',
+      createdAt: startedAt,
+    };
+    await database.write((transaction) => transaction.insertRow(recordsTable, record));
+    return record.id;
+  }
+
+  async findUnfinishedRecord(): Promise<UnfinishedRecord | null> {
+    const isUnfinished = recordsTable.where('state', Q.oneOf(['recording', 'paused']));
+    const [record] = await this.dependencies.database.fetchRows(recordsTable, isUnfinished);
+    if (record === undefined || record.state === 'finished') return null;
+    return {
+      id: record.id,
+      startedAt: record.createdAt,
+      state: record.state,
+      trailId: record.trailId,
+    };
+  }
+
+  /** Stores all of `points` or, when it rejects, none. */
+  appendPoints(recordId: string, points: readonly TrackPoint[]): Promise<void> {
+    const { database, createUuid } = this.dependencies;
+    return database.write(async (transaction) => {
+      const firstIndex = await this.getNextPointIndex(recordId);
+      points.forEach((point, offset) => {
+        transaction.insertRow(trackPointsTable, {
+          ...point,
+          id: createUuid(),
+          recordId,
+          pointIndex: firstIndex + offset,
+        });
+      });
+      this.nextPointIndexByRecordId.set(recordId, firstIndex + points.length);
+    });
+  }
+
+  /** Returns the points in the order in which they were appended. */
+  async getPoints(recordId: string): Promise<TrackPoint[]> {
+    const rows = await this.dependencies.database.fetchRows(
+      trackPointsTable,
+      trackPointsTable.where('recordId', recordId),
+      trackPointsTable.sortBy('pointIndex'),
+    );
+    return rows.map(({ t, lat, lon, altM, accM, segmentIndex }) => ({
+      t,
+      lat,
+      lon,
+      altM,
+      accM,
+      segmentIndex,
+    }));
+  }
+
+  setState(recordId: string, state: UnfinishedRecord['state']): Promise<void> {
+    return this.updateRecord(recordId, { state });
+  }
+
+  setTrailId(recordId: string, trailId: string | null): Promise<void> {
+    return this.updateRecord(recordId, { trailId });
+  }
+
+  /** Derives the summary and queues the backup. On rejection, the record stays unfinished. */
+  async finishRecording(recordId: string, endedAt: number): Promise<void> {
+    const { catalog, recordRepository, createDefaultTitle } = this.dependencies;
+    const record = await recordRepository.findRecord(recordId);
+    if (record === null || record.state === 'finished') return;
+
+    const points = await this.getPoints(recordId);
+    const summary = await computeTrackSummary(points, { ...record, endedAt }, catalog);
+    const title = record.title === '' ? await createDefaultTitle(summary) : record.title;
+    const trackHash = computeTrackHash(points);
+    await recordRepository.saveRecord(
+      { ...record, ...summary, state: 'finished', title, trackHash },
+      points,
+    );
+    void this.deleteObsoletePoints();
+  }
+
+  /** Deletes an unfinished record, of which the server knows nothing. */
+  async discardRecording(recordId: string): Promise<void> {
+    await this.dependencies.database.write((transaction) =>
+      transaction.deleteRow(recordsTable, recordId),
+    );
+    await this.deleteObsoletePoints();
+  }
+
+  /** Deletes the rows of finished and discarded records, in batches that let other writes through. */
+  async deleteObsoletePoints(): Promise<void> {
+    try {
+      while ((await this.deleteObsoletePointBatch()) === DELETION_BATCH_SIZE);
+    } catch {
+      // The remaining rows are unreachable, and the next launch deletes them.
+    }
+  }
+
+  private deleteObsoletePointBatch(): Promise<number> {
+    const { database } = this.dependencies;
+    return database.write(async (transaction) => {
+      const unfinishedRecord = await this.findUnfinishedRecord();
+      const rows = await database.fetchRows(
+        trackPointsTable,
+        trackPointsTable.where('recordId', Q.notEq(unfinishedRecord?.id ?? null)),
+        Q.take(DELETION_BATCH_SIZE),
+      );
+      for (const row of rows) transaction.deleteRow(trackPointsTable, row.id);
+      return rows.length;
+    });
+  }
+
+  private updateRecord(recordId: string, fields: Partial<HikeRecord>): Promise<void> {
+    return this.dependencies.database.write((transaction) =>
+      transaction.updateRow(recordsTable, recordId, fields),
+    );
+  }
+
+  private async getNextPointIndex(recordId: string): Promise<number> {
+    const cachedIndex = this.nextPointIndexByRecordId.get(recordId);
+    if (cachedIndex !== undefined) return cachedIndex;
+    const [lastRow] = await this.dependencies.database.fetchRows(
+      trackPointsTable,
+      trackPointsTable.where('recordId', recordId),
+      trackPointsTable.sortBy('pointIndex', Q.desc),
+      Q.take(1),
+    );
+    return lastRow === undefined ? 0 : lastRow.pointIndex + 1;
+  }
+}

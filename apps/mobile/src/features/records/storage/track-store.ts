@@ -1,0 +1,78 @@
+import {
+  decodeTrackFile,
+  encodeTrackFile,
+  TRACK_FILE_CONTENT_TYPE,
+  type SliceListener,
+} from '@hiking/domain/record';
+import type { TrackPoint } from '@hiking/domain/track';
+import { getAccountDirectory } from '../../../database/account-directory';
+import {
+  downloadMedia,
+  uploadMedia,
+  type MediaTransferDependencies,
+} from '../../../sync/media-transfer';
+import { getRouteReliefDirectory } from '../../map/map-storage';
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+const FILE_EXTENSION = '.jsonl.gz';
+
+/** The track files of one account. On the server, a track is the media with its record's id. */
+export class TrackStore {
+  private readonly dependencies: MediaTransferDependencies;
+  private readonly directory: string;
+  private readonly reliefDirectory: string;
+
+  constructor(userId: string, dependencies: MediaTransferDependencies) {
+    this.dependencies = dependencies;
+    this.directory = `${getAccountDirectory(dependencies.fileSystem, userId)}/tracks`;
+    this.reliefDirectory = getRouteReliefDirectory(dependencies, userId);
+  }
+
+  async saveTrack(
+    recordId: string,
+    points: readonly TrackPoint[],
+    onSlice: SliceListener = yieldToEventLoop,
+  ): Promise<void> {
+    const bytes = await encodeTrackFile(points, onSlice);
+    await this.dependencies.fileSystem.writeBytes(this.getPath(recordId), bytes);
+  }
+
+  /** Downloads the track first when this phone does not have it. */
+  async loadTrack(recordId: string): Promise<TrackPoint[]> {
+    await this.downloadMissingTrack(recordId);
+    const bytes = await this.dependencies.fileSystem.readBytes(this.getPath(recordId));
+    return decodeTrackFile(bytes, { onSlice: yieldToEventLoop });
+  }
+
+  /** Also removes the relief images, which show the track. */
+  async removeTrack(recordId: string): Promise<void> {
+    await this.dependencies.fileSystem.removePath(this.getPath(recordId));
+    await this.dependencies.fileSystem.removePath(`${this.reliefDirectory}/${recordId}`);
+  }
+
+  async listStoredRecordIds(): Promise<Set<string>> {
+    const files = await this.dependencies.fileSystem.listDirectory(this.directory);
+    return new Set(files.map((file) => file.name.replace(FILE_EXTENSION, '')));
+  }
+
+  async uploadTrack(recordId: string): Promise<void> {
+    const path = this.getPath(recordId);
+    const { length: byteCount } = await this.dependencies.fileSystem.readBytes(path);
+    await uploadMedia(this.dependencies, {
+      mediaId: recordId,
+      path,
+      contentType: TRACK_FILE_CONTENT_TYPE,
+      byteCount,
+    });
+  }
+
+  async downloadMissingTrack(recordId: string): Promise<void> {
+    const path = this.getPath(recordId);
+    if (await this.dependencies.fileSystem.exists(path)) return;
+    await downloadMedia(this.dependencies, recordId, path);
+  }
+
+  private getPath(recordId: string): string {
+    return `${this.directory}/${recordId}${FILE_EXTENSION}`;
+  }
+}

@@ -1,0 +1,43 @@
+import { expandBounds } from '@hiking/domain/geo';
+import {
+  forEachSlice,
+  getTrackOptions,
+  summarizeTrack,
+  type TrackContext,
+  type TrackSummary,
+} from '@hiking/domain/record';
+import { SUMMIT_RADIUS_M } from '@hiking/domain/summit';
+import {
+  hasUsableTimes,
+  TrackAnalyzer,
+  type TrackAnalysis,
+  type TrackPoint,
+} from '@hiking/domain/track';
+import type { Catalog } from '../../catalog/catalog';
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+/** Equivalent to `analyzeTrack`, in slices that keep the screen responsive. */
+export async function analyzeRecordTrack(
+  points: readonly TrackPoint[],
+  context: TrackContext,
+): Promise<TrackAnalysis> {
+  const hasTimes = context.source === 'recorded' || hasUsableTimes(points);
+  const analyzer = new TrackAnalyzer({ ...getTrackOptions(context), hasTimes });
+  const addPoints = (slice: TrackPoint[]) => slice.forEach((point) => analyzer.addPoint(point));
+  await forEachSlice(points, addPoints, yieldToEventLoop);
+  return analyzer.finishAnalysis();
+}
+
+/** Derives the figures and summits of a record offline, from the phone's catalog. */
+export async function computeTrackSummary(
+  points: readonly TrackPoint[],
+  context: TrackContext,
+  catalog: Catalog,
+): Promise<TrackSummary> {
+  const analysis = await analyzeRecordTrack(points, context);
+  await catalog.waitUntilLoaded();
+  const { bounds } = analysis;
+  const summits =
+    bounds === null ? [] : catalog.findSummitsInBounds(expandBounds(bounds, SUMMIT_RADIUS_M));
+  return summarizeTrack(analysis, context, summits);
+}

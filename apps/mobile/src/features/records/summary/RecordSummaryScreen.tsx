@@ -1,0 +1,98 @@
+import { isRoute, type HikeRecord } from '@hiking/domain/record';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { Button, ErrorNotice, HeroScreen, IconButton, Row, Skeleton } from '../../../ui';
+import { ElevationChart } from '../../../ui/chart/ElevationChart';
+import { useGpxExport } from '../../gpx/use-gpx-export';
+import { LocationNotice } from '../../permissions';
+import { StartRecordingButton } from '../../recording/StartRecordingButton';
+import { BackupFailureNotice } from '../BackupStatus';
+import { useRecordActions } from '../use-record-actions';
+import { ExcludedParts } from './ExcludedParts';
+import { DetailFigures, MainFigures } from './RecordFigures';
+import { RecordHeading } from './RecordHeading';
+import { RecordHero } from './RecordHero';
+import { RecordLoader } from './RecordLoader';
+import { SummitCard } from './SummitCard';
+import { useRecordTrack, type RecordTrack } from './use-record-track';
+
+const HERO_FRACTION_OF_WINDOW = 0.35;
+const CHART_HEIGHT = 120;
+
+function RecordFooter({ record, track }: { record: HikeRecord; track: RecordTrack | undefined }) {
+  const { t } = useTranslation('records');
+  const { exportRecord, isExporting } = useGpxExport();
+  const polyline = track?.polyline ?? [];
+  return (
+    <>
+      <LocationNotice />
+      <Row gap="sm">
+        <Button
+          flex={1}
+          variant="secondary"
+          icon={Share}
+          label={t('actions.export')}
+          isLoading={isExporting}
+          onPress={() => exportRecord(record)}
+        />
+        <StartRecordingButton
+          flex={1}
+          icon={Navigation}
+          isDisabled={polyline.length < 2}
+          label={t(isRoute(record) ? 'actions.follow' : 'actions.followAgain')}
+          route={{ name: record.title, trailId: record.trailId, polyline }}
+        />
+      </Row>
+    </>
+  );
+}
+
+function RecordSummary({ record }: { record: HikeRecord }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height: windowHeight } = useWindowDimensions();
+  const { renameRecord, showRecordMenu } = useRecordActions(record, () => navigation.goBack());
+  const { data: track, error, isPending, isPlaceholderData, refetch } = useRecordTrack(record);
+
+  return (
+    <HeroScreen
+      title={record.title}
+      hero={<RecordHero record={record} track={track} />}
+      heroHeight={Math.round(windowHeight * HERO_FRACTION_OF_WINDOW)}
+      actions={
+        <IconButton
+          variant="floating"
+          icon={Ellipsis}
+          label={t('actions.more')}
+          onPress={showRecordMenu}
+        />
+      }
+      footer={<RecordFooter record={record} track={track} />}
+    >
+      <RecordHeading record={record} onRename={renameRecord} />
+      <BackupFailureNotice recordId={record.id} />
+      <MainFigures record={record} />
+      <SummitCard record={record} />
+      {isPending && <Skeleton height={CHART_HEIGHT} />}
+      {error && <ErrorNotice error={error} onRetry={refetch} />}
+      {track && track.profile.length > 1 && (
+        <ElevationChart profile={track.profile} color="primary" height={CHART_HEIGHT} />
+      )}
+      <DetailFigures record={record} />
+      <ExcludedParts
+        record={record}
+        parts={track?.excludedParts ?? []}
+        isOutdated={isPlaceholderData}
+      />
+    </HeroScreen>
+  );
+}
+
+export function RecordSummaryScreen({ route }: RootScreenProps<'RecordSummary'>) {
+  return <RecordLoader recordId={route.params.recordId} Content={RecordSummary} />;
+}
