@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
+import { useOpenedGpxFiles } from '../features/gpx/use-gpx-import';
 import { radii, useTheme } from '../ui';
 import { DrawerContent } from './DrawerContent';
 import { MainTabs } from './MainTabs';
@@ -13,6 +14,7 @@ const Drawer = createDrawerNavigator<DrawerParamList>();
 export function MainDrawer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useOpenedGpxFiles();
 
   return (
     <Drawer.Navigator

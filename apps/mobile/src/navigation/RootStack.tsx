@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDetailScreen';
 import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
 import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
+import { GpxImportScreen } from '../features/gpx/GpxImportScreen';
 import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
 import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
 import { MountainPointsScreen } from '../features/mountain/points/MountainPointsScreen';
@@ -11,6 +12,8 @@ import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScr
 import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
 import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { RecordMapScreen } from '../features/records/summary/RecordMapScreen';
+import { RecordSummaryScreen } from '../features/records/summary/RecordSummaryScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { useSession } from '../features/session/use-session';
 import { DataCreditsScreen } from '../features/settings/DataCreditsScreen';
@@ -32,6 +35,9 @@ const accountScreens = (
     <Stack.Screen name="MountainPoints" component={MountainPointsScreen} />
     <Stack.Screen name="TrailComparison" component={TrailComparisonScreen} />
     <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
+    <Stack.Screen name="RecordSummary" component={RecordSummaryScreen} />
+    <Stack.Screen name="RecordMap" component={RecordMapScreen} />
+    <Stack.Screen name="GpxImport" component={GpxImportScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
   </>

@@ -32,6 +32,9 @@ export type RootStackParamList = {
   MountainPoints: { mountainId: string; type?: PoiType };
   TrailComparison: { mountainId: string; trailIds: string[] };
   TrailDetail: { trailId: string };
+  RecordSummary: { recordId: string };
+  RecordMap: { recordId: string };
+  GpxImport: undefined;
   Settings: undefined;
   DataCredits: undefined;
 };
