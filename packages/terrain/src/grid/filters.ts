@@ -4,24 +4,28 @@ import type { Heightmap } from './elevation-grid';
 const MAX_FILL_DISTANCE = 32;
 const FILL_RELAXATION_COUNT = 24;
 
-/** Applies the 3x3 binomial filter `passCount` times. Each pass adds a variance of 0.5 samples². */
-export function blurHeightmap<Map extends Heightmap>(heightmap: Map, passCount: number): Map {
-  const { columnCount } = heightmap;
-  const elevations = heightmap.elevations.slice();
-  const rowBlurred = elevations.slice();
-  for (let pass = 0; pass < passCount; pass++) {
-    for (let rowStart = 0; rowStart < elevations.length; rowStart += columnCount) {
-      for (let index = rowStart + 1; index < rowStart + columnCount - 1; index++) {
-        const sum = elevations[index - 1]! + 2 * elevations[index]! + elevations[index + 1]!;
-        rowBlurred[index] = sum / 4;
-      }
-    }
-    for (let index = columnCount; index < elevations.length - columnCount; index++) {
-      const neighborSum = rowBlurred[index - columnCount]! + rowBlurred[index + columnCount]!;
-      elevations[index] = (neighborSum + 2 * rowBlurred[index]!) / 4;
-    }
+/** Applies the filter [1, 2, 1] to samples that are `stride` apart, from `start` up to `end`. */
+function blurRange(
+  source: Float32Array,
+  target: Float32Array,
+  start: number,
+  end: number,
+  stride: number,
+) {
+  for (let index = start + stride; index < end - stride; index++) {
+    target[index] = (source[index - stride]! + 2 * source[index]! + source[index + stride]!) / 4;
   }
-  return { ...heightmap, elevations };
+}
+
+/** Applies the 3x3 binomial filter. */
+export function blurHeightmap({ columnCount, rowCount, elevations }: Heightmap): Heightmap {
+  const rowBlurred = elevations.slice();
+  for (let rowStart = 0; rowStart < elevations.length; rowStart += columnCount) {
+    blurRange(elevations, rowBlurred, rowStart, rowStart + columnCount, 1);
+  }
+  const blurred = rowBlurred.slice();
+  blurRange(rowBlurred, blurred, 0, elevations.length, columnCount);
+  return { columnCount, rowCount, elevations: blurred };
 }
 
 /** Returns NaN when none of the four neighbors has data. */

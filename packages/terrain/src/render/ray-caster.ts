@@ -95,16 +95,12 @@ function paintGround(
   }
 }
 
-function paintSky(
-  painter: ColumnPainter,
-  { sky }: Scene,
-  ray: Ray,
-  horizonY: number,
-  skyHeightPx: number,
-): void {
+function paintSky(painter: ColumnPainter, { sky }: Scene, ray: Ray, sceneEdgeY: number): void {
+  // The whole gradient fits above the ground, so that the top of the image is always dark.
+  const skyHeightPx = Math.max(1, sceneEdgeY);
   const lastRow = sky.rowCount - 2;
   for (let y = Math.ceil(painter.topY) - 1; y >= 0; y--) {
-    const row = clamp((horizonY - y) / skyHeightPx, 0, 1) * lastRow;
+    const row = clamp((sceneEdgeY - y) / skyHeightPx, 0, 1) * lastRow;
     const color = sampleTexture(sky, ray.skyColumn, row);
     painter.paintSpan(y, color, color, Infinity);
   }
@@ -121,8 +117,8 @@ export function renderScene(
   const forward = getHeadingVector(camera.headingDeg);
   const focalLengthPx = camera.focalLength * frame.width;
   const horizonY = camera.horizonFraction * frame.height;
-  // The whole gradient fits above the horizon, so that the top of the image is always dark.
-  const skyHeightPx = Math.max(horizonY, 0.1 * frame.height);
+  const sceneEdgeY =
+    horizonY + (camera.elevationM - scene.baseElevationM) * steps.at(-1)!.rowsPerMeter;
 
   for (let x = 0; x < frame.width; x++) {
     const rightTangent = (x + 0.5 - frame.width / 2) / focalLengthPx;
@@ -132,6 +128,6 @@ export function renderScene(
     const ray = { east, north, skyColumn: azimuthFraction * (scene.sky.columnCount - 1) };
     const painter = new ColumnPainter(frame, x);
     paintGround(painter, scene, camera, ray, steps, horizonY);
-    paintSky(painter, scene, ray, horizonY, skyHeightPx);
+    paintSky(painter, scene, ray, sceneEdgeY);
   }
 }

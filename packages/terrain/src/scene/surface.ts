@@ -36,7 +36,7 @@ function computeVegetationColor(ground: Ground, heightFraction: number, options:
   const { elevationM, slope, convexity, patchNoise, grainNoise } = ground;
   const { palette, treeLineM } = options;
   const foliageScore = 0.5 * patchNoise + 0.3 * grainNoise + 0.4 * convexity + 0.7 * heightFraction;
-  let color = mixColors(palette.forest, palette.foliage, smoothstep(-0.35, 0.6, foliageScore));
+  let color = mixColors(palette.forest, palette.foliage, smoothstep(-0.3, 0.7, foliageScore));
   color = mixColors(
     color,
     palette.accent,
@@ -67,7 +67,8 @@ function computeGroundColor(ground: Ground, options: SurfaceOptions): Color {
     0.1 * (patchNoise + grainNoise);
   const snowHeightM = elevationM - snowLineM + 70 * patchNoise + 110 * grainNoise;
   const snowCover =
-    smoothstep(-120, 120, snowHeightM) * smoothstep(1.15, 0.75, slope + 0.1 * grainNoise);
+    smoothstep(-120, 120, snowHeightM) *
+    smoothstep(1.02, 0.8, slope + 0.12 * convexity + 0.22 * grainNoise);
 
   const vegetation = computeVegetationColor(ground, heightFraction, options);
   const bareColor = mixColors(vegetation, palette.rock, smoothstep(1.08, 1.26, rockScore));

@@ -45,11 +45,16 @@ export function MountainReliefImage(props: MountainReliefImageProps) {
   const services = useServices();
   const { mountain, size, style = StyleSheet.absoluteFill, children } = props;
   const season = props.season ?? getSeason(services.clock.getTimeMs(), mountain.lat);
+  // The card is the same view, renders faster and is often stored, so it precedes a hero image.
+  const cardUri = useMapFileImage(
+    getMountainReliefFile(services, mountain.id, { size: 'card', season }),
+  );
   const uri = useMapFileImage(getMountainReliefFile(services, mountain.id, { size, season }));
 
   return (
     <View style={[styles.frame, style]}>
       <RidgeIllustration seed={mountain.id} season={season} />
+      {size === 'hero' && cardUri !== null && <FadingImage uri={cardUri} />}
       {uri !== null && <FadingImage uri={uri} />}
       {children}
     </View>

@@ -36,9 +36,9 @@ const SUN_OFFSET_DEG = -105;
 
 /** Radii are in camera distances, and side lengths in image widths. */
 const LAYER_SCALES = [
-  { radius: 0.66, sideLength: 0.9 },
-  { radius: 2.2, sideLength: 0.5 },
-  { radius: 8, sideLength: 0.4 },
+  { radius: 0.66, sideLength: 0.82 },
+  { radius: 2.2, sideLength: 0.42 },
+  { radius: 8, sideLength: 0.34 },
 ];
 
 async function loadGridAround(

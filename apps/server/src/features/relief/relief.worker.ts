@@ -21,7 +21,7 @@ export default function renderRelief({ source, view, size, runs }: ReliefTask): 
   const frame = createFrame(size);
   renderScene(frame, scene, camera, {
     nearDepthM: 0.12 * distanceM,
-    hazeDepthM: 3.6 * distanceM,
+    hazeDepthM: 3.1 * distanceM,
     stepCount: 2 * size.height,
   });
 
