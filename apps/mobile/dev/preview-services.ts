@@ -6,7 +6,6 @@ import { createBrowserFileSystem } from './device/browser-file-system';
 import { browserPhotoPicker } from './device/browser-photo-picker';
 import { createBrowserShareSheet } from './device/browser-share-sheet';
 import { browserSecureStorage } from './device/browser-storage';
-import { PreviewMapView } from './map/PreviewMapView';
 import type { Simulator } from './simulator';
 
 export function createPreviewServices(simulator: Simulator): Services {
@@ -48,6 +47,6 @@ export function createPreviewServices(simulator: Simulator): Services {
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
     CameraView: simulator.camera.CameraView,
-    MapView: PreviewMapView,
+    MapView: simulator.map.MapView,
   };
 }

@@ -5,6 +5,7 @@ import { createSimulatedCamera } from './device/simulated-camera';
 import { SimulatedClock } from './device/simulated-clock';
 import { SimulatedDeviceInfo } from './device/simulated-device-info';
 import { SimulatedLocationProvider } from './device/simulated-location-provider';
+import { SimulatedMap } from './device/simulated-map';
 import { SimulatedNetwork } from './device/simulated-network';
 import { SimulatedPermissionService } from './device/simulated-permission-service';
 import { WalkSimulator } from './device/walk-simulator';
@@ -23,6 +24,7 @@ export function createSimulator() {
     deviceInfo: new SimulatedDeviceInfo(),
     eventLog,
     locationProvider,
+    map: new SimulatedMap(),
     network: new SimulatedNetwork(),
     permissionService,
     walkSimulator: new WalkSimulator(clock, locationProvider),
