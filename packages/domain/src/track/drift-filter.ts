@@ -110,8 +110,10 @@ export class DriftFilter implements Stage<Fix, Fix> {
   }
 
   private addFix(fix: Fix): void {
+    const lastAltM = this.fixes.at(-1)!.altM;
     if (this.isLongRest()) this.fixes.pop();
-    this.fixes.push(fix);
+    // Any fix can become a vertex, so one without an altitude takes the last known one.
+    this.fixes.push(fix.altM === null ? { ...fix, altM: lastAltM } : fix);
     this.fixCount++;
     this.centroid = interpolatePosition(this.centroid, fix, 1 / this.fixCount);
   }

@@ -34,6 +34,7 @@ function computeMovingSec(vertices: readonly Fix[], index: number, distanceM: nu
   if (durationSec === 0) return 0;
   const speedsMps: number[] = [];
   for (let stepIndex = 1; stepIndex < vertices.length; stepIndex++) {
+    if (vertices[stepIndex]!.partStartedAt !== vertices[index]!.partStartedAt) continue;
     speedsMps.push(computeStepDistanceM(vertices, stepIndex) / getDurationSec(vertices, stepIndex));
   }
   const typicalSpeedMps = computeMedian(speedsMps);

@@ -20,7 +20,8 @@ interface SpeedSample {
   speedMps: number;
   /** The integral of `speedMps` since the start of the segment. */
   odometerM: number;
-  isAboveWalkingSpeed: boolean;
+  /** The single step marks the exact edges of a part, but noise also sets it. */
+  isFastStep: boolean;
 }
 
 function computeSpeedMps(from: Fix, to: Fix): number {
@@ -30,6 +31,22 @@ function computeSpeedMps(from: Fix, to: Fix): number {
 /** Removes leading samples until only the first is at least `durationMs` older than `t`. */
 function trimWindow(samples: SpeedSample[], t: number, durationMs: number): void {
   while (samples.length > 1 && t - samples[1]!.fix.t >= durationMs) samples.shift();
+}
+
+function isAboveWalkingSpeed({ isFastStep, speedMps }: SpeedSample): boolean {
+  return isFastStep && speedMps > MAX_WALKING_SPEED_MPS;
+}
+
+/** Returns the index of the first sample that a part can still include, else the sample count. */
+function findPossiblePartStart(samples: readonly SpeedSample[], t: number): number {
+  const fastIndex = samples.findIndex(
+    (sample) => isAboveWalkingSpeed(sample) && t - sample.fix.t <= MAX_HALT_MS,
+  );
+  // The windowed speed lags, so the fast steps that lead up to it are included.
+  const earliestTime = (samples[fastIndex]?.fix.t ?? t) - SPEED_WINDOW_MS;
+  let index = fastIndex === -1 ? samples.length : fastIndex;
+  while (samples[index - 1]?.isFastStep && samples[index - 1]!.fix.t > earliestTime) index--;
+  return index;
 }
 
 function toClassifiedFix({ fix, speedMps }: SpeedSample, partStartedAt: number | null): Fix {
@@ -77,7 +94,7 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   private measureSample(fix: Fix): SpeedSample {
     const previous = this.speedWindow.at(-1);
     if (previous === undefined) {
-      return { fix, stepStartedAt: fix.t, speedMps: 0, odometerM: 0, isAboveWalkingSpeed: false };
+      return { fix, stepStartedAt: fix.t, speedMps: 0, odometerM: 0, isFastStep: false };
     }
     trimWindow(this.speedWindow, fix.t, SPEED_WINDOW_MS);
     trimWindow(this.vehicleWindow, fix.t, VEHICLE_WINDOW_MS);
@@ -87,15 +104,12 @@ export class VehicleDetector implements Stage<Fix, Fix> {
       stepStartedAt: previous.fix.t,
       speedMps,
       odometerM: previous.odometerM + (speedMps * (fix.t - previous.fix.t)) / SECOND_MS,
-      // The windowed speed ignores noise; the speed of the single step finds the exact end.
-      isAboveWalkingSpeed:
-        speedMps > MAX_WALKING_SPEED_MPS &&
-        computeSpeedMps(previous.fix, fix) > MAX_WALKING_SPEED_MPS,
+      isFastStep: computeSpeedMps(previous.fix, fix) > MAX_WALKING_SPEED_MPS,
     };
   }
 
   private isAtVehicleSpeed(sample: SpeedSample): boolean {
-    if (!sample.isAboveWalkingSpeed) return false;
+    if (!isAboveWalkingSpeed(sample)) return false;
     const { t } = sample.fix;
     const windowStart = this.vehicleWindow[0]!;
     const meanSpeedMps =
@@ -108,10 +122,7 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   private releaseOnFootFixes(t: number): Fix[] {
     if (this.part !== null && t - this.part.endedAt <= MAX_HALT_MS) return [];
     this.part = null;
-    const candidateIndex = this.undecided.findIndex(
-      (sample) => sample.isAboveWalkingSpeed && t - sample.fix.t <= MAX_HALT_MS,
-    );
-    const releasedCount = candidateIndex === -1 ? this.undecided.length : candidateIndex;
+    const releasedCount = findPossiblePartStart(this.undecided, t);
     return this.undecided.splice(0, releasedCount).map((sample) => toClassifiedFix(sample, null));
   }
 }

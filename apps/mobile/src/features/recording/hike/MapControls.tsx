@@ -1,22 +1,24 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, IconButton, radii, Row, spacing, Text, useTheme } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Row, spacing } from '../../../ui';
 import { useRecorderState } from '../use-recorder';
 import { HikeOptionsButton } from './HikeOptionsButton';
+import { SpeedLegend } from './SpeedLegend';
 import type { HikeCamera } from './use-hike-camera';
-
-const LEGEND_COLORS = ['speedSlow', 'speedMedium', 'speedFast'] as const;
 
 export function MapControls({ camera }: { camera: HikeCamera }) {
   const { t } = useTranslation('recording');
-  const styles = useStyles();
   const hasHike = useRecorderState().recordId !== null;
 
   return (
     <Row gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
-      {hasHike && <SpeedLegend />}
+      {hasHike && (
+        <View style={styles.legend}>
+          <SpeedLegend />
+        </View>
+      )}
       {hasHike && <HikeOptionsButton />}
       <IconButton
         icon={camera.isTracking ? LocateFixed : Locate}
@@ -30,36 +32,8 @@ export function MapControls({ camera }: { camera: HikeCamera }) {
   );
 }
 
-function SpeedLegend() {
-  const { t } = useTranslation('recording');
-  const { colors } = useTheme();
-  const styles = useStyles();
-
-  return (
-    <Row gap="xs" style={styles.legend}>
-      <Text variant="caption" weight="bold">
-        {t('legend.slow')}
-      </Text>
-      {LEGEND_COLORS.map((color) => (
-        <View key={color} style={[styles.swatch, { backgroundColor: colors[color] }]} />
-      ))}
-      <Text variant="caption" weight="bold">
-        {t('legend.fast')}
-      </Text>
-    </Row>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
-  legend: {
-    marginRight: 'auto',
-    marginBottom: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
-  swatch: { width: 14, height: 5, borderRadius: radii.pill },
-}));
+  // The bottom margin clears the logo of the native map.
+  legend: { marginRight: 'auto', marginBottom: spacing.xl },
+});

@@ -56,9 +56,10 @@ export class LiveTrack {
     );
   }
 
-  addPoint(point: TrackPoint): void {
+  addPoints(points: readonly TrackPoint[]): void {
     const previousVertexCount = this.analyzer.path.length;
-    for (const finalPoint of this.analyzer.addPoint(point)) this.addFinalPoint(finalPoint);
+    const finalPoints = points.flatMap((point) => this.analyzer.addPoint(point));
+    for (const point of finalPoints) this.addFinalPoint(point);
     for (const vertex of this.analyzer.path.slice(previousVertexCount)) {
       this.runBuilder.addPoint(vertex);
       this.finalRuns = null;

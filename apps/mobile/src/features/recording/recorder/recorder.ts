@@ -1,3 +1,4 @@
+import { forEachSlice } from '@hiking/domain/record';
 import { SECOND_MS, type Clock } from '@hiking/domain/time';
 import type { PathPoint, TrackPoint } from '@hiking/domain/track';
 import { createStore } from 'zustand/vanilla';
@@ -16,8 +17,6 @@ import {
   type RecorderState,
   type RecorderStatus,
 } from './recorder-state';
-
-const REPLAY_BATCH_SIZE = 1000;
 
 export interface RecorderDependencies {
   clock: Clock;
@@ -149,7 +148,7 @@ export class Recorder {
     isStorageFailing: boolean,
   ): void {
     if (this.hike?.recordId !== recordId) return;
-    for (const point of points) this.hike.track.addPoint(point);
+    this.hike.track.addPoints(points);
     this.store.setState({ track: this.hike.track.computeSnapshot(), isStorageFailing });
   }
 
@@ -159,11 +158,7 @@ export class Recorder {
     // The replay finds the summits that were reached, so that none is announced twice.
     await catalog.waitUntilLoaded();
     const hike = this.createHike(recordId, startedAt);
-    for (let index = 0; index < points.length; index += REPLAY_BATCH_SIZE) {
-      for (const point of points.slice(index, index + REPLAY_BATCH_SIZE))
-        hike.track.addPoint(point);
-      await yieldToEventLoop();
-    }
+    await forEachSlice(points, (slice) => hike.track.addPoints(slice), yieldToEventLoop);
 
     const track = hike.track.computeSnapshot();
     const segmentIndex = points.at(-1)?.segmentIndex ?? 0;

@@ -1,0 +1,196 @@
+import { describe, expect, test } from 'vitest';
+import { addNoise, buildSwitchbackLegs, buildTrackPoints } from '../../test/track-builder';
+import { analyzeTrack, StopDetector } from '.';
+
+const SEEDS = Array.from({ length: 10 }, (_, seed) => seed);
+
+function buildNoisyTracks(legs, intervalSec, noise) {
+  const points = buildTrackPoints(legs, { intervalSec });
+  return SEEDS.map((seed) => addNoise(points, { seed, ...noise }));
+}
+
+/** Returns the lowest, median and highest value of one figure over the tracks. */
+function measureFigure(tracks, name) {
+  const values = tracks.map((points) => analyzeTrack(points).stats[name]);
+  values.sort((first, second) => first - second);
+  return { min: values[0], median: values[values.length / 2], max: values.at(-1) };
+}
+
+/** Returns the minutes from the first point at which a long stop begins. */
+function findPromptMinutes(points) {
+  const detector = new StopDetector();
+  const flags = points.map((point) => detector.addPosition(point, point.t));
+  return points
+    .filter((_, index) => flags[index] && !flags[index - 1])
+    .map((point) => (point.t - points[0].t) / 60_000);
+}
+
+describe.each([1, 5, 20])('with a fix every %i s', (intervalSec) => {
+  const REST = [{ durationSec: 1800 }];
+  const SLOW_CLIMB = [{ durationSec: 1800, speedMps: 0.2, climbM: 150 }];
+
+  test.each([0, 50])(
+    'counts a 300 m climb within 30 m under 5 m noise correlated for %i s',
+    (correlationSec) => {
+      const legs = [{ durationSec: 2400, speedMps: 0.8, climbM: 300 }];
+      const tracks = buildNoisyTracks(legs, intervalSec, {
+        horizontalM: 5,
+        verticalM: 5,
+        correlationSec,
+      });
+
+      const { min, max } = measureFigure(tracks, 'elevGainM');
+
+      expect(min).toBeGreaterThan(270);
+      expect(max).toBeLessThan(330);
+    },
+  );
+
+  test('counts under 100 m of drift in a 30 min rest', () => {
+    const tracks = buildNoisyTracks(REST, intervalSec, { horizontalM: 5 });
+
+    expect(measureFigure(tracks, 'distanceM').max).toBeLessThan(100);
+  });
+
+  test('counts under 30 m of gain in a 30 min rest', () => {
+    const tracks = buildNoisyTracks(REST, intervalSec, { horizontalM: 5, verticalM: 5 });
+
+    expect(measureFigure(tracks, 'elevGainM').max).toBeLessThan(30);
+  });
+
+  test('measures a straight walk within 3% under 5 m noise', () => {
+    const tracks = buildNoisyTracks([{ durationSec: 1600, speedMps: 1.25 }], intervalSec, {
+      horizontalM: 5,
+    });
+
+    const { min, max } = measureFigure(tracks, 'distanceM');
+
+    expect(min).toBeGreaterThan(1940);
+    expect(max).toBeLessThan(2060);
+  });
+
+  test('counts a climb at 0.2 m/s as moving', () => {
+    const tracks = buildNoisyTracks(SLOW_CLIMB, intervalSec, { horizontalM: 5 });
+
+    expect(measureFigure(tracks, 'movingSec').min).toBeGreaterThanOrEqual(27 * 60);
+  });
+
+  test('measures a climb at 0.2 m/s within 10% under 3 m noise', () => {
+    const tracks = buildNoisyTracks(SLOW_CLIMB, intervalSec, { horizontalM: 3 });
+
+    const { min, max } = measureFigure(tracks, 'distanceM');
+
+    expect(min).toBeGreaterThan(324);
+    expect(max).toBeLessThan(396);
+  });
+
+  test('measures the median climb at 0.2 m/s within 10% under 5 m noise', () => {
+    const tracks = buildNoisyTracks(SLOW_CLIMB, intervalSec, { horizontalM: 5 });
+
+    expect(Math.abs(measureFigure(tracks, 'distanceM').median - 360)).toBeLessThan(36);
+  });
+
+  test('omits 2 min halts from the moving time', () => {
+    const legs = Array.from({ length: 10 }, (_, index) => ({
+      durationSec: 120,
+      speedMps: index % 2 === 0 ? 1 : 0,
+    }));
+
+    const { stats } = analyzeTrack(buildTrackPoints(legs, { intervalSec }));
+
+    expect(stats).toMatchObject({ durationSec: 1200, movingSec: expect.closeTo(600, -2) });
+  });
+
+  test('keeps the length of noiseless switchbacks', () => {
+    const legs = buildSwitchbackLegs({ legCount: 30, legLengthM: 24 });
+
+    expect(analyzeTrack(buildTrackPoints(legs, { intervalSec })).stats.distanceM).toBeCloseTo(
+      720,
+      -1,
+    );
+  });
+
+  test('ignores ten 200 m altitude spikes on flat ground', () => {
+    const points = buildTrackPoints([{ durationSec: 4000, speedMps: 1.25 }], {
+      intervalSec,
+      startAltM: 100,
+    });
+    for (let index = 0; index < 10; index++) points[(index * 400) / intervalSec].altM = 300;
+
+    expect(analyzeTrack(points).stats).toMatchObject({ elevGainM: 0, maxAltM: 100 });
+  });
+
+  test('prompts once in a 30 min rest, and not before 15 min of it', () => {
+    const legs = [{ durationSec: 300, speedMps: 1.2 }, ...REST];
+
+    for (const points of buildNoisyTracks(legs, intervalSec, { horizontalM: 5 })) {
+      const promptMinutes = findPromptMinutes(points);
+      expect(promptMinutes).toHaveLength(1);
+      expect(promptMinutes[0]).toBeGreaterThanOrEqual(5 + 15);
+    }
+  });
+
+  test('does not prompt in a climb at 0.2 m/s', () => {
+    const tracks = buildNoisyTracks(SLOW_CLIMB, intervalSec, { horizontalM: 5 });
+
+    expect(tracks.flatMap(findPromptMinutes)).toEqual([]);
+  });
+});
+
+test.each([1, 5])(
+  'keeps nine tenths of switchbacks under 2 m noise with a fix every %i s',
+  (intervalSec) => {
+    const legs = buildSwitchbackLegs({ legCount: 30, legLengthM: 24 });
+
+    const { min } = measureFigure(
+      buildNoisyTracks(legs, intervalSec, { horizontalM: 2 }),
+      'distanceM',
+    );
+
+    expect(min).toBeGreaterThan(648);
+  },
+);
+
+test('measures a walk within 3% when each fix scatters independently by 5 m', () => {
+  const tracks = buildNoisyTracks([{ durationSec: 1000, speedMps: 1 }], 1, {
+    horizontalM: 5,
+    correlationSec: 0,
+  });
+
+  expect(measureFigure(tracks, 'distanceM').max).toBeLessThan(1030);
+});
+
+test('omits the time, distance and climb of a pause', () => {
+  const walk = { durationSec: 600, speedMps: 1 };
+  const pause = { durationSec: 1200, speedMps: 500 / 1200, climbM: 80, isPaused: true };
+
+  const { stats } = analyzeTrack(buildTrackPoints([walk, pause, walk]));
+
+  expect(stats).toMatchObject({
+    durationSec: 1200,
+    distanceM: expect.closeTo(1200, 0),
+    elevGainM: 0,
+  });
+});
+
+test('measures a walk across the antimeridian', () => {
+  const legs = [{ durationSec: 1000, speedMps: 1, bearingDeg: 90 }];
+
+  const { stats } = analyzeTrack(buildTrackPoints(legs, { origin: { lat: -16.8, lon: 179.996 } }));
+
+  expect(stats.distanceM).toBeCloseTo(1000, 0);
+});
+
+test('prompts again at a second stop', () => {
+  const rest = { durationSec: 1200 };
+
+  expect(
+    findPromptMinutes(buildTrackPoints([rest, { durationSec: 120, speedMps: 1 }, rest])),
+  ).toHaveLength(2);
+});
+
+test('does not prompt a hiker who covers 30 m in 15 min', () => {
+  expect(findPromptMinutes(buildTrackPoints([{ durationSec: 2700, speedMps: 30 / 900 }]))).toEqual(
+    [],
+  );
+});
