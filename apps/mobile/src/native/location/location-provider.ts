@@ -35,8 +35,8 @@ interface NativeWatch {
 const START_TIMEOUT_MS = 2000;
 const RETRY_DELAY_MS = 5000;
 
-/** iOS has no interval option, so a fix is dropped within this fraction of the interval. */
-const MIN_INTERVAL_RATIO = 0.8;
+/** iOS has no interval option, so a fix that is early by more than this is dropped. */
+const INTERVAL_TOLERANCE_MS = 500;
 
 const WATCH_OPTIONS: GeoWatchOptions = {
   accuracy: { android: 'high', ios: 'best' },
@@ -125,7 +125,7 @@ export class NativeLocationProvider implements LocationProvider {
     const fix = toLocationFix(position, this.dependencies.loadGeoidGrid);
     if (!fix || !this.nativeWatch) return;
     const elapsedMs = Math.abs(fix.t - this.nativeWatch.lastFixTimeMs);
-    if (elapsedMs < this.nativeWatch.intervalMs * MIN_INTERVAL_RATIO) return;
+    if (elapsedMs < this.nativeWatch.intervalMs - INTERVAL_TOLERANCE_MS) return;
     this.nativeWatch.lastFixTimeMs = fix.t;
     for (const watch of [...this.watches]) {
       watch.reportedErrorCode = null;
