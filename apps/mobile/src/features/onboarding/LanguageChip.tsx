@@ -11,6 +11,7 @@ export function LanguageChip() {
   const { showActionSheet } = useOverlays();
   const actions = LANGUAGE_OPTIONS.map(({ value, label }) => ({
     label,
+    isSelected: value === language,
     onPress: () => updatePreferences({ language: value }),
   }));
 

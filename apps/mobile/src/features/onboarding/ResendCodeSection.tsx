@@ -34,7 +34,7 @@ export function ResendCodeSection({ email, initialResendAtMs, onSent }: ResendCo
         {t('code.spamHint')}
       </Text>
       {remainingSec > 0 ? (
-        <Text variant="control" color="textSecondary" isTabular>
+        <Text variant="label" color="textSecondary" isTabular>
           {t('code.resendCountdown', { seconds: remainingSec })}
         </Text>
       ) : (

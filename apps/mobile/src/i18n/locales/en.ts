@@ -1,7 +1,7 @@
 export const en = {
   appName: 'Hiking Map GPS',
   loading: 'Loading',
-  offlineBanner: 'You’re offline. Showing what’s saved on this phone.',
+  offlineBanner: 'You’re offline. Showing saved data.',
   actions: {
     back: 'Back',
     cancel: 'Cancel',
@@ -15,6 +15,7 @@ export const en = {
     notNow: 'Not now',
     ok: 'OK',
     openMenu: 'Open menu',
+    resizeSheet: 'Expand or collapse the panel',
     retry: 'Try again',
     save: 'Save',
     seeAll: 'See all',

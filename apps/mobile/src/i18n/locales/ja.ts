@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   appName: 'Hiking Map GPS',
   loading: '読み込み中',
-  offlineBanner: 'オフラインです。端末に保存済みの情報を表示しています。',
+  offlineBanner: 'オフライン：保存済みの情報を表示中',
   actions: {
     back: '戻る',
     cancel: 'キャンセル',
@@ -18,6 +18,7 @@ export const ja: Translation<typeof en> = {
     notNow: 'あとで',
     ok: 'OK',
     openMenu: 'メニューを開く',
+    resizeSheet: 'パネルを開閉',
     retry: '再試行',
     save: '保存',
     seeAll: 'すべて見る',

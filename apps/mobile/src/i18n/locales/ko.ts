@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ko: Translation<typeof en> = {
   appName: 'Hiking Map GPS',
   loading: '불러오는 중',
-  offlineBanner: '오프라인 상태예요. 휴대폰에 저장된 정보를 보여 드려요.',
+  offlineBanner: '오프라인이라 저장된 정보를 보여 드려요.',
   actions: {
     back: '뒤로',
     cancel: '취소',
@@ -18,6 +18,7 @@ export const ko: Translation<typeof en> = {
     notNow: '나중에',
     ok: '확인',
     openMenu: '메뉴 열기',
+    resizeSheet: '패널 펼치기 또는 접기',
     retry: '다시 시도',
     save: '저장',
     seeAll: '전체 보기',

@@ -2,24 +2,26 @@ import type { Season } from '@hiking/terrain/season';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { buildRidgePaths, RIDGE_HEIGHT, RIDGE_WIDTH } from './ridge-geometry';
+import { buildRidgeScene, RIDGE_HEIGHT, RIDGE_WIDTH } from './ridge-geometry';
 import { Sky } from './scenery';
 
 const SUN_COLOR = '#FFF8E1';
 
+const SKY_BY_TIME_OF_DAY = {
+  dawn: { topColor: '#6C86B8', bottomColor: '#F7D3CE' },
+  noon: { topColor: '#4A8FCB', bottomColor: '#CFE7F0' },
+  dusk: { topColor: '#5F86A6', bottomColor: '#F9DAAE' },
+};
+
 const PALETTE_BY_SEASON = {
   spring: {
-    skyTop: '#6FA3CF',
-    skyBottom: '#FBE6E4',
     farRidge: '#C3CFD2',
     peak: '#9DBE8E',
     shade: '#6C9678',
-    farHill: '#E5AFBD',
+    farHill: '#8DBB6A',
     nearHill: '#5C9A5E',
   },
   summer: {
-    skyTop: '#5A9BD3',
-    skyBottom: '#E2F0EE',
     farRidge: '#A9C9C6',
     peak: '#6FA577',
     shade: '#457C62',
@@ -27,8 +29,6 @@ const PALETTE_BY_SEASON = {
     nearHill: '#24563B',
   },
   autumn: {
-    skyTop: '#6C8FBB',
-    skyBottom: '#F8DDBB',
     farRidge: '#D2BFAC',
     peak: '#C39A5B',
     shade: '#8A7549',
@@ -36,11 +36,9 @@ const PALETTE_BY_SEASON = {
     nearHill: '#7C4426',
   },
   winter: {
-    skyTop: '#6589B5',
-    skyBottom: '#E3EAF2',
     farRidge: '#BCCADB',
     peak: '#F7FAFC',
-    shade: '#AFC2D8',
+    shade: '#93AACB',
     farHill: '#7F9AAB',
     nearHill: '#46656C',
   },
@@ -54,7 +52,7 @@ interface RidgeIllustrationProps {
 
 /** The picture of a mountain that has no elevation data. It fills its parent. */
 export function RidgeIllustration({ seed, season }: RidgeIllustrationProps) {
-  const paths = useMemo(() => buildRidgePaths(seed), [seed]);
+  const scene = useMemo(() => buildRidgeScene(seed), [seed]);
   const palette = PALETTE_BY_SEASON[season];
 
   return (
@@ -65,23 +63,18 @@ export function RidgeIllustration({ seed, season }: RidgeIllustrationProps) {
         viewBox={`0 0 ${RIDGE_WIDTH} ${RIDGE_HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        <Sky
-          width={RIDGE_WIDTH}
-          height={RIDGE_HEIGHT}
-          topColor={palette.skyTop}
-          bottomColor={palette.skyBottom}
-        />
-        <Circle cx={paths.sunX} cy={116} r={30} fill={SUN_COLOR} opacity={0.25} />
-        <Circle cx={paths.sunX} cy={116} r={18} fill={SUN_COLOR} />
-        <Path d={paths.farRidge} fill={palette.farRidge} />
-        {paths.peaks.map(({ body, shade }, peakIndex) => (
+        <Sky width={RIDGE_WIDTH} height={RIDGE_HEIGHT} {...SKY_BY_TIME_OF_DAY[scene.timeOfDay]} />
+        <Circle cx={scene.sunX} cy={104} r={30} fill={SUN_COLOR} opacity={0.25} />
+        <Circle cx={scene.sunX} cy={104} r={18} fill={SUN_COLOR} />
+        <Path d={scene.farRidge} fill={palette.farRidge} />
+        {scene.peaks.map(({ body, shade }, peakIndex) => (
           <G key={peakIndex}>
             <Path d={body} fill={palette.peak} />
             <Path d={shade} fill={palette.shade} />
           </G>
         ))}
-        <Path d={paths.farHill} fill={palette.farHill} />
-        <Path d={paths.nearHill} fill={palette.nearHill} />
+        <Path d={scene.farHill} fill={palette.farHill} />
+        <Path d={scene.nearHill} fill={palette.nearHill} />
       </Svg>
     </View>
   );

@@ -40,7 +40,7 @@ export function Vignette({ sky, peaks, children, foreground }: VignetteProps) {
           <Path d="M10 160Q70 136 130 150T230 144V200H10Z" fill={palette.hill} />
           {children}
           <Path
-            d="M10 166Q60 168 96 200H10ZM230 160Q176 172 150 200H230Z"
+            d="M10 152Q66 156 90 200H10ZM230 150Q172 160 150 200H230Z"
             fill={palette.nearHill}
           />
         </G>

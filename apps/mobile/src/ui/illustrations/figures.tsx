@@ -13,23 +13,30 @@ export function Hiker({ isCheering, ...placement }: Placement & { isCheering?: b
         <Path d="M-1-27L-4-15L-10-5" stroke={palette.trousers} strokeWidth={5.6} />
         <Path d="M1-27L8-17L8-5" stroke={palette.trousers} strokeWidth={5.8} />
         <Path d="M-11-4L-11-2.5L-6-1.5M8-4V-2H13" stroke={palette.woodShade} strokeWidth={4.4} />
+        {isCheering && (
+          <>
+            <Path d="M1-44L-6-55L-10-64" stroke={palette.gearShade} strokeWidth={4.4} />
+            <Circle cx={-11} cy={-66.5} r={2.2} fill={palette.skin} />
+          </>
+        )}
         <G transform="rotate(9 -7 -38)">
           <Rect x={-14} y={-49} width={13} height={21} rx={4.5} fill={palette.backpack} />
           <Rect x={-16} y={-40} width={5} height={9} rx={2} fill={palette.wood} />
           <Rect x={-14.5} y={-54.5} width={13} height={6} rx={3} fill={palette.snowShade} />
         </G>
         <Path d="M3-43L0.5-30" stroke={palette.gear} strokeWidth={11} />
+        {!isCheering && <Path d="M17-40L22-1" stroke={palette.trousers} strokeWidth={1.3} />}
         <Path
-          d={isCheering ? 'M15-60L33-78' : 'M17-40L22-1'}
-          stroke={palette.trousers}
-          strokeWidth={1.3}
-        />
-        <Path
-          d={isCheering ? 'M4-43L13-50L17-60' : 'M3-43L8-35L15-36'}
+          d={isCheering ? 'M4-43L14-52L19-63' : 'M3-43L8-35L15-36'}
           stroke={palette.gearShade}
           strokeWidth={4.4}
         />
-        <Circle cx={17.5} cy={isCheering ? -62.5 : -36.3} r={2.2} fill={palette.skin} />
+        <Circle
+          cx={isCheering ? 20 : 17.5}
+          cy={isCheering ? -65.5 : -36.3}
+          r={2.2}
+          fill={palette.skin}
+        />
         <Circle cx={5.5} cy={-53.5} r={4.7} fill={palette.skin} />
         <Path d="M0.6-56a5 5.4 0 0 1 10 0z" fill={palette.wood} />
         <Path d="M-1.5-55.8H13" stroke={palette.woodShade} strokeWidth={1.6} />

@@ -3,7 +3,7 @@ import { useTheme } from '../theme';
 const dayPalette = {
   skyTop: '#BFDDE6',
   skyBottom: '#FCEBCB',
-  sun: '#FFCB66',
+  sun: '#FFD680',
   cloud: '#FFFFFF',
   cloudShade: '#E4EEEA',
   farRidge: '#B5D0C6',
@@ -22,8 +22,8 @@ const dayPalette = {
   woodShade: '#7A4F28',
   gear: '#F0743E',
   gearShade: '#CC5526',
-  backpack: '#F5B800',
-  skin: '#F2C29B',
+  backpack: '#F2AE00',
+  skin: '#E3A67C',
   ink: '#1D2F27',
   trousers: '#2B4450',
 };

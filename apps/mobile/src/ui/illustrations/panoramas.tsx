@@ -35,10 +35,10 @@ function Panorama({ sky, ridgeOffsetY = 0, children }: PanoramaProps) {
 export function ExplorePanorama() {
   const palette = usePalette();
   return (
-    <Panorama sky={<Sun x={300} y={214} scale={1.9} />}>
-      <Cloud x={72} y={170} scale={1.5} />
-      <Cloud x={336} y={246} scale={1.1} />
-      <Birds x={86} y={216} scale={1.3} />
+    <Panorama sky={<Sun x={96} y={222} scale={1.9} />}>
+      <Cloud x={310} y={150} scale={1.5} />
+      <Cloud x={54} y={250} scale={1.1} />
+      <Birds x={270} y={232} scale={1.3} />
       <Peak x={66} y={300} scale={1.1} hasSnow={false} />
       <Peak x={322} y={306} scale={1.1} hasSnow={false} />
       <Peak x={190} y={236} scale={1.7} />
@@ -92,7 +92,7 @@ export function RecordingPanorama() {
 
   return (
     <Panorama sky={<Sun x={88} y={236} scale={1.7} />}>
-      <Cloud x={318} y={166} scale={1.4} />
+      <Cloud x={300} y={134} scale={1.4} />
       <Cloud x={138} y={262} />
       <Peak x={110} y={306} hasSnow={false} />
       <Peak x={262} y={212} scale={1.9} />
@@ -134,8 +134,8 @@ export function SummitPanorama() {
   const palette = usePalette();
   return (
     <Panorama sky={<Sun x={196} y={270} scale={5} />}>
-      <Cloud x={66} y={186} scale={1.2} />
-      <Birds x={300} y={196} scale={1.4} />
+      <Cloud x={66} y={236} scale={1.2} />
+      <Birds x={300} y={226} scale={1.4} />
       <Peak x={48} y={318} />
       <Peak x={346} y={326} scale={0.95} />
       <Path

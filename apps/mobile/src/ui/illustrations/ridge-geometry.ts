@@ -6,6 +6,8 @@ export const RIDGE_HEIGHT = 260;
 const VERTEX_COUNT = 33;
 const VERTEX_SPACING = RIDGE_WIDTH / (VERTEX_COUNT - 1);
 
+const TIMES_OF_DAY = ['dawn', 'noon', 'dusk'] as const;
+
 type Vertex = [x: number, y: number];
 
 function hashText(text: string): number {
@@ -30,8 +32,8 @@ function buildSkyline(getY: (x: number) => number): Vertex[] {
   ]);
 }
 
-/** Returns the SVG paths of a landscape. Equal seeds give equal paths. */
-export function buildRidgePaths(seed: string) {
+/** Returns the SVG paths and the lighting of a landscape. Equal seeds give equal scenes. */
+export function buildRidgeScene(seed: string) {
   const random = createSeededRandom(hashText(seed));
   const pickBetween = (min: number, max: number) => min + random() * (max - min);
 
@@ -48,7 +50,7 @@ export function buildRidgePaths(seed: string) {
 
   function buildPeakPaths(summitIndex: number, summitY: number) {
     const summitX = summitIndex * VERTEX_SPACING;
-    const falloffWidth = pickBetween(130, 190);
+    const falloffWidth = pickBetween(110, 220);
     const skyline = buildSkyline(
       (x) =>
         summitY +
@@ -69,13 +71,14 @@ export function buildRidgePaths(seed: string) {
   const mainSummitIndex = Math.round(pickBetween(13, 19));
   const side = random() < 0.5 ? -1 : 1;
   return {
-    sunX: RIDGE_WIDTH / 2 - side * pickBetween(80, 120),
+    sunX: pickBetween(64, 96),
     farRidge: buildHillPath(150, 12, 5),
     peaks: [
       buildPeakPaths(mainSummitIndex + side * 8, pickBetween(108, 126)),
-      buildPeakPaths(mainSummitIndex, pickBetween(76, 94)),
+      buildPeakPaths(mainSummitIndex, pickBetween(66, 98)),
     ],
     farHill: buildHillPath(200, 10, 0.5),
     nearHill: buildHillPath(228, 11, 0.5),
+    timeOfDay: TIMES_OF_DAY[Math.floor(random() * TIMES_OF_DAY.length)] ?? 'noon',
   };
 }

@@ -102,7 +102,8 @@ export function OfflineIllustration() {
   const palette = usePalette();
   const noSignalCloud = (
     <>
-      <Cloud x={172} y={72} scale={2.1} color={palette.snowShade} />
+      <Cloud x={174} y={72} scale={2.1} color={palette.snowShade} />
+      <Cloud x={174} y={69} scale={2.1} color={palette.snow} />
       <Path
         d="M143 43a24 24 0 0 1 32 0M149 50a15 15 0 0 1 20 0M159 58v0.1"
         stroke={palette.rockShade}

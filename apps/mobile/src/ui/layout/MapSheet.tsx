@@ -1,8 +1,10 @@
 import BottomSheet, {
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,7 +80,7 @@ export function MapSheet({
         enableDynamicSizing={fitsContent}
         topInset={topInset}
         animatedPosition={sheetTop}
-        handleComponent={SheetHandle}
+        handleComponent={AccessibleHandle}
         backgroundComponent={SheetBackground}
         onChange={(_index, position) =>
           onHeightChange?.(parentHeight.current - topInset - position)
@@ -92,6 +94,23 @@ export function MapSheet({
           children
         )}
       </BottomSheet>
+    </View>
+  );
+}
+
+/** A screen reader cannot drag, so its activation gesture expands or collapses the sheet. */
+function AccessibleHandle() {
+  const { t } = useTranslation();
+  const { animatedIndex, expand, collapse } = useBottomSheet();
+
+  return (
+    <View
+      accessible
+      aria-label={t('actions.resizeSheet')}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => (animatedIndex.get() > 0 ? collapse() : expand())}
+    >
+      <SheetHandle />
     </View>
   );
 }

@@ -1,4 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import { Icon } from '../content/Icon';
 import { ListRow } from '../content/ListRow';
 import type { Action } from '../controls/Button';
 import { ModalSheet } from './ModalSheet';
@@ -6,6 +8,8 @@ import { ModalSheet } from './ModalSheet';
 export interface SheetAction extends Action {
   description?: string;
   isDestructive?: boolean;
+  /** Marks the current value when the actions are alternatives. */
+  isSelected?: boolean;
 }
 
 export interface ActionSheetOptions {
@@ -29,6 +33,7 @@ export function ActionSheet({
             icon={action.icon}
             color={action.isDestructive ? 'danger' : 'text'}
             hasChevron={false}
+            trailing={action.isSelected && <Icon icon={Check} color="primary" />}
             onPress={() => {
               onClose();
               action.onPress();

@@ -27,11 +27,11 @@ export const en = {
     message: 'Enter the code we sent to {{email}}. It works for {{minutes}} minutes.',
     label: 'Sign-in code',
     submit: 'Sign in',
-    invalid: 'That code isn’t right. Check the latest e-mail and try again.',
+    invalid: 'That code isn’t right. Check the latest e-mail.',
     expired: 'That code no longer works. Send a new one.',
     spamHint: 'Can’t find it? Look in your spam folder.',
     resend: 'Send a new code',
-    resendCountdown: 'You can ask for a new code in {{seconds}} s',
+    resendCountdown: 'You can ask for a new code in {{seconds}} s.',
     resent: 'We sent you a new code.',
   },
   limited: {

@@ -13,7 +13,7 @@ export const ja: Translation<typeof en> = {
     },
     summit: {
       title: '登るだけで登頂記録',
-      message: '山頂に着くと自動で記録されます。スマートフォンはポケットに入れたままで。',
+      message: '山頂に着くと自動で記録されます。スマホはポケットに入れたままで。',
     },
     continueWithEmail: 'メールで続ける',
     freeFeatures: '登山の記録と地図の検索はずっと無料です。',
@@ -34,7 +34,7 @@ export const ja: Translation<typeof en> = {
     expired: 'このコードは使えなくなりました。再送信してください。',
     spamHint: '届かない場合は迷惑メールフォルダもご確認ください。',
     resend: 'コードを再送信',
-    resendCountdown: '{{seconds}}秒後に再送信できます',
+    resendCountdown: '{{seconds}}秒後に再送信できます。',
     resent: '新しいコードを送信しました。',
   },
   limited: {

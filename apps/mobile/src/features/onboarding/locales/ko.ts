@@ -34,7 +34,7 @@ export const ko: Translation<typeof en> = {
     expired: '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',
     spamHint: '메일이 보이지 않으면 스팸함도 확인해 보세요.',
     resend: '새 코드 받기',
-    resendCountdown: '{{seconds}}초 뒤에 새 코드를 받을 수 있어요',
+    resendCountdown: '{{seconds}}초 뒤에 새 코드를 받을 수 있어요.',
     resent: '새 코드를 보냈어요.',
   },
   limited: {

@@ -27,7 +27,7 @@ export const ja: Translation<typeof en> = {
   },
   notifications: {
     title: '登頂をお知らせします',
-    message: 'スマートフォンがポケットの中でも、山頂に着いたときやルートを外れたときに通知します。',
+    message: 'スマホがポケットの中でも、山頂に着いたときやルートを外れたときに通知します。',
     action: '通知を許可',
   },
 };
