@@ -190,6 +190,14 @@ describe('profile sync', () => {
     await waitFor(() => expect(serverUser.timeZone).toBe('Europe/Andorra'));
   });
 
+  test('sends UTC when the time zone of the device is not an IANA name', async () => {
+    services.deviceInfo.locale.timeZone = 'GMT+09:00';
+
+    await launchSignedIn();
+
+    await waitFor(() => expect(serverUser.timeZone).toBe('UTC'));
+  });
+
   test('caches a display name that another phone set', async () => {
     serverUser = { ...hikerA, displayName: 'Hiker Z' };
 

@@ -26,7 +26,8 @@ export function useVerifySignInCode(email: string) {
     async mutationFn(code: string) {
       const body = { email, code, ...preferences.getUserSettings() };
       const { sessionToken, user } = await api.request(verifySignInCodeEndpoint, { body });
-      await preferences.adoptAccountPreferences(user);
+      const isRenewal = session.store.getState().session !== null;
+      if (!isRenewal) await preferences.adoptAccountPreferences(user);
       await session.startSession(sessionToken, user);
     },
   });

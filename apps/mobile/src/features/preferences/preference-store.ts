@@ -1,12 +1,13 @@
 import { languageSchema } from '@hiking/api/common';
 import type { User, UserSettings } from '@hiking/api/users';
 import { UNIT_SYSTEMS } from '@hiking/domain/locale';
+import { isTimeZone } from '@hiking/domain/time-zone';
 import * as v from 'valibot';
 import type { DeviceLocale } from '../../platform/device-info';
 import type { Services } from '../../platform/services';
 import { loadPersistentStore } from '../../storage/persistent-store';
 
-export const PREFERENCES_STORAGE_KEY = 'preferences';
+const PREFERENCES_STORAGE_KEY = 'preferences';
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 const preferencesSchema = v.object({
@@ -64,7 +65,9 @@ export async function loadPreferenceStore({
     /** Returns the settings that the server keeps for e-mails, pushes and daily limits. */
     getUserSettings(): UserSettings {
       const { language, units } = getPreferences();
-      return { lang: language, units, timeZone: deviceInfo.getLocale().timeZone };
+      const { timeZone } = deviceInfo.getLocale();
+      // Android can report a bare offset such as GMT+09:00, which the server would refuse.
+      return { lang: language, units, timeZone: isTimeZone(timeZone) ? timeZone : 'UTC' };
     },
   };
 }

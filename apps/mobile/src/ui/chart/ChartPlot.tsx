@@ -3,6 +3,12 @@ import { memo } from 'react';
 import { Area, CartesianChart, Line } from 'victory-native';
 import type { ChartModel } from './chart-model';
 
+/**
+ * victory-native rounds the y domain outward, which would shift the line against ChartAxes. This
+ * domain is already round, and the viewport selects the exact range.
+ */
+const ELEVATION_DOMAIN_M: [number, number] = [-10_000, 10_000];
+
 /** The line and its fill. ChartAxes draws the axes as native text, so Skia loads no font. */
 export const ChartPlot = memo(function ChartPlot({
   model,
@@ -11,18 +17,13 @@ export const ChartPlot = memo(function ChartPlot({
   model: ChartModel;
   color: string;
 }) {
-  const range = { x: [0, model.lengthM], y: [model.axisMinM, model.axisMaxM] } satisfies Record<
-    string,
-    [number, number]
-  >;
-
   return (
     <CartesianChart
       data={model.samples}
       xKey="distanceM"
       yKeys={['elevM']}
-      domain={range}
-      viewport={range}
+      domain={{ x: [0, model.lengthM], y: ELEVATION_DOMAIN_M }}
+      viewport={{ y: [model.axisMinM, model.axisMaxM] }}
       xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
       yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
       frame={{ lineWidth: 0 }}

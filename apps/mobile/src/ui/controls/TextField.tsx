@@ -47,6 +47,7 @@ export function TextField({
           styles.input,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
+          inputProps.readOnly && styles.readOnly,
           errorMessage !== undefined && styles.invalid,
         ]}
         {...inputProps}
@@ -67,8 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
     color: colors.text,
@@ -76,6 +77,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: 17,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
-  focused: { borderColor: colors.primary },
+  focused: {
+    borderColor: colors.primary,
+    borderWidth: 2,
+    paddingHorizontal: spacing.lg - 1,
+    paddingVertical: spacing.md - 1,
+  },
+  readOnly: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   invalid: { borderColor: colors.danger },
 }));

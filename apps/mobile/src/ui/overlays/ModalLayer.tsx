@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   BackHandler,
   KeyboardAvoidingView,
@@ -25,15 +25,17 @@ interface ModalLayerProps {
 export function ModalLayer({ children, label, justify, onClose }: ModalLayerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
 
+  // The newest listener runs first, so subscribing once keeps stacked layers in order.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>
