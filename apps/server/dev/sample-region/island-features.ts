@@ -87,9 +87,9 @@ function addCoastRoad({ elevations, highways }: Island, villageCells: number[]):
 
 function addRidgeTrail(island: Island): void {
   const { builder, highways, elevations, summitCells } = island;
-  const ways = summitCells.slice(1).flatMap((endCell, index) => {
+  const ways = summitCells.slice(1).map((endCell, index) => {
     const route = findPath(island, summitCells[index]!, endCell);
-    const routeWays = highways.addRoute(route, { highway: 'path', sac_scale: 'mountain_hiking' });
+    highways.addRoute(route, { highway: 'path', sac_scale: 'mountain_hiking' });
     const { names } = PEAKS[index + 1]!;
     addPoi(
       island,
@@ -105,7 +105,11 @@ function addRidgeTrail(island: Island): void {
       names,
       createNames('전망대', 'Lookout', '展望台'),
     );
-    return routeWays;
+    // `highways` omits the edges that two legs share, but a route relation must be continuous.
+    return builder.addWay(
+      route.map((cell) => highways.getNode(cell).id),
+      {},
+    );
   });
   builder.addRelation(ways, {
     type: 'route',

@@ -15,6 +15,8 @@ export function buildNameTags(...parts: Names[]): OsmTags {
     name: koreanName,
     'name:ko': koreanName,
     'name:en': parts.map((part) => part.en).join(' '),
+    // Without a source, the importer replaces the English form of a Hangul name.
+    'source:name:en': 'sample',
     'name:ja': parts.map((part) => part.ja).join(''),
   };
 }
