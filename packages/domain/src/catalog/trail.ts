@@ -12,7 +12,7 @@ const MAX_MODERATE_GAIN_M = 700;
 export const TRAIL_SHAPES = ['oneWay', 'loop'] as const;
 export type TrailShape = (typeof TRAIL_SHAPES)[number];
 
-/** `routed` is computed on the OSM path graph, `relation` is an OSM route, `course` is published. */
+/** `routed` is computed on a path network, `relation` is an OSM route, `course` is published. */
 export const TRAIL_SOURCES = ['routed', 'relation', 'course'] as const;
 export type TrailSource = (typeof TRAIL_SOURCES)[number];
 

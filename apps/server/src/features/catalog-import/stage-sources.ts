@@ -1,9 +1,10 @@
-import { computeBounds, getBoundsAround } from '@hiking/domain/geo';
+import type { LatLon } from '@hiking/domain/geo';
 import type { Database } from '../../database/database';
 import type { ProgressListener } from '../../progress';
 import { assignCourse } from './courses/assign-course';
 import type { Course, TrailDraft } from './courses/course';
 import { readTrailFile } from './courses/trail-file';
+import type { Line } from './geometry/lines';
 import type { SpatialGrid } from './geometry/spatial-grid';
 import type { Landmark } from './landmark';
 import type { MergedMountain } from './mountains/merge-peaks';
@@ -15,15 +16,26 @@ import { readSourceFile } from './source-files';
 import { createStagingTable, type StagingTable } from './staging-repository';
 import { trackProgress } from './track-progress';
 
-/** Covers the mountains that other sources list near the peaks of an OSM extract. */
-const EXTRACT_COVERAGE_RADIUS_M = 2000;
+/** A mountain this close to an OSM peak or a park section can have a routed trail. */
+const COVERAGE_RADIUS_M = 2000;
 
 export interface StagedSources {
   ways: StagingTable<WalkableWay>;
+  parkSections: StagingTable<Line>;
   landmarks: StagingTable<Landmark>;
   drafts: StagingTable<TrailDraft>;
-  /** The mountains that have a draft or lie in an OSM extract. */
+  /** The mountains that have a draft or can have a routed trail. */
   coveredMountainIds: Set<string>;
+}
+
+async function createStagedSources(transaction: Database): Promise<StagedSources> {
+  return {
+    ways: await createStagingTable(transaction, 'staged_ways', (way) => way.nodes),
+    parkSections: await createStagingTable(transaction, 'staged_park_sections', (line) => line),
+    landmarks: await createStagingTable(transaction, 'staged_landmarks', (landmark) => [landmark]),
+    drafts: await createStagingTable(transaction, 'staged_drafts', (draft) => draft.line),
+    coveredMountainIds: new Set(),
+  };
 }
 
 /** Stores the map features, and stages everything from which trails and POIs are built. */
@@ -33,16 +45,11 @@ export async function stageSources(
   mountainGrid: SpatialGrid<MergedMountain>,
   onProgress: ProgressListener,
 ): Promise<StagedSources> {
-  const staged: StagedSources = {
-    ways: await createStagingTable(transaction, 'staged_ways', (way) => computeBounds(way.nodes)!),
-    landmarks: await createStagingTable(transaction, 'staged_landmarks', (landmark) =>
-      getBoundsAround(landmark, 0),
-    ),
-    drafts: await createStagingTable(transaction, 'staged_drafts', (draft) =>
-      computeBounds(draft.line)!,
-    ),
-    coveredMountainIds: new Set(),
-  };
+  const staged = await createStagedSources(transaction);
+  function markCoverage(positions: readonly LatLon[]): void {
+    const mountains = mountainGrid.listItemsAlong(positions, COVERAGE_RADIUS_M);
+    for (const { id } of mountains) staged.coveredMountainIds.add(id);
+  }
 
   const courseIds = new Set<string>();
   async function stageCourses(courses: Course[]): Promise<void> {
@@ -58,9 +65,7 @@ export async function stageSources(
   }
 
   for (const outline of trackProgress('Reading paths', sources.outlines, onProgress)) {
-    for (const { id } of mountainGrid.listItemsAlong(outline.peaks, EXTRACT_COVERAGE_RADIUS_M)) {
-      staged.coveredMountainIds.add(id);
-    }
+    markCoverage(outline.peaks);
     await readSourceFile(outline.filePath, () =>
       readOsmContent(outline, async (batch) => {
         await insertMapFeatures(transaction, batch.mapFeatures);
@@ -72,7 +77,9 @@ export async function stageSources(
   }
 
   for (const filePath of trackProgress('Reading courses', sources.trailPaths, onProgress)) {
-    const { courses, landmarks } = await readSourceFile(filePath, readTrailFile);
+    const { courses, landmarks, parkSections } = await readSourceFile(filePath, readTrailFile);
+    markCoverage(parkSections.map((section) => section[0]!));
+    await staged.parkSections.insertItems(parkSections);
     await staged.landmarks.insertItems(landmarks);
     await stageCourses(courses);
   }

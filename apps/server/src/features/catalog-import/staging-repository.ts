@@ -1,4 +1,4 @@
-import type { Bounds } from '@hiking/domain/geo';
+import { computeBounds, type Bounds, type LatLon } from '@hiking/domain/geo';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { formatBox } from '../catalog/map-feature-repository';
@@ -14,7 +14,7 @@ export interface StagingTable<Item> {
 export async function createStagingTable<Item>(
   transaction: Database,
   tableName: string,
-  getBounds: (item: Item) => Bounds,
+  getPositions: (item: Item) => readonly LatLon[],
 ): Promise<StagingTable<Item>> {
   const table = sql.id(tableName);
   await sql`
@@ -26,7 +26,10 @@ export async function createStagingTable<Item>(
   return {
     async insertItems(items) {
       if (items.length === 0) return;
-      const rows = items.map((item) => ({ bounds: formatBox(getBounds(item)), item }));
+      const rows = items.map((item) => ({
+        bounds: formatBox(computeBounds(getPositions(item))!),
+        item,
+      }));
       await sql`
         insert into ${table} (bounds, item)
         select * from json_to_recordset(${JSON.stringify(rows)}) as rows (bounds box, item json)

@@ -99,4 +99,4 @@ export const WORLD_SUMMIT_NAME_BY_ID: Record<string, NameRow> = {
 };
 
 /** No peak list confirms these positions to within the summit radius. */
-export const UNCONFIRMED_POSITION_IDS = ['kilimanjaro'];
+export const UNCONFIRMED_POSITION_IDS = ['ben-nevis', 'kilimanjaro', 'rainier', 'snowdon'];

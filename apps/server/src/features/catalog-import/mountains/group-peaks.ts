@@ -23,14 +23,16 @@ interface MatchRule {
 
 /** In order of confidence. Wikidata and Open Peaks positions can be kilometers off. */
 const MATCH_RULES: MatchRule[] = [
-  { name: 'equal', maxDistanceM: 400, maxElevDifferenceM: Infinity, allowsSameSource: true },
+  { name: 'equal', maxDistanceM: 600, maxElevDifferenceM: Infinity, allowsSameSource: true },
   { name: 'any', maxDistanceM: 60, maxElevDifferenceM: Infinity, allowsSameSource: true },
   { name: 'equal', maxDistanceM: 1500, maxElevDifferenceM: Infinity, allowsSameSource: false },
   { name: 'equal', maxDistanceM: 4000, maxElevDifferenceM: 60, allowsSameSource: false },
   { name: 'equal', maxDistanceM: 2000, maxElevDifferenceM: 5, allowsSameSource: true },
   { name: 'prefix', maxDistanceM: 2000, maxElevDifferenceM: 30, allowsSameSource: false },
+  { name: 'prefix', maxDistanceM: 300, maxElevDifferenceM: 2, allowsSameSource: true },
   { name: 'any', maxDistanceM: 300, maxElevDifferenceM: 30, allowsSameSource: false },
   { name: 'any', maxDistanceM: 1000, maxElevDifferenceM: 2, allowsSameSource: false },
+  { name: 'any', maxDistanceM: 1500, maxElevDifferenceM: 0, allowsSameSource: false },
 ];
 
 const MAX_MATCH_DISTANCE_M = Math.max(...MATCH_RULES.map((rule) => rule.maxDistanceM));

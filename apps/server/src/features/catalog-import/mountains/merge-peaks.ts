@@ -11,6 +11,10 @@ import type { Peak, PeakSource } from './peak';
 
 const EXACT_POSITION_SOURCES: PeakSource[] = ['gsi', 'osm'];
 const MAX_AGREEMENT_DISTANCE_M = 50;
+const ARC_MINUTE_TOLERANCE = 0.005;
+/** Survey markers, helipads and the like, which Korean mappers tag as peaks. */
+const PLACEHOLDER_NAME_PATTERN =
+  /^(삼각점|헬기장|전망대|전망바위|무명봉|봉우리|암봉|정상|산불감시초소)?[\d. m]*$/;
 const JAPANESE_SCRIPT_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]/;
 
 const MAX_ESTIMATED_FAME = 60;
@@ -28,6 +32,12 @@ function hasExactPosition(peak: Peak): boolean {
   return peak.isPositionExact ?? EXACT_POSITION_SOURCES.includes(peak.source);
 }
 
+/** Two lists that round to the arc minute, 1.8 km, agree without being accurate. */
+function isWholeArcMinute(coordinateDeg: number): boolean {
+  const arcMinutes = coordinateDeg * 60;
+  return Math.abs(arcMinutes - Math.round(arcMinutes)) < ARC_MINUTE_TOLERANCE;
+}
+
 /** Wikidata copies many positions from GeoNames, so only Open Peaks can corroborate either. */
 function findTrustedPosition(peaks: PeakGroup): Peak | undefined {
   const openPeak = peaks.find((peak) => peak.source === 'open-peaks');
@@ -35,6 +45,7 @@ function findTrustedPosition(peaks: PeakGroup): Peak | undefined {
     openPeak !== undefined &&
     peak.source !== 'open-peaks' &&
     peak.source !== 'featured' &&
+    !(isWholeArcMinute(peak.lat) && isWholeArcMinute(peak.lon)) &&
     computeDistanceM(peak, openPeak) <= MAX_AGREEMENT_DISTANCE_M;
   return peaks.find(hasExactPosition) ?? peaks.find(isCorroborated);
 }
@@ -100,8 +111,9 @@ export async function mergePeaks(
   publishedIds: ReadonlySet<string>,
   elevationReader: Pick<ElevationReader, 'sampleElevations'>,
 ): Promise<MergedMountain[]> {
+  const namedPeaks = peaks.filter((peak) => !PLACEHOLDER_NAME_PATTERN.test(peak.name));
   const mountains: MergedMountain[] = [];
-  for (const group of groupPeaks(peaks)) {
+  for (const group of groupPeaks(namedPeaks)) {
     const { id } = group.find((peak) => publishedIds.has(peak.id)) ?? group[0];
     const listedElevM = group.find((peak) => peak.elevM !== null)?.elevM;
     const elevM = listedElevM ?? (await elevationReader.sampleElevations([group[0]]))[0];

@@ -3,6 +3,7 @@ import { romanize } from 'es-hangul';
 /** Generic terms that English signs translate. A longer term precedes any term that it contains. */
 const ENGLISH_BY_TERM: Record<string, string> = {
   탐방지원센터: 'Visitor Center',
+  탐방센터: 'Visitor Center',
   탐방안내소: 'Visitor Center',
   공원지킴터: 'Ranger Post',
   지킴터: 'Ranger Post',
@@ -10,6 +11,7 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   휴양림: 'Recreation Forest',
   국립공원: 'National Park',
   도립공원: 'Provincial Park',
+  소공원: 'Sogongwon',
   근린공원: 'Park',
   생태공원: 'Eco Park',
   공원: 'Park',
@@ -22,6 +24,7 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   정류소: 'Bus Stop',
   종점: 'Terminus',
   차고지: 'Depot',
+  터널: 'Tunnel',
   터미널: 'Terminal',
   케이블카: 'Cable Car',
   관리사무소: 'Office',
@@ -29,9 +32,16 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   분소: 'Ranger Station',
   매표소: 'Ticket Office',
   주민센터: 'Community Center',
+  치안센터: 'Police Post',
+  환승센터: 'Transfer Center',
+  센터: 'Center',
+  교회: 'Church',
+  광장: 'Square',
+  유원지: 'Resort',
   마을회관: 'Village Hall',
   마을: 'Village',
   초등학교: 'Elementary School',
+  초교: 'Elementary School',
   중학교: 'Middle School',
   고등학교: 'High School',
   대학교: 'University',
@@ -40,14 +50,20 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   수목원: 'Arboretum',
   휴게소: 'Rest Area',
   야영장: 'Campground',
+  오토캠핑장: 'Campground',
   캠핑장: 'Campground',
+  캠프장: 'Campground',
   대피소: 'Shelter',
   산장: 'Lodge',
   쉼터: 'Rest Area',
   팔각정: 'Pavilion',
+  전망바위: 'Viewpoint',
+  전망데크: 'Viewing Deck',
+  조망터: 'Viewpoint',
   전망대: 'Viewpoint',
   조망점: 'Viewpoint',
   약수터: 'Spring',
+  약수: 'Spring',
   샘터: 'Spring',
   저수지: 'Reservoir',
   폭포: 'Falls',
@@ -55,6 +71,7 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   능선: 'Ridge',
   삼거리: 'Junction',
   사거리: 'Junction',
+  교차로: 'Junction',
   갈림길: 'Junction',
   둘레길: 'Dulle-gil',
   자연관찰로: 'Nature Trail',
@@ -102,13 +119,15 @@ export function translateKoreanName(name: string): string {
     .replace(/제?(\d+) ?봉/g, ' Peak $1')
     .replace(/제?(\d+) ?(코스|구간|주차장|야영장)/g, ' $2 $1 ')
     .replace(/버스 정류/g, '버스정류')
+    .replace(/(?<=[가-힣]{2})[과와] /g, ' and ')
     .replace(/(?<=[가-힣]{2})역(?![가-힣])/g, ' Station')
     .replace(TERM_PATTERN, (term) => ` ${ENGLISH_BY_TERM[term]} `)
     .replace(/(?<=[가-힣]{2}산)(?=[가-힣]{2})/g, ' ')
     .replace(/(?<=[가-힣]{2}\d?)동(?![가-힣])/g, '-dong')
     .replace(/(?<=[가-힣])(?=\w)|(?<=\w)(?=[가-힣])|(?=\()/g, ' ')
     .replace(/[가-힣]+/g, romanizeWord)
-    .replace(/ ?~ ?/g, ' – ')
+    .replace(/~/g, ' – ')
+    .replace(/·/g, ' / ')
     .replace(/\s+/g, ' ')
     .replace(/(?<=\() | (?=[),.])/g, '')
     .trim();

@@ -17,15 +17,22 @@ const LABEL_RADII_M: [LandmarkKind, number][] = [
   ['temple', 450],
   ['hut', 300],
   ['pass', 250],
-  ['settlement', 900],
+  ['settlement', 1100],
   ['parking', 250],
   ['locality', 400],
   ['busStop', BUS_STOP_RADIUS_M],
+  ['station', 700],
+  ['trailhead', 700],
+  ['temple', 900],
+  ['parking', 500],
+  ['busStop', 500],
+  ['campsite', 400],
+  ['spring', 300],
   ['settlement', SETTLEMENT_RADIUS_M],
 ];
 
 const KOREAN_FACILITY_PATTERN =
-  /^.*[국도군]립공원 ?|( ?(탐방 ?지원 ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내)?버스|정류[장소]|종점|앞))+$/g;
+  /^.*([국도군]립공원|사무소) ?|( ?(탐방 ?(지원)? ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내|셔틀|마을)?버스|정류[장소]|종점|지구|앞))+$/g;
 const KOREAN_LABEL_PATTERN = /^[가-힣][가-힣\d ]{1,9}$/;
 
 /**
@@ -39,7 +46,7 @@ export function getLandmarkLabel(
   const isKorean = containsHangul(landmark.name);
   const name = isKorean
     ? landmark.name.replace(KOREAN_FACILITY_PATTERN, '').replace(`${mountain.name} `, '')
-    : landmark.name.replace(/^\d+ /, '');
+    : landmark.name;
   if (name === '' || (isKorean && !KOREAN_LABEL_PATTERN.test(name))) return null;
 
   const nameKey = getNameKey(name);
@@ -59,20 +66,18 @@ function findSettlementOfBusStop(position: LatLon, landmarkGrid: SpatialGrid<Lan
     .find(({ kind, name }) => kind === 'settlement' && busStopNames.includes(name));
 }
 
-/** Names the start or the end of a trail after the best landmark around it. */
-export function findPositionLabel(
+/** Returns the names for the start or the end of a trail, best first. */
+export function listPositionLabels(
   position: LatLon,
   mountain: MergedMountain,
   landmarkGrid: SpatialGrid<Landmark>,
-): Translations | null {
+): Translations[] {
   const neighbors = landmarkGrid.listNeighbors(position, SETTLEMENT_RADIUS_M);
   const landmarks = LABEL_RADII_M.flatMap(([kind, radiusM]) =>
     neighbors.filter(({ item, distanceM }) => item.kind === kind && distanceM <= radiusM),
   ).map(({ item }) => item);
 
-  for (const landmark of [findSettlementOfBusStop(position, landmarkGrid), ...landmarks]) {
-    const label = landmark && getLandmarkLabel(landmark, mountain);
-    if (label) return label;
-  }
-  return null;
+  const settlement = findSettlementOfBusStop(position, landmarkGrid);
+  if (settlement) landmarks.unshift(settlement);
+  return landmarks.flatMap((landmark) => getLandmarkLabel(landmark, mountain) ?? []);
 }

@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
-import type { TransformCallback } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { pipeline, type TransformCallback } from 'node:stream';
 import type { LatLon } from '@hiking/domain/geo';
 import type { LocalizedNames } from '@hiking/domain/locale';
 import { OSMTransform } from 'osm-pbf-parser-node';
@@ -30,14 +29,22 @@ export interface OsmRelation {
 
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
+function forwardParseError(parse: () => void, callback: TransformCallback): void {
+  try {
+    parse();
+  } catch (cause) {
+    callback(new Error('the file is truncated or is not an OSM PBF file', { cause }));
+  }
+}
+
 /** OSMTransform throws on corrupt input, which a stream turns into an uncaught exception. */
 class ErrorForwardingOsmTransform extends OSMTransform {
   override _transform(chunk: Buffer, encoding: BufferEncoding, callback: TransformCallback): void {
-    try {
-      super._transform(chunk, encoding, callback);
-    } catch (error) {
-      callback(error as Error);
-    }
+    forwardParseError(() => super._transform(chunk, encoding, callback), callback);
+  }
+
+  override _flush(callback: TransformCallback): void {
+    forwardParseError(() => super._flush(callback), callback);
   }
 }
 
@@ -46,25 +53,22 @@ export async function readOsmBlocks(
   filePath: string,
   onBlock: (elements: OsmElement[]) => void | Promise<void>,
 ): Promise<void> {
-  let blockCount = 0;
   const parser = new ErrorForwardingOsmTransform({ withTags: true }, { readableHighWaterMark: 1 });
-  await pipeline(
-    createReadStream(filePath),
-    parser,
-    async (blocks: AsyncIterable<OsmElement[]>) => {
-      for await (const block of blocks) {
-        const isHeaderBlock = blockCount++ === 0;
-        if (!isHeaderBlock) await onBlock(block);
-      }
-    },
-  );
-  if (blockCount === 0) throw new Error('the file has no OSM header block');
+  // A read error destroys `parser` and so rejects the loop; the callback has nothing to add.
+  pipeline(createReadStream(filePath), parser, () => {});
+  let isHeaderBlock = true;
+  for await (const block of parser) {
+    if (!isHeaderBlock) await onBlock(block as OsmElement[]);
+    isHeaderBlock = false;
+  }
 }
 
-/** `name:en` is unreliable in Korea, so a Hangul name is romanized instead. */
+/** `name:en` is unreliable in Korea, so a Hangul name is romanized unless the tag cites a source. */
 export function getOsmTranslations(tags: OsmTags): LocalizedNames {
-  if (containsHangul(tags.name ?? '')) return { ja: tags['name:ja'] };
-  return { ko: tags['name:ko'], en: tags['name:en'], ja: tags['name:ja'] };
+  if (!containsHangul(tags.name ?? '')) {
+    return { ko: tags['name:ko'], en: tags['name:en'], ja: tags['name:ja'] };
+  }
+  return { en: tags['source:name:en'] ? tags['name:en'] : undefined, ja: tags['name:ja'] };
 }
 
 export function hasTagValue(tags: OsmTags, key: string, values: readonly string[]): boolean {

@@ -1,8 +1,14 @@
 import type { LatLon } from '@hiking/domain/geo';
-import { TRAILHEAD_NAME_PATTERN, type Landmark, type LandmarkKind } from '../landmark';
+import {
+  parseLandmarkName,
+  TRAILHEAD_NAME_PATTERN,
+  type Landmark,
+  type LandmarkKind,
+} from '../landmark';
 import { containsHangul } from '../names/korean';
-import { normalizeName } from '../names/localize-name';
 import { findTagEntry, getOsmTranslations, hasTagValue, type OsmTags } from './osm-file';
+
+const STOP_NUMBER_PATTERN = /^\d{3,} /;
 
 const KIND_BY_TAG: Record<string, LandmarkKind> = {
   'highway=trailhead': 'trailhead',
@@ -40,12 +46,15 @@ export function getLandmarkKind(tags: OsmTags): LandmarkKind | undefined {
   return findTagEntry(tags, KIND_BY_TAG) ?? (hasTrailheadName ? 'trailhead' : undefined);
 }
 
+function getLandmarkName(kind: LandmarkKind, tags: OsmTags): string {
+  const name = parseLandmarkName(tags.name ?? '');
+  if (kind === 'busStop') return name.replace(STOP_NUMBER_PATTERN, '');
+  // Korean stations are mapped without 역, which distinguishes 도봉산역 from the mountain.
+  return kind === 'station' && containsHangul(name) ? name.replace(/역?$/, '역') : name;
+}
+
 export function createOsmLandmark(kind: LandmarkKind, tags: OsmTags, position: LatLon): Landmark {
-  const { lat, lon } = position;
-  const name = normalizeName(tags.name ?? '');
-  if (kind === 'station' && containsHangul(name)) {
-    // Korean stations are mapped without 역, which distinguishes 도봉산역 from the mountain.
-    return { kind, lat, lon, name: name.replace(/역?( ?\(.*)?$/, '역'), translations: {} };
-  }
-  return { kind, lat, lon, name, translations: getOsmTranslations(tags) };
+  const name = getLandmarkName(kind, tags);
+  const translations = name === tags.name ? getOsmTranslations(tags) : {};
+  return { source: 'osm', kind, name, translations, lat: position.lat, lon: position.lon };
 }

@@ -20,21 +20,26 @@ const MAX_LOOP_GAP_M = 400;
 const MAX_LOOP_GAP_FRACTION = 0.12;
 const MIN_REVERSAL_DESCENT_M = 100;
 
+type ElevationSampler = Pick<ElevationReader, 'sampleElevations'>;
+
 export interface MeasuredTrail
   extends Omit<Trail, 'name' | 'names' | 'popularity'>, Pick<TrailDraft, 'title'> {
   route: Route;
 }
 
-async function samplePolyline(
-  line: Line,
-  elevationReader: Pick<ElevationReader, 'sampleElevations'>,
-) {
-  const vertices = densifyLine(simplifyPositions(line, SIMPLIFY_TOLERANCE_M), MAX_SEGMENT_M);
-  const elevationsM = await elevationReader.sampleElevations(vertices);
-  return vertices.map(({ lat, lon }, vertexIndex): PolylinePoint => {
-    const elevM = elevationsM[vertexIndex] ?? null;
-    return [roundCoordinate(lat), roundCoordinate(lon), elevM === null ? null : Math.round(elevM)];
-  });
+/** Samples all lines in one call, because each call to `elevationReader` runs a query. */
+async function samplePolylines(lines: Line[], elevationReader: ElevationSampler) {
+  const vertexLists = lines.map((line) =>
+    densifyLine(simplifyPositions(line, SIMPLIFY_TOLERANCE_M), MAX_SEGMENT_M),
+  );
+  const elevationsM = await elevationReader.sampleElevations(vertexLists.flat());
+  let sampleIndex = 0;
+  return vertexLists.map((vertices) =>
+    vertices.map(({ lat, lon }): PolylinePoint => {
+      const elevM = elevationsM[sampleIndex++] ?? null;
+      return [roundCoordinate(lat), roundCoordinate(lon), elevM && Math.round(elevM)];
+    }),
+  );
 }
 
 /** Many published courses were recorded on the descent. */
@@ -46,13 +51,11 @@ function isDescent(polyline: PolylinePoint[], summit: LatLon): boolean {
   return startElevM !== null && endElevM !== null && startElevM - endElevM > MIN_REVERSAL_DESCENT_M;
 }
 
-/** Adds elevations from the grid and derives the figures. */
-export async function measureTrail(
+function measureTrail(
   { line, ...draft }: TrailDraft,
+  polyline: PolylinePoint[],
   summit: LatLon,
-  elevationReader: Pick<ElevationReader, 'sampleElevations'>,
-): Promise<MeasuredTrail> {
-  const polyline = await samplePolyline(line, elevationReader);
+): MeasuredTrail {
   const isReversible = draft.source === 'course' && draft.forestTrailId === null;
   if (isReversible && isDescent(polyline, summit)) polyline.reverse();
 
@@ -76,4 +79,19 @@ export async function measureTrail(
     polyline,
     route,
   };
+}
+
+/** Adds elevations from the grid to each draft and derives its figures. */
+export async function measureTrails(
+  drafts: readonly TrailDraft[],
+  summitByMountainId: ReadonlyMap<string, LatLon>,
+  elevationReader: ElevationSampler,
+): Promise<MeasuredTrail[]> {
+  const polylines = await samplePolylines(
+    drafts.map((draft) => draft.line),
+    elevationReader,
+  );
+  return drafts.map((draft, draftIndex) =>
+    measureTrail(draft, polylines[draftIndex]!, summitByMountainId.get(draft.mountainId)!),
+  );
 }

@@ -4,7 +4,7 @@ import { decimateLine } from '../geometry/lines';
 import type { SpatialGrid } from '../geometry/spatial-grid';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import { findPositionLabel, getLandmarkLabel } from '../names/landmark-label';
+import { getLandmarkLabel, listPositionLabels } from '../names/landmark-label';
 import { createLocalEntity } from '../names/localize-name';
 import {
   formatAscentName,
@@ -20,8 +20,9 @@ import {
 import type { MeasuredTrail } from './measure-trail';
 
 const MAX_SUMMIT_END_DISTANCE_M = 400;
-const VIA_RADIUS_M = 100;
-const VIA_KINDS: LandmarkKind[] = ['pass', 'temple', 'hut', 'locality'];
+const VIA_PEAK_RADIUS_M = 80;
+const VIA_LANDMARK_RADIUS_M = 200;
+const VIA_KINDS: LandmarkKind[] = ['pass', 'temple', 'hut', 'trailhead', 'locality'];
 
 export type ImportedTrail = Omit<Trail, 'popularity'>;
 
@@ -38,13 +39,13 @@ function createBaseName(trail: MeasuredTrail, { mountain, landmarkGrid }: Naming
   }
 
   const isLoop = trail.shape === 'loop';
-  const startLabel = findPositionLabel(trail.trailhead, mountain, landmarkGrid);
+  const [startLabel] = listPositionLabels(trail.trailhead, mountain, landmarkGrid);
   if (!startLabel) return formatSideName(computeBearingDeg(mountain, trail.trailhead), isLoop);
   if (isLoop) return formatLoopName(startLabel);
 
   const end = trail.route.vertices.at(-1)!;
   const endsAtSummit = computeDistanceM(end, mountain) <= MAX_SUMMIT_END_DISTANCE_M;
-  const endLabel = endsAtSummit ? null : findPositionLabel(end, mountain, landmarkGrid);
+  const [endLabel] = endsAtSummit ? [] : listPositionLabels(end, mountain, landmarkGrid);
   return endLabel && endLabel.en !== startLabel.en
     ? formatTraverseName(startLabel, endLabel)
     : formatAscentName(startLabel);
@@ -53,14 +54,14 @@ function createBaseName(trail: MeasuredTrail, { mountain, landmarkGrid }: Naming
 /** Returns the other peaks that `trail` crosses, highest first, and then its landmarks. */
 function listViaLabels(trail: MeasuredTrail, context: NamingContext): Translations[] {
   const { mountain, mountainGrid, landmarkGrid } = context;
-  const positions = decimateLine(trail.route.vertices, VIA_RADIUS_M);
+  const positions = decimateLine(trail.route.vertices, VIA_PEAK_RADIUS_M);
   const peakLabels = mountainGrid
-    .listItemsAlong(positions, VIA_RADIUS_M)
+    .listItemsAlong(positions, VIA_PEAK_RADIUS_M)
     .filter((peak) => peak.name !== mountain.name)
     .sort((first, second) => second.summitElevM - first.summitElevM)
     .map(toTranslations);
   const landmarkLabels = landmarkGrid
-    .listItemsAlong(positions, VIA_RADIUS_M)
+    .listItemsAlong(positions, VIA_LANDMARK_RADIUS_M)
     .filter(({ kind }) => VIA_KINDS.includes(kind))
     .flatMap((landmark) => getLandmarkLabel(landmark, mountain) ?? []);
   return [...peakLabels, ...landmarkLabels];
@@ -93,7 +94,13 @@ export function nameTrails(
   context: NamingContext,
 ): ImportedTrail[] {
   const trailByEnglishName = new Map<string, MeasuredTrail>();
-  return trails.map((trail) => {
+  // The shortest summit trail gets the unqualified name.
+  const orderedTrails = trails.toSorted(
+    (first, second) =>
+      Number(second.reachesSummit) - Number(first.reachesSummit) ||
+      first.distanceM - second.distanceM,
+  );
+  return orderedTrails.map((trail) => {
     const translations = createUniqueName(trail, context, trailByEnglishName);
     trailByEnglishName.set(translations.en, trail);
     const { title, route, ...figures } = trail;

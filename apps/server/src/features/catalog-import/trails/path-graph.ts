@@ -5,14 +5,14 @@ import { SpatialGrid } from '../geometry/spatial-grid';
 import type { PositionedNode } from '../osm/node-store';
 import type { WalkableWay, WayClass } from '../osm/walkable-way';
 
-const GRID_CELL_SIZE_DEG = 0.002;
+export const VERTEX_CELL_SIZE_DEG = 0.002;
 
 const COST_PER_METER: Record<WayClass, number> = { trail: 1, link: 1.1, road: 1.1 };
 /** Makes a route end at the vertex nearest to the summit unless that needs a long detour. */
 const SUMMIT_GAP_COST_PER_METER = 20;
+const AVOIDANCE_COST_FACTOR = 2;
 
 const MAX_ROUTE_LENGTH_M = 14_000;
-const MAX_EXCESS_OVER_SHORTEST_M = 6000;
 const MAX_STREET_LENGTH_M = 2600;
 const BASE_STREET_ALLOWANCE_M = 200;
 const MAX_STREET_TO_TRAIL_RATIO = 1.5;
@@ -34,6 +34,12 @@ export interface SummitPath {
   streetLengthM: number;
 }
 
+interface SearchOptions {
+  /** The search ends this far beyond the nearest road. */
+  maxExcessM: number;
+  avoidedVertices?: ReadonlySet<Vertex>;
+}
+
 export function buildPathGraph(ways: readonly WalkableWay[]): PathGraph {
   const vertexById = new Map<number, Vertex>();
   function getVertex({ id, lat, lon }: PositionedNode): Vertex {
@@ -53,7 +59,7 @@ export function buildPathGraph(ways: readonly WalkableWay[]): PathGraph {
       vertex.edges.push({ to: previous, lengthM, wayClass });
     });
   }
-  return new SpatialGrid(GRID_CELL_SIZE_DEG, vertexById.values());
+  return new SpatialGrid(VERTEX_CELL_SIZE_DEG, vertexById.values());
 }
 
 function exceedsStreetAllowance({ lengthM, streetLengthM }: SummitPath): boolean {
@@ -63,7 +69,11 @@ function exceedsStreetAllowance({ lengthM, streetLengthM }: SummitPath): boolean
 }
 
 /** Runs Dijkstra's algorithm outward from the vertices within SUMMIT_RADIUS_M of `summit`. */
-export function findSummitPaths(graph: PathGraph, summit: LatLon): Map<Vertex, SummitPath> {
+export function findSummitPaths(
+  graph: PathGraph,
+  summit: LatLon,
+  { maxExcessM, avoidedVertices }: SearchOptions,
+): Map<Vertex, SummitPath> {
   const initialPaths = graph
     .listNeighbors(summit, SUMMIT_RADIUS_M)
     .map(({ item, distanceM }): SummitPath => ({
@@ -83,14 +93,15 @@ export function findSummitPaths(graph: PathGraph, summit: LatLon): Map<Vertex, S
     pathByVertex.set(path.vertex, path);
     if (path.lengthM > maxLengthM || exceedsStreetAllowance(path)) continue;
     if (path.vertex.isOnRoad) {
-      maxLengthM = Math.min(maxLengthM, path.lengthM + MAX_EXCESS_OVER_SHORTEST_M);
+      maxLengthM = Math.min(maxLengthM, path.lengthM + maxExcessM);
     }
     for (const { to, lengthM, wayClass } of path.vertex.edges) {
       if (pathByVertex.has(to)) continue;
+      const costFactor = avoidedVertices?.has(to) ? AVOIDANCE_COST_FACTOR : 1;
       queue.push({
         vertex: to,
         next: path,
-        cost: path.cost + lengthM * COST_PER_METER[wayClass],
+        cost: path.cost + lengthM * COST_PER_METER[wayClass] * costFactor,
         lengthM: path.lengthM + lengthM,
         streetLengthM: path.streetLengthM + (wayClass === 'trail' ? 0 : lengthM),
       });

@@ -6,11 +6,11 @@ import { groupItems } from '../group-items';
 import { computeShortHash } from '../hash';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import { findPositionLabel } from '../names/landmark-label';
-import { localizeName } from '../names/localize-name';
+import { listPositionLabels } from '../names/landmark-label';
+import { createLocalEntity, localizeName } from '../names/localize-name';
 import type { MeasuredTrail } from './measure-trail';
 
-const MAX_POI_COUNT_PER_TYPE = 30;
+const MAX_POI_COUNT_PER_TYPE = 20;
 const MIN_POI_SPACING_M = 200;
 const TRAILSIDE_RADIUS_M = 100;
 const SUMMIT_AREA_RADIUS_M = 500;
@@ -32,17 +32,20 @@ const POI_TYPE_BY_KIND: Partial<Record<LandmarkKind, PoiType>> = {
   shelter: 'shelter',
 };
 
+type PoiCandidate = Omit<Landmark, 'source'>;
+
 function createTrailhead(
   position: LatLon,
   mountain: MergedMountain,
   landmarkGrid: SpatialGrid<Landmark>,
-): Landmark {
+): PoiCandidate {
   const facility = landmarkGrid
     .listNearbyItems(position, TRAILHEAD_FACILITY_RADIUS_M)
     .find(({ kind, name }) => kind === 'trailhead' && name !== '');
   if (facility) return { ...facility, ...position };
-  const label = findPositionLabel(position, mountain, landmarkGrid);
-  return { kind: 'trailhead', name: label?.en ?? '', translations: label ?? {}, ...position };
+  const [label] = listPositionLabels(position, mountain, landmarkGrid);
+  const name = label ? createLocalEntity(label, mountain.countryCode).name : '';
+  return { kind: 'trailhead', name, translations: label ?? {}, ...position };
 }
 
 /** Returns the nearest landmark of each access kind. */
@@ -52,12 +55,12 @@ function listAccessLandmarks(trailhead: LatLon, landmarkGrid: SpatialGrid<Landma
 }
 
 /** Huts matter for safety, so they precede other named landmarks, which precede unnamed ones. */
-function getPrecedenceRank({ kind, name }: Landmark): number {
+function getPrecedenceRank({ kind, name }: PoiCandidate): number {
   return [kind === 'hut', name !== '', true].indexOf(true);
 }
 
-function selectSpacedLandmarks(landmarks: readonly Landmark[]): Landmark[] {
-  const selectedLandmarks: Landmark[] = [];
+function selectSpacedLandmarks(landmarks: readonly PoiCandidate[]): PoiCandidate[] {
+  const selectedLandmarks: PoiCandidate[] = [];
   const candidates = landmarks.toSorted(
     (first, second) => getPrecedenceRank(first) - getPrecedenceRank(second),
   );
@@ -70,7 +73,7 @@ function selectSpacedLandmarks(landmarks: readonly Landmark[]): Landmark[] {
   return selectedLandmarks.slice(0, MAX_POI_COUNT_PER_TYPE);
 }
 
-function toPoi(landmark: Landmark, type: PoiType, mountainId: string): Poi {
+function toPoi(landmark: PoiCandidate, type: PoiType, mountainId: string): Poi {
   const lat = roundCoordinate(landmark.lat);
   const lon = roundCoordinate(landmark.lon);
   const id = `poi-${computeShortHash(mountainId)}-${computeShortHash(type, lat, lon)}`;

@@ -4,25 +4,26 @@ import type { MeasuredTrail } from './measure-trail';
 
 const OVERLAP_SAMPLE_COUNT = 40;
 const MAX_OVERLAP_OFFSET_M = 60;
-const MIN_DUPLICATE_FRACTION = 0.8;
+const MAX_DIVERGENT_FRACTION = 0.2;
 const MAX_HEIGHT_ABOVE_SUMMIT_M = 80;
 
-/** Returns the fraction of `route` that runs along `otherRoute`. */
-function computeOverlapFraction(route: Route, otherRoute: Route): number {
-  let overlapCount = 0;
+/** True when at most MAX_DIVERGENT_FRACTION of `route` is away from `otherRoute`. */
+function runsAlong(route: Route, otherRoute: Route): boolean {
+  let divergentCount = 0;
   for (let sampleIndex = 0; sampleIndex < OVERLAP_SAMPLE_COUNT; sampleIndex++) {
     const alongM = (route.lengthM * (sampleIndex + 0.5)) / OVERLAP_SAMPLE_COUNT;
     const position = toLatLon(getPointAtDistance(route, alongM));
-    if (projectOntoRoute(otherRoute, position).offsetM <= MAX_OVERLAP_OFFSET_M) overlapCount++;
+    if (projectOntoRoute(otherRoute, position).offsetM > MAX_OVERLAP_OFFSET_M) divergentCount++;
+    if (divergentCount > OVERLAP_SAMPLE_COUNT * MAX_DIVERGENT_FRACTION) return false;
   }
-  return overlapCount / OVERLAP_SAMPLE_COUNT;
+  return true;
 }
 
 function areNearDuplicates(first: MeasuredTrail, second: MeasuredTrail): boolean {
   return (
     first.reachesSummit === second.reachesSummit &&
-    computeOverlapFraction(first.route, second.route) >= MIN_DUPLICATE_FRACTION &&
-    computeOverlapFraction(second.route, first.route) >= MIN_DUPLICATE_FRACTION
+    runsAlong(first.route, second.route) &&
+    runsAlong(second.route, first.route)
   );
 }
 
@@ -33,9 +34,9 @@ function descendsToSummit({ source, route }: MeasuredTrail): boolean {
   return route.vertices.some(({ elevM }) => (elevM ?? 0) > endElevM + MAX_HEIGHT_ABOVE_SUMMIT_M);
 }
 
-/** Of two near-duplicates, the lower rank is kept. OSM geometry is cleaner than a GPS track. */
+/** Of two near-duplicates, the lower rank is kept. A mapped path is cleaner than a GPS track. */
 function getPrecedenceRank({ forestTrailId, source, title }: MeasuredTrail): number {
-  return [forestTrailId !== null, source === 'routed', title !== null, true].indexOf(true);
+  return [forestTrailId !== null, title !== null, source === 'routed', true].indexOf(true);
 }
 
 /** Removes the implausible and the near-duplicate trails of one mountain. */

@@ -1,61 +1,20 @@
 import { computeDistanceM } from '@hiking/domain/geo';
 import type { TrailDraft } from '../courses/course';
-import type { SpatialGrid } from '../geometry/spatial-grid';
-import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import type { WalkableWay } from '../osm/walkable-way';
-import {
-  buildPathGraph,
-  findSummitPaths,
-  listPathVertices,
-  type PathGraph,
-  type SummitPath,
-  type Vertex,
-} from './path-graph';
+import { findSummitPaths, listPathVertices, type SummitPath, type Vertex } from './path-graph';
+import { hasAccessNearby, type PathNetwork } from './path-network';
 
-const MAX_ROUTE_COUNT = 4;
-const MAX_FEATURED_ROUTE_COUNT = 10;
+const DEFAULT_LIMITS = { maxRouteCount: 4, maxExcessM: 3000 };
+const FEATURED_LIMITS = { maxRouteCount: 10, maxExcessM: 6000 };
+
 const MIN_ROUTE_LENGTH_M = 300;
 const MAX_SHARED_FRACTION = 0.7;
 const MIN_TRAILHEAD_SPACING_M = 400;
-
-const ENTRANCE_SNAP_RADIUS_M = 100;
-const MAX_ENTRANCE_ROAD_DISTANCE_M = 300;
 const MAX_JUNCTION_STREET_LENGTH_M = 100;
-const ACCESS_RADIUS_M = 300;
-const ACCESS_KINDS: LandmarkKind[] = ['parking', 'busStop', 'station'];
+const MAX_ALTERNATIVE_LENGTH_RATIO = 1.6;
 
 /** Multiplies a route's length to rank it, so that a signed entrance beats a nearer roadside. */
-const PENALTY_BY_TRAILHEAD_KIND = { trailhead: 1, station: 1, servedJunction: 2, junction: 3 };
-
-/** A park entrance or a station, with the vertices around it, nearest first. */
-interface Entrance {
-  kind: 'trailhead' | 'station';
-  vertices: Vertex[];
-}
-
-export interface PathNetwork {
-  graph: PathGraph;
-  entrances: Entrance[];
-  landmarkGrid: SpatialGrid<Landmark>;
-}
-
-export function buildPathNetwork(
-  ways: readonly WalkableWay[],
-  landmarkGrid: SpatialGrid<Landmark>,
-): PathNetwork {
-  const graph = buildPathGraph(ways);
-  const entrances: Entrance[] = [];
-  for (const { kind, ...position } of landmarkGrid.listAllItems()) {
-    if (kind !== 'trailhead' && kind !== 'station') continue;
-    const isNearRoad = graph
-      .listNearbyItems(position, MAX_ENTRANCE_ROAD_DISTANCE_M)
-      .some((vertex) => vertex.isOnRoad);
-    if (!isNearRoad) continue;
-    entrances.push({ kind, vertices: graph.listNearbyItems(position, ENTRANCE_SNAP_RADIUS_M) });
-  }
-  return { graph, entrances, landmarkGrid };
-}
+const PENALTY_BY_TRAILHEAD_KIND = { entrance: 1, servedJunction: 2, junction: 3 };
 
 /** True where a path that descends from the summit first meets a road. */
 function isRoadJunction({ vertex, next, streetLengthM }: SummitPath): boolean {
@@ -64,56 +23,80 @@ function isRoadJunction({ vertex, next, streetLengthM }: SummitPath): boolean {
 }
 
 /** Returns the path from every derived trailhead, best first. */
-function listCandidatePaths(network: PathNetwork, mountain: MergedMountain): SummitPath[] {
-  const pathByVertex = findSummitPaths(network.graph, mountain);
+function rankTrailheadPaths(
+  network: PathNetwork,
+  pathByVertex: Map<Vertex, SummitPath>,
+): SummitPath[] {
   const candidates: { path: SummitPath; score: number }[] = [];
   function addCandidate(path: SummitPath, kind: keyof typeof PENALTY_BY_TRAILHEAD_KIND) {
     if (path.lengthM < MIN_ROUTE_LENGTH_M) return;
     candidates.push({ path, score: path.lengthM * PENALTY_BY_TRAILHEAD_KIND[kind] });
   }
 
-  for (const { kind, vertices } of network.entrances) {
+  for (const vertices of network.entrances) {
     const vertex = vertices.find((nearbyVertex) => pathByVertex.has(nearbyVertex));
-    if (vertex) addCandidate(pathByVertex.get(vertex)!, kind);
+    if (vertex) addCandidate(pathByVertex.get(vertex)!, 'entrance');
   }
   for (const path of pathByVertex.values()) {
     if (!isRoadJunction(path)) continue;
-    const isServed = network.landmarkGrid
-      .listNearbyItems(path.vertex, ACCESS_RADIUS_M)
-      .some(({ kind }) => ACCESS_KINDS.includes(kind));
+    const isServed = hasAccessNearby(path.vertex, network.landmarkGrid);
     addCandidate(path, isServed ? 'servedJunction' : 'junction');
   }
   return candidates.sort((first, second) => first.score - second.score).map(({ path }) => path);
 }
 
-/** Paths to one summit form a tree, so two of them share everything after their first meeting. */
-function computeSharedLengthM(path: SummitPath, otherVertices: ReadonlySet<Vertex>): number {
-  let step: SummitPath | null = path;
-  while (step && !otherVertices.has(step.vertex)) step = step.next;
-  return step?.lengthM ?? 0;
+function computeSharedFraction(path: SummitPath, otherVertices: ReadonlySet<Vertex>): number {
+  let sharedLengthM = 0;
+  for (let step = path; step.next; step = step.next) {
+    if (otherVertices.has(step.vertex) && otherVertices.has(step.next.vertex)) {
+      sharedLengthM += step.lengthM - step.next.lengthM;
+    }
+  }
+  return sharedLengthM / path.lengthM;
 }
 
-/** Routes from distinct trailheads to the summit of `mountain`. */
-export function findSummitRoutes(network: PathNetwork, mountain: MergedMountain): TrailDraft[] {
-  const maxCount = mountain.tags.includes('featured') ? MAX_FEATURED_ROUTE_COUNT : MAX_ROUTE_COUNT;
-  const routes: { trailhead: Vertex; vertices: Set<Vertex> }[] = [];
-  for (const path of listCandidatePaths(network, mountain)) {
-    const isDistinct = routes.every(
-      ({ trailhead, vertices }) =>
-        computeDistanceM(path.vertex, trailhead) >= MIN_TRAILHEAD_SPACING_M &&
-        computeSharedLengthM(path, vertices) <= path.lengthM * MAX_SHARED_FRACTION,
+function selectDistinctPaths(rankedPaths: SummitPath[], maxCount: number): SummitPath[] {
+  const verticesByPath = new Map<SummitPath, Set<Vertex>>();
+  for (const path of rankedPaths) {
+    const isDistinct = [...verticesByPath].every(
+      ([otherPath, otherVertices]) =>
+        computeDistanceM(path.vertex, otherPath.vertex) >= MIN_TRAILHEAD_SPACING_M &&
+        computeSharedFraction(path, otherVertices) <= MAX_SHARED_FRACTION,
     );
-    if (isDistinct)
-      routes.push({ trailhead: path.vertex, vertices: new Set(listPathVertices(path)) });
-    if (routes.length === maxCount) break;
+    if (isDistinct) verticesByPath.set(path, new Set(listPathVertices(path)));
+    if (verticesByPath.size === maxCount) break;
   }
+  return [...verticesByPath.keys()];
+}
 
-  return routes.map(({ trailhead, vertices }) => ({
-    id: `${mountain.id}-from-n${trailhead.id}`,
-    mountainId: mountain.id,
+/** The usual route from the main trailhead is often not the shortest, so this seeks a second. */
+function findAlternativePath(network: PathNetwork, mountain: MergedMountain, mainPath: SummitPath) {
+  const avoidedVertices = new Set(listPathVertices(mainPath));
+  const options = { maxExcessM: FEATURED_LIMITS.maxExcessM, avoidedVertices };
+  const path = findSummitPaths(network.graph, mountain, options).get(mainPath.vertex);
+  if (!path || path.lengthM > mainPath.lengthM * MAX_ALTERNATIVE_LENGTH_RATIO) return null;
+  return computeSharedFraction(path, avoidedVertices) <= MAX_SHARED_FRACTION ? path : null;
+}
+
+function toDraft(path: SummitPath, mountainId: string, idSuffix = ''): TrailDraft {
+  return {
+    id: `${mountainId}-from-n${path.vertex.id}${idSuffix}`,
+    mountainId,
     source: 'routed',
     title: null,
     forestTrailId: null,
-    line: [...vertices],
-  }));
+    line: listPathVertices(path),
+  };
+}
+
+/** Routes from distinct trailheads to the summit of `mountain`, best first. */
+export function findSummitRoutes(network: PathNetwork, mountain: MergedMountain): TrailDraft[] {
+  const isFeatured = mountain.tags.includes('featured');
+  const { maxRouteCount, maxExcessM } = isFeatured ? FEATURED_LIMITS : DEFAULT_LIMITS;
+  const pathByVertex = findSummitPaths(network.graph, mountain, { maxExcessM });
+  const paths = selectDistinctPaths(rankTrailheadPaths(network, pathByVertex), maxRouteCount);
+  const drafts = paths.map((path) => toDraft(path, mountain.id));
+
+  const alternative = isFeatured && paths[0] && findAlternativePath(network, mountain, paths[0]);
+  return alternative ? [...drafts, toDraft(alternative, mountain.id, '-alternative')] : drafts;
 }

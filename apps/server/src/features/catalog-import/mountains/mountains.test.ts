@@ -1,0 +1,200 @@
+import { offsetPosition } from '@hiking/domain/geo';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { containsHangul, translateKoreanName } from '../names/korean';
+import { listFeaturedPeaks } from './featured';
+import { mergePeaks } from './merge-peaks';
+import { parseElevationM, PEAK_SOURCES } from './peak';
+import { parseGsiPeakName, parsePeakName } from './peak-names';
+
+const ORIGIN = { lat: 46.51, lon: 8.01 };
+
+function buildPeak({ source = 'osm', name = 'Testhorn', eastM = 0, ...overrides }) {
+  const position = offsetPosition(ORIGIN, eastM, 0);
+  return {
+    ...parsePeakName(name),
+    ...position,
+    id: `${source}-${eastM}`,
+    source,
+    elevM: 2000,
+    ...overrides,
+  };
+}
+
+function mergeRecords(records, { publishedIds = [], gridElevM = null } = {}) {
+  const elevationReader = { sampleElevations: async () => [gridElevM] };
+  return mergePeaks(records.map(buildPeak), new Set(publishedIds), elevationReader);
+}
+
+describe('mergePeaks', () => {
+  test('merges two spellings of a name 1.7 km apart at the OSM position', async () => {
+    const mountains = await mergeRecords([
+      { source: 'wikidata', name: 'Coma Pedrosa', eastM: 1700 },
+      { source: 'osm', name: 'Pic de Comapedrosa' },
+    ]);
+
+    expect(mountains).toMatchObject([{ ...ORIGIN, aliases: ['Coma Pedrosa'] }]);
+  });
+
+  test('keeps neighboring peaks of one source apart', async () => {
+    expect(await mergeRecords([{ name: 'Castor' }, { name: 'Pollux', eastM: 200 }])).toHaveLength(
+      2,
+    );
+  });
+
+  test('keeps namesakes of different elevations apart', async () => {
+    expect(await mergeRecords([{}, { source: 'wikidata', eastM: 3000, elevM: 2400 }])).toHaveLength(
+      2,
+    );
+  });
+
+  test('takes a translation from a source of lower precedence', async () => {
+    const [mountain] = await mergeRecords([
+      {},
+      { source: 'wikidata', names: { ko: '테스트호른' } },
+    ]);
+
+    expect(mountain.names).toEqual({ ko: '테스트호른' });
+  });
+
+  test.each([
+    ['OSM', true, [{ source: 'osm' }]],
+    ['Wikidata alone', false, [{ source: 'wikidata' }]],
+    ['Wikidata and GeoNames', false, [{ source: 'wikidata' }, { source: 'geonames' }]],
+    [
+      'Wikidata and Open Peaks 30 m apart',
+      true,
+      [{ source: 'wikidata' }, { source: 'open-peaks', eastM: 30 }],
+    ],
+    [
+      'Wikidata and Open Peaks 200 m apart',
+      false,
+      [{ source: 'wikidata' }, { source: 'open-peaks', eastM: 200 }],
+    ],
+    [
+      'two lists rounded to one arc minute',
+      false,
+      [
+        { source: 'wikidata', lat: 46.5333, lon: 8.0167 },
+        { source: 'open-peaks', lat: 46.533333, lon: 8.016667 },
+      ],
+    ],
+  ])('for %s, sets summitSupported to %s', async (_title, expectedValue, records) => {
+    expect(await mergeRecords(records)).toMatchObject([{ summitSupported: expectedValue }]);
+  });
+
+  test('keeps a published id when a source of higher precedence is added', async () => {
+    const mountains = await mergeRecords([{}, { source: 'wikidata' }], {
+      publishedIds: ['wikidata-0'],
+    });
+
+    expect(mountains).toMatchObject([{ id: 'wikidata-0' }]);
+  });
+
+  test('samples a missing elevation from the grid', async () => {
+    expect(await mergeRecords([{ elevM: null }], { gridElevM: 812.4 })).toMatchObject([
+      { summitElevM: 812 },
+    ]);
+  });
+
+  test('omits a peak with no known elevation', async () => {
+    expect(await mergeRecords([{ elevM: null }])).toEqual([]);
+  });
+
+  test('omits a survey marker', async () => {
+    expect(await mergeRecords([{ name: '삼각점' }])).toEqual([]);
+  });
+
+  test('derives countryCode from the position', async () => {
+    expect(await mergeRecords([{}])).toMatchObject([{ countryCode: 'CH' }]);
+  });
+
+  test('does not depend on the order of the records', async () => {
+    const record = fc.record({
+      source: fc.constantFrom(...PEAK_SOURCES),
+      name: fc.constantFrom('Castor', 'Pollux'),
+      eastM: fc.nat(5000),
+      elevM: fc.integer({ min: 1950, max: 2050 }),
+    });
+    const uniqueRecords = fc.uniqueArray(record, { selector: ({ eastM }) => eastM });
+
+    await fc.assert(
+      fc.asyncProperty(uniqueRecords, async (records) => {
+        expect(await mergeRecords(records.toReversed())).toEqual(await mergeRecords(records));
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('parseElevationM', () => {
+  test.each([
+    ['835.6', 835.6],
+    ['835,6 m', 835.6],
+    ['1,947', 1947],
+    ['1000 ft', 304.8],
+    ['21229', null],
+    ['800-900', null],
+    ['', null],
+  ])('parses "%s" as %s', (text, expectedElevM) => {
+    expect(parseElevationM(text)).toBe(expectedElevM);
+  });
+});
+
+describe('peak names', () => {
+  test('splits a Korean name into mountain and summit', () => {
+    expect(parsePeakName('북한산(백운대)')).toMatchObject({
+      name: '북한산',
+      summitName: { name: '백운대', names: { en: 'Baegundae' } },
+    });
+  });
+
+  test('names the main summit of a GSI massif after the massif', () => {
+    expect(parseGsiPeakName('白山＜御前峰＞', 'はくさん＜ごぜんがみね＞', true)).toMatchObject({
+      name: '白山',
+      names: { en: 'Hakusan' },
+      summitName: { name: '御前峰' },
+    });
+  });
+
+  test('qualifies another summit of a GSI massif', () => {
+    expect(parseGsiPeakName('大雪山＜黒岳＞', 'たいせつざん＜くろだけ＞', false).name).toBe(
+      '大雪山 黒岳',
+    );
+  });
+
+  test.each([
+    ['북한산', 'Bukhansan'],
+    ['덕유산', 'Deogyusan'],
+    ['속리산', 'Songnisan'],
+    ['한라산', 'Hallasan'],
+    ['우이동', 'Ui-dong'],
+    ['도봉산역', 'Dobongsan Station'],
+    ['정릉탐방지원센터', 'Jeongneung Visitor Center'],
+    ['608봉', 'Peak 608'],
+  ])('translates %s as %s', (name, expectedName) => {
+    expect(translateKoreanName(name)).toBe(expectedName);
+  });
+
+  test('leaves no Hangul in a translation', () => {
+    fc.assert(
+      fc.property(
+        fc.stringMatching(/^[가-힣0-9 ()~]{1,12}$/),
+        (name) => !containsHangul(translateKoreanName(name)),
+      ),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+describe('featured table', () => {
+  test('has 100 famous Korean mountains', () => {
+    expect(listFeaturedPeaks().filter((peak) => peak.tags.includes('top100'))).toHaveLength(100);
+  });
+
+  test('has unique ids', () => {
+    const ids = listFeaturedPeaks().map((peak) => peak.id);
+
+    expect(new Set(ids).size).toBe(ids.length);
+  });
+});
