@@ -17,6 +17,7 @@ const periodSchema = v.object({
 
 const dayForecastSchema = v.object({
   date: v.pipe(v.string(), v.isoDate()),
+  endsAt: timeMsSchema,
   condition: conditionSchema,
   minTemperatureC: v.number(),
   maxTemperatureC: v.number(),
@@ -27,7 +28,6 @@ const dayForecastSchema = v.object({
 
 export const forecastSchema = v.object({
   issuedAt: timeMsSchema,
-  timeZone: v.string(),
   sourceName: v.string(),
   isSample: v.boolean(),
   periods: v.array(periodSchema),

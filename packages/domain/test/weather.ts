@@ -28,7 +28,6 @@ export function buildForecast(issuedAt, getStepOverrides = undefined) {
   const series = buildSeoulSeries(buildWeatherSteps(issuedAt, 36, getStepOverrides, 6));
   return {
     issuedAt,
-    timeZone: series.timeZone,
     sourceName: 'Test provider',
     isSample: false,
     periods: series.steps,

@@ -2,6 +2,8 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { LatLon } from '../geo';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
+const DEGREES_PER_HOUR = 15;
+
 /** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
 export interface LocalDateParts {
   year: number;
@@ -34,7 +36,9 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function isTimeZone(timeZone: string): boolean {
+  if (formatterByTimeZone.has(timeZone)) return true;
   try {
+    // The result is not cached, because `timeZone` may be untrusted input.
     createFormatter(timeZone);
     return true;
   } catch {
@@ -42,9 +46,14 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
-/** Returns the IANA time zone at a position, offline. The table is read on call, not on import. */
+/**
+ * Returns the IANA time zone at a position, offline. The table is read on call, not on import. An
+ * old phone may lack a recently created zone, and gets the nautical zone of the longitude instead.
+ */
 export function getTimeZone({ lat, lon }: LatLon): string {
-  return lookUpTimeZone(lat, lon);
+  const hoursWest = -Math.round(lon / DEGREES_PER_HOUR);
+  const nauticalZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+  return [lookUpTimeZone(lat, lon), nauticalZone].find(isTimeZone) ?? 'UTC';
 }
 
 /** Returns the offset of `timeZone` at `timeMs`, positive east of UTC. */

@@ -1,5 +1,4 @@
 import { wrapDegrees, type LatLon } from '../geo';
-import { getLocalDate } from '../time-zone';
 import type { FireRisk } from '../wildfire';
 
 /** In ascending order of significance to a hiker. */
@@ -21,8 +20,9 @@ export type WeatherCondition = (typeof WEATHER_CONDITIONS)[number];
 const AREA_CELLS_PER_DEGREE = 10;
 
 export interface DayForecast {
-  /** YYYY-MM-DD in the forecast's time zone. */
+  /** YYYY-MM-DD in the location's time zone. */
   date: string;
+  endsAt: number;
   condition: WeatherCondition;
   minTemperatureC: number;
   maxTemperatureC: number;
@@ -45,7 +45,6 @@ export interface ForecastPeriod {
 export interface Forecast {
   /** When the provider computed the forecast. */
   issuedAt: number;
-  timeZone: string;
   /** The provider to credit. */
   sourceName: string;
   /** True when the figures are generated and describe no real weather. */
@@ -61,10 +60,9 @@ export function getAreaCenter({ lat, lon }: LatLon): LatLon {
   return { lat: roundToCell(lat), lon: roundToCell(wrapDegrees(lon)) };
 }
 
-/** Returns up to 7 days, from the local date of `nowMs`. An old forecast has fewer, or none. */
-export function listWeekDays({ days, timeZone }: Forecast, nowMs: number): DayForecast[] {
-  const today = getLocalDate(nowMs, timeZone);
-  return days.filter(({ date }) => date >= today).slice(0, 7);
+/** Returns up to 7 days, today first. An old forecast has fewer, or none. */
+export function listWeekDays({ days }: Forecast, nowMs: number): DayForecast[] {
+  return days.filter(({ endsAt }) => endsAt > nowMs).slice(0, 7);
 }
 
 /** Returns the periods that have not ended, the current one first. */

@@ -38,6 +38,7 @@ function summarizeDay(steps: WeatherStep[], day: FireDay): DayForecast[] {
   return [
     {
       date: day.date,
+      endsAt: day.endsAt,
       condition,
       minTemperatureC: Math.min(...daySteps.map((step) => step.minTemperatureC)),
       maxTemperatureC: Math.max(...daySteps.map((step) => step.maxTemperatureC)),

@@ -6,8 +6,11 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { Icon, Row, spacing, Text, type IconComponent } from '../../ui';
+import { Icon, Row, spacing, Text, type ColorName, type IconComponent } from '../../ui';
 import { POI_ICONS } from '../map/poi-icons';
+
+// Beaufort force 7, at which walking against the wind becomes difficult.
+const STRONG_WIND_MPS = 13.9;
 
 interface DayDetailsProps {
   sunTimes: SunTimes;
@@ -18,7 +21,6 @@ interface DayDetailsProps {
 
 export function DayDetails({ sunTimes, day, shelterCount }: DayDetailsProps) {
   const { t } = useTranslation('weather');
-  const formatter = useFormatter();
 
   function describeShelters(count: number | null): string {
     if (count === null) return t('sheltersUnknown');
@@ -29,12 +31,7 @@ export function DayDetails({ sunTimes, day, shelterCount }: DayDetailsProps) {
     <Row canWrap style={styles.details}>
       {sunTimes.isPolarDay && <Detail icon={Sun} text={t('polarDay')} />}
       {sunTimes.isPolarNight && <Detail icon={Moon} text={t('polarNight')} />}
-      {day && (
-        <Detail
-          icon={Wind}
-          text={t('wind', { speed: formatter.formatWindSpeed(day.maxWindMps) })}
-        />
-      )}
+      {day && <WindDetail speedMps={day.maxWindMps} />}
       {shelterCount !== undefined && (
         <Detail icon={POI_ICONS.shelter} text={describeShelters(shelterCount)} />
       )}
@@ -42,11 +39,24 @@ export function DayDetails({ sunTimes, day, shelterCount }: DayDetailsProps) {
   );
 }
 
-function Detail({ icon, text }: { icon: IconComponent; text: string }) {
+function WindDetail({ speedMps }: { speedMps: number }) {
+  const { t } = useTranslation('weather');
+  const speed = useFormatter().formatWindSpeed(speedMps);
+  if (speedMps < STRONG_WIND_MPS) return <Detail icon={Wind} text={t('wind', { speed })} />;
+  return <Detail icon={Wind} text={t('strongWind', { speed })} color="danger" />;
+}
+
+interface DetailProps {
+  icon: IconComponent;
+  text: string;
+  color?: ColorName;
+}
+
+function Detail({ icon, text, color = 'textSecondary' }: DetailProps) {
   return (
     <Row gap="xs" style={styles.shrinkable}>
-      <Icon icon={icon} size={16} color="textSecondary" />
-      <Text variant="label" color="textSecondary" style={styles.shrinkable}>
+      <Icon icon={icon} size={16} color={color} />
+      <Text variant="label" color={color} style={styles.shrinkable}>
         {text}
       </Text>
     </Row>

@@ -1,5 +1,6 @@
 import type { LatLon } from '@hiking/domain/geo';
 import { isDaylight } from '@hiking/domain/sun';
+import { getTimeZone } from '@hiking/domain/time-zone';
 import { listRemainingPeriods, type Forecast } from '@hiking/domain/weather';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ interface HourlyStripProps {
 export function HourlyStrip({ position, forecast, nowMs }: HourlyStripProps) {
   const { t } = useTranslation('weather');
   const formatter = useFormatter();
+  const timeZone = getTimeZone(position);
   const periods = listRemainingPeriods(forecast, nowMs).slice(0, MAX_PERIOD_COUNT);
 
   return (
@@ -31,7 +33,7 @@ export function HourlyStrip({ position, forecast, nowMs }: HourlyStripProps) {
         return (
           <Column key={startsAt} accessible align="center" gap="xs" style={styles.period}>
             <Text variant="label" color="textSecondary">
-              {startsAt <= nowMs ? t('now') : formatter.formatTime(startsAt, forecast.timeZone)}
+              {startsAt <= nowMs ? t('now') : formatter.formatTime(startsAt, timeZone)}
             </Text>
             <View role="img" aria-label={t(`conditions.${condition}`)}>
               <ConditionIcon

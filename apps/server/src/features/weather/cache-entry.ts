@@ -29,7 +29,6 @@ export function updateEntry(previous: CacheEntry | undefined, update: EntryUpdat
   const series = compactSeries({ lat: location.lat, timeZone, steps, fuelState }, nowMs);
   const forecast = {
     issuedAt: response.issuedAt,
-    timeZone,
     sourceName: provider.sourceName,
     isSample: provider.isSample,
     periods: response.steps,

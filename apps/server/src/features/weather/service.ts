@@ -5,7 +5,7 @@ import { getAreaCenter, type Forecast } from '@hiking/domain/weather';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import type { AttemptLimit, AttemptLimiter } from '../attempts/attempt-limiter';
-import { findMountain } from '../catalog/repository';
+import { getMountain } from '../catalog/service';
 import { buildCacheKey, updateEntry } from './cache-entry';
 import { deleteEntries, findEntry, upsertEntry, type CacheEntry } from './repository';
 import type { ForecastLocation, WeatherProvider } from './weather-provider';
@@ -79,9 +79,7 @@ export function createWeatherService(dependencies: WeatherDependencies) {
 
   return {
     async getMountainForecast(mountainId: string, clientAddress: string) {
-      const mountain = await findMountain(database, mountainId);
-      if (!mountain) throw new ApiError('notFound', `Mountain ${mountainId} does not exist`);
-      const { lat, lon, summitElevM } = mountain;
+      const { lat, lon, summitElevM } = await getMountain(database, mountainId);
       return getForecast({ lat, lon, altitudeM: summitElevM }, clientAddress);
     },
 

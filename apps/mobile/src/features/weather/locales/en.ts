@@ -27,6 +27,7 @@ export const en = {
   fireRisks: { low: 'Low', moderate: 'Moderate', high: 'High', veryHigh: 'Very high' },
   unknown: 'Unknown',
   wind: 'Wind up to {{speed}}',
+  strongWind: 'Strong wind, up to {{speed}}',
   shelters_one: '{{count}} shelter nearby',
   shelters_other: '{{count}} shelters nearby',
   noShelters: 'No known shelter',

@@ -30,6 +30,7 @@ export const ja: Translation<typeof en> = {
   fireRisks: { low: '低い', moderate: '中程度', high: '高い', veryHigh: '非常に高い' },
   unknown: '不明',
   wind: '最大風速 {{speed}}',
+  strongWind: '強風 最大{{speed}}',
   shelters_other: '周辺の避難小屋 {{count}}か所',
   noShelters: '避難小屋の登録なし',
   sheltersUnknown: '避難小屋の情報：この地域では提供されていません',

@@ -30,6 +30,7 @@ export const ko: Translation<typeof en> = {
   fireRisks: { low: '낮음', moderate: '보통', high: '높음', veryHigh: '매우 높음' },
   unknown: '정보 없음',
   wind: '바람 최대 {{speed}}',
+  strongWind: '강풍 최대 {{speed}}',
   shelters_other: '주변 대피소 {{count}}곳',
   noShelters: '확인된 대피소 없음',
   sheltersUnknown: '대피소 정보: 이 지역에서는 제공되지 않아요',
