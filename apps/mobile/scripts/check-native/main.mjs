@@ -3,18 +3,16 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
-import { join, relative } from 'node:path';
-import { parseArgs, promisify } from 'node:util';
+import { basename, join, relative } from 'node:path';
+import { promisify } from 'node:util';
 
-const APP_DIRECTORY = join(import.meta.dirname, '..');
+const APP_DIRECTORY = join(import.meta.dirname, '../..');
 const WORKSPACE_ROOT = join(APP_DIRECTORY, '../..');
 const NODE_MODULES = join(WORKSPACE_ROOT, 'node_modules');
 const CLI_PATH = join(NODE_MODULES, 'react-native/cli.js');
-const HERMESC_PATHS = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
+const BINARY_DIRECTORY = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[
+  process.platform
+];
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_MODULE_PATTERNS = [
   /^apps\/(server|mobile\/(dev|scripts|test))\//,
@@ -22,19 +20,23 @@ const FORBIDDEN_MODULE_PATTERNS = [
   /node_modules\/(better-sqlite3|maplibre-gl|react-dom|react-native-web)\//,
 ];
 
-const { values: options } = parseArgs({ options: { optimize: { type: 'boolean' } } });
 const outputDirectory = mkdtempSync(join(tmpdir(), 'check-native-'));
 
 try {
   await checkAutolinking();
   await checkCodegen();
-  await Promise.all(PLATFORMS.map(checkBundle));
+  for (const platform of PLATFORMS) await checkBundle(platform);
+  await checkOnHermes();
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
 }
 
 async function runCommand(command, ...args) {
-  const env = { ...process.env, APP_SERVER_URL: 'https://api.example.com' };
+  const env = {
+    ...process.env,
+    APP_SERVER_URL: 'https://api.example.com',
+    SHARED_TRANSFORM_DIRECTORY: outputDirectory,
+  };
   const { stdout } = await promisify(execFile)(command, args, {
     cwd: APP_DIRECTORY,
     env,
@@ -61,7 +63,7 @@ async function checkAutolinking() {
   const { project, dependencies } = JSON.parse(
     await runCommand(process.execPath, CLI_PATH, 'config'),
   );
-  const { default: overrides } = await import('../react-native.config.js');
+  const { default: overrides } = await import('../../react-native.config.js');
   for (const platform of PLATFORMS) {
     assert.ok(project[platform], `The CLI found no ${platform} project`);
     const expectedNames = listNativeLibraries().filter(
@@ -98,21 +100,26 @@ async function checkCodegen() {
   console.log(`codegen: generated ${specNames.length} specs`);
 }
 
-async function checkBundle(platform) {
-  const bundlePath = join(outputDirectory, `${platform}.bundle`);
+async function buildBundle(platform, entryPath) {
+  const bundlePath = join(outputDirectory, `${basename(entryPath)}.${platform}.js`);
   await runCommand(
     process.execPath,
     CLI_PATH,
     'bundle',
-    '--entry-file=index.js',
+    `--config=${join(import.meta.dirname, 'metro.config.js')}`,
+    `--entry-file=${entryPath}`,
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
+  return bundlePath;
+}
 
+async function checkBundle(platform) {
+  const bundlePath = await buildBundle(platform, 'index.js');
   const modulePaths = readJson(`${bundlePath}.map`).sources.map((path) =>
     relative(WORKSPACE_ROOT, path).replaceAll('\\', '/'),
   );
@@ -124,22 +131,22 @@ async function checkBundle(platform) {
     `The ${platform} bundle contains ${forbiddenPaths.join(', ')}`,
   );
 
-  // Optimization changes only the reported size, and multiplies the compile time.
-  const hermescPath = join(
-    NODE_MODULES,
-    'hermes-compiler/hermesc',
-    HERMESC_PATHS[process.platform],
-  );
-  await runCommand(
-    hermescPath,
-    '-emit-binary',
-    '-w',
-    options.optimize ? '-O' : '-O0',
-    `-out=${bundlePath}.hbc`,
-    bundlePath,
-  );
+  // Optimization finds no further errors and multiplies the compile time.
+  const hermescPath = join(NODE_MODULES, 'hermes-compiler/hermesc', BINARY_DIRECTORY, 'hermesc');
+  await runCommand(hermescPath, '-emit-binary', '-w', '-O0', `-out=${bundlePath}.hbc`, bundlePath);
   const sizeMb = (statSync(`${bundlePath}.hbc`).size / 1e6).toFixed(1);
   console.log(
     `${platform}: compiled ${modulePaths.length} modules to ${sizeMb} MB of Hermes bytecode`,
   );
+}
+
+async function checkOnHermes() {
+  const bundlePath = await buildBundle('android', join(import.meta.dirname, 'hermes-entry.ts'));
+  const hermesPath = join(NODE_MODULES, 'hermes-engine-cli', BINARY_DIRECTORY, 'hermes');
+  assert.deepEqual(JSON.parse(await runCommand(hermesPath, '-w', bundlePath)), {
+    titles: ['산', '산', '山'],
+    stats: { distanceM: 1001, movingSec: 1200, maxAltM: 500 },
+    searchResults: ['북한산', '북한산', 'Pedraforça'],
+  });
+  console.log('hermes: GPX import, track statistics and search returned the expected results');
 }
