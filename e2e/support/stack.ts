@@ -69,6 +69,11 @@ export async function startStack({ databaseUrl, storageDirectory, isSample }) {
   await once(portReservation.close(), 'close');
   process.env.API_URL = apiServer.url;
   const previewServer = await preview({ ...viteConfig, preview: { port } });
+  // Otherwise Vite compresses 20 MB of assets again for each browser profile.
+  previewServer.httpServer.prependListener(
+    'request',
+    ({ headers }) => delete headers['accept-encoding'],
+  );
   process.env.E2E_BASE_URL = baseUrl;
 
   return async function stopStack() {
