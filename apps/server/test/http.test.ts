@@ -97,17 +97,17 @@ describe('responses', () => {
 
 describe('logging', () => {
   test('logs the route pattern and no value from the request or the row', async () => {
-    const error = Object.assign(new Error('duplicate key'), { detail: 'Key (lat)=(private)' });
+    const error = Object.assign(new Error('duplicate key'), { detail: 'Key (lat)=(SECRET)' });
     const { sendRequest, logLines } = await createEchoServer(() => Promise.reject(error));
 
     await sendRequest({
-      url: '/api/echo/private?token=private',
-      headers: { authorization: 'Bearer private' },
-      body: { text: 'private' },
+      url: '/api/echo/SECRET?token=SECRET',
+      headers: { authorization: 'Bearer SECRET' },
+      body: { text: 'SECRET' },
     });
 
     expect(logLines.join()).toContain('/api/echo/:name');
-    expect(logLines.join()).not.toMatch(/\bprivate\b[^/]/);
+    expect(logLines.join()).not.toContain('SECRET');
   });
 });
 

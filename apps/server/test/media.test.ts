@@ -6,6 +6,8 @@ import { createUploadEndpoint, getMediaEndpoint } from '@hiking/api/media';
 import { DAY_MS, HOUR_MS } from '@hiking/domain/time';
 import { describe, expect } from 'vitest';
 import { UPLOAD_TTL_MS } from '../src/features/media/media-signer';
+import { MAX_STORED_BYTES_PER_USER } from '../src/features/media/media-store';
+import { insertMedia } from '../src/features/media/repository';
 import { test as serverTest } from './support/fixtures';
 
 const CONTENT = '0123456789';
@@ -67,6 +69,19 @@ describe('upload', () => {
       expect(await readdir(join(sharedServer.config.storageDirectory, 'uploads'))).toEqual([]);
     },
   );
+
+  test("refuses content beyond the user's total storage limit", async ({ file, sharedServer }) => {
+    const media = {
+      userId: file.user.id,
+      contentType: 'image/jpeg',
+      byteCount: MAX_STORED_BYTES_PER_USER / 20,
+    };
+    for (let index = 0; index < 20; index++) {
+      await insertMedia(sharedServer.database, { ...media, id: randomUUID() }, 0);
+    }
+
+    expect(await file.putContent(CONTENT)).toHaveProperty('status', 413);
+  });
 
   test('refuses another content type', async ({ file }) => {
     expect(await file.putContent(CONTENT, 'text/html')).toHaveProperty('status', 415);

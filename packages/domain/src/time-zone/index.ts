@@ -4,6 +4,14 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 
 const DEGREES_PER_HOUR = 15;
 
+const FORMER_NAME_BY_TIME_ZONE: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 /** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
 export interface LocalDateParts {
   year: number;
@@ -48,12 +56,14 @@ export function isTimeZone(timeZone: string): boolean {
 
 /**
  * Returns the IANA time zone at a position, offline. The table is read on call, not on import. An
- * old phone may lack a recently created zone, and gets the nautical zone of the longitude instead.
+ * old phone that lacks the zone gets its former name, else the nautical zone of the longitude.
  */
 export function getTimeZone({ lat, lon }: LatLon): string {
+  const timeZone = lookUpTimeZone(lat, lon);
+  const formerName = FORMER_NAME_BY_TIME_ZONE[timeZone] ?? timeZone;
   const hoursWest = -Math.round(lon / DEGREES_PER_HOUR);
   const nauticalZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-  return [lookUpTimeZone(lat, lon), nauticalZone].find(isTimeZone) ?? 'UTC';
+  return [timeZone, formerName, nauticalZone].find(isTimeZone) ?? 'UTC';
 }
 
 /** Returns the offset of `timeZone` at `timeMs`, positive east of UTC. */

@@ -3,6 +3,9 @@ import { compactSeries, mergeSteps, summarizeDays } from '@hiking/domain/weather
 import type { CacheEntry } from './repository';
 import type { ForecastLocation, ProviderResponse, WeatherProvider } from './weather-provider';
 
+/** Increment it when Forecast or WeatherSeries changes, so that stored entries are not reused. */
+const ENTRY_FORMAT_VERSION = 1;
+
 interface EntryUpdate {
   provider: WeatherProvider;
   location: ForecastLocation;
@@ -12,7 +15,8 @@ interface EntryUpdate {
 
 /** The key names the provider, so that one provider's data is never served as another's. */
 export function buildCacheKey(provider: WeatherProvider, location: ForecastLocation): string {
-  return [provider.sourceName, location.lat, location.lon, location.altitudeM].join(':');
+  const { lat, lon, altitudeM } = location;
+  return [ENTRY_FORMAT_VERSION, provider.sourceName, lat, lon, altitudeM].join(':');
 }
 
 export function updateEntry(previous: CacheEntry | undefined, update: EntryUpdate): CacheEntry {
