@@ -1,6 +1,6 @@
 import type { UnitSystem } from '@hiking/domain/locale';
 
-export interface LengthUnit {
+interface LengthUnit {
   symbol: string;
   lengthM: number;
 }

@@ -108,7 +108,7 @@ describe('code screen', () => {
   test('offers no new code during the resend delay', async () => {
     await submitEmail();
 
-    await screen.findByText('You can ask for a new code in 30 s');
+    await screen.findByText('You can ask for a new code in 30 s.');
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
   });
 

@@ -51,7 +51,12 @@ export function Quantity({ value, size = 'medium', color }: QuantityProps) {
 /** A figure above its label. Its accessible name is "<label>: <value>". */
 export function Stat({ label, ...quantityProps }: QuantityProps & { label: string }) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${quantityProps.value}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${quantityProps.value}`}
+      style={styles.stat}
+    >
       <Quantity {...quantityProps} />
       <Text variant="label" color={quantityProps.color ?? 'textSecondary'}>
         {label}
@@ -66,6 +71,7 @@ export function StatRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  stat: { justifyContent: 'space-between' },
   unit: { letterSpacing: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.md },
 });

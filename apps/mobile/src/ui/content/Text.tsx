@@ -12,7 +12,7 @@ const LARGE_FONT_SIZE = 20;
 const MAX_FONT_SCALE = 2;
 const MAX_LARGE_FONT_SCALE = 1.4;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Overrides the weight of `variant`. */

@@ -17,7 +17,7 @@ const CAUSE_BY_ERROR_CODE: Partial<Record<ErrorCode, ErrorCause>> = {
   unavailable: 'server',
 };
 
-export function getErrorCause(error: unknown, isOnline: boolean): ErrorCause {
+function getErrorCause(error: unknown, isOnline: boolean): ErrorCause {
   if (error instanceof NetworkError) return isOnline ? 'unreachable' : 'offline';
   if (error instanceof ApiError) return CAUSE_BY_ERROR_CODE[error.code] ?? 'unknown';
   return 'unknown';

@@ -28,7 +28,7 @@ const dayPalette = {
   trousers: '#2B4450',
 };
 
-export type Palette = typeof dayPalette;
+type Palette = typeof dayPalette;
 
 const nightPalette: Palette = {
   ...dayPalette,

@@ -27,7 +27,7 @@ interface MapSheetProps {
   hasFooter?: boolean;
   /** When false, `children` supply their own bottom-sheet scrollable and margins. */
   isScrollable?: boolean;
-  /** Called with the height of the sheet each time it stops at a snap point. */
+  /** Called with the height of the sheet each time it stops at another snap index. */
   onHeightChange?: (height: number) => void;
 }
 

@@ -1,4 +1,4 @@
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 /** Colors that are equal in both schemes. */
 const fixedColors = {
