@@ -1,4 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import type * as v from 'valibot';
 import { getAccountDirectory } from '../database/account-directory';
 import { useServices } from '../platform/services-context';
@@ -11,17 +12,17 @@ export interface AccountStateDefinition<State> {
   defaultState: State;
 }
 
+const subscribeToNothing = () => () => {};
+
 /**
  * Keeps a convenience state, such as the last map camera, in the account's directory. `state` is
  * undefined while it loads. A failed write is dropped, so this must not hold user content.
  */
 export function useAccountState<State>({ fileName, ...options }: AccountStateDefinition<State>) {
   const { fileSystem } = useServices();
-  const queryClient = useQueryClient();
   const path = `${getAccountDirectory(fileSystem, useAccountRuntime().userId)}/${fileName}`;
-  const queryKey = ['accountState', path];
   const { data: persistentStore } = useQuery({
-    queryKey,
+    queryKey: ['accountState', path],
     queryFn: () =>
       loadPersistentStore<State>({
         ...options,
@@ -29,16 +30,15 @@ export function useAccountState<State>({ fileName, ...options }: AccountStateDef
         writeText: (text) => fileSystem.writeText(path, text),
       }),
     staleTime: Infinity,
-    structuralSharing: false,
   });
+  const store = persistentStore?.store;
+  const state = useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
+    store?.getState(),
+  );
 
   function updateState(update: (state: State) => State): void {
-    persistentStore?.updateState(update).then(
-      // A new object makes the query's observers render the new state.
-      () => queryClient.setQueryData(queryKey, { ...persistentStore }),
-      () => undefined,
-    );
+    persistentStore?.updateState(update).catch(() => undefined);
   }
 
-  return { state: persistentStore?.store.getState(), updateState };
+  return { state, updateState };
 }

@@ -3,17 +3,19 @@ const BUCKET_PREFIX_LENGTH = 2;
 export interface Posting {
   key: string;
   itemIndex: number;
+  /** The score of a prefix match with `key`. */
+  score: number;
 }
 
 /** Finds keys by prefix. Keys are bucketed by their first two characters, and a bucket is scanned. */
 export class PrefixIndex {
   private readonly buckets = new Map<string, Posting[]>();
 
-  addKey(key: string, itemIndex: number): void {
-    const bucketPrefix = key.slice(0, BUCKET_PREFIX_LENGTH);
+  addPosting(posting: Posting): void {
+    const bucketPrefix = posting.key.slice(0, BUCKET_PREFIX_LENGTH);
     const bucket = this.buckets.get(bucketPrefix);
-    if (bucket) bucket.push({ key, itemIndex });
-    else this.buckets.set(bucketPrefix, [{ key, itemIndex }]);
+    if (bucket) bucket.push(posting);
+    else this.buckets.set(bucketPrefix, [posting]);
   }
 
   findByPrefix(prefix: string): Posting[] {

@@ -6,8 +6,10 @@ import { PrefixIndex, type Posting } from './prefix-index';
 export const MAX_QUERY_LENGTH = 100;
 
 // An item's score is the sum of its match score, its fame and its proximity.
-const COMPLETE_MATCH_SCORE = 1;
-const PREFIX_MATCH_SCORE = 0;
+const NAME_START_MATCH_SCORE = 1;
+const LATER_WORD_MATCH_SCORE = 0;
+/** Added when the query reaches the end of the name. */
+const COMPLETE_MATCH_BONUS = 0.8;
 const SEPARATE_WORDS_MATCH_SCORE = -0.5;
 const TYPO_MATCH_SCORE = -5;
 /** The score lost each time the fame rank grows tenfold. */
@@ -88,13 +90,17 @@ export class SearchIndex<Item extends LatLon> {
   /** Adds the text from each word to the end, without spaces: `montblanc` and `blanc`. */
   private addName(name: string, itemIndex: number): void {
     const words = toSearchWords(name);
-    let key = '';
-    for (let word = words.pop(); word !== undefined; word = words.pop()) {
-      key = word + key;
-      if (words.length === 0 || !GENERIC_WORDS.has(word)) this.prefixIndex.addKey(key, itemIndex);
-    }
+    const firstSpecificIndex = words.findIndex((word) => !GENERIC_WORDS.has(word));
+    words.forEach((word, wordIndex) => {
+      const isNameStart = wordIndex === 0 || wordIndex === firstSpecificIndex;
+      if (!isNameStart && GENERIC_WORDS.has(word)) return;
+      const score = isNameStart ? NAME_START_MATCH_SCORE : LATER_WORD_MATCH_SCORE;
+      this.prefixIndex.addPosting({ key: words.slice(wordIndex).join(''), itemIndex, score });
+    });
     const initials = getHangulInitials(name);
-    if (initials.length > 1) this.prefixIndex.addKey(initials, itemIndex);
+    if (initials.length > 1) {
+      this.prefixIndex.addPosting({ key: initials, itemIndex, score: NAME_START_MATCH_SCORE });
+    }
   }
 
   private matchText(text: string, scores: MatchScores): void {
@@ -109,10 +115,9 @@ export class SearchIndex<Item extends LatLon> {
   }
 
   private matchPrefix(prefix: string, scores: MatchScores): void {
-    for (const { key, itemIndex } of this.prefixIndex.findByPrefix(prefix)) {
-      if (key.length === prefix.length) scores.set(itemIndex, COMPLETE_MATCH_SCORE);
-      else if (scores.get(itemIndex) !== COMPLETE_MATCH_SCORE)
-        scores.set(itemIndex, PREFIX_MATCH_SCORE);
+    for (const { key, itemIndex, score } of this.prefixIndex.findByPrefix(prefix)) {
+      const matchScore = key.length === prefix.length ? score + COMPLETE_MATCH_BONUS : score;
+      if (matchScore > (scores.get(itemIndex) ?? -Infinity)) scores.set(itemIndex, matchScore);
     }
   }
 

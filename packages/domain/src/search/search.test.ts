@@ -132,6 +132,10 @@ describe('ranking', () => {
     expect(findNames([['Alphaberg'], ['Alpha']], 'alpha')[0]).toBe('Alpha');
   });
 
+  test('ranks the start of a name above a later word', () => {
+    expect(findNames([['蝦夷富士'], ['富士山']], '富士')[0]).toBe('富士山');
+  });
+
   test('ranks a famous prefix match above an obscure complete match', () => {
     expect(findNames([['Bukhansan'], ...fillers, ['Buk']], 'buk')[0]).toBe('Bukhansan');
   });

@@ -4,9 +4,10 @@ import { estimateOutingDurationMin } from './outing';
 export const SUGGESTION_GROUPS = ['short', 'long', 'popular'] as const;
 export type SuggestionGroup = (typeof SUGGESTION_GROUPS)[number];
 
-/** Short and long are divided at the mountain's median duration, clamped to these limits. */
+/** Short and long are divided at the median duration of the summit routes, within these limits. */
 const MIN_SHORT_LIMIT_MIN = 90;
 const MAX_SHORT_LIMIT_MIN = 240;
+const SHORT_LIMIT_STEP_MIN = 30;
 
 const MIN_HISTORY_HIKE_COUNT = 2;
 /** Shorter recordings are trials and false starts, which say nothing about the hiker's range. */
@@ -48,11 +49,7 @@ export function suggestTrails(
   history: readonly PastHike[],
   isListed: (trail: TrailSummary) => boolean = () => true,
 ): TrailSuggestions {
-  const medianDurationMin = computeMedian(trails.map((trail) => trail.estDurationMin)) ?? 0;
-  const shortLimitMin = Math.min(
-    MAX_SHORT_LIMIT_MIN,
-    Math.max(MIN_SHORT_LIMIT_MIN, medianDurationMin),
-  );
+  const shortLimitMin = computeShortLimitMin(trails);
   const usualDurationMin = computeUsualDurationMin(history);
   const hikedTrailIds = new Set(history.map((hike) => hike.trailId));
   const superlativeByTrailId = findSuperlatives(trails);
@@ -77,6 +74,14 @@ export function suggestTrails(
       .sort((first, second) => second.popularity - first.popularity)
       .map((trail) => ({ trail, reason: 'recordedHikes' })),
   };
+}
+
+function computeShortLimitMin(trails: readonly TrailSummary[]): number {
+  const summitTrails = trails.filter((trail) => trail.reachesSummit);
+  const referenceTrails = summitTrails.length > 0 ? summitTrails : trails;
+  const medianMin = computeMedian(referenceTrails.map((trail) => trail.estDurationMin)) ?? 0;
+  const roundedMin = Math.ceil(medianMin / SHORT_LIMIT_STEP_MIN) * SHORT_LIMIT_STEP_MIN;
+  return Math.min(MAX_SHORT_LIMIT_MIN, Math.max(MIN_SHORT_LIMIT_MIN, roundedMin));
 }
 
 function comparePriority(first: TrailSuggestion, second: TrailSuggestion): number {

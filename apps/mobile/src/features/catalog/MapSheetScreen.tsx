@@ -1,5 +1,5 @@
 import { useMemo, useState, type ComponentProps, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ActionBar,
@@ -13,7 +13,7 @@ import { TopoMap } from '../map/TopoMap';
 import { useMeasuredSize } from '../map/use-measured-size';
 
 const COLLAPSED_SHEET_HEIGHT = 96;
-const INITIAL_SHEET_FRACTION = 0.54;
+const INITIAL_SHEET_FRACTION = 0.56;
 export const INITIAL_SNAP_INDEX = 1;
 
 interface MapSheetScreenProps {
@@ -29,11 +29,12 @@ interface MapSheetScreenProps {
 export function MapSheetScreen({ map, sheetRef, actions, footer, children }: MapSheetScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   const { measuredSize, onLayout } = useMeasuredSize();
   const [sheetHeight, setSheetHeight] = useState(Infinity);
   const hasFooter = footer !== undefined;
   const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (hasFooter ? 0 : insets.bottom);
-  const initialHeight = Math.round((measuredSize?.height ?? 0) * INITIAL_SHEET_FRACTION);
+  const initialHeight = Math.round((measuredSize ?? windowSize).height * INITIAL_SHEET_FRACTION);
   const snapPoints = useMemo(
     () => [collapsedHeight, initialHeight, '100%'],
     [collapsedHeight, initialHeight],
@@ -42,26 +43,22 @@ export function MapSheetScreen({ map, sheetRef, actions, footer, children }: Map
   return (
     <View style={styles.screen}>
       <View style={styles.screen} onLayout={onLayout}>
-        {initialHeight > 0 && (
-          <>
-            <TopoMap
-              {...map}
-              padding={{
-                top: insets.top + sizes.header / 2,
-                bottom: Math.min(sheetHeight, initialHeight),
-              }}
-            />
-            <MapSheet
-              ref={sheetRef}
-              snapPoints={snapPoints}
-              initialIndex={INITIAL_SNAP_INDEX}
-              hasFooter={hasFooter}
-              onHeightChange={setSheetHeight}
-            >
-              {children}
-            </MapSheet>
-          </>
-        )}
+        <TopoMap
+          {...map}
+          padding={{
+            top: insets.top + sizes.header / 2,
+            bottom: Math.min(sheetHeight, initialHeight),
+          }}
+        />
+        <MapSheet
+          ref={sheetRef}
+          snapPoints={snapPoints}
+          initialIndex={INITIAL_SNAP_INDEX}
+          hasFooter={hasFooter}
+          onHeightChange={setSheetHeight}
+        >
+          {children}
+        </MapSheet>
       </View>
       <FloatingHeader actions={actions} />
       {hasFooter && <ActionBar>{footer}</ActionBar>}

@@ -14,8 +14,9 @@ import type { Bounds, LatLon } from '@hiking/domain/geo';
 import { SearchIndex, type SearchOptions } from '@hiking/domain/search';
 import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
 
-/** Each slice takes a few milliseconds on an interpreter. */
-const SLICE_ROW_COUNT = 1000;
+/** Each slice takes about one frame on an interpreter. */
+const QUADTREE_SLICE_ROW_COUNT = 3000;
+const SEARCH_SLICE_ROW_COUNT = 1000;
 
 interface MountainRow extends LatLon {
   rowIndex: number;
@@ -24,10 +25,11 @@ interface MountainRow extends LatLon {
 /** Passes `items` to `processSlice` in slices, and lets the app handle input between them. */
 async function processInSlices<Item>(
   items: readonly Item[],
+  sliceLength: number,
   processSlice: (slice: Item[]) => void,
 ): Promise<void> {
-  for (let offset = 0; offset < items.length; offset += SLICE_ROW_COUNT) {
-    const endOffset = offset + SLICE_ROW_COUNT;
+  for (let offset = 0; offset < items.length; offset += sliceLength) {
+    const endOffset = offset + sliceLength;
     processSlice(items.slice(offset, endOffset));
     await yieldToEventLoop(endOffset / items.length);
   }
@@ -52,7 +54,9 @@ export class MountainLookup {
     index.lats.forEach((lat, rowIndex) => {
       if (includesRow(rowIndex)) lookup.rows.push({ rowIndex, lat, lon: index.lons[rowIndex]! });
     });
-    await processInSlices(lookup.rows, (rows) => lookup.quadtree.addItems(rows));
+    await processInSlices(lookup.rows, QUADTREE_SLICE_ROW_COUNT, (rows) =>
+      lookup.quadtree.addItems(rows),
+    );
     return lookup;
   }
 
@@ -117,7 +121,7 @@ export class MountainLookup {
     const searchIndex = new SearchIndex<MountainRow>(({ rowIndex }) =>
       this.index.nameLines[rowIndex]!.split(NAME_SEPARATOR).filter(Boolean),
     );
-    await processInSlices(this.rows, (rows) => searchIndex.addItems(rows));
+    await processInSlices(this.rows, SEARCH_SLICE_ROW_COUNT, (rows) => searchIndex.addItems(rows));
     return searchIndex;
   }
 

@@ -1,19 +1,31 @@
 import type { Mountain } from '@hiking/domain/catalog';
 import { findNearestLocality } from '@hiking/domain/locality';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLocalityTable } from '../records/use-locality-labels';
 import { joinDetails, useCatalogText } from './use-catalog-text';
 
-/** Returns the local name and the nearest locality, which tell namesakes apart: "북한산 · Seoul". */
+/**
+ * Returns the local name, the summit's name and, for a lesser-known mountain, the nearest
+ * locality, which tells namesakes apart: "국사봉 · Near Naju, KR".
+ */
 export function useMountainCaption(mountain: Mountain): string {
+  const { t } = useTranslation('catalog');
   const { formatName } = useCatalogText();
   const localityTable = useLocalityTable();
+  const { name, summitName, lat, lon, countryCode } = mountain;
+  const isFeatured = mountain.tags.includes('featured');
+  const locality = useMemo(
+    () => (localityTable && !isFeatured ? findNearestLocality(localityTable, { lat, lon }) : null),
+    [localityTable, isFeatured, lat, lon],
+  );
+  const area = locality
+    ? t('nearLocality', { name: formatName(locality), countryCode: locality.countryCode })
+    : countryCode;
 
-  return useMemo(() => {
-    const locality = localityTable && findNearestLocality(localityTable, mountain);
-    return joinDetails([
-      formatName(mountain) !== mountain.name && mountain.name,
-      locality ? `${formatName(locality)}, ${locality.countryCode}` : mountain.countryCode,
-    ]);
-  }, [mountain, localityTable, formatName]);
+  return joinDetails([
+    formatName(mountain) !== name && name,
+    summitName && t('summit', { name: formatName(summitName) }),
+    !isFeatured && area,
+  ]);
 }

@@ -18,7 +18,7 @@ import {
 import { FilterBar } from './FilterBar';
 
 /** The height of the search bar and the filter bar, below the status bar. */
-export const MAP_HEADER_HEIGHT = sizes.header + spacing.xs + sizes.touchTarget;
+export const MAP_HEADER_HEIGHT = sizes.header + sizes.touchTarget;
 
 interface MapHeaderProps {
   filter: MountainFilter;
@@ -26,13 +26,13 @@ interface MapHeaderProps {
 }
 
 export function MapHeader({ filter, onFilterChange }: MapHeaderProps) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['explore', 'search']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
 
   return (
-    <View style={[styles.header, { top: insets.top + spacing.xs }]}>
+    <View style={[styles.header, { top: insets.top }]}>
       <View style={styles.searchBar}>
         <MenuButton />
         <Touchable onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
@@ -43,13 +43,13 @@ export function MapHeader({ filter, onFilterChange }: MapHeaderProps) {
             numberOfLines={1}
             style={styles.placeholder}
           >
-            {t('placeholder')}
+            {t('search:placeholder')}
           </Text>
           <Icon icon={Search} size={22} />
         </Touchable>
       </View>
       <FilterBar filter={filter} onChange={onFilterChange} />
-      <OfflineBanner isFloating />
+      <OfflineBanner isFloating message={t('offline')} />
     </View>
   );
 }
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   searchButton: {
     flex: 1,
-    minHeight: 50,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.lg,

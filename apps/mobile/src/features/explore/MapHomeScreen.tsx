@@ -1,7 +1,8 @@
 import { EMPTY_MOUNTAIN_FILTER } from '@hiking/domain/filter';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppRuntime } from '../../runtime/runtime-context';
 import { createThemedStyles, MapSheet } from '../../ui';
 import { useOpenMountain } from '../catalog/use-open-mountain';
 import { useUserPosition } from '../catalog/use-user-position';
@@ -24,7 +25,11 @@ const MIN_CARD_WINDOW_HEIGHT = 700;
 
 export function MapHomeScreen() {
   const styles = useStyles();
+  const { catalog } = useAppRuntime();
   const { savedCamera } = useSavedCamera();
+  // Repeats a download that failed before the user could sign in.
+  useEffect(() => void catalog.updateIndex(), [catalog]);
+
   return <View style={styles.screen}>{savedCamera !== undefined && <MapHome />}</View>;
 }
 
@@ -79,7 +84,7 @@ function MapHome() {
           center={center}
           userPosition={userPosition}
           filter={filter}
-          isExpanded={Math.floor(sheetHeight) > CARD_SHEET_HEIGHT}
+          isListVisible={Math.floor(sheetHeight) > CARD_SHEET_HEIGHT}
           onClearFilter={() => setFilter(EMPTY_MOUNTAIN_FILTER)}
           onOpenMountain={openMountain}
         />

@@ -13,6 +13,13 @@ interface HomeCameraOptions {
   padding: { top: number; bottom: number };
 }
 
+/** Keeps markers out from under the status bar and the search bar. */
+function cropTop(viewport: MapViewport, height: number): MapViewport {
+  const { bounds, center, zoom } = viewport;
+  const northEdge = translateCamera({ center: { ...center, lat: bounds.north }, zoom }, 0, height);
+  return { ...viewport, bounds: { ...bounds, north: northEdge.center.lat } };
+}
+
 /**
  * Opens the map at the saved camera. On the first launch, the camera follows `chooseFirstCamera` as
  * the index and the first fix arrive, until the user takes control of the map.
@@ -55,7 +62,7 @@ export function useHomeCamera({ userPosition, padding }: HomeCameraOptions) {
       onViewportChange(viewport: MapViewport) {
         // The center of the part of the map between the header and the sheet.
         const camera = translateCamera(viewport, 0, (padding.top - padding.bottom) / 2);
-        setView({ viewport, center: camera.center });
+        setView({ viewport: cropTop(viewport, padding.top), center: camera.center });
         if (mountains !== null) saveCamera(camera);
       },
     },

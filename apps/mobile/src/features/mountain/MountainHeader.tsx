@@ -7,7 +7,7 @@ import { useFormatter } from '../../i18n';
 import { Column, Notice, Quantity, Row, Text } from '../../ui';
 import { ForestTrailTag, SeasonalTag, Top100Tag } from '../catalog/CatalogTags';
 import { useCurrentMonth } from '../catalog/seasons';
-import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
+import { useCatalogText } from '../catalog/use-catalog-text';
 import { useMountainCaption } from '../catalog/use-mountain-caption';
 
 export function MountainHeader({ mountain }: { mountain: Mountain }) {
@@ -16,7 +16,7 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
   const { formatName } = useCatalogText();
   const caption = useMountainCaption(mountain);
   const [seasonTag] = listSeasonTags(mountain, useCurrentMonth());
-  const { summitName, tags } = mountain;
+  const { tags } = mountain;
 
   return (
     <Column gap="sm">
@@ -28,7 +28,7 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
       </Row>
       <Row canWrap justify="space-between" gap="sm">
         <Text variant="label" color="textSecondary">
-          {joinDetails([caption, summitName && t('summit', { name: formatName(summitName) })])}
+          {caption}
         </Text>
         <Row canWrap gap="sm" style={styles.tags}>
           {tags.includes('top100') && <Top100Tag />}

@@ -1,15 +1,14 @@
 import type { SuggestionGroup, TrailSuggestions } from '@hiking/domain/suggestion';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n';
 import { Button, Column, Notice, Row, Text } from '../../ui';
 import { TrailRow } from '../catalog/TrailRow';
+import { usePagedRows } from './use-paged-rows';
 
 const INITIAL_ROW_COUNT = 4;
-const PAGE_ROW_COUNT = 20;
 
 interface SuggestionListProps {
   suggestions: TrailSuggestions;
@@ -21,9 +20,8 @@ interface SuggestionListProps {
 export function SuggestionList({ suggestions, group, onCompare }: SuggestionListProps) {
   const { t } = useTranslation('mountain');
   const duration = useFormatter().formatDuration(suggestions.shortLimitMin * 60);
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const rows = suggestions[group];
-  const nextPageRowCount = Math.min(rows.length - rowCount, PAGE_ROW_COUNT);
+  const { visibleRows, showMore } = usePagedRows(rows, INITIAL_ROW_COUNT);
   const isPersonalized = rows.some(({ reason }) => reason === 'similarEffort');
 
   return (
@@ -36,7 +34,7 @@ export function SuggestionList({ suggestions, group, onCompare }: SuggestionList
             {t(`trails.explanations.${group}`, { duration })}{' '}
             {isPersonalized && t('trails.personalized')}
           </Text>
-          {rows.slice(0, rowCount).map(({ trail, reason }) => (
+          {visibleRows.map(({ trail, reason }) => (
             <TrailRow key={trail.id} trail={trail}>
               {reason && (
                 <Text variant="label" weight="semiBold" color="success">
@@ -48,15 +46,7 @@ export function SuggestionList({ suggestions, group, onCompare }: SuggestionList
         </View>
       )}
       <Row gap="sm">
-        {nextPageRowCount > 0 && (
-          <Button
-            flex={1}
-            size="small"
-            variant="secondary"
-            label={t('trails.showMore', { count: nextPageRowCount })}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-          />
-        )}
+        {showMore && <Button {...showMore} flex={1} size="small" variant="secondary" />}
         {onCompare && (
           <Button
             flex={1}

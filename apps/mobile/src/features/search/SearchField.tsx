@@ -65,9 +65,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    minHeight: 46,
+
     color: colors.text,
     fontFamily: fonts.medium,
     fontSize: 16,

@@ -75,6 +75,6 @@ function TrailResults({ results, isLoading, error, refetch }: ReturnType<typeof 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  header: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 }));

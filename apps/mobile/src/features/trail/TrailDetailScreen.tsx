@@ -1,10 +1,12 @@
 import type { TrailDetail } from '@hiking/domain/catalog';
 import { useNavigation } from '@react-navigation/native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MountainIcon from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
-import { IconButton } from '../../ui';
+import { IconButton, useOverlays, type SheetAction } from '../../ui';
 import { useTrail } from '../catalog/hooks';
 import { MapSheetScreen } from '../catalog/MapSheetScreen';
 import { QueryFallback } from '../catalog/QueryFallback';
@@ -22,13 +24,9 @@ export function TrailDetailScreen({ route }: RootScreenProps<'TrailDetail'>) {
 }
 
 function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
-  const { trail, mountain } = detail;
-  const { t } = useTranslation('trail');
-  const navigation = useNavigation();
-  const { formatName } = useCatalogText();
-  const openDirections = useOpenDirections();
+  const { trail } = detail;
   const { map, ...contentProps } = useTrailView(detail);
-  const name = formatName(trail);
+  const name = useCatalogText().formatName(trail);
 
   return (
     <MapSheetScreen
@@ -39,26 +37,49 @@ function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
           <StartRecordingButton route={{ name, trailId: trail.id, polyline: trail.polyline }} />
         </>
       }
-      actions={
-        <>
-          <IconButton
-            variant="floating"
-            icon={MountainIcon}
-            label={t('openMountain', { name: formatName(mountain) })}
-            onPress={() =>
-              navigation.navigate('MountainDetail', { mountainId: mountain.id }, { pop: true })
-            }
-          />
-          <IconButton
-            variant="floating"
-            icon={Navigation}
-            label={t('directions')}
-            onPress={() => openDirections(trail.trailhead, name)}
-          />
-        </>
-      }
+      actions={<TrailMenuButton detail={detail} />}
     >
       <TrailSheetContent detail={detail} {...contentProps} />
     </MapSheetScreen>
+  );
+}
+
+function TrailMenuButton({ detail: { trail, mountain } }: { detail: TrailDetail }) {
+  const { t } = useTranslation(['trail', 'mountain', 'common']);
+  const navigation = useNavigation();
+  const { showActionSheet } = useOverlays();
+  const { formatName } = useCatalogText();
+  const openDirections = useOpenDirections();
+  const title = formatName(trail);
+  const mountainId = mountain.id;
+
+  const actions: SheetAction[] = [
+    {
+      label: t('directions'),
+      icon: Navigation,
+      onPress: () => openDirections(trail.trailhead, title),
+    },
+    {
+      label: t('openMountain', { name: formatName(mountain) }),
+      icon: MountainIcon,
+      onPress: () => navigation.navigate('MountainDetail', { mountainId }, { pop: true }),
+    },
+  ];
+  if (mountain.trailCount > 1) {
+    actions.push({
+      label: t('mountain:comparison.title'),
+      icon: Columns2,
+      onPress: () =>
+        navigation.navigate('TrailComparison', { mountainId, trailIds: [trail.id] }, { pop: true }),
+    });
+  }
+
+  return (
+    <IconButton
+      variant="floating"
+      icon={Ellipsis}
+      label={t('common:actions.more')}
+      onPress={() => showActionSheet({ title, actions })}
+    />
   );
 }

@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n';
 import { Chip, Column, ListRow, Notice, Row, SectionHeader, Stat, StatRow, Text } from '../../ui';
 import type { ElevationSample } from '../../ui/chart/chart-model';
@@ -14,8 +15,7 @@ import { HorizontalList } from '../catalog/HorizontalList';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
 import { useGpxExport } from '../gpx/use-gpx-export';
 import { POI_ICONS } from '../map/poi-icons';
-import { useFormatPoiName } from '../mountain/points/poi-hooks';
-import { useDescribePoi } from '../mountain/points/use-poi-markers';
+import { useDescribePoi, useFormatPoiName } from '../mountain/points/poi-hooks';
 import { StartByNotice } from '../weather/StartByNotice';
 import type { MeasuredPoi } from './trail-points';
 
@@ -39,7 +39,7 @@ export const TrailSheetContent = memo(function TrailSheetContent(props: TrailShe
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" style={styles.title}>
           {formatName(trail)}
         </Text>
         <Row gap="sm">
@@ -109,6 +109,11 @@ function TrailChips({
 
   return (
     <HorizontalList>
+      <Chip
+        icon={FileDown}
+        label={t('exportGpx')}
+        onPress={() => exportTrail({ name, polyline: trail.polyline })}
+      />
       {accessPoints.map(({ poi, distanceM }) => (
         <Chip
           key={poi.id}
@@ -117,11 +122,6 @@ function TrailChips({
           onPress={() => describePoi(poi)}
         />
       ))}
-      <Chip
-        icon={FileDown}
-        label={t('exportGpx')}
-        onPress={() => exportTrail({ name, polyline: trail.polyline })}
-      />
     </HorizontalList>
   );
 }
@@ -146,3 +146,7 @@ function WaysidePoints({ points }: { points: readonly MeasuredPoi[] }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { fontSize: 23, lineHeight: 30 },
+});

@@ -13,6 +13,8 @@ export const en = {
   trailCount_one: '{{count, number}} trail',
   trailCount_other: '{{count, number}} trails',
   distanceAway: '{{distance}} away',
+  summit: 'Summit: {{name}}',
+  nearLocality: 'Near {{name}}, {{countryCode}}',
   unknown: 'Unknown',
   unknownGain: 'Climb unknown',
   figures: {

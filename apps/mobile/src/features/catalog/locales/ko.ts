@@ -14,6 +14,8 @@ export const ko: Translation<typeof en> = {
   mountainCount_other: '산 {{count, number}}곳',
   trailCount_other: '코스 {{count, number}}개',
   distanceAway: '{{distance}} 거리',
+  summit: '정상: {{name}}',
+  nearLocality: '{{name}} 부근 ({{countryCode}})',
   unknown: '정보 없음',
   unknownGain: '상승 고도 정보 없음',
   figures: {

@@ -25,6 +25,7 @@ export const en = {
     label: 'Show my location',
     searching: 'Finding your location. Check that location is on, and try under open sky.',
   },
+  offline: 'You’re offline. Showing saved maps.',
   samePosition: 'Mountains at this spot',
   seasonalPicks: '{{season}} picks',
   seasonalPicksNearUser: '{{season}} near you',

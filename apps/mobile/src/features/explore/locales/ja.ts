@@ -28,6 +28,7 @@ export const ja: Translation<typeof en> = {
     label: '現在地を表示',
     searching: '現在地を探しています。位置情報がオンか確認し、空の開けた場所でお試しください。',
   },
+  offline: 'オフラインです。保存済みの地図を表示中。',
   samePosition: 'この地点の山',
   seasonalPicks: '{{season}}のおすすめ',
   seasonalPicksNearUser: '近くで楽しむ{{season}}',

@@ -29,6 +29,7 @@ export const ko: Translation<typeof en> = {
     searching:
       '위치를 찾고 있어요. 위치 기능이 켜져 있는지 확인하고, 하늘이 트인 곳에서 시도해 보세요.',
   },
+  offline: '오프라인이에요. 저장된 지도를 보여 드려요.',
   samePosition: '이 지점의 산',
   seasonalPicks: '{{season}} 추천 산',
   seasonalPicksNearUser: '내 주변 {{season}} 명산',

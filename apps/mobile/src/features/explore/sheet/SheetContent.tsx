@@ -19,7 +19,8 @@ interface NearbyMountainsProps {
   mountains: MountainLookup;
   center: LatLon;
   userPosition: LatLon | null;
-  isExpanded: boolean;
+  /** Images are downloaded only for a visible list. */
+  isListVisible: boolean;
   onOpenMountain: (mountain: Mountain) => void;
 }
 
@@ -73,7 +74,7 @@ export function SheetContent({
         title={t('catalog:mountainCount', { count: mountains.mountainCount })}
         action={clearAction}
       />
-      <NearbyMountains mountains={mountains} {...listProps} />
+      <NearbyMountains mountains={mountains} {...listProps} isListVisible />
     </Column>
   );
 }
@@ -82,7 +83,7 @@ function NearbyMountains({
   mountains,
   center,
   userPosition,
-  isExpanded,
+  isListVisible,
   onOpenMountain,
 }: NearbyMountainsProps) {
   const nearbyMountains = useMemo(
@@ -101,7 +102,7 @@ function NearbyMountains({
           key={mountain.id}
           mountain={mountain}
           userPosition={userPosition}
-          hasImage={isExpanded}
+          hasImage={isListVisible}
           onPress={onOpenMountain}
         />
       ))}

@@ -1,8 +1,8 @@
 export const en = {
-  summit: 'Summit: {{name}}',
   unsupportedSummit:
     'This summit’s position is approximate, so reaching it isn’t detected automatically.',
   shareText: '{{name}} ({{elevation}})\n{{url}}',
+  showMore: 'Show {{rowCount}} more',
   trails: {
     title: 'Trails',
     routeCount_one: '{{count}} route',
@@ -30,7 +30,6 @@ export const en = {
       recordedHikes_one: '{{count, number}} recorded hike',
       recordedHikes_other: '{{count, number}} recorded hikes',
     },
-    showMore: 'Show {{count}} more',
     filtered: 'Routes that match your filters: {{matchCount}} of {{totalCount}}',
     showAll: 'Show all',
     noTrails: {

@@ -2,9 +2,9 @@ import type { Translation } from '../../../i18n';
 import type { en } from './en';
 
 export const ja: Translation<typeof en> = {
-  summit: '山頂：{{name}}',
   unsupportedSummit: '山頂の位置が正確ではないため、登頂は自動で記録されません。',
   shareText: '{{name}}（{{elevation}}）\n{{url}}',
+  showMore: 'あと{{rowCount}}件を表示',
   trails: {
     title: '登山コース',
     routeCount_other: '{{count}}コース',
@@ -30,7 +30,6 @@ export const ja: Translation<typeof en> = {
       mostClimb: '登りが最多',
       recordedHikes_other: '山行記録{{count, number}}件',
     },
-    showMore: 'あと{{count}}件を表示',
     filtered: '{{totalCount}}コース中{{matchCount}}コースが条件に合います',
     showAll: 'すべて表示',
     noTrails: {

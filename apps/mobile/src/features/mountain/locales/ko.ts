@@ -2,9 +2,9 @@ import type { Translation } from '../../../i18n';
 import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
-  summit: '정상: {{name}}',
   unsupportedSummit: '정상 위치가 정확하지 않아 등정이 자동으로 인증되지 않아요.',
   shareText: '{{name}} ({{elevation}})\n{{url}}',
+  showMore: '{{rowCount}}개 더 보기',
   trails: {
     title: '등산 코스',
     routeCount_other: '{{count}}개 코스',
@@ -30,7 +30,6 @@ export const ko: Translation<typeof en> = {
       mostClimb: '오르막이 가장 많아요',
       recordedHikes_other: '산행 기록 {{count, number}}건',
     },
-    showMore: '{{count}}개 더 보기',
     filtered: '{{totalCount}}개 코스 중 {{matchCount}}개가 필터에 맞아요',
     showAll: '전체 보기',
     noTrails: {

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/routes';
 import {
+  Button,
   Chip,
   Column,
   IconButton,
@@ -24,6 +25,7 @@ import { QueryFallback } from '../../catalog/QueryFallback';
 import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
 import { POI_ICONS } from '../../map/poi-icons';
 import type { TopoMapHandle } from '../../map/TopoMap';
+import { usePagedRows } from '../use-paged-rows';
 import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hooks';
 import { usePoiMarkers } from './use-poi-markers';
 
@@ -59,6 +61,7 @@ function MountainPoints({
   const bounds = useMemo(() => computeBounds([mountain, ...pois])!, [mountain, pois]);
   useEffect(() => mapRef.current?.fitBounds(bounds), [bounds]);
   const { markers, onViewportChange } = usePoiMarkers(mountain, pois);
+  const { visibleRows, showMore } = usePagedRows(pois);
 
   function showOnMap(poi: Poi): void {
     sheetRef.current?.snapToIndex(INITIAL_SNAP_INDEX);
@@ -72,40 +75,65 @@ function MountainPoints({
     >
       <Column gap="sm">
         <SectionHeader title={t('points.title')} detail={formatName(mountain)} />
-        <HorizontalList>
-          <Chip
-            label={t('points.all')}
-            isSelected={selectedType === undefined}
-            onPress={() => setSelectedType(undefined)}
-          />
-          {POI_TYPES.filter((type) => detail.pois.some((poi) => poi.type === type))
-            .sort((first, second) => Number(second === initialType) - Number(first === initialType))
-            .map((type) => (
-              <Chip
-                key={type}
-                icon={POI_ICONS[type]}
-                label={t(`points.types.${type}`)}
-                isSelected={type === selectedType}
-                onPress={() => setSelectedType(type)}
-              />
-            ))}
-        </HorizontalList>
+        <TypeChips
+          pois={detail.pois}
+          firstType={initialType}
+          selectedType={selectedType}
+          onSelect={setSelectedType}
+        />
         {selectedType === 'spring' && (
           <Notice icon={TriangleAlert} tone="warning" message={t('points.springWarning')} />
         )}
         <Column>
-          {pois.map((poi) => (
+          {visibleRows.map((poi) => (
             <PointRow key={poi.id} poi={poi} summit={mountain} onPress={() => showOnMap(poi)} />
           ))}
         </Column>
+        {showMore && <Button {...showMore} size="small" variant="secondary" />}
       </Column>
     </MapSheetScreen>
+  );
+}
+
+interface TypeChipsProps {
+  pois: readonly Poi[];
+  /** Listed first, so that it is in view when the screen opens with it selected. */
+  firstType: PoiType | undefined;
+  selectedType: PoiType | undefined;
+  onSelect: (type: PoiType | undefined) => void;
+}
+
+function TypeChips({ pois, firstType, selectedType, onSelect }: TypeChipsProps) {
+  const { t } = useTranslation('mountain');
+  const types = POI_TYPES.filter(
+    (type) => type !== firstType && pois.some((poi) => poi.type === type),
+  );
+  if (firstType) types.unshift(firstType);
+
+  return (
+    <HorizontalList>
+      <Chip
+        label={t('points.all')}
+        isSelected={selectedType === undefined}
+        onPress={() => onSelect(undefined)}
+      />
+      {types.map((type) => (
+        <Chip
+          key={type}
+          icon={POI_ICONS[type]}
+          label={t(`points.types.${type}`)}
+          isSelected={type === selectedType}
+          onPress={() => onSelect(type)}
+        />
+      ))}
+    </HorizontalList>
   );
 }
 
 function PointRow({ poi, summit, onPress }: { poi: Poi; summit: LatLon; onPress: () => void }) {
   const { t } = useTranslation('mountain');
   const name = useFormatPoiName()(poi);
+  const typeName = t(`points.types.${poi.type}`);
   const openDirections = useOpenDirections();
   const distance = useFormatter().formatDistance(computeDistanceM(summit, poi));
 
@@ -116,7 +144,7 @@ function PointRow({ poi, summit, onPress }: { poi: Poi; summit: LatLon; onPress:
           icon={POI_ICONS[poi.type]}
           title={name}
           subtitle={joinDetails([
-            poi.name !== '' && t(`points.types.${poi.type}`),
+            name !== typeName && typeName,
             t('points.fromSummit', { distance }),
           ])}
           hasChevron={false}

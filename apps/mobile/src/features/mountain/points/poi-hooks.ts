@@ -1,5 +1,6 @@
 import type { Poi } from '@hiking/domain/catalog';
 import type { LatLon } from '@hiking/domain/geo';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../platform/services-context';
@@ -25,5 +26,30 @@ export function useOpenDirections(): (destination: LatLon, label: string) => voi
   return useCallback(
     ({ lat, lon }, label) => externalApps.openDirections({ lat, lon }, label).catch(showError),
     [externalApps, showError],
+  );
+}
+
+/** Returns a function that names a point, and offers directions where a road leads to it. */
+export function useDescribePoi(): (poi: Poi) => void {
+  const { t } = useTranslation('mountain');
+  const { showActionSheet, showToast } = useOverlays();
+  const formatPoiName = useFormatPoiName();
+  const openDirections = useOpenDirections();
+
+  return useCallback(
+    (poi) => {
+      const name = formatPoiName(poi);
+      const typeName = t(`points.types.${poi.type}`);
+      if (!isRoadAccessible(poi)) {
+        showToast({ title: name === typeName ? undefined : name, message: typeName });
+        return;
+      }
+      const label = t('points.directions', { name });
+      showActionSheet({
+        title: typeName,
+        actions: [{ label, icon: Navigation, onPress: () => openDirections(poi, name) }],
+      });
+    },
+    [t, showActionSheet, showToast, formatPoiName, openDirections],
   );
 }

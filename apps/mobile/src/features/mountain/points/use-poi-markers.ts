@@ -1,14 +1,11 @@
 import type { Mountain, Poi } from '@hiking/domain/catalog';
 import { MAX_CLUSTER_COUNT, removeOverlaps } from '@hiking/domain/cluster';
 import { isInBounds } from '@hiking/domain/geo';
-import Navigation from 'lucide-react-native/icons/navigation';
-import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 import type { MapViewport } from '../../../platform/map-view';
-import { useOverlays } from '../../../ui';
 import { useSummitMarker } from '../../catalog/use-summit-marker';
 import { useMapArtwork } from '../../map/use-map-artwork';
-import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hooks';
+import { useDescribePoi, useFormatPoiName } from './poi-hooks';
 
 const POI_MARKER_WIDTH_PX = 30;
 
@@ -38,29 +35,4 @@ export function usePoiMarkers(mountain: Mountain, pois: readonly Poi[]) {
   }, [pois, viewport, summitMarker, artwork, formatPoiName, describePoi]);
 
   return { markers, onViewportChange: setViewport };
-}
-
-/** Returns a function that names a point, and offers directions where a road leads to it. */
-export function useDescribePoi(): (poi: Poi) => void {
-  const { t } = useTranslation('mountain');
-  const { showActionSheet, showToast } = useOverlays();
-  const formatPoiName = useFormatPoiName();
-  const openDirections = useOpenDirections();
-
-  return useCallback(
-    (poi) => {
-      const name = formatPoiName(poi);
-      const typeName = t(`points.types.${poi.type}`);
-      if (!isRoadAccessible(poi)) {
-        showToast({ title: poi.name === '' ? undefined : name, message: typeName });
-        return;
-      }
-      const label = t('points.directions', { name });
-      showActionSheet({
-        title: typeName,
-        actions: [{ label, icon: Navigation, onPress: () => openDirections(poi, name) }],
-      });
-    },
-    [t, showActionSheet, showToast, formatPoiName, openDirections],
-  );
 }

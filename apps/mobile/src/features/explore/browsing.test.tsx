@@ -1,0 +1,117 @@
+import { getCatalogInfoEndpoint, getMountainIndexEndpoint } from '@hiking/api/catalog';
+import { encodeCatalogBundle } from '@hiking/domain/catalog';
+import { offsetPosition } from '@hiking/domain/geo';
+import {
+  buildEncodedMountainIndex,
+  buildMountain,
+  buildPoi,
+  buildTrail,
+} from '@hiking/domain/test/catalog';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { FakeApiServer } from '../../../test/fakes/api-server';
+import { renderApp } from '../../../test/render-app';
+import { createTestServices } from '../../../test/test-services';
+import { storeSession } from '../../../test/test-session';
+import { navigationRef } from '../../navigation/navigation-ref';
+
+const mountain = buildMountain();
+const trail = buildTrail();
+
+/** Starts the app signed in, with a bundled catalog and an unreachable server. */
+async function startApp({ mountains = [mountain], trails = [trail], pois = [] } = {}) {
+  const index = buildEncodedMountainIndex(mountains, { trails });
+  const bundle = encodeCatalogBundle(index, [], [{ mountain, trails, pois }]);
+  const services = createTestServices({ loadCatalogBundle: () => bundle });
+  await storeSession(services);
+  await renderApp(services);
+  await screen.findByText('Around this area');
+  return services;
+}
+
+const openScreen = (name, params) => act(async () => navigationRef.navigate(name, params));
+const pressControl = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
+
+describe('Map home', () => {
+  test('labels a featured mountain instead of counting its cluster', async () => {
+    const neighbor = buildMountain({ id: 'neighbor', ...offsetPosition(mountain, 100, 0) });
+
+    await startApp({ mountains: [{ ...mountain, tags: ['featured'], fame: 90 }, neighbor] });
+
+    expect(await screen.findByLabelText('Test Mountain, 700 m')).toBeOnTheScreen();
+  });
+
+  test('lists the mountains of a cluster that zooming cannot split', async () => {
+    await startApp({ mountains: [mountain, buildMountain({ id: 'twin', name: 'Twin Peak' })] });
+
+    await pressControl('2 mountains');
+    await pressControl('2 mountains');
+
+    expect(await screen.findByText('Twin Peak · 700 m')).toBeOnTheScreen();
+  });
+
+  test('loads the index on retry after the first download failed', async () => {
+    const server = new FakeApiServer();
+    const services = createTestServices({ fetch: server.fetch });
+    await storeSession(services);
+    await renderApp(services);
+    const retryButton = await screen.findByText('Try again');
+    const index = buildEncodedMountainIndex([mountain], { trails: [trail] });
+    server.setHandler(getCatalogInfoEndpoint, () => index.info);
+    server.setHandler(getMountainIndexEndpoint, () => index);
+
+    await fireEventAsync.press(retryButton);
+
+    expect(await screen.findByLabelText('Test Mountain, 700 m')).toBeOnTheScreen();
+  });
+});
+
+describe('Mountain detail', () => {
+  test('shows the indexed mountain with the cause when its details are unavailable', async () => {
+    await startApp({ mountains: [mountain, buildMountain({ id: 'other', name: 'Other Peak' })] });
+
+    await openScreen('MountainDetail', { mountainId: 'other' });
+
+    expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Other Peak' })).toBeOnTheScreen();
+  });
+});
+
+describe('Trail detail', () => {
+  test('shows an unknown gain as unknown', async () => {
+    await startApp({ trails: [buildTrail({ elevGainM: null })] });
+
+    await openScreen('TrailDetail', { trailId: trail.id });
+
+    expect(await screen.findByLabelText('Elevation gain: Unknown')).toBeOnTheScreen();
+  });
+
+  test('shows the distance of the nearest parking lot', async () => {
+    const pois = [900, 300].map((eastM) =>
+      buildPoi({
+        id: `parking-${eastM}`,
+        type: 'parking',
+        ...offsetPosition(trail.trailhead, eastM, 0),
+      }),
+    );
+    await startApp({ pois });
+
+    await openScreen('TrailDetail', { trailId: trail.id });
+
+    expect(await screen.findByLabelText('Parking 300 m')).toBeOnTheScreen();
+  });
+
+  test('lists only the springs beside the trail', async () => {
+    const pois = [50, 400].map((eastM) =>
+      buildPoi({
+        id: `spring-${eastM}`,
+        type: 'spring',
+        ...offsetPosition(trail.trailhead, eastM, 1200),
+      }),
+    );
+    await startApp({ pois });
+
+    await openScreen('TrailDetail', { trailId: trail.id });
+
+    expect(await screen.findAllByText('1.2 km from the start')).toHaveLength(1);
+  });
+});
