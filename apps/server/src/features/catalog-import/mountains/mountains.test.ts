@@ -169,6 +169,7 @@ describe('peak names', () => {
     ['속리산', 'Songnisan'],
     ['한라산', 'Hallasan'],
     ['우이동', 'Ui-dong'],
+    ['중산리', 'Jungsan-ri'],
     ['도봉산역', 'Dobongsan Station'],
     ['정릉탐방지원센터', 'Jeongneung Visitor Center'],
     ['608봉', 'Peak 608'],

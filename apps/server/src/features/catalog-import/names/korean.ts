@@ -112,23 +112,47 @@ function romanizeWord(word: string): string {
   return capitalizeWord(linkedParts.join(''));
 }
 
-/** Returns the English form of a Korean toponym: Revised Romanization with translated generics. */
-export function translateKoreanName(name: string): string {
+/** English puts the number after the noun: 608봉 is Peak 608. */
+function reorderNumbers(name: string): string {
   return name
-    .replace(/^(\d+) ?(?:봉|고지)$/, 'Peak $1')
-    .replace(/제?(\d+) ?봉/g, ' Peak $1')
-    .replace(/제?(\d+) ?(코스|구간|주차장|야영장)/g, ' $2 $1 ')
+    .replace(/제?(\d+) ?(?:봉|고지)/g, ' Peak $1')
+    .replace(/제?(\d+) ?(코스|구간|주차장|야영장)/g, ' $2 $1 ');
+}
+
+function translateTerms(name: string): string {
+  return name
     .replace(/버스 정류/g, '버스정류')
     .replace(/(?<=[가-힣]{2})[과와] /g, ' and ')
     .replace(/(?<=[가-힣]{2})역(?![가-힣])/g, ' Station')
-    .replace(TERM_PATTERN, (term) => ` ${ENGLISH_BY_TERM[term]} `)
-    .replace(/(?<=[가-힣]{2}산)(?=[가-힣]{2})/g, ' ')
+    .replace(TERM_PATTERN, (term) => ` ${ENGLISH_BY_TERM[term]} `);
+}
+
+/** Hyphenates the districts 동 and 리, but not the end of a word such as 거리 or 다리. */
+function hyphenateDistricts(name: string): string {
+  return name
     .replace(/(?<=[가-힣]{2}\d?)동(?![가-힣])/g, '-dong')
-    .replace(/(?<=[가-힣])(?=\w)|(?<=\w)(?=[가-힣])|(?=\()/g, ' ')
-    .replace(/[가-힣]+/g, romanizeWord)
+    .replace(/(?<=[가-힣]{2}\d?)(?<![거다머자우])리(?![가-힣])/g, '-ri');
+}
+
+/** Inserts a space after a mountain name, between two scripts and before a parenthesis. */
+function separateWords(name: string): string {
+  return name
+    .replace(/(?<=[가-힣]{2}산)(?=[가-힣]{2})/g, ' ')
+    .replace(/(?<=[가-힣])(?=\w)|(?<=\w)(?=[가-힣])|(?=\()/g, ' ');
+}
+
+function normalizePunctuation(name: string): string {
+  return name
     .replace(/~/g, ' – ')
     .replace(/·/g, ' / ')
     .replace(/\s+/g, ' ')
     .replace(/(?<=\() | (?=[),.])/g, '')
     .trim();
+}
+
+/** Returns the English form of a Korean toponym: Revised Romanization with translated generics. */
+export function translateKoreanName(name: string): string {
+  const translatedName = translateTerms(reorderNumbers(name));
+  const words = separateWords(hyphenateDistricts(translatedName));
+  return normalizePunctuation(words.replace(/[가-힣]+/g, romanizeWord));
 }

@@ -32,7 +32,7 @@ const LABEL_RADII_M: [LandmarkKind, number][] = [
 ];
 
 const KOREAN_FACILITY_PATTERN =
-  /^.*([국도군]립공원|사무소) ?|( ?(탐방 ?(지원)? ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내|셔틀|마을)?버스|정류[장소]|종점|지구|앞))+$/g;
+  /^.*([국도군]립공원|사무소) ?|( ?(탐방 ?(지원)? ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내|마을)?버스|셔틀|정류[장소]|종점|지구|앞))+$/g;
 const KOREAN_LABEL_PATTERN = /^[가-힣][가-힣\d ]{1,9}$/;
 
 /**
@@ -51,7 +51,8 @@ export function getLandmarkLabel(
 
   const nameKey = getNameKey(name);
   const mountainKeys = [...listAllNames(mountain), ...mountain.aliases].map(getNameKey);
-  if (mountainKeys.some((key) => key !== '' && nameKey.endsWith(key))) return null;
+  const repeatsMountainName = mountainKeys.some((key) => key !== '' && nameKey.endsWith(key));
+  if (repeatsMountainName && landmark.kind !== 'hut') return null;
   return toTranslations(localizeName(name, name === landmark.name ? landmark.translations : {}));
 }
 
