@@ -10,14 +10,22 @@ export { expect, test };
 /** The mountain to show: a real one when there is real data. */
 export const MOUNTAIN_NAME = process.env.DATA_DIRECTORY ? 'Bukhansan' : 'Sample Mountain';
 
+async function expectIdle({ page, pendingRequests }) {
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+  expect(await page.locator('[data-loading]:visible').count()).toBe(0);
+  expect(pendingRequests.size).toBe(0);
+}
+
 /** Waits for maps and images, then writes `screenshots/<variant>/<name>.png`. */
 export async function captureScreen(phone, name) {
+  // A response often starts further requests, so the screen must be idle twice in a row.
   await expect(async () => {
-    await phone.page.waitForTimeout(RENDER_DELAY_MS);
-    expect(phone.pendingRequests.size).toBe(0);
-    expect(await phone.page.locator('[data-loading]:visible').count()).toBe(0);
-  }).toPass({ timeout: 60_000 });
-  await phone.page.waitForTimeout(RENDER_DELAY_MS);
+    await expectIdle(phone);
+    await expectIdle(phone);
+  }).toPass({ timeout: 60_000, intervals: [100] });
   const variantName = test.info().project.name;
   await phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
 }
