@@ -75,6 +75,20 @@ describe('rejected points', () => {
     expect(bounds).toEqual(analyzeTrack(points).bounds);
   });
 
+  test('omits a last fix dated next year from the duration', () => {
+    const futureFix = { ...points.at(-1), t: TRACK_STARTED_AT + 365 * DAY_MS };
+
+    expect(analyzeTrack([...points, futureFix]).stats.durationSec).toBe(300);
+  });
+
+  test('continues within 10 fixes after the clock is set back', () => {
+    const rewoundPoints = points.slice(150).map((point) => ({ ...point, t: point.t - DAY_MS }));
+
+    const { stats } = analyzeTrack([...points.slice(0, 150), ...rewoundPoints]);
+
+    expect(stats.distanceM).toBeGreaterThan(290);
+  });
+
   test('counts both sides of a lasting position shift, but not the shift', () => {
     const { stats } = analyzeTrack(moveEast(points, 150, Infinity, 5000));
 

@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../geo';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { MAX_POSSIBLE_SPEED_MPS } from './point-validation';
 import type { Fix, Stage } from './stage';
 
@@ -7,6 +7,9 @@ const POSITION_ERROR_M = 30;
 const MAX_ORDINARY_SPEED_MPS = 4;
 const MAX_ORDINARY_INTERVAL_MS = 10 * MINUTE_MS;
 const MAX_JUMP_FIX_COUNT = 10;
+
+/** Bounds the number of fixes in the time windows of later stages. */
+export const MIN_FIX_INTERVAL_MS = 200;
 
 function isReachable(from: Fix, to: Fix, speedMps: number): boolean {
   return computeDistanceM(from, to) <= POSITION_ERROR_M + (speedMps * (to.t - from.t)) / SECOND_MS;
@@ -30,7 +33,9 @@ export class JumpFilter implements Stage<Fix, Fix> {
 
   /** Must be true for each pushed fix. */
   isTimeAdvancing(t: number): boolean {
-    return t > (this.lastAccepted?.t ?? -Infinity) && t !== this.suspects.at(-1)?.t;
+    const sinceAcceptedMs = t - (this.lastAccepted?.t ?? -Infinity);
+    const sinceSuspectMs = t - (this.suspects.at(-1)?.t ?? -Infinity);
+    return Math.min(sinceAcceptedMs, Math.abs(sinceSuspectMs)) >= MIN_FIX_INTERVAL_MS;
   }
 
   push(fix: Fix): Fix[] {
@@ -49,8 +54,11 @@ export class JumpFilter implements Stage<Fix, Fix> {
     const { lastAccepted, suspects } = this;
     this.lastAccepted = null;
     this.suspects = [];
-    const endsInJump = lastAccepted && suspects[0] && !isPossibleStep(lastAccepted, suspects[0]);
-    return endsInJump ? [] : suspects;
+    const [firstSuspect] = suspects;
+    if (lastAccepted === null || firstSuspect === undefined) return suspects;
+    // No later fix can decide, so only a leap that cannot be real is dropped.
+    const isWithinOneDay = firstSuspect.t - lastAccepted.t < DAY_MS;
+    return isWithinOneDay && isPossibleStep(lastAccepted, firstSuspect) ? suspects : [];
   }
 
   clone(): JumpFilter {

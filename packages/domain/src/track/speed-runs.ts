@@ -75,10 +75,11 @@ export class SpeedRunBuilder {
   private mergeShortestRun(): void {
     const { runs } = this;
     // The last run is still growing, so its length says nothing yet.
-    const costsM = runs.slice(0, -2).map((run, index) => getMergeCostM(run, runs[index + 1]!));
+    const candidates = runs.slice(-MAX_RUN_COUNT - 1, -1);
+    const costsM = candidates.slice(1).map((run, index) => getMergeCostM(candidates[index]!, run));
     const minCostM = costsM.reduce((minM, costM) => Math.min(minM, costM));
     if (minCostM === Infinity) return;
-    const index = costsM.indexOf(minCostM);
+    const index = runs.lastIndexOf(candidates[costsM.indexOf(minCostM)]!);
     runs.splice(index, 2, mergeRuns(runs[index]!, runs[index + 1]!));
   }
 }

@@ -1,4 +1,5 @@
 import { computeBounds } from '../geo';
+import { MIN_FIX_INTERVAL_MS } from './jump-filter';
 import { hasUsableTimes, isValidPosition, MAX_TRACK_ACCURACY_M } from './point-validation';
 import type { Fix } from './stage';
 import type { Step } from './step-measurement';
@@ -14,6 +15,9 @@ import type {
   TrackPoint,
   TrackStats,
 } from './types';
+
+/** More points than this that run on from an earlier time mean that the clock was set back. */
+const MAX_REWOUND_POINT_COUNT = 5;
 
 export interface TrackAnalyzerOptions extends TrackOptions {
   /** True for a recording, and the result of hasUsableTimes for an import. */
@@ -46,6 +50,7 @@ export class TrackAnalyzer {
   private readonly excludedParts: ExcludedPart[] = [];
   private readonly pipeline: TrackPipeline;
   private finalPointCount = 0;
+  private rewoundPointCount = 0;
 
   constructor(private readonly options: TrackAnalyzerOptions) {
     this.pipeline = new TrackPipeline(
@@ -62,9 +67,7 @@ export class TrackAnalyzer {
     const { lat, lon, t, altM, accM, segmentIndex } = point;
     const index = this.points.length;
     const previousFinalCount = this.finalPointCount;
-    if (index > 0 && segmentIndex !== this.points[index - 1]!.segmentIndex) {
-      this.pipeline.endSegment();
-    }
+    this.endSegmentIfInterrupted(point);
 
     const invalidReason = this.validatePoint(point);
     // The jump filter drops fixes silently, so a valid point is a jump until it is accepted.
@@ -120,6 +123,21 @@ export class TrackAnalyzer {
       path: this.path,
       excludedParts: this.excludedParts,
     };
+  }
+
+  private endSegmentIfInterrupted({ t, segmentIndex }: TrackPoint): void {
+    const previous = this.points.at(-1);
+    if (previous === undefined) return;
+    const isRewound =
+      previous.rejection === 'invalidTime' &&
+      (t ?? 0) - (previous.t ?? Infinity) >= MIN_FIX_INTERVAL_MS;
+    this.rewoundPointCount = isRewound ? this.rewoundPointCount + 1 : 0;
+    if (
+      segmentIndex !== previous.segmentIndex ||
+      this.rewoundPointCount > MAX_REWOUND_POINT_COUNT
+    ) {
+      this.pipeline.endSegment();
+    }
   }
 
   private validatePoint(point: TrackPoint): RejectionReason | null {

@@ -50,14 +50,18 @@ function useHikeLocation(): LocationStatus {
 
 function HikeView() {
   const locationStatus = useHikeLocation();
+  const { status, track } = useRecorderState();
+  // The filtered position keeps a jump from dragging the camera away.
+  const filteredPosition = status === 'recording' ? track.lastAcceptedPoint : null;
+  const position = filteredPosition ?? locationStatus.fix;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const camera = useHikeCamera(locationStatus.fix, { top: headerHeight, bottom: sheetHeight });
+  const camera = useHikeCamera(position, { top: headerHeight, bottom: sheetHeight });
 
   return (
     <Column flex={1}>
       <Column flex={1}>
-        <HikeMap camera={camera} position={locationStatus.fix} />
+        <HikeMap camera={camera} position={position} />
         <HikeHeader locationErrorCode={locationStatus.errorCode} onHeightChange={setHeaderHeight} />
         <HikeSheet
           locationStatus={locationStatus}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import { Column, MapSheet, Row, Text } from '../../../ui';
 import type { LocationStatus } from '../../location/use-current-position';
 import { useRecorderState } from '../use-recorder';
@@ -21,6 +22,12 @@ export function HikeSheet({ locationStatus, ...sheetProps }: HikeSheetProps) {
   const hasHike = useRecorderState().recordId !== null;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
+  function resizeSheet({ nativeEvent }: LayoutChangeEvent) {
+    setContentHeight(nativeEvent.layout.height);
+    // The sheet reports only a change of snap point, not a change of that point's height.
+    sheetProps.onHeightChange(nativeEvent.layout.height + SHEET_CHROME_HEIGHT);
+  }
+
   if (!hasHike) {
     return (
       <MapSheet key="ready" hasFooter {...sheetProps}>
@@ -36,7 +43,7 @@ export function HikeSheet({ locationStatus, ...sheetProps }: HikeSheetProps) {
       snapPoints={[contentHeight + SHEET_CHROME_HEIGHT]}
       {...sheetProps}
     >
-      <Column gap="md" onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
+      <Column gap="md" onLayout={resizeSheet}>
         <MainFigures locationStatus={locationStatus} />
       </Column>
       <SecondaryFigures />

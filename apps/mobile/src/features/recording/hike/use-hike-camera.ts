@@ -1,5 +1,12 @@
-import { computeBounds, toLatLon, type LatLon } from '@hiking/domain/geo';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  computeBounds,
+  expandBounds,
+  isInBounds,
+  toLatLon,
+  type Bounds,
+  type LatLon,
+} from '@hiking/domain/geo';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { MapCamera, MapViewport } from '../../../platform/map-view';
 import { useFollowerState } from '../../follow/use-follower-state';
 import { projectToView } from '../../map/camera-math';
@@ -9,6 +16,7 @@ import { useMeasuredSize } from '../../map/use-measured-size';
 const HIKING_ZOOM = 15;
 const MIN_HIKING_ZOOM = 10;
 const EDGE_MARGIN = 20;
+const OVERVIEW_MARGIN_M = 100;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
 
 export type HikeCamera = ReturnType<typeof useHikeCamera>;
@@ -23,27 +31,30 @@ export function useHikeCamera(position: LatLon | null, padding: { top: number; b
   const { measuredSize, onLayout } = useMeasuredSize();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [isTracking, setIsTracking] = useState(true);
-  /** The route whose overview the camera has left. */
-  const dismissedRouteRef = useRef<typeof route>(null);
+  const routeBounds = useMemo(() => computeBounds(route?.polyline.map(toLatLon) ?? []), [route]);
+  const [dismissedBounds, setDismissedBounds] = useState<Bounds | null>(null);
+  const overviewBounds = routeBounds === dismissedBounds ? null : routeBounds;
 
-  function centerPosition(zoom: number) {
-    dismissedRouteRef.current = route;
+  function centerPosition(zoom?: number) {
+    setDismissedBounds(routeBounds);
     if (position !== null) mapRef.current?.moveTo(position, zoom);
   }
 
-  useEffect(() => {
-    if (route === null || route === dismissedRouteRef.current) return;
-    const bounds = computeBounds(route.polyline.map(toLatLon));
-    if (bounds !== null) mapRef.current?.fitBounds(bounds);
-  }, [route, padding.top, padding.bottom]);
+  const fitVisibleArea = useEffectEvent(() => {
+    if (overviewBounds !== null) mapRef.current?.fitBounds(overviewBounds);
+    else if (isTracking) centerPosition();
+  });
+  useEffect(() => fitVisibleArea(), [routeBounds, padding.top, padding.bottom]);
 
   const keepPositionInView = useEffectEvent(() => {
     if (!isTracking || position === null || viewport === null || measuredSize === null) return;
-    if (route === null && viewport.zoom < MIN_HIKING_ZOOM) return centerPosition(HIKING_ZOOM);
+    if (overviewBounds && isInBounds(position, expandBounds(overviewBounds, OVERVIEW_MARGIN_M)))
+      return;
+    if (viewport.zoom < MIN_HIKING_ZOOM) return centerPosition(HIKING_ZOOM);
     const { x, y } = projectToView(position, viewport, measuredSize);
     const { width, height } = measuredSize;
     const edgeDistance = Math.min(x, width - x, y - padding.top, height - padding.bottom - y);
-    if (edgeDistance < EDGE_MARGIN) centerPosition(Math.max(viewport.zoom, MIN_HIKING_ZOOM));
+    if (edgeDistance < EDGE_MARGIN) centerPosition();
   });
   useEffect(() => keepPositionInView(), [position]);
 
@@ -59,10 +70,11 @@ export function useHikeCamera(position: LatLon | null, padding: { top: number; b
     mapProps: {
       ref: mapRef,
       padding,
-      initialView: position === null ? WORLD_CAMERA : { center: position, zoom: HIKING_ZOOM },
+      initialView:
+        routeBounds ?? (position ? { center: position, zoom: HIKING_ZOOM } : WORLD_CAMERA),
       onViewportChange: setViewport,
       onPan() {
-        dismissedRouteRef.current = route;
+        setDismissedBounds(routeBounds);
         setIsTracking(false);
       },
     },

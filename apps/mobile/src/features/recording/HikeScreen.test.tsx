@@ -1,0 +1,84 @@
+import { act, screen } from '@testing-library/react-native';
+import { HikingPhone } from '../../../test/recording/hiking-phone';
+import { renderSignedIn } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
+import { themes } from '../../ui';
+import { HikeScreen } from './HikeScreen';
+
+const WALK = { durationSec: 180, speedMps: 1 };
+
+async function renderHikeInProgress() {
+  const phone = new HikingPhone();
+  phone.runtime = (await renderSignedIn(<HikeScreen />, phone.services)).runtime;
+  await act(async () => {
+    await phone.waitUntilLoaded();
+    await phone.recorder.startRecording();
+  });
+  return phone;
+}
+
+function walkLegs(phone, legs, intervalSec = 60) {
+  return act(() => phone.walkLegs(legs, intervalSec));
+}
+
+test('draws the track in the color of each speed', async () => {
+  const phone = await renderHikeInProgress();
+
+  await walkLegs(
+    phone,
+    [0.4, 1, 1.5].map((speedMps) => ({ ...WALK, speedMps })),
+  );
+
+  const { speedSlow, speedMedium, speedFast } = themes.light.colors;
+  const colors = screen.getByTestId('map').props.polylines.map((polyline) => polyline.color);
+  expect(colors).toEqual(expect.arrayContaining([speedSlow, speedMedium, speedFast]));
+});
+
+test('shows that the disk is full', async () => {
+  const phone = await renderHikeInProgress();
+  phone.isDiskFull = true;
+
+  await walkLegs(phone, [WALK]);
+
+  expect(screen.getByText('Can’t save to this phone')).toBeOnTheScreen();
+});
+
+test('keeps the figures and leads to the settings when location is revoked', async () => {
+  const phone = await renderHikeInProgress();
+  await walkLegs(phone, [WALK]);
+
+  await act(async () => phone.services.permissionService.setStatus('location', 'blocked'));
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Distance: 0.18 km')).toBeOnTheScreen();
+});
+
+test('does not repeat a dismissed pause prompt during the same stop', async () => {
+  const phone = await renderHikeInProgress();
+  await walkLegs(phone, [{ durationSec: 1200 }], 300);
+
+  await pressButton('Dismiss');
+  await walkLegs(phone, [{ durationSec: 1200 }], 300);
+
+  expect(screen.queryByText('Taking a break?')).toBeNull();
+});
+
+test('offers no saving before the first fix', async () => {
+  await renderHikeInProgress();
+
+  await pressButton('Stop');
+
+  expect(await screen.findByText('Nothing recorded yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save hike' })).toBeNull();
+});
+
+test('keeps recording while it asks to confirm a discard', async () => {
+  const phone = await renderHikeInProgress();
+  await walkLegs(phone, [WALK]);
+
+  await pressButton('Stop');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('Discard this hike?')).toBeOnTheScreen();
+  expect(phone.recorder.store.getState().status).toBe('recording');
+});
