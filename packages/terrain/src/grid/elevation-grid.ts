@@ -36,8 +36,8 @@ export function getRowSpacingM({ bounds, rowCount }: ElevationGrid): number {
 /** Interpolates bilinearly at a fractional `column` and `row`, which must be in range. */
 export function sampleHeightmap(heightmap: Heightmap, column: number, row: number): number {
   const { columnCount, rowCount, elevations } = heightmap;
-  const westColumn = Math.min(Math.floor(column), columnCount - 2);
-  const northRow = Math.min(Math.floor(row), rowCount - 2);
+  const westColumn = Math.min(column | 0, columnCount - 2);
+  const northRow = Math.min(row | 0, rowCount - 2);
   const northIndex = northRow * columnCount + westColumn;
   const southIndex = northIndex + columnCount;
   return lerp(

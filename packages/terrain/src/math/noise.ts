@@ -1,10 +1,10 @@
 import { createNoise2D } from 'simplex-noise';
 
 /** Returns a smooth value in [-1, 1], with a wavelength of about 1. */
-export type Noise = (x: number, y: number) => number;
+type Noise = (x: number, y: number) => number;
 
 /** Returns a linear congruential generator of values in [0, 1). */
-export function createSeededRandom(seed: number): () => number {
+function createSeededRandom(seed: number): () => number {
   let state = seed;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

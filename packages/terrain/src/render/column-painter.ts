@@ -4,8 +4,9 @@ import type { Frame } from './frame';
 /** Paints one image column from the bottom up. Spans that share a pixel are averaged by coverage. */
 export class ColumnPainter {
   /** Everything below this fractional row is painted. */
-  topY: number;
+  topY = 0;
 
+  private topColor: Color | null = null;
   private readonly frame: Frame;
   private readonly x: number;
 
@@ -15,23 +16,34 @@ export class ColumnPainter {
     this.topY = frame.height;
   }
 
-  /** Paints a gradient from `topY` up to `endY`, which must be less than it. */
-  paintSpan(endY: number, startColor: Color, endColor: Color, depthM: number): void {
+  /** Makes the next span start with its own color, as at the edge of a ridge. */
+  endGradient(): void {
+    this.topColor = null;
+  }
+
+  /** Continues the gradient from `topY` up to `endY`, which must be less than it. */
+  paintSpan(endY: number, endColor: Color, depthM: number): void {
     const { width, pixels, depthsM } = this.frame;
     const startY = this.topY;
-    const clippedEndY = Math.max(0, endY);
-    const fractionPerRow = 1 / (startY - endY);
+    const startColor = this.topColor ?? endColor;
+    this.topY = endY > 0 ? endY : 0;
+    this.topColor = endColor;
+    const startRow = startY | 0;
+    const endRow = this.topY | 0;
 
-    for (let row = Math.ceil(startY) - 1; row + 1 > clippedEndY; row--) {
+    if (startY > startRow) {
+      const index = startRow * width + this.x;
+      const coveredTopY = endY > startRow ? endY : startRow;
+      const weight = (startY - coveredTopY) / (startRow + 1 - coveredTopY);
+      pixels[index] = mixColors(pixels[index]!, startColor, weight) | OPAQUE_ALPHA;
+    }
+
+    const fractionPerRow = 1 / (startRow - endRow);
+    for (let row = startRow - 1; row >= endRow; row--) {
       const index = row * width + this.x;
-      const spanTopY = Math.max(row, clippedEndY);
-      let color = mixColors(startColor, endColor, (startY - spanTopY) * fractionPerRow);
-      if (row + 1 > startY) {
-        color = mixColors(pixels[index]!, color, (startY - spanTopY) / (row + 1 - spanTopY));
-      }
-      pixels[index] = color | OPAQUE_ALPHA;
+      pixels[index] =
+        mixColors(startColor, endColor, (startRow - row) * fractionPerRow) | OPAQUE_ALPHA;
       depthsM[index] = depthM;
     }
-    this.topY = clippedEndY;
   }
 }

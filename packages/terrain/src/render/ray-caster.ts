@@ -8,6 +8,8 @@ import { mixColors, type Color } from '../shading/color';
 import { ColumnPainter } from './column-painter';
 import type { Frame } from './frame';
 
+const SKY_SPAN_HEIGHT_PX = 4;
+
 export interface RenderOptions {
   /** Ground nearer than this is not drawn. */
   nearDepthM: number;
@@ -20,6 +22,8 @@ export interface RenderOptions {
 /** The values that all rays share at one depth. */
 interface RayStep {
   depthM: number;
+  /** The image row of the scene's base elevation. */
+  baseY: number;
   rowsPerMeter: number;
   haze: number;
   /** The additional haze at the scene's base elevation. */
@@ -28,11 +32,16 @@ interface RayStep {
   horizonFade: number;
 }
 
-/** The horizontal offset per meter of depth, and the column of the sky texture behind it. */
 interface Ray {
+  /** The horizontal offset per meter of depth. */
   east: number;
   north: number;
   skyColumn: number;
+  horizonColor: Color;
+  painter: ColumnPainter;
+  /** The image row and the color of the ground at the current step. */
+  groundY: number;
+  groundColor: Color;
 }
 
 function listRaySteps(
@@ -49,9 +58,13 @@ function listRaySteps(
   return Array.from({ length: stepCount }, (_, index) => {
     const depthM = nearDepthM * (farDepthM / nearDepthM) ** (index / (stepCount - 1));
     const haze = 1 - Math.exp(-((depthM / hazeDepthM) ** 1.7));
+    const rowsPerMeter = (camera.focalLength * frame.width * VERTICAL_EXAGGERATION) / depthM;
     return {
       depthM,
-      rowsPerMeter: (camera.focalLength * frame.width * VERTICAL_EXAGGERATION) / depthM,
+      baseY:
+        camera.horizonFraction * frame.height +
+        (camera.elevationM - scene.baseElevationM) * rowsPerMeter,
+      rowsPerMeter,
       haze,
       valleyHaze: (1 - haze) * (1 - (1 - haze) ** 2),
       horizonFade: smoothstep(0.1 * farDepthM, farDepthM, depthM),
@@ -59,75 +72,83 @@ function listRaySteps(
   });
 }
 
-function paintGround(
-  painter: ColumnPainter,
-  scene: Scene,
-  camera: Camera,
-  ray: Ray,
-  steps: RayStep[],
-  horizonY: number,
-): void {
-  const horizonColor = sampleTexture(scene.sky, ray.skyColumn, 0);
-  let previousColor: Color = 0;
-  let previousIndex = -Infinity;
+function listRays({ sky }: Scene, camera: Camera, frame: Frame): Ray[] {
+  const forward = getHeadingVector(camera.headingDeg);
 
-  for (let index = 0; index < steps.length && painter.topY > 0; index++) {
-    const step = steps[index]!;
-    const eastM = camera.eastM + ray.east * step.depthM;
-    const northM = camera.northM + ray.north * step.depthM;
+  return Array.from({ length: frame.width }, (_, x) => {
+    const rightTangent = ((x + 0.5) / frame.width - 0.5) / camera.focalLength;
+    const east = forward.east + rightTangent * forward.north;
+    const north = forward.north - rightTangent * forward.east;
+    const azimuthFraction = (Math.atan2(east, north) / (2 * Math.PI) + 1) % 1;
+    const skyColumn = azimuthFraction * (sky.columnCount - 1);
+    const horizonColor = sampleTexture(sky, skyColumn, 0);
+    const painter = new ColumnPainter(frame, x);
+    return { east, north, skyColumn, horizonColor, painter, groundY: Infinity, groundColor: 0 };
+  });
+}
+
+function advanceRays(rays: Ray[], step: RayStep, scene: Scene, camera: Camera): void {
+  const { depthM, baseY, rowsPerMeter } = step;
+
+  for (const ray of rays) {
+    const eastM = camera.eastM + ray.east * depthM;
+    const northM = camera.northM + ray.north * depthM;
     const layer = findLayer(scene, eastM, northM);
     if (layer === undefined) continue;
 
     const column = toLayerColumn(layer, eastM);
     const row = toLayerRow(layer, northM);
     const elevationM = sampleHeightmap(layer, column, row);
-    const y = horizonY + (camera.elevationM - elevationM) * step.rowsPerMeter;
-    if (y >= painter.topY) continue;
-
-    const lowness = clamp(1 - (elevationM - scene.baseElevationM) / scene.heightM, 0, 1);
-    const haze = step.haze + step.valleyHaze * lowness * lowness * lowness;
-    const hazyColor = mixColors(sampleTexture(layer, column, row), scene.hazeColor, haze);
-    const color = mixColors(hazyColor, horizonColor, step.horizonFade);
-    // Ground that emerges from behind a ridge must not take on the ridge's color.
-    painter.paintSpan(y, previousIndex === index - 1 ? previousColor : color, color, step.depthM);
-    previousColor = color;
-    previousIndex = index;
+    ray.groundY = baseY - (elevationM - scene.baseElevationM) * rowsPerMeter;
+    if (ray.groundY < ray.painter.topY) ray.groundColor = sampleTexture(layer, column, row);
   }
 }
 
-function paintSky(painter: ColumnPainter, { sky }: Scene, ray: Ray, sceneEdgeY: number): void {
+function paintGround(rays: Ray[], step: RayStep, scene: Scene): void {
+  const { depthM, baseY, haze, valleyHaze, horizonFade } = step;
+  const heightFractionPerRow = 1 / (scene.heightM * step.rowsPerMeter);
+
+  for (const { groundY, groundColor, horizonColor, painter } of rays) {
+    if (groundY >= painter.topY) {
+      painter.endGradient();
+      continue;
+    }
+    const lowness = clamp(1 - (baseY - groundY) * heightFractionPerRow, 0, 1);
+    const totalHaze = haze + valleyHaze * lowness * lowness * lowness;
+    let color = mixColors(groundColor, scene.hazeColor, totalHaze);
+    if (horizonFade > 0) color = mixColors(color, horizonColor, horizonFade);
+    painter.paintSpan(groundY, color, depthM);
+  }
+}
+
+function paintSky(rays: Ray[], y: number, { sky }: Scene, sceneEdgeY: number): void {
   // The whole gradient fits above the ground, so that the top of the image is always dark.
-  const skyHeightPx = Math.max(1, sceneEdgeY);
-  const lastRow = sky.rowCount - 2;
-  for (let y = Math.ceil(painter.topY) - 1; y >= 0; y--) {
-    const row = clamp((sceneEdgeY - y) / skyHeightPx, 0, 1) * lastRow;
-    const color = sampleTexture(sky, ray.skyColumn, row);
-    painter.paintSpan(y, color, color, Infinity);
+  const row = clamp((sceneEdgeY - y) / Math.max(1, sceneEdgeY), 0, 1) * (sky.rowCount - 2);
+  for (const { skyColumn, painter } of rays) {
+    if (y < painter.topY) painter.paintSpan(y, sampleTexture(sky, skyColumn, row), Infinity);
   }
 }
 
-/** Draws `scene` into every pixel of `frame`, marching one ray per column from near to far. */
+/**
+ * Draws `scene` into every pixel of `frame`, with one ray per column. All rays advance together from
+ * near to far, because adjacent rays read and write adjacent memory.
+ */
 export function renderScene(
   frame: Frame,
   scene: Scene,
   camera: Camera,
   options: RenderOptions,
 ): void {
+  const rays = listRays(scene, camera, frame);
   const steps = listRaySteps(scene, camera, frame, options);
-  const forward = getHeadingVector(camera.headingDeg);
-  const focalLengthPx = camera.focalLength * frame.width;
-  const horizonY = camera.horizonFraction * frame.height;
-  const sceneEdgeY =
-    horizonY + (camera.elevationM - scene.baseElevationM) * steps.at(-1)!.rowsPerMeter;
+  for (const step of steps) {
+    advanceRays(rays, step, scene, camera);
+    paintGround(rays, step, scene);
+  }
+  for (const { painter } of rays) painter.endGradient();
 
-  for (let x = 0; x < frame.width; x++) {
-    const rightTangent = (x + 0.5 - frame.width / 2) / focalLengthPx;
-    const east = forward.east + rightTangent * forward.north;
-    const north = forward.north - rightTangent * forward.east;
-    const azimuthFraction = (Math.atan2(east, north) / (2 * Math.PI) + 1) % 1;
-    const ray = { east, north, skyColumn: azimuthFraction * (scene.sky.columnCount - 1) };
-    const painter = new ColumnPainter(frame, x);
-    paintGround(painter, scene, camera, ray, steps, horizonY);
-    paintSky(painter, scene, ray, sceneEdgeY);
+  const sceneEdgeY = steps.at(-1)!.baseY;
+  for (let spanIndex = Math.floor(frame.height / SKY_SPAN_HEIGHT_PX); spanIndex >= 0; spanIndex--) {
+    paintSky(rays, spanIndex * SKY_SPAN_HEIGHT_PX, scene, sceneEdgeY);
   }
 }

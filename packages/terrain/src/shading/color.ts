@@ -25,7 +25,7 @@ export function mixColors(from: Color, to: Color, fraction: number): Color {
   const fromWeight = 256 - toWeight;
   const redBlue =
     Math.imul(from & RED_BLUE_MASK, fromWeight) + Math.imul(to & RED_BLUE_MASK, toWeight);
-  const green = (from & GREEN_MASK) * fromWeight + (to & GREEN_MASK) * toWeight;
+  const green = Math.imul(from & GREEN_MASK, fromWeight) + Math.imul(to & GREEN_MASK, toWeight);
   return (((redBlue + 0x800080) >>> 8) & RED_BLUE_MASK) | (((green + 0x8000) >>> 8) & GREEN_MASK);
 }
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useServices } from '../../platform/services-context';
-import { RidgeIllustration, TRANSITION_DURATION_MS } from '../../ui';
+import { RidgeIllustration, TRANSITION_DURATION_MS, useTheme } from '../../ui';
 import { getMountainReliefFile } from '../map/map-storage';
 import { RouteOutline } from '../map/static-map/RouteOutline';
 import { useMeasuredSize } from '../map/use-measured-size';
@@ -71,6 +71,7 @@ interface RouteReliefImageProps extends FrameProps {
 /** A route on its terrain in perspective, or its outline on an illustration. */
 export function RouteReliefImage(props: RouteReliefImageProps) {
   const { clock } = useServices();
+  const { colors } = useTheme();
   const { recordId, runs, startedAt, style = StyleSheet.absoluteFill, children } = props;
   const season = getSeason(startedAt ?? clock.getTimeMs(), runs[0]?.positions[0]?.lat ?? 0);
   const uri = useRouteRelief(recordId, runs, season);
@@ -79,6 +80,7 @@ export function RouteReliefImage(props: RouteReliefImageProps) {
   return (
     <View style={[styles.frame, style]} onLayout={onLayout}>
       <RidgeIllustration seed={recordId} season={season} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]} />
       {measuredSize && (
         <RouteOutline runs={runs} size={measuredSize} padding={OUTLINE_PADDING} lineWidth={4} />
       )}

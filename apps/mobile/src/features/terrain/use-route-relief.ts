@@ -7,6 +7,9 @@ import { useAccountRuntime } from '../../runtime/runtime-context';
 import { getRouteReliefDirectory } from '../map/map-storage';
 import { useStoredImage } from '../map/use-stored-image';
 
+/** Covers the server's queue and about 250 kB on a weak signal. */
+const REQUEST_TIMEOUT_MS = 60_000;
+
 /** Returns the URI of the record's relief image, or null while there is none. */
 export function useRouteRelief(
   recordId: string,
@@ -22,9 +25,12 @@ export function useRouteRelief(
 
   return useStoredImage(path, async () => {
     if (positionCount === 0) return;
-    const { jpegBase64 } = await api.request(renderRouteReliefEndpoint, {
-      body: { season, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) },
-    });
+    const body = { season, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) };
+    const { jpegBase64 } = await api.request(
+      renderRouteReliefEndpoint,
+      { body },
+      { timeoutMs: REQUEST_TIMEOUT_MS },
+    );
     if (jpegBase64 === null) return;
     await services.fileSystem.writeBytes(`${path}.partial`, toByteArray(jpegBase64));
     await services.fileSystem.moveFile(`${path}.partial`, path);

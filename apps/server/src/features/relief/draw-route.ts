@@ -37,7 +37,13 @@ function strokeLines(
   }
 }
 
-function fillCircle(context: SKRSContext2D, { x, y }: ImagePoint, radius: number, color: string) {
+function fillCircle(
+  context: SKRSContext2D,
+  { x, y, depthM }: ImagePoint,
+  radius: number,
+  color: string,
+) {
+  if (depthM <= 0) return;
   context.fillStyle = color;
   context.beginPath();
   context.arc(x, y, radius, 0, 2 * Math.PI);

@@ -15,6 +15,7 @@ import type { ReliefTask } from './relief.worker';
 const RELIEF_STYLE_VERSION = 1;
 const MAX_CACHE_BYTES = 1024 ** 3;
 const THREAD_COUNT = 2;
+const QUEUE_OPTIONS = { concurrency: THREAD_COUNT, maxPendingCount: 100 };
 
 /** Each image is a JPEG, or null where there is no elevation. */
 export interface ReliefService {
@@ -33,15 +34,16 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
     new URL('./relief.worker', import.meta.url),
     { maxThreadCount: THREAD_COUNT },
   );
-  const enqueueRender = createRenderQueue({ concurrency: THREAD_COUNT, maxPendingCount: 100 });
+  // A list requests many cards at once, and the image of an open screen must not wait for them.
+  const queues = { card: createRenderQueue(QUEUE_OPTIONS), hero: createRenderQueue(QUEUE_OPTIONS) };
   const cache = createImageCache({
     directory: path.join(config.storageDirectory, 'cache', 'relief'),
     maxByteCount: MAX_CACHE_BYTES,
     logger,
   });
 
-  function renderImage(prepareTask: () => Promise<ReliefTask | null>) {
-    return enqueueRender(async () => {
+  function renderImage(size: ReliefSize, prepareTask: () => Promise<ReliefTask | null>) {
+    return queues[size](async () => {
       const task = await prepareTask();
       return task && pool.runTask(task);
     });
@@ -54,11 +56,13 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
       return cache.getImage(key, async () => {
         const mountain = await findMountain(database, mountainId);
         if (!mountain) throw new ApiError('notFound', `mountainId ${mountainId} does not exist`);
-        return renderImage(() => prepareMountainTask(elevationReader, mountain, size, season));
+        return renderImage(size, () =>
+          prepareMountainTask(elevationReader, mountain, size, season),
+        );
       });
     },
     renderRouteImage: (runs, season) =>
-      renderImage(() => prepareRouteTask(elevationReader, runs, season)),
+      renderImage('hero', () => prepareRouteTask(elevationReader, runs, season)),
     close: () => pool.close(),
   };
 }

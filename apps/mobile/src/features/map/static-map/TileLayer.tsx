@@ -14,11 +14,13 @@ import { TileImage } from './TileImage';
 
 /** Hides the seams that rounding to device pixels leaves between tiles. */
 const TILE_OVERLAP = 0.5;
+/** Exceeded only far below MIN_TILE_ZOOM, where tiles are scaled down. */
+const MAX_TILE_COUNT = 48;
 
 export function TileLayer({ camera, size }: { camera: MapCamera; size: MapSize }) {
-  if (camera.zoom < MIN_TILE_ZOOM - 1) return null;
   const tileZoom = clamp(Math.round(camera.zoom), MIN_TILE_ZOOM, MAX_TILE_ZOOM);
   const sideLength = TILE_SIZE_PX * 2 ** (camera.zoom - tileZoom) + TILE_OVERLAP;
+  if ((size.width * size.height) / sideLength ** 2 > MAX_TILE_COUNT) return null;
 
   return listTilesInBounds(computeViewport(camera, size).bounds, tileZoom).map((tile) => {
     const { north, west } = getTileBounds(tile);
