@@ -33,11 +33,18 @@ function summarizeImport(points, summits = []) {
 describe('track file', () => {
   const compressLines = (...lines) =>
     gzipSync(lines.map((line) => `${JSON.stringify(line)}\n`).join(''));
+  const block = { t: [0], lat: [1], lon: [2], altM: [3], accM: [4], segmentIndex: [0] };
+  const compressBlock = (columns) =>
+    compressLines({ version: 1, pointCount: 1 }, { ...block, ...columns });
 
   test('preserves every value exactly', async () => {
-    const number = fc
+    const anyDouble = fc
       .double({ noNaN: true, noDefaultInfinity: true })
       .filter((value) => !Object.is(value, -0));
+    const number = fc.oneof(
+      anyDouble,
+      fc.integer().map((units) => units / 1000),
+    );
     const optionalNumber = fc.option(number);
     const point = fc.record({
       t: optionalNumber,
@@ -74,9 +81,11 @@ describe('track file', () => {
     ['missing points', compressLines({ version: 1, pointCount: 1 }), /has 0 points/],
     [
       'a non-numeric value',
-      compressLines({ version: 1, pointCount: 1 }, [[0, '1', 2, 3, 4, 0]]),
-      /valid tuple/,
+      compressBlock({ altM: ['high'] }),
+      /altM has a value that is not finite/,
     ],
+    ['a missing latitude', compressBlock({ lat: [null] }), /lat has a null value/],
+    ['a short column', compressBlock({ lon: [] }), /differ in length/],
     ['excessive inflated content', gzipSync(' '.repeat(2_000_000)), /exceeds/],
   ])('rejects %s', async (_description, bytes, expectedMessage) => {
     await expect(decodeTrackFile(bytes, { maxPointCount: 10 })).rejects.toThrow(expectedMessage);

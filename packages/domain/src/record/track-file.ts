@@ -1,50 +1,21 @@
 import { Gunzip, Gzip, strFromU8, strToU8 } from 'fflate';
 import type { TrackPoint } from '../track';
 import { forEachSlice, type SliceListener } from './slices';
+import { decodeBlock, encodeBlock, type TrackBlock } from './track-block';
 
-// A track file is gzip-compressed JSON Lines: a header, then arrays of point tuples. Numbers keep
-// their full precision, so the phone and the server analyze identical input.
+// A track file is gzip-compressed JSON Lines: a header, then one TrackBlock per line. It is lossless,
+// so the phone and the server analyze identical input.
 
 export const TRACK_FILE_CONTENT_TYPE = 'application/gzip';
 
 const TRACK_FILE_VERSION = 1;
 const COMPRESSED_SLICE_BYTES = 16 * 1024;
-const MAX_LINE_LENGTH = 1024 * 1024;
+const MAX_LINE_LENGTH = 256 * 1024;
 const MAX_BYTES_PER_POINT = 160;
 
 interface TrackFileHeader {
   version: number;
   pointCount: number;
-}
-
-type PointTuple = [
-  t: number | null,
-  lat: number,
-  lon: number,
-  altM: number | null,
-  accM: number | null,
-  segmentIndex: number,
-];
-
-function toTuple({ t, lat, lon, altM, accM, segmentIndex }: TrackPoint): PointTuple {
-  return [t, lat, lon, altM, accM, segmentIndex];
-}
-
-function isNullableNumber(value: unknown): boolean {
-  return value === null || Number.isFinite(value);
-}
-
-function parsePoint(tuple: PointTuple): TrackPoint {
-  const [t, lat, lon, altM, accM, segmentIndex] = tuple;
-  const isValid =
-    isNullableNumber(t) &&
-    Number.isFinite(lat) &&
-    Number.isFinite(lon) &&
-    isNullableNumber(altM) &&
-    isNullableNumber(accM) &&
-    Number.isInteger(segmentIndex);
-  if (!isValid) throw new Error('Track file has a point that is not a valid tuple');
-  return { t, lat, lon, altM, accM, segmentIndex };
 }
 
 function parseHeader(line: string, maxPointCount: number): TrackFileHeader {
@@ -79,7 +50,7 @@ export async function encodeTrackFile(
   const writeLine = (value: unknown) => gzip.push(strToU8(`${JSON.stringify(value)}\n`));
 
   writeLine({ version: TRACK_FILE_VERSION, pointCount: points.length });
-  await forEachSlice(points, (slice) => writeLine(slice.map(toTuple)), onSlice);
+  await forEachSlice(points, (slice) => writeLine(encodeBlock(slice)), onSlice);
   gzip.push(new Uint8Array(), true);
   return concatenateBytes(chunks);
 }
@@ -100,7 +71,7 @@ export async function decodeTrackFile(
     partialLine = lines.pop() ?? '';
     for (const line of lines) {
       if (header === undefined) header = parseHeader(line, maxPointCount);
-      else for (const tuple of JSON.parse(line) as PointTuple[]) points.push(parsePoint(tuple));
+      else points.push(...decodeBlock(JSON.parse(line) as TrackBlock));
     }
     inflatedByteCount += chunk.length;
     const pointCount = header?.pointCount ?? 0;

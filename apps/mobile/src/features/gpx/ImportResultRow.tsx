@@ -55,7 +55,7 @@ export function ImportResultRow({ result }: { result: ImportResult }) {
   const details = [
     startedAt !== null && formatFullDate(startedAt, timeZone),
     formatDistance(distanceM),
-    result.fileName,
+    !result.fileName.startsWith(title) && result.fileName,
   ];
   return (
     <ListRow

@@ -3,6 +3,7 @@ import {
   computeTrackHash,
   isRoute,
   type HikeRecord,
+  type SliceListener,
   type TrackContext,
 } from '@hiking/domain/record';
 import { createStore } from 'zustand/vanilla';
@@ -14,8 +15,8 @@ import type { RecordRepository } from '../records/storage/record-repository';
 import { computeTrackSummary } from '../records/storage/track-summarizer';
 import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
 
-/** Parsing is about a third of a file's work; analysis and compression are the rest. */
-const PARSING_FRACTION = 1 / 3;
+/** The measured share of a file's work that is complete at the start and end of each stage. */
+const FRACTIONS_BY_STAGE = { parsing: [0, 0.1], analysis: [0.1, 0.7], saving: [0.7, 1] } as const;
 
 export type ImportFailure = GpxErrorCode | 'unreadable' | 'notSaved';
 
@@ -85,10 +86,7 @@ export class GpxImporter {
     const fileName = file.name;
     let track: GpxTrack;
     try {
-      track = await parseGpx(file, (fraction) => {
-        this.store.setState({ fileFraction: fraction * PARSING_FRACTION });
-        return yieldToEventLoop(fraction);
-      });
+      track = await parseGpx(file, this.createSliceListener('parsing'));
     } catch (error) {
       return {
         fileName,
@@ -119,7 +117,12 @@ export class GpxImporter {
     };
     const record: HikeRecord = {
       ...context,
-      ...(await computeTrackSummary(points, context, catalog)),
+      ...(await computeTrackSummary(
+        points,
+        context,
+        catalog,
+        this.createSliceListener('analysis'),
+      )),
       id: createUuid(),
       state: 'finished',
       trailId: null,
@@ -127,7 +130,17 @@ export class GpxImporter {
       trackHash,
       createdAt: clock.getTimeMs(),
     };
-    await recordRepository.saveRecord(record, points);
+    await recordRepository.saveRecord(record, points, this.createSliceListener('saving'));
     return { fileName, outcome: isRoute(record) ? 'route' : 'hike', record };
+  }
+
+  private createSliceListener(stage: keyof typeof FRACTIONS_BY_STAGE): SliceListener {
+    const [startFraction, endFraction] = FRACTIONS_BY_STAGE[stage];
+    return (fraction) => {
+      this.store.setState({
+        fileFraction: startFraction + fraction * (endFraction - startFraction),
+      });
+      return yieldToEventLoop(fraction);
+    };
   }
 }

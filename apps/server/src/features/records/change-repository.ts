@@ -17,11 +17,9 @@ export function writeChange<Result>(
       .insertInto('recordCursors')
       .values({ userId, changeNumber: 1 })
       .onConflict((conflict) =>
-        conflict
-          .column('userId')
-          .doUpdateSet((builder) => ({
-            changeNumber: builder('recordCursors.changeNumber', '+', 1),
-          })),
+        conflict.column('userId').doUpdateSet((builder) => ({
+          changeNumber: builder('recordCursors.changeNumber', '+', 1),
+        })),
       )
       .returning('changeNumber')
       .executeTakeFirstOrThrow();

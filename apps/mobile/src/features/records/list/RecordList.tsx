@@ -4,7 +4,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Column, SegmentedControl, spacing, Text } from '../../../ui';
+import { Column, SegmentedControl, spacing, Text, useOverlays } from '../../../ui';
+import { isRecordEntry } from '../storage/record-operations';
 import { buildHikeItems, buildRouteItems, type RecordListItem } from './list-items';
 import { MonthHeader } from './MonthHeader';
 import { RecordListEmptyState } from './RecordListEmptyState';
@@ -24,11 +25,15 @@ function renderItem({ item }: { item: RecordListItem }) {
 
 function useRefresh() {
   const { outbox, records } = useAccountRuntime();
+  const { showError } = useOverlays();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
-    void outbox.resume();
+    const rejectedEntries = outbox.store
+      .getState()
+      .entries.filter((entry) => isRecordEntry(entry) && entry.state === 'rejected');
+    outbox.retryEntries(rejectedEntries.map((entry) => entry.id)).catch(showError);
     await records.sync.synchronize();
     setIsRefreshing(false);
   }

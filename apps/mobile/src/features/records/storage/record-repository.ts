@@ -2,6 +2,7 @@ import {
   normalizeTitle,
   type HikeRecord,
   type RecordEdits,
+  type SliceListener,
   type TrackSummary,
 } from '@hiking/domain/record';
 import type { ExcludedPart, TrackPoint } from '@hiking/domain/track';
@@ -66,10 +67,14 @@ export class RecordRepository {
   }
 
   /** The track file is written first, so a stored record always has its points. */
-  async saveRecord(record: HikeRecord, points: readonly TrackPoint[]): Promise<void> {
+  async saveRecord(
+    record: HikeRecord,
+    points: readonly TrackPoint[],
+    onSlice?: SliceListener,
+  ): Promise<void> {
     const { database, outbox, trackStore } = this.dependencies;
     try {
-      await trackStore.saveTrack(record.id, points);
+      await trackStore.saveTrack(record.id, points, onSlice);
       await database.write(async (transaction) => {
         transaction.upsertRow(recordsTable, record);
         await outbox.enqueue(transaction, uploadRecordOperation, record.id, {

@@ -21,6 +21,7 @@ export class TrackStore {
   private readonly dependencies: MediaTransferDependencies;
   private readonly directory: string;
   private readonly reliefDirectory: string;
+  private readonly downloadsByRecordId = new Map<string, Promise<void>>();
 
   constructor(userId: string, dependencies: MediaTransferDependencies) {
     this.dependencies = dependencies;
@@ -66,7 +67,16 @@ export class TrackStore {
     });
   }
 
-  async downloadMissingTrack(recordId: string): Promise<void> {
+  /** Concurrent calls share one download, so none replaces the file while another reads it. */
+  downloadMissingTrack(recordId: string): Promise<void> {
+    const download =
+      this.downloadsByRecordId.get(recordId) ??
+      this.downloadUnlessStored(recordId).finally(() => this.downloadsByRecordId.delete(recordId));
+    this.downloadsByRecordId.set(recordId, download);
+    return download;
+  }
+
+  private async downloadUnlessStored(recordId: string): Promise<void> {
     const path = this.getPath(recordId);
     if (await this.dependencies.fileSystem.exists(path)) return;
     await downloadMedia(this.dependencies, recordId, path);

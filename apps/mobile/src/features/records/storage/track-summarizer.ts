@@ -3,6 +3,7 @@ import {
   forEachSlice,
   getTrackOptions,
   summarizeTrack,
+  type SliceListener,
   type TrackContext,
   type TrackSummary,
 } from '@hiking/domain/record';
@@ -20,11 +21,12 @@ import { yieldToEventLoop } from './yield-to-event-loop';
 export async function analyzeRecordTrack(
   points: readonly TrackPoint[],
   context: TrackContext,
+  onSlice: SliceListener = yieldToEventLoop,
 ): Promise<TrackAnalysis> {
   const hasTimes = context.source === 'recorded' || hasUsableTimes(points);
   const analyzer = new TrackAnalyzer({ ...getTrackOptions(context), hasTimes });
   const addPoints = (slice: TrackPoint[]) => slice.forEach((point) => analyzer.addPoint(point));
-  await forEachSlice(points, addPoints, yieldToEventLoop);
+  await forEachSlice(points, addPoints, onSlice);
   return analyzer.finishAnalysis();
 }
 
@@ -33,8 +35,9 @@ export async function computeTrackSummary(
   points: readonly TrackPoint[],
   context: TrackContext,
   catalog: Catalog,
+  onSlice?: SliceListener,
 ): Promise<TrackSummary> {
-  const analysis = await analyzeRecordTrack(points, context);
+  const analysis = await analyzeRecordTrack(points, context, onSlice);
   await catalog.waitUntilLoaded();
   const { bounds } = analysis;
   const summits =

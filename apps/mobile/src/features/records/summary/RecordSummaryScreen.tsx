@@ -81,7 +81,11 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       {isPending && <Skeleton height={CHART_HEIGHT} />}
       {error && <ErrorNotice error={error} onRetry={refetch} />}
       {track && track.profile.length > 1 && (
-        <ElevationChart profile={track.profile} color="primary" height={CHART_HEIGHT} />
+        <ElevationChart
+          profile={track.profile}
+          color={isRoute(record) ? 'route' : 'primary'}
+          height={CHART_HEIGHT}
+        />
       )}
       <DetailFigures record={record} />
       <ExcludedParts

@@ -1,0 +1,95 @@
+import { computeDistanceM } from '@hiking/domain/geo';
+import { toTrackPoints } from '@hiking/domain/gpx';
+import { getLocalizedName } from '@hiking/domain/locale';
+import { buildSwitchbackLegs, buildTrackPoints } from '@hiking/domain/test/track-builder';
+import { findTrail } from '../support/catalog';
+import { buildFile, buildGpxFile, getRecordRow, pickGpxFiles } from '../support/records';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+
+/** Times the vertices at a speed that falls with the gradient. */
+function buildWalk(polyline, startTime) {
+  const points = toTrackPoints(polyline);
+  points[0].t = Date.parse(startTime);
+  for (const [index, point] of points.slice(1).entries()) {
+    const previous = points[index];
+    const climbM = Math.max(0, point.altM - previous.altM);
+    point.t = previous.t + Math.ceil(computeDistanceM(previous, point) * 600 + climbM * 4000);
+  }
+  return points;
+}
+
+async function scrollToEnd({ page }) {
+  await page.mouse.move(180, 450);
+  await page.mouse.wheel(0, 2000);
+}
+
+test('records', async ({ hiker }) => {
+  const { t } = hiker;
+  const { trail, mountain } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  const { lang } = hiker.account.user;
+  const hikeTitle = t('records:namedTitle.morning', { name: getLocalizedName(mountain, lang) });
+  const busTitle = t('records:defaultTitle.afternoon');
+  const routeTitle = getLocalizedName(trail, lang);
+  const busLegs = [
+    { durationSec: 120, speedMps: 9, bearingDeg: 80 },
+    ...buildSwitchbackLegs({ legCount: 8, legLengthM: 400 }),
+  ];
+  const hikeFile = await buildGpxFile(
+    hikeTitle,
+    buildWalk(trail.polyline, '2026-10-17T07:27+09:00'),
+  );
+
+  await hiker.openTab(t('common:navigation.records'));
+  await captureScreen(hiker, 'records-empty');
+
+  await pickGpxFiles(hiker, [
+    hikeFile,
+    await buildGpxFile(
+      busTitle,
+      buildTrackPoints(busLegs, {
+        origin: { lat: 46.6, lon: 7.9 },
+        startedAt: Date.UTC(2026, 7, 8, 12),
+        startAltM: 800,
+      }),
+    ),
+    await buildGpxFile(routeTitle, toTrackPoints(trail.polyline)),
+    hikeFile,
+    buildFile('plan.gpx', '<gpx><rte><rtept lat="1" lon="2"/></rte></gpx>'),
+  ]);
+  await hiker.getText(t('gpx:import.finished')).waitFor();
+  await captureScreen(hiker, 'records-import');
+  await hiker.tapButton(t('common:actions.done'));
+  await captureScreen(hiker, 'records-list');
+
+  await getRecordRow(hiker, hikeTitle).click();
+  await hiker.page.getByTestId('relief-image').filter({ visible: true }).waitFor();
+  await captureScreen(hiker, 'records-summary');
+  await hiker.tapButton(t('records:actions.openMap'));
+  await captureScreen(hiker, 'records-map');
+  await hiker.tapButton(t('common:actions.back'));
+  await hiker.tapButton(t('records:actions.editTitle'));
+  await captureScreen(hiker, 'records-rename');
+  await hiker.tapButton(t('common:actions.cancel'));
+  await hiker.tapButton(t('common:actions.back'));
+
+  await getRecordRow(hiker, busTitle).click();
+  await captureScreen(hiker, 'records-summary-without-relief');
+  await scrollToEnd(hiker);
+  await captureScreen(hiker, 'records-excluded-part');
+  await hiker.setOnline(false);
+  await hiker.page.getByRole('switch').click();
+  await hiker.tapButton(t('common:actions.back'));
+  await captureScreen(hiker, 'records-offline');
+  await hiker.setOnline(true);
+
+  await hiker.tapButton(t('common:actions.more'));
+  await captureScreen(hiker, 'records-export-all');
+  const download = hiker.page.waitForEvent('download');
+  await hiker.getText(t('gpx:export.all')).click();
+  await download;
+
+  await hiker.page.getByRole('radio', { name: t('records:list.routes') }).click();
+  await captureScreen(hiker, 'records-routes');
+  await getRecordRow(hiker, routeTitle).click();
+  await captureScreen(hiker, 'records-route-summary');
+});
