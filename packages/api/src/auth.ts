@@ -16,12 +16,7 @@ export const emailSchema = v.pipe(
   v.regex(/\.[^.@]+$/),
 );
 
-export const signInCodeSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.digits(),
-  v.length(SIGN_IN_CODE_LENGTH),
-);
+const signInCodeSchema = v.pipe(v.string(), v.trim(), v.digits(), v.length(SIGN_IN_CODE_LENGTH));
 
 export const sessionSchema = v.object({ sessionToken: v.string(), user: userSchema });
 export type Session = v.InferOutput<typeof sessionSchema>;
