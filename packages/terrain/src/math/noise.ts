@@ -4,7 +4,7 @@ import { createNoise2D } from 'simplex-noise';
 type Noise = (x: number, y: number) => number;
 
 /** Returns a linear congruential generator of values in [0, 1). */
-function createSeededRandom(seed: number): () => number {
+export function createSeededRandom(seed: number): () => number {
   let state = seed;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
