@@ -61,6 +61,7 @@ test('warnings during a hike', async ({ hiker }) => {
   await captureScreen(hiker, 'recording-long-stop');
 
   await hiker.walkPolyline([point, [lat, lon, point[2]]]);
+  await hiker.advanceTime(MINUTE_MS);
   await captureScreen(hiker, 'recording-off-route');
 
   await hiker.runInSimulator(({ deviceInfo }) => deviceInfo.store.setState({ batteryPercent: 20 }));

@@ -10,17 +10,23 @@ import { Card, ProgressBar, spacing, Stat, StatRow, Tag, Text } from '../../ui';
 import type { Guidance } from './route-guide';
 import { useFollowerState } from './use-follower-state';
 
-/** Renders nothing while no route is followed. */
-export function GuidanceCard() {
+/** Renders nothing while no route is followed. `isCompact` omits the name and the progress bar. */
+export function GuidanceCard({ isCompact }: { isCompact: boolean }) {
+  const { t } = useTranslation('follow');
   const { route, guidance } = useFollowerState();
 
   if (route === null) return null;
   const isUnderway = guidance?.status === 'onRoute' || guidance?.status === 'offRoute';
   return (
-    <Card variant="floating" style={styles.card}>
-      <Text variant="control" weight="bold" numberOfLines={1}>
-        {route.name}
-      </Text>
+    <Card variant="floating" style={[styles.card, isCompact && styles.compactCard]}>
+      {!isCompact && (
+        <Text variant="control" weight="bold" numberOfLines={1}>
+          {route.name}
+        </Text>
+      )}
+      {!isCompact && isUnderway && (
+        <ProgressBar fraction={guidance.completedFraction} label={t('progress')} color="route" />
+      )}
       {isUnderway && <RemainingFigures guidance={guidance} />}
       <GuidanceTag guidance={guidance} />
     </Card>
@@ -30,21 +36,15 @@ export function GuidanceCard() {
 function RemainingFigures({ guidance }: { guidance: Guidance }) {
   const { t } = useTranslation('follow');
   const { formatDistance, formatElevation, formatTime } = useFormatter();
+  const { distanceM, climbM, arrivalAt, timeZone } = guidance;
   return (
-    <>
-      <ProgressBar fraction={guidance.completedFraction} label={t('progress')} color="route" />
-      <StatRow>
-        <Stat size="small" label={t('distanceLeft')} value={formatDistance(guidance.distanceM)} />
-        {guidance.climbM !== null && (
-          <Stat size="small" label={t('climbLeft')} value={formatElevation(guidance.climbM)} />
-        )}
-        <Stat
-          size="small"
-          label={t('arrival')}
-          value={formatTime(guidance.arrivalAt, guidance.timeZone)}
-        />
-      </StatRow>
-    </>
+    <StatRow>
+      <Stat size="small" label={t('distanceLeft')} value={formatDistance(distanceM)} />
+      {climbM !== null && (
+        <Stat size="small" label={t('climbLeft')} value={formatElevation(climbM)} />
+      )}
+      <Stat size="small" label={t('arrival')} value={formatTime(arrivalAt, timeZone)} />
+    </StatRow>
   );
 }
 
@@ -68,4 +68,5 @@ function GuidanceTag({ guidance }: { guidance: Guidance | null }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  compactCard: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationErrorCode } from '../../../platform/location-provider';
-import { Column, MenuButton, Row, spacing } from '../../../ui';
+import { Column, MenuButton, Notice, Row, spacing } from '../../../ui';
 import { GuidanceCard } from '../../follow/GuidanceCard';
-import { HikeNotice } from './HikeNotice';
+import { LocationNotice, usePermission } from '../../permissions';
 import { SummitBanner } from './SummitBanner';
+import { useHikeNotice } from './use-hike-notice';
+import { useIsShortScreen } from './use-is-short-screen';
 import { useReachedSummit } from './use-reached-summit';
 
 interface HikeHeaderProps {
@@ -12,10 +14,15 @@ interface HikeHeaderProps {
   onHeightChange: (height: number) => void;
 }
 
-/** What floats at the top of the map. At a summit, its banner replaces the guidance. */
+/** The views that float at the top of the map. */
 export function HikeHeader({ locationErrorCode, onHeightChange }: HikeHeaderProps) {
   const insets = useSafeAreaInsets();
   const { summit, dismissSummit } = useReachedSummit();
+  const { isGranted } = usePermission('location');
+  const notice = useHikeNotice(locationErrorCode);
+  const isShortScreen = useIsShortScreen();
+  const hasNotice = !isGranted || notice !== null;
+  const hasRoomForGuidance = !summit && !(isShortScreen && hasNotice);
 
   return (
     <Column
@@ -23,15 +30,15 @@ export function HikeHeader({ locationErrorCode, onHeightChange }: HikeHeaderProp
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
     >
-      {summit ? (
-        <SummitBanner key={summit.id} summit={summit} onDismiss={dismissSummit} />
-      ) : (
+      {summit && <SummitBanner key={summit.id} summit={summit} onDismiss={dismissSummit} />}
+      {hasRoomForGuidance && (
         <Row gap="sm" align="flex-start" style={styles.row}>
           <MenuButton variant="floating" />
-          <GuidanceCard />
+          <GuidanceCard isCompact={isShortScreen} />
         </Row>
       )}
-      <HikeNotice locationErrorCode={locationErrorCode} />
+      {!isGranted && <LocationNotice isFloating />}
+      {isGranted && notice && <Notice {...notice} isFloating />}
     </Column>
   );
 }

@@ -18,19 +18,19 @@ interface HikeSheetProps {
 }
 
 /** Rests at the height of the main figures. Dragging it up reveals the others. */
-export function HikeSheet({ locationStatus, ...sheetProps }: HikeSheetProps) {
+export function HikeSheet({ locationStatus, accessory, onHeightChange }: HikeSheetProps) {
   const hasHike = useRecorderState().recordId !== null;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
   function resizeSheet({ nativeEvent }: LayoutChangeEvent) {
     setContentHeight(nativeEvent.layout.height);
     // The sheet reports only a change of snap point, not a change of that point's height.
-    sheetProps.onHeightChange(nativeEvent.layout.height + SHEET_CHROME_HEIGHT);
+    onHeightChange(nativeEvent.layout.height + SHEET_CHROME_HEIGHT);
   }
 
   if (!hasHike) {
     return (
-      <MapSheet key="ready" hasFooter {...sheetProps}>
+      <MapSheet key="ready" hasFooter accessory={accessory} onHeightChange={onHeightChange}>
         <ReadyContent locationStatus={locationStatus} />
       </MapSheet>
     );
@@ -41,7 +41,7 @@ export function HikeSheet({ locationStatus, ...sheetProps }: HikeSheetProps) {
       hasFooter
       fitsContent
       snapPoints={[contentHeight + SHEET_CHROME_HEIGHT]}
-      {...sheetProps}
+      accessory={accessory}
     >
       <Column gap="md" onLayout={resizeSheet}>
         <MainFigures locationStatus={locationStatus} />

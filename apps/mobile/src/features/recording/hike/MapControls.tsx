@@ -7,14 +7,16 @@ import { useRecorderState } from '../use-recorder';
 import { HikeOptionsButton } from './HikeOptionsButton';
 import { SpeedLegend } from './SpeedLegend';
 import type { HikeCamera } from './use-hike-camera';
+import { useIsShortScreen } from './use-is-short-screen';
 
 export function MapControls({ camera }: { camera: HikeCamera }) {
   const { t } = useTranslation('recording');
   const hasHike = useRecorderState().recordId !== null;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Row gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
-      {hasHike && (
+      {hasHike && !isShortScreen && (
         <View style={styles.legend}>
           <SpeedLegend />
         </View>

@@ -10,15 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { LocationErrorCode } from '../../../platform/location-provider';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Notice } from '../../../ui';
 import type { NoticeProps } from '../../../ui/feedback/Notice';
-import { LocationNotice, usePermission } from '../../permissions';
 import type { en } from '../locales';
 import { useRecorderState } from '../use-recorder';
-
-interface HikeNoticeProps {
-  locationErrorCode: LocationErrorCode | null;
-}
 
 function useAlertText() {
   const { t } = useTranslation('recording');
@@ -81,13 +75,9 @@ function useAdviceNotice(): NoticeProps | null {
     : null;
 }
 
-/** Shows only the most important notice, so that the map stays visible. */
-export function HikeNotice({ locationErrorCode }: HikeNoticeProps) {
-  const { isGranted } = usePermission('location');
+/** Returns only the most important notice, so that the map stays visible. */
+export function useHikeNotice(locationErrorCode: LocationErrorCode | null): NoticeProps | null {
   const failureNotice = useFailureNotice(locationErrorCode);
   const adviceNotice = useAdviceNotice();
-  const notice = failureNotice ?? adviceNotice;
-
-  if (!isGranted) return <LocationNotice isFloating />;
-  return notice && <Notice {...notice} isFloating />;
+  return failureNotice ?? adviceNotice;
 }
