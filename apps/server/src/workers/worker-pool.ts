@@ -34,6 +34,9 @@ export function createWorkerPool<Task, Result>(
   const filename = workerUrl.href + MODULE_EXTENSION;
   const pool = new Piscina<Task, Result>({
     execArgv: WORKER_ARGUMENTS,
+    // The default blocks a thread's event loop between tasks. Native finalizers then never run, and
+    // each rendered canvas leaks.
+    atomics: 'disabled',
     minThreads: 0,
     maxThreads: options.maxThreadCount ?? Math.max(1, availableParallelism() - 1),
     idleTimeout: IDLE_TIMEOUT_MS,
