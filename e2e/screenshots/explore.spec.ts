@@ -56,6 +56,7 @@ test('lists', async ({ hiker }) => {
     mapCenter: await findMountain(hiker, MOUNTAIN_NAME),
   });
   await captureScreen(hiker, 'explore-list-top100');
+  await hiker.tapButton(hiker.t('common:actions.back'));
   await hiker.openScreen('ForestTrailList');
   await captureScreen(hiker, 'explore-list-forest-trails');
 });

@@ -7,25 +7,22 @@ import { joinDetails, useCatalogText } from './use-catalog-text';
 
 /**
  * Returns the local name, the summit's name and, for a lesser-known mountain, the nearest
- * locality, which tells namesakes apart: "국사봉 · Near Naju, KR".
+ * locality, which tells namesakes apart: "국사봉 · Near Naju".
  */
 export function useMountainCaption(mountain: Mountain): string {
   const { t } = useTranslation('catalog');
   const { formatName } = useCatalogText();
   const localityTable = useLocalityTable();
-  const { name, summitName, lat, lon, countryCode } = mountain;
+  const { name, summitName, lat, lon } = mountain;
   const isFeatured = mountain.tags.includes('featured');
   const locality = useMemo(
     () => (localityTable && !isFeatured ? findNearestLocality(localityTable, { lat, lon }) : null),
     [localityTable, isFeatured, lat, lon],
   );
-  const area = locality
-    ? t('nearLocality', { name: formatName(locality), countryCode: locality.countryCode })
-    : countryCode;
 
   return joinDetails([
     formatName(mountain) !== name && name,
     summitName && t('summit', { name: formatName(summitName) }),
-    !isFeatured && area,
+    locality && t('nearLocality', { name: formatName(locality) }),
   ]);
 }

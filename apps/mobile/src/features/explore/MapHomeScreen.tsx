@@ -84,7 +84,7 @@ function MapHome() {
           center={center}
           userPosition={userPosition}
           filter={filter}
-          isListVisible={Math.floor(sheetHeight) > CARD_SHEET_HEIGHT}
+          isExpanded={Math.floor(sheetHeight) > CARD_SHEET_HEIGHT}
           onClearFilter={() => setFilter(EMPTY_MOUNTAIN_FILTER)}
           onOpenMountain={openMountain}
         />

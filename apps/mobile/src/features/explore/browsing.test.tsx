@@ -32,21 +32,24 @@ const openScreen = (name, params) => act(async () => navigationRef.navigate(name
 const pressControl = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 
 describe('Map home', () => {
-  test('labels a featured mountain instead of counting its cluster', async () => {
+  test('labels the most famous mountain instead of counting its cluster', async () => {
     const neighbor = buildMountain({ id: 'neighbor', ...offsetPosition(mountain, 100, 0) });
 
-    await startApp({ mountains: [{ ...mountain, tags: ['featured'], fame: 90 }, neighbor] });
+    await startApp({ mountains: [neighbor, { ...mountain, fame: 90 }] });
 
     expect(await screen.findByLabelText('Test Mountain, 700 m')).toBeOnTheScreen();
   });
 
   test('lists the mountains of a cluster that zooming cannot split', async () => {
-    await startApp({ mountains: [mountain, buildMountain({ id: 'twin', name: 'Twin Peak' })] });
+    const twins = ['A', 'B'].map((id) =>
+      buildMountain({ id, name: `Twin ${id}`, ...offsetPosition(mountain, 3000, 0) }),
+    );
+    await startApp({ mountains: [mountain, ...twins] });
 
     await pressControl('2 mountains');
     await pressControl('2 mountains');
 
-    expect(await screen.findByText('Twin Peak · 700 m')).toBeOnTheScreen();
+    expect(await screen.findByText('Twin B · 700 m')).toBeOnTheScreen();
   });
 
   test('loads the index on retry after the first download failed', async () => {

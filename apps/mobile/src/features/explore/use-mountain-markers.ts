@@ -22,8 +22,17 @@ interface MountainMarkerOptions {
   openMountain: (mountain: Mountain) => void;
 }
 
-function isDrawnAsPeak({ topItem, itemCount }: Cluster<Mountain>, zoom: number): boolean {
-  return itemCount === 1 || (zoom >= MIN_FAMOUS_PEAK_ZOOM && topItem.tags.includes('featured'));
+function canZoomIn(zoom: number): boolean {
+  return Math.round(zoom) < MAX_EXPANSION_ZOOM;
+}
+
+/** Featured mountains and the most famous one in view are drawn in place of their clusters. */
+function listPeaks(clusters: readonly Cluster<Mountain>[], zoom: number): Mountain[] {
+  const showsFamousPeaks = zoom >= MIN_FAMOUS_PEAK_ZOOM && canZoomIn(zoom);
+  return clusters.flatMap(({ topItem, itemCount }, clusterIndex) => {
+    const isFamous = clusterIndex === 0 || topItem.tags.includes('featured');
+    return itemCount === 1 || (showsFamousPeaks && isFamous) ? [topItem] : [];
+  });
 }
 
 export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] {
@@ -36,9 +45,7 @@ export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] 
     if (mountains === null || viewport === null) return [];
     const { zoom } = viewport;
     const clusters = mountains.computeClusters(viewport);
-    const peaks = clusters
-      .filter((cluster) => isDrawnAsPeak(cluster, zoom))
-      .map(({ topItem }) => topItem);
+    const peaks = listPeaks(clusters, zoom);
     const labeledPeaks = removeOverlaps(peaks, zoom, (peak) =>
       estimatePeakLabelWidth(formatName(peak)),
     );
@@ -74,7 +81,7 @@ function useClusterExpansion({ mountains, moveCamera, openMountain }: MountainMa
 
   return useCallback(
     ({ topItem, itemCount, expansionZoom }: Cluster<Mountain>, zoom: number) => {
-      if (Math.round(zoom) < MAX_EXPANSION_ZOOM) {
+      if (canZoomIn(zoom)) {
         moveCamera(topItem, Math.min(expansionZoom, MAX_EXPANSION_ZOOM));
         return;
       }

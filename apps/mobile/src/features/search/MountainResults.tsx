@@ -1,20 +1,11 @@
 import type { Mountain } from '@hiking/domain/catalog';
-import type { LatLon } from '@hiking/domain/geo';
 import { sortByDistance } from '@hiking/domain/suggestion';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../runtime/runtime-context';
-import {
-  Column,
-  EmptyState,
-  ErrorState,
-  NoResultsIllustration,
-  SectionHeader,
-  SkeletonList,
-  type Action,
-} from '../../ui';
+import { EmptyState, ErrorState, NoResultsIllustration, SkeletonList } from '../../ui';
 import { useCatalogState } from '../catalog/hooks';
-import { MountainRow } from '../catalog/MountainRow';
+import { MountainSection } from '../catalog/MountainSection';
 import { useUserPosition } from '../catalog/use-user-position';
 import { useSavedCamera } from '../explore/use-saved-camera';
 import { useRecentMountains } from './use-recent-mountains';
@@ -53,7 +44,7 @@ export function MountainResults({
 
   const sectionProps = {
     userPosition,
-    onSelect(mountain: Mountain) {
+    onPress(mountain: Mountain) {
       addRecentMountain(mountain);
       onSelect(mountain);
     },
@@ -96,38 +87,4 @@ export function MountainResults({
     );
   }
   return <MountainSection {...sectionProps} title={t('mountains')} mountains={results} />;
-}
-
-interface MountainSectionProps {
-  title: string;
-  mountains: readonly Mountain[];
-  userPosition: LatLon | null;
-  hasImages?: boolean;
-  action?: Action;
-  onSelect: (mountain: Mountain) => void;
-}
-
-function MountainSection({
-  title,
-  mountains,
-  userPosition,
-  hasImages = false,
-  action,
-  onSelect,
-}: MountainSectionProps) {
-  if (mountains.length === 0) return null;
-  return (
-    <Column>
-      <SectionHeader title={title} action={action} />
-      {mountains.map((mountain) => (
-        <MountainRow
-          key={mountain.id}
-          mountain={mountain}
-          userPosition={userPosition}
-          hasImage={hasImages}
-          onPress={onSelect}
-        />
-      ))}
-    </Column>
-  );
 }

@@ -14,7 +14,7 @@ export const en = {
   trailCount_other: '{{count, number}} trails',
   distanceAway: '{{distance}} away',
   summit: 'Summit: {{name}}',
-  nearLocality: 'Near {{name}}, {{countryCode}}',
+  nearLocality: 'Near {{name}}',
   unknown: 'Unknown',
   unknownGain: 'Climb unknown',
   figures: {

@@ -15,7 +15,7 @@ export const ja: Translation<typeof en> = {
   trailCount_other: '{{count, number}}コース',
   distanceAway: '現在地から{{distance}}',
   summit: '山頂：{{name}}',
-  nearLocality: '{{name}}付近（{{countryCode}}）',
+  nearLocality: '{{name}}付近',
   unknown: '不明',
   unknownGain: '登り不明',
   figures: { distance: '距離', duration: '休憩を除く', flatDuration: '平地の場合', gain: '登り' },

@@ -15,7 +15,7 @@ export const ko: Translation<typeof en> = {
   trailCount_other: '코스 {{count, number}}개',
   distanceAway: '{{distance}} 거리',
   summit: '정상: {{name}}',
-  nearLocality: '{{name}} 부근 ({{countryCode}})',
+  nearLocality: '{{name}} 부근',
   unknown: '정보 없음',
   unknownGain: '상승 고도 정보 없음',
   figures: {

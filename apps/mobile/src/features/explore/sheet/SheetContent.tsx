@@ -1,111 +1,123 @@
 import type { Mountain } from '@hiking/domain/catalog';
 import { isFilterActive, type MountainFilter } from '@hiking/domain/filter';
-import type { LatLon } from '@hiking/domain/geo';
-import { rankNearbyMountains } from '@hiking/domain/suggestion';
-import { useMemo } from 'react';
+import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../../runtime/runtime-context';
-import { Column, EmptyState, ErrorNotice, SectionHeader, SkeletonList } from '../../../ui';
+import { Column, EmptyState, ErrorNotice, SkeletonList } from '../../../ui';
 import { useCatalogState } from '../../catalog/hooks';
 import type { MountainLookup } from '../../catalog/mountain-lookup';
-import { MountainRow } from '../../catalog/MountainRow';
+import { MountainSection } from '../../catalog/MountainSection';
+import { SEASON_APPEARANCES } from '../../catalog/seasons';
+import { useCatalogText } from '../../catalog/use-catalog-text';
 import { CatalogCounts, Collections } from './Collections';
-import { SeasonalPicks } from './SeasonalPicks';
+import { MountainCarousel } from './MountainCarousel';
+import { useNearbyMountains, useSeasonalPicks } from './use-sheet-mountains';
 
-const NEARBY_CANDIDATE_COUNT = 50;
-const NEARBY_ROW_COUNT = 12;
+const NEAR_PICK_RADIUS_M = 80_000;
 
-interface NearbyMountainsProps {
+interface ListProps {
   mountains: MountainLookup;
   center: LatLon;
   userPosition: LatLon | null;
-  /** Images are downloaded only for a visible list. */
-  isListVisible: boolean;
   onOpenMountain: (mountain: Mountain) => void;
 }
 
-interface SheetContentProps extends Omit<NearbyMountainsProps, 'mountains'> {
+interface SheetContentProps extends Omit<ListProps, 'mountains'> {
   mountains: MountainLookup | null;
   filter: MountainFilter;
+  isExpanded: boolean;
   onClearFilter: () => void;
 }
 
 export function SheetContent({
   mountains,
   filter,
+  isExpanded,
   onClearFilter,
   ...listProps
 }: SheetContentProps) {
-  const { t } = useTranslation(['explore', 'catalog']);
   const { catalog } = useAppRuntime();
   const catalogState = useCatalogState();
-  const clearAction = { label: t('filters.clear'), onPress: onClearFilter };
 
   if (catalogState.mountains === null && catalogState.updateError !== null) {
     return <ErrorNotice error={catalogState.updateError} onRetry={() => catalog.updateIndex()} />;
   }
   if (mountains === null) return <SkeletonList rowCount={3} />;
+  if (isFilterActive(filter))
+    return <FilterResults {...listProps} mountains={mountains} onClear={onClearFilter} />;
+  return <Suggestions {...listProps} mountains={mountains} isExpanded={isExpanded} />;
+}
 
-  if (!isFilterActive(filter)) {
-    return (
-      <Column gap="xl">
-        <SeasonalPicks mountains={mountains} {...listProps} />
-        <Collections mountains={mountains} center={listProps.center} />
-        <Column gap="xs">
-          <SectionHeader title={t('nearby')} />
-          <NearbyMountains mountains={mountains} {...listProps} />
-        </Column>
-        <CatalogCounts info={mountains.catalogInfo} />
-      </Column>
-    );
-  }
-  if (mountains.mountainCount === 0) {
-    return (
-      <EmptyState
-        title={t('filters.noMatchTitle')}
-        message={t('filters.noMatchMessage')}
-        action={clearAction}
-      />
-    );
-  }
+/** Starts with the seasonal picks, or with the nearby mountains where no pick is near. */
+function Suggestions(props: ListProps & { isExpanded: boolean }) {
+  const { mountains, center, userPosition } = props;
+  const { t } = useTranslation(['explore', 'common']);
+  const navigation = useNavigation();
+  const { formatSeason } = useCatalogText();
+  const { tag, picks } = useSeasonalPicks(mountains, center);
+  const rowProps = { userPosition, onPress: props.onOpenMountain };
+  const nearbyProps = {
+    ...rowProps,
+    title: t('nearby'),
+    mountains: useNearbyMountains(mountains, center),
+  };
+
+  const [firstPick] = picks;
+  const isPickNear = (position: LatLon | null) =>
+    firstPick !== undefined &&
+    position !== null &&
+    computeDistanceM(position, firstPick) <= NEAR_PICK_RADIUS_M;
+  const titleKey = isPickNear(userPosition) ? 'seasonalPicksNearUser' : 'seasonalPicks';
+
   return (
-    <Column gap="xs">
-      <SectionHeader
-        title={t('catalog:mountainCount', { count: mountains.mountainCount })}
-        action={clearAction}
+    <Column gap="xl">
+      {!isPickNear(center) && <MountainCarousel {...nearbyProps} />}
+      <MountainCarousel
+        {...rowProps}
+        title={t(titleKey, { season: formatSeason(tag) })}
+        mountains={picks}
+        season={SEASON_APPEARANCES[tag].reliefSeason}
+        action={{
+          label: t('common:actions.seeAll'),
+          onPress: () => navigation.navigate('MountainList', { tag, mapCenter: center }),
+        }}
       />
-      <NearbyMountains mountains={mountains} {...listProps} isListVisible />
+      <Collections mountains={mountains} center={center} />
+      {isPickNear(center) && <MountainSection {...nearbyProps} hasImages={props.isExpanded} />}
+      <CatalogCounts info={mountains.catalogInfo} />
     </Column>
   );
 }
 
-function NearbyMountains({
+function FilterResults({
   mountains,
   center,
   userPosition,
-  isListVisible,
   onOpenMountain,
-}: NearbyMountainsProps) {
-  const nearbyMountains = useMemo(
-    () =>
-      rankNearbyMountains(mountains.findNearest(center, NEARBY_CANDIDATE_COUNT), center).slice(
-        0,
-        NEARBY_ROW_COUNT,
-      ),
-    [mountains, center],
-  );
+  onClear,
+}: ListProps & { onClear: () => void }) {
+  const { t } = useTranslation(['explore', 'catalog']);
+  const nearbyMountains = useNearbyMountains(mountains, center);
+  const action = { label: t('filters.clear'), onPress: onClear };
 
+  if (nearbyMountains.length === 0) {
+    return (
+      <EmptyState
+        title={t('filters.noMatchTitle')}
+        message={t('filters.noMatchMessage')}
+        action={action}
+      />
+    );
+  }
   return (
-    <Column>
-      {nearbyMountains.map((mountain) => (
-        <MountainRow
-          key={mountain.id}
-          mountain={mountain}
-          userPosition={userPosition}
-          hasImage={isListVisible}
-          onPress={onOpenMountain}
-        />
-      ))}
-    </Column>
+    <MountainSection
+      hasImages
+      title={t('catalog:mountainCount', { count: mountains.mountainCount })}
+      action={action}
+      mountains={nearbyMountains}
+      userPosition={userPosition}
+      onPress={onOpenMountain}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { POI_TYPES, type MountainDetail, type PoiType } from '@hiking/domain/catalog';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +20,11 @@ import {
 } from '../../../ui';
 import { POI_ICONS } from '../../map/poi-icons';
 
-/** The number of points of each type. Each tile opens the map of those points. */
+/** A tile per type, which opens its map. The catalog limits each type, so no count is shown. */
 export function PointsSection({ detail: { mountain, pois } }: { detail: MountainDetail }) {
   const { t } = useTranslation('mountain');
   const navigation = useNavigation();
-  const countPois = (type: PoiType) => pois.filter((poi) => poi.type === type).length;
+  const hasType = (type: PoiType) => pois.some((poi) => poi.type === type);
   const openMap = (type?: PoiType) =>
     navigation.navigate('MountainPoints', { mountainId: mountain.id, type });
 
@@ -39,14 +40,14 @@ export function PointsSection({ detail: { mountain, pois } }: { detail: Mountain
               key={type}
               icon={POI_ICONS[type]}
               label={t(`points.types.${type}`)}
-              count={countPois(type)}
+              isDisabled={!hasType(type)}
               onPress={() => openMap(type)}
             />
           ))}
           <PointTile icon={MapIcon} label={t('points.viewMap')} onPress={() => openMap()} />
         </Row>
       )}
-      {countPois('trailhead') > 0 && (
+      {hasType('trailhead') && (
         <Button
           size="small"
           variant="secondary"
@@ -62,21 +63,19 @@ export function PointsSection({ detail: { mountain, pois } }: { detail: Mountain
 interface PointTileProps {
   icon: IconComponent;
   label: string;
-  count?: number;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-function PointTile({ icon, label, count, onPress }: PointTileProps) {
+function PointTile({ icon, label, isDisabled, onPress }: PointTileProps) {
   const styles = useStyles();
   return (
-    <Touchable disabled={count === 0} onPress={onPress} style={styles.tile}>
+    <Touchable disabled={isDisabled} onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="primary" />
       <Text variant="control" style={styles.label}>
         {label}
       </Text>
-      <Text variant="control" color="textSecondary" isTabular>
-        {count}
-      </Text>
+      {!isDisabled && <Icon icon={ChevronRight} size={16} color="textSecondary" />}
     </Touchable>
   );
 }
