@@ -16,6 +16,11 @@ export const userSettingsSchema = v.object({
   timeZone: v.pipe(v.string(), v.maxLength(64), v.check(isTimeZone, 'Expected an IANA time zone')),
 });
 
+export const entitlementSchema = v.object({
+  isPremium: v.boolean(),
+  premiumUntil: v.nullable(timeMsSchema),
+});
+
 export const userSchema = v.object({
   id: uuidSchema,
   email: v.string(),
@@ -24,17 +29,23 @@ export const userSchema = v.object({
   lang: languageSchema,
   units: unitsSchema,
   timeZone: v.string(),
-  isPremium: v.boolean(),
-  premiumUntil: v.nullable(timeMsSchema),
+  ...entitlementSchema.entries,
+  /** False until the user opts in to being listed in rankings. */
+  isRankingVisible: v.optional(v.boolean(), false),
   arTriesUsed: v.number(),
   createdAt: timeMsSchema,
 });
 
 const profileChangesSchema = v.partial(
-  v.object({ displayName: displayNameSchema, ...userSettingsSchema.entries }),
+  v.object({
+    displayName: displayNameSchema,
+    isRankingVisible: v.boolean(),
+    ...userSettingsSchema.entries,
+  }),
 );
 
 export type User = v.InferOutput<typeof userSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type UserSettings = v.InferOutput<typeof userSettingsSchema>;
 export type ProfileChanges = v.InferOutput<typeof profileChangesSchema>;
 

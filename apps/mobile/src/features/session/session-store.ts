@@ -1,4 +1,4 @@
-import { userSchema, type User } from '@hiking/api/users';
+import { userSchema, type Entitlement, type User } from '@hiking/api/users';
 import * as v from 'valibot';
 import type { SecureStorage } from '../../platform/secure-storage';
 import { loadPersistentStore } from '../../storage/persistent-store';
@@ -72,6 +72,14 @@ export async function loadSessionStore(secureStorage: SecureStorage) {
         user: { ...session.user, displayName },
         hasUnsentDisplayName: true,
       })),
+
+    /** Has no effect when `userId` is no longer signed in. */
+    applyEntitlement: (userId: string, entitlement: Entitlement) =>
+      updateSession((session) =>
+        session.user.id === userId
+          ? { ...session, user: { ...session.user, ...entitlement } }
+          : session,
+      ),
 
     /** Has no effect when `serverUser` is no longer signed in. */
     applyProfile: (serverUser: User) =>

@@ -41,3 +41,13 @@ export function updateUser(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** Blocks other callers for `userId` until `transaction` ends. Foreign key checks do not wait. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+}
