@@ -5,6 +5,7 @@ import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerElevationRoutes } from './features/elevation/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerQuotaRoutes } from './features/quotas/routes';
 import { registerRecordRoutes } from './features/records/routes';
 import { registerReliefRoutes } from './features/relief/routes';
 import { registerTileRoutes } from './features/tiles/routes';
@@ -33,6 +34,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerHealthRoutes(app, database);
   registerAuthRoutes(app, services.emailSignIn, services.sessions);
   registerUserRoutes(app, database);
+  registerQuotaRoutes(app, services.quotas);
   registerWeatherRoutes(app, services.weather);
   registerCatalogRoutes(app, database);
   registerElevationRoutes(app, services.elevationReader);

@@ -16,6 +16,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
       await services.attemptLimiter.deleteExpiredCounters();
       await services.emailSignIn.deleteExpiredCodes();
       await services.sessions.deleteExpiredSessions();
+      await services.quotas.deleteExpiredUses();
       await services.weather.deleteExpiredForecasts();
       await services.mediaStore.deleteInterruptedUploads();
     }),

@@ -5,6 +5,7 @@ import { createSessionService } from './features/auth/session-service';
 import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
+import { QuotaService } from './features/quotas/service';
 import { createReliefService } from './features/relief/service';
 import { createTileService } from './features/tiles/service';
 import { createWeatherService } from './features/weather/service';
@@ -19,6 +20,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const attemptLimiter = createAttemptLimiter(dependencies);
   const sessions = createSessionService(dependencies);
   const emailSignIn = createEmailSignInService({ ...dependencies, attemptLimiter, sessions });
+  const quotas = new QuotaService(dependencies);
   const weather = createWeatherService({ ...dependencies, attemptLimiter });
   const mediaStore = createMediaStore(dependencies);
   const mediaSigner = createMediaSigner(dependencies);
@@ -35,6 +37,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     emailSignIn,
     mediaSigner,
     mediaStore,
+    quotas,
     recordRecalculationHandler: createRecalculationHandler({ ...dependencies, records }),
     records,
     relief,

@@ -2,9 +2,12 @@ import * as v from 'valibot';
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalidRequest: 400,
+  passkeyInvalid: 400,
+  purchaseInvalid: 400,
   signInCodeExpired: 400,
   signInCodeInvalid: 400,
   unauthorized: 401,
+  quotaExceeded: 402,
   forbidden: 403,
   notFound: 404,
   conflict: 409,

@@ -1,6 +1,7 @@
 import type { PoiType, SeasonTag } from '@hiking/domain/catalog';
 import type { MountainFilter } from '@hiking/domain/filter';
 import type { LatLon } from '@hiking/domain/geo';
+import type { QuotaFeature } from '@hiking/domain/quota';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   createNativeStackNavigator,
@@ -35,6 +36,7 @@ export type RootStackParamList = {
   RecordSummary: { recordId: string };
   RecordMap: { recordId: string };
   GpxImport: undefined;
+  Paywall: { reachedLimit: QuotaFeature } | undefined;
   Settings: undefined;
   DataCredits: undefined;
 };

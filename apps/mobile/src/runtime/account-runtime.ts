@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { QuotaTracker } from '../features/quota/quota-tracker';
 import { createHikeServices } from '../features/recording/hike-services';
 import { createRecordServices } from '../features/records/record-services';
 import { startProfileSync } from '../features/session/profile-sync';
@@ -18,12 +19,14 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const records = createRecordServices({ ...device, userId, api, database, outbox });
   const { recordingRepository } = records;
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
+  const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
 
   function resumeSync(): void {
     void outbox.resume();
     void records.sync.synchronize();
     void profileSync.syncProfile();
+    void quotas.refreshStatus();
   }
 
   outbox.start();
@@ -31,6 +34,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     subscribeToSyncTriggers(session, resumeSync),
     records.start(),
     hike.start(),
+    quotas.start(),
     profileSync.stop,
     () => outbox.stop(),
   ];
@@ -43,6 +47,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     outbox,
     records,
     hike,
+    quotas,
     stop() {
       for (const stop of stopFunctions) stop();
     },

@@ -6,6 +6,10 @@ import * as catalog from './migrations/0004-catalog';
 import * as records from './migrations/0005-records';
 import * as elevation from './migrations/0006-elevation';
 import * as weather from './migrations/0007-weather';
+import * as quotas from './migrations/0011-quotas';
+import * as purchases from './migrations/0012-purchases';
+import * as passkeys from './migrations/0013-passkeys';
+import * as accountSettings from './migrations/0014-account-settings';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +20,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-records': records,
   '0006-elevation': elevation,
   '0007-weather': weather,
+  '0011-quotas': quotas,
+  '0012-purchases': purchases,
+  '0013-passkeys': passkeys,
+  '0014-account-settings': accountSettings,
 };

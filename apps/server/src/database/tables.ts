@@ -3,6 +3,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
+import type { QuotaTables } from '../features/quotas/tables';
 import type { RecordTables } from '../features/records/tables';
 import type { UserTables } from '../features/users/tables';
 import type { WeatherTables } from '../features/weather/tables';
@@ -12,6 +13,7 @@ export type Tables = AttemptTables &
   CatalogTables &
   ElevationTables &
   MediaTables &
+  QuotaTables &
   RecordTables &
   UserTables &
   WeatherTables;
