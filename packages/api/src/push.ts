@@ -3,13 +3,22 @@ import { uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 /** What a tap on a notification opens. */
-export const pushLinkSchema = v.object({
+const pushLinkSchema = v.object({
   type: v.picklist(['crew', 'crewAlert', 'crewChat', 'meetup', 'meetupComments']),
   id: uuidSchema,
 });
 
-/** The Android notification channel. On iOS, `sos` is time-sensitive. */
-export type PushCategory = 'sos' | 'updates';
+/** The custom fields of a push on both platforms. FCM allows only strings. */
+export const pushDataSchema = v.object({
+  title: v.string(),
+  body: v.string(),
+  /** The Android notification channel. On iOS, `sos` is time-sensitive. */
+  category: v.picklist(['sos', 'updates']),
+  linkType: pushLinkSchema.entries.type,
+  linkId: pushLinkSchema.entries.id,
+  /** A notification replaces the visible one that has the same tag. */
+  tag: v.optional(v.string()),
+});
 
 const pushTokenSchema = v.variant('provider', [
   v.object({
@@ -22,6 +31,8 @@ const pushTokenSchema = v.variant('provider', [
   }),
 ]);
 
+export type PushData = v.InferOutput<typeof pushDataSchema>;
+export type PushCategory = PushData['category'];
 export type PushLink = v.InferOutput<typeof pushLinkSchema>;
 export type PushToken = v.InferOutput<typeof pushTokenSchema>;
 

@@ -1,0 +1,80 @@
+import type { PushToken } from '@hiking/api/push';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import type { PushContent } from './push-sender';
+
+/** A token identifies a phone, so it moves from any earlier session to `sessionId`. */
+export function replaceToken(
+  database: Database,
+  sessionId: string,
+  pushToken: PushToken,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${pushToken.token}))`.execute(transaction);
+    await deleteToken(transaction, pushToken.token);
+    await transaction
+      .insertInto('pushTokens')
+      .values({ sessionId, ...pushToken })
+      .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(pushToken))
+      .execute();
+  });
+}
+
+export async function deleteToken(database: Database, token: string): Promise<void> {
+  await database.deleteFrom('pushTokens').where('token', '=', token).execute();
+}
+
+export function findToken(database: Database, sessionId: string): Promise<PushToken | undefined> {
+  return database
+    .selectFrom('pushTokens')
+    .select(['provider', 'token'])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+}
+
+/** Returns each session of `userIds` that has a token, with its user's settings. */
+export function listRecipients(database: Database, userIds: readonly string[]) {
+  return database
+    .selectFrom('pushTokens')
+    .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['pushTokens.sessionId', 'users.lang', 'users.units', 'users.timeZone'])
+    .where('users.id', 'in', userIds)
+    .execute();
+}
+
+export async function insertPendingPushes(
+  database: Database,
+  pushes: { sessionId: string; content: PushContent }[],
+): Promise<string[]> {
+  if (pushes.length === 0) return [];
+  const rows = await database
+    .insertInto('pendingPushes')
+    .values(pushes.map((push) => ({ ...push, content: JSON.stringify(push.content) })))
+    .returning('id')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export function recordAttempt(database: Database, pushId: string) {
+  return database
+    .updateTable('pendingPushes')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1), updatedAt: sql`now()` }))
+    .where('id', '=', pushId)
+    .returning(['sessionId', 'content', 'attemptCount'])
+    .executeTakeFirst();
+}
+
+export async function deletePendingPush(database: Database, pushId: string): Promise<void> {
+  await database.deleteFrom('pendingPushes').where('id', '=', pushId).execute();
+}
+
+/** Uses the time of the database, as job scheduling does. */
+export async function listIdlePushIds(database: Database, minIdleSec: number): Promise<string[]> {
+  const rows = await database
+    .selectFrom('pendingPushes')
+    .select('id')
+    .where('updatedAt', '<', sql<number>`now() - ${minIdleSec} * interval '1 second'`)
+    .execute();
+  return rows.map(({ id }) => id);
+}

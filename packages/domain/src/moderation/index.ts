@@ -1,0 +1,1 @@
+export { containsProhibitedText } from './prohibited-text';
