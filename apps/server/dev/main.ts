@@ -15,6 +15,7 @@ import { prepareCatalogDirectory, prepareSampleDirectory } from './catalog-direc
 import { DEV_ENVIRONMENT } from './dev-environment';
 import { createDatabaseIfMissing } from './postgres-admin';
 import { startPreview } from './preview-process';
+import { createPushInbox } from './push-inbox';
 import { createSampleWeatherProvider } from './sample-weather-provider';
 import { startSmtpInbox } from './smtp-inbox';
 
@@ -53,7 +54,12 @@ runCommand(async () => {
   if (!options['live-weather']) {
     dependencies.weatherProvider = createSampleWeatherProvider(dependencies.clock);
   }
+  const pushInbox = createPushInbox();
+  if (config.fcmServiceAccountFile === undefined && config.apnsKeyFile === undefined) {
+    dependencies.pushSender = pushInbox.pushSender;
+  }
   const application = await buildApp(dependencies);
+  pushInbox.registerRoute(application.app);
   application.app.get('/dev/emails', { config: { isPublic: true } }, async () => inbox.emails);
   const server = await startServer(application, dependencies);
   console.log(`API: ${server.url}`);

@@ -6,7 +6,12 @@ import packageJson from '../package.json';
 const SERVER_DIRECTORY = join(import.meta.dirname, '..');
 const SOURCE_DIRECTORY = join(SERVER_DIRECTORY, 'src');
 const OUTPUT_DIRECTORY = join(SERVER_DIRECTORY, 'dist');
-const COMMAND_PATHS = ['main.ts', 'cli/import-catalog.ts', 'cli/download-data.ts'];
+const COMMAND_PATHS = [
+  'main.ts',
+  'cli/import-catalog.ts',
+  'cli/download-data.ts',
+  'cli/moderate.ts',
+];
 
 const sourcePaths = await readdir(SOURCE_DIRECTORY, { recursive: true });
 const workerPaths = sourcePaths.filter((path) => path.endsWith('.worker.ts'));

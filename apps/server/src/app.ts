@@ -6,6 +6,11 @@ import { registerElevationRoutes } from './features/elevation/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerQuotaRoutes } from './features/quotas/routes';
+import { registerMessageRoutes } from './features/messages/routes';
+import { registerModerationRoutes } from './features/moderation/routes';
+import { registerPhotoRoutes } from './features/photos/routes';
+import { registerPushRoutes } from './features/push/routes';
+import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerRecordRoutes } from './features/records/routes';
 import { registerReliefRoutes } from './features/relief/routes';
 import { registerTileRoutes } from './features/tiles/routes';
@@ -30,6 +35,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   const routes: RouteOptions[] = [];
   app.addHook('onRoute', (route) => void routes.push(route));
 
+  await registerRealtimeRoutes(app, services.realtime);
   registerAuthentication(app, services.sessions);
   registerHealthRoutes(app, database);
   registerAuthRoutes(app, services.emailSignIn, services.sessions);
@@ -41,6 +47,10 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerTileRoutes(app, services.tiles);
   registerReliefRoutes(app, services.relief);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
+  registerPhotoRoutes(app, services.photos);
+  registerPushRoutes(app, database, dependencies.pushSender);
+  registerMessageRoutes(app, services.messages);
+  registerModerationRoutes(app, services.moderation);
   registerRecordRoutes(app, database, services.records);
 
   return { app, services, routes };

@@ -52,6 +52,13 @@ const configSchema = v.object({
     httpUrlSchema,
     'https://api.met.no/weatherapi/locationforecast/2.0/complete',
   ),
+  fcmServiceAccountFile: v.optional(v.string()),
+  fcmUrl: v.optional(httpUrlSchema, 'https://fcm.googleapis.com'),
+  apnsKeyFile: v.optional(v.string()),
+  apnsKeyId: v.optional(v.string()),
+  apnsTeamId: v.optional(v.string()),
+  apnsTopic: v.optional(v.string()),
+  apnsUrl: v.optional(httpUrlSchema, 'https://api.push.apple.com'),
   maxRequestsPerMinute: v.optional(integerSchema, '1200'),
   maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
 });

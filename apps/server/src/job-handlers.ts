@@ -19,7 +19,10 @@ export function createJobHandlers(services: Services): JobHandler[] {
       await services.quotas.deleteExpiredUses();
       await services.weather.deleteExpiredForecasts();
       await services.mediaStore.deleteInterruptedUploads();
+      await services.photos.deleteUnattachedPhotos();
     }),
     services.recordRecalculationHandler,
+    services.photos.createFileDeletionHandler(),
+    ...services.pushJobHandlers,
   ];
 }

@@ -6,6 +6,12 @@ import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
 import { QuotaService } from './features/quotas/service';
+import { MessageService } from './features/messages/service';
+import { ModerationService } from './features/moderation/service';
+import { PhotoService } from './features/photos/service';
+import { createPushJobHandlers } from './features/push/push-jobs';
+import { PostgresEventBus } from './features/realtime/postgres-event-bus';
+import { RealtimeHub } from './features/realtime/realtime-hub';
 import { createReliefService } from './features/relief/service';
 import { createTileService } from './features/tiles/service';
 import { createWeatherService } from './features/weather/service';
@@ -24,6 +30,18 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const weather = createWeatherService({ ...dependencies, attemptLimiter });
   const mediaStore = createMediaStore(dependencies);
   const mediaSigner = createMediaSigner(dependencies);
+  const photos = new PhotoService({ ...dependencies, mediaStore, mediaSigner });
+  const eventBus = new PostgresEventBus(dependencies);
+  const realtime = new RealtimeHub({ ...dependencies, eventBus, sessions });
+  const moderation = new ModerationService({ ...dependencies, attemptLimiter });
+  const messages = new MessageService({
+    ...dependencies,
+    attemptLimiter,
+    eventBus,
+    moderation,
+    photos,
+    realtime,
+  });
   // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
   const recordListeners = [updateTrailPopularity];
   const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
@@ -38,6 +56,11 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     mediaSigner,
     mediaStore,
     quotas,
+    messages,
+    moderation,
+    photos,
+    pushJobHandlers: createPushJobHandlers(dependencies),
+    realtime,
     recordRecalculationHandler: createRecalculationHandler({ ...dependencies, records }),
     records,
     relief,

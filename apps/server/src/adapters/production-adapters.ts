@@ -1,6 +1,7 @@
 import type { Config } from '../config';
 import type { Adapters } from '../dependencies';
 import { createMetNorwayWeatherProvider } from './met-norway-weather-provider';
+import { createPlatformPushSender } from './platform-push-sender';
 import { createSmtpEmailSender } from './smtp-email-sender';
 
 /** No adapter opens a connection before its first use. */
@@ -9,6 +10,7 @@ export function createProductionAdapters(config: Config): Adapters {
   return {
     clock,
     emailSender: createSmtpEmailSender(config),
+    pushSender: createPlatformPushSender(config, clock),
     weatherProvider: createMetNorwayWeatherProvider(config, clock),
   };
 }

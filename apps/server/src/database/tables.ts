@@ -3,6 +3,10 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
+import type { MessageTables } from '../features/messages/tables';
+import type { ModerationTables } from '../features/moderation/tables';
+import type { PhotoTables } from '../features/photos/tables';
+import type { PushTables } from '../features/push/tables';
 import type { QuotaTables } from '../features/quotas/tables';
 import type { RecordTables } from '../features/records/tables';
 import type { UserTables } from '../features/users/tables';
@@ -13,6 +17,10 @@ export type Tables = AttemptTables &
   CatalogTables &
   ElevationTables &
   MediaTables &
+  MessageTables &
+  ModerationTables &
+  PhotoTables &
+  PushTables &
   QuotaTables &
   RecordTables &
   UserTables &

@@ -10,6 +10,7 @@ import { findOrInsertUser, updateUser } from '../../src/features/users/repositor
 import { createJobHandlers } from '../../src/job-handlers';
 import { FakeClock } from './fake-clock';
 import { FakeEmailSender } from './fake-email-sender';
+import { FakePushSender } from './fake-push-sender';
 import { runPendingJobs } from './pending-jobs';
 import { createTestDatabase } from './test-database';
 
@@ -25,6 +26,7 @@ function createFakeAdapters() {
   return {
     clock,
     emailSender: new FakeEmailSender(),
+    pushSender: new FakePushSender(),
     weatherProvider: createSampleWeatherProvider(clock),
   };
 }
@@ -59,8 +61,8 @@ export async function createTestServer({ environment = {}, ...adapters } = {}) {
   const { app, services, routes } = await buildApp(dependencies);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  function createClient(sessionToken) {
-    const client = createApiClient({ baseUrl: url, fetch, getSessionToken: () => sessionToken });
+  function createClient(sessionToken, baseUrl = url) {
+    const client = createApiClient({ baseUrl, fetch, getSessionToken: () => sessionToken });
     // The app's own timeout is too short for a loaded CI machine.
     return {
       request: (endpoint, input = {}) => client.request(endpoint, input, { timeoutMs: 60_000 }),
