@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { getMediaEndpoint } from '@hiking/api/media';
 import {
   deleteRecordEndpoint,
@@ -253,7 +254,8 @@ test('recalculates records of an older rule version, skipping one whose track is
 }) => {
   const { database, services } = sharedServer;
   await hiker.createRecord();
-  await services.mediaStore.deleteMedia(hiker.user.id, await hiker.createRecord());
+  const lostTrack = await services.mediaStore.getMedia(hiker.user.id, await hiker.createRecord());
+  await rm(lostTrack.filePath);
   const { records, cursor } = await hiker.listChanges();
   await database
     .updateTable('records')

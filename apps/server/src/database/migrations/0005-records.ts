@@ -8,7 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table records (
-      id uuid primary key,
+      id uuid primary key references media on delete cascade,
       user_id uuid not null references users on delete cascade,
       change_number bigint not null,
       state text not null,
