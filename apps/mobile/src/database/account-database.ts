@@ -33,10 +33,6 @@ export class AccountDatabase {
     return models.map((model) => this.getRow(table, model));
   }
 
-  countRows<Row extends BaseRow>(table: Table<Row>, ...clauses: Q.Clause[]): Promise<number> {
-    return this.database.get(table.schema.name).query(clauses).fetchCount();
-  }
-
   /** A query with only `where` clauses is updated in memory; any other is run again. */
   observeRows<Row extends BaseRow>(table: Table<Row>, ...clauses: Q.Clause[]): LiveQuery<Row[]> {
     return ({ next, error }) => {

@@ -92,7 +92,8 @@ export class RecordSync {
   /** Resolves after the pull, whose outcome is in `store`. Tracks are downloaded afterwards. */
   async synchronize(): Promise<void> {
     await this.requestPull();
-    void this.requestMaintenance();
+    // After a failure, a screen still downloads its own track, and the next call tries again.
+    this.requestMaintenance().catch(() => undefined);
   }
 
   private async uploadRecord({ recordId }: RecordWrite): Promise<void> {
