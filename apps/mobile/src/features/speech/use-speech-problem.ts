@@ -1,0 +1,37 @@
+import type { Language } from '@hiking/domain/locale';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../platform/services-context';
+import { useOverlays, type Action } from '../../ui';
+
+export type SpeechProblem = 'noVoice' | 'failed';
+
+interface ProblemDescription {
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export function useDescribeSpeechProblem() {
+  const { t } = useTranslation('speech');
+  const { openVoiceInstaller } = useServices().speechSynthesizer;
+  const { showToast } = useOverlays();
+
+  return useCallback(
+    (problem: SpeechProblem, language: Language): ProblemDescription => {
+      if (problem === 'failed') return { title: t('failed.title'), message: t('failed.message') };
+      const title = t(`noVoice.title.${language}`);
+      const manualDescription = { title, message: t('noVoice.settingsMessage') };
+      if (openVoiceInstaller === null) return manualDescription;
+      return {
+        title,
+        message: t('noVoice.installMessage'),
+        action: {
+          label: t('noVoice.install'),
+          onPress: () => void openVoiceInstaller().catch(() => showToast(manualDescription)),
+        },
+      };
+    },
+    [t, openVoiceInstaller, showToast],
+  );
+}
