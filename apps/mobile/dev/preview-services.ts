@@ -46,6 +46,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     photoPicker: browserPhotoPicker,
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
+    speechSynthesizer: simulator.speechSynthesizer,
     CameraView: simulator.camera.CameraView,
     MapView: simulator.map.MapView,
   };

@@ -1,3 +1,4 @@
+import { BrowserSpeechSynthesizer } from './device/browser-speech-synthesizer';
 import { BrowserDatabases } from './device/browser-storage';
 import { EventLog } from './device/event-log';
 import { SimulatedBackgroundTask } from './device/simulated-background-task';
@@ -27,6 +28,7 @@ export function createSimulator() {
     map: new SimulatedMap(),
     network: new SimulatedNetwork(),
     permissionService,
+    speechSynthesizer: new BrowserSpeechSynthesizer(eventLog),
     walkSimulator: new WalkSimulator(clock, locationProvider),
   };
 }

@@ -11,6 +11,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   exists: async () => false,
 }));
+jest.mock('@mhpdev/react-native-speech', () =>
+  jest
+    .requireActual('./native-environment')
+    .createNativeModuleMock('onFinish', 'onStopped', 'onPause', 'onError'),
+);
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );

@@ -16,6 +16,7 @@ import {
   FakePhotoPicker,
   FakeSecureStorage,
   FakeShareSheet,
+  FakeSpeechSynthesizer,
   fetchOffline,
 } from './fakes';
 import { NodeFileSystem } from './node-file-system';
@@ -50,6 +51,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     photoPicker: new FakePhotoPicker(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
     CameraView: FakeCameraView,
     MapView: FakeMapView,
   } satisfies Services;

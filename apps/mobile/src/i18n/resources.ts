@@ -10,6 +10,7 @@ import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
 import * as settings from '../features/settings/locales';
+import * as speech from '../features/speech/locales';
 import * as trail from '../features/trail/locales';
 import * as weather from '../features/weather/locales';
 import * as common from './locales';
@@ -29,6 +30,7 @@ export const localesByNamespace = {
   records,
   search,
   settings,
+  speech,
   trail,
   weather,
 };

@@ -1,4 +1,5 @@
 import type { Services } from '../platform/services';
+import { NativeSpeechSynthesizer } from './audio/speech-synthesizer';
 import { createNativeDatabaseAdapter } from './database-adapter';
 import { nativeDeviceInfo } from './device-info';
 import { nativeExternalApps } from './external-apps';
@@ -53,6 +54,7 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     photoPicker: createNativePhotoPicker(permissionService),
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
+    speechSynthesizer: new NativeSpeechSynthesizer(),
     CameraView: NativeCameraView,
     MapView: NativeMapView,
   };

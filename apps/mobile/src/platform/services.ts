@@ -18,6 +18,7 @@ import type { PermissionService } from './permission-service';
 import type { PhotoPicker } from './photo-picker';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
+import type { SpeechSynthesizer } from './speech-synthesizer';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
 export interface Services {
@@ -43,6 +44,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
+  speechSynthesizer: SpeechSynthesizer;
   CameraView: CameraView;
   MapView: MapView;
 }

@@ -14,6 +14,7 @@ import {
 } from '../features/preferences/preference-store';
 import { createSessionApi } from '../features/session/session-api';
 import { loadSessionStore, type SessionStore } from '../features/session/session-store';
+import { Speaker } from '../features/speech/speaker';
 import type { Formatter } from '../i18n';
 import type { Services } from '../platform/services';
 import { createAccountRuntime, type AccountRuntime } from './account-runtime';
@@ -31,6 +32,7 @@ export interface DeviceRuntime {
   getFormatter: () => Formatter;
   queryClient: QueryClient;
   catalog: Catalog;
+  speaker: Speaker;
   backgroundTaskCoordinator: BackgroundTaskCoordinator;
 }
 
@@ -58,6 +60,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     permissions,
     queryClient,
     catalog,
+    speaker: new Speaker(services.speechSynthesizer),
     backgroundTaskCoordinator: new BackgroundTaskCoordinator(services.backgroundTask),
     ...createLocalization(preferences),
   };

@@ -9,3 +9,4 @@ export * from './network';
 export * from './permission-service';
 export * from './pickers';
 export * from './secure-storage';
+export * from './speech-synthesizer';
