@@ -94,8 +94,9 @@ export const themes: Record<ColorScheme, Theme> = {
     scheme: 'dark',
     colors: darkColors,
     shadows: {
-      raised: '0px 1px 4px rgba(0, 0, 0, 0.4)',
-      floating: '0px 2px 10px rgba(0, 0, 0, 0.45)',
+      // A shadow is invisible on the dark map, so a light ring outlines the control.
+      raised: '0px 0px 0px 1px rgba(255, 255, 255, 0.14), 0px 1px 4px rgba(0, 0, 0, 0.4)',
+      floating: '0px 0px 0px 1px rgba(255, 255, 255, 0.14), 0px 2px 10px rgba(0, 0, 0, 0.45)',
       sheet: '0px -2px 16px rgba(0, 0, 0, 0.45)',
     },
   },
