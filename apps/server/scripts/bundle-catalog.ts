@@ -3,8 +3,8 @@ import path from 'node:path';
 import { readBundledIndex, type CatalogBundle } from '@hiking/domain/catalog';
 import { runCommand } from '../src/cli/run-command';
 import { loadBaseConfig } from '../src/config';
-import type { Database } from '../src/database/database';
-import { openDatabase } from '../src/database/open-database';
+import { createDatabase } from '../src/database/database';
+import { checkConnection } from '../src/database/open-database';
 import {
   buildCatalogBundle,
   buildFeaturedBundle,
@@ -16,25 +16,27 @@ const OUTPUT_PATH = path.join(
   '../../mobile/src/generated/catalog-bundle.json',
 );
 
-/** Returns null, and logs the reason, when the database is unreachable or has no catalog. */
+/** Returns null when the database is unreachable or has no catalog. It applies no migration. */
 async function readDatabaseBundle(databaseUrl: string): Promise<CatalogBundle | null> {
-  let database: Database;
+  const database = createDatabase(databaseUrl, 1);
   try {
-    database = await openDatabase(databaseUrl);
+    await checkConnection(database, databaseUrl);
+    const tables = await database.withoutPlugins().introspection.getTables();
+    const isMigrated = tables.some((table) => table.name === 'catalog_state');
+    return isMigrated ? await buildCatalogBundle(database) : null;
   } catch (error) {
     if (!(error instanceof UsageError)) throw error;
     console.warn(error.message);
     return null;
+  } finally {
+    await database.destroy();
   }
-  const bundle = await buildCatalogBundle(database);
-  await database.destroy();
-  if (bundle === null) console.warn('The database has no catalog; see npm run catalog:import.');
-  return bundle;
 }
 
 runCommand(async () => {
   const databaseBundle = await readDatabaseBundle(loadBaseConfig().databaseUrl);
-  if (databaseBundle === null) console.warn('Bundling the featured summits alone, without trails.');
+  if (databaseBundle === null)
+    console.warn('No catalog found; bundling the featured summits alone, without trails.');
   const bundle = databaseBundle ?? (await buildFeaturedBundle());
 
   const json = JSON.stringify(bundle);

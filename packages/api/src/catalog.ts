@@ -16,7 +16,7 @@ import {
 } from './common';
 import { defineEndpoint } from './endpoint';
 
-export const MAX_TRAIL_SEARCH_TEXT_LENGTH = 100;
+const MAX_TRAIL_SEARCH_TEXT_LENGTH = 100;
 
 /** The id of a mountain, a trail, a POI or a forest trail. It is safe as a file name. */
 export const catalogIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,100}$/));
@@ -24,7 +24,7 @@ export const catalogIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,100}$/));
 const nameEntries = { name: v.string(), names: localizedNamesSchema };
 const positionEntries = { lat: latSchema, lon: lonSchema };
 
-export const mountainSchema = v.object({
+const mountainSchema = v.object({
   id: catalogIdSchema,
   ...nameEntries,
   summitName: v.nullable(v.object(nameEntries)),
@@ -37,7 +37,7 @@ export const mountainSchema = v.object({
   trailCount: v.number(),
 });
 
-export const trailSummarySchema = v.object({
+const trailSummarySchema = v.object({
   id: catalogIdSchema,
   mountainId: catalogIdSchema,
   forestTrailId: v.nullable(catalogIdSchema),
@@ -54,7 +54,7 @@ export const trailSummarySchema = v.object({
   previewPolyline: polylineSchema,
 });
 
-export const trailSchema = v.object({ ...trailSummarySchema.entries, polyline: polylineSchema });
+const trailSchema = v.object({ ...trailSummarySchema.entries, polyline: polylineSchema });
 
 const poiSchema = v.object({
   id: catalogIdSchema,

@@ -4,8 +4,8 @@ import type { CatalogInfo } from './catalog';
 import { MOUNTAIN_TAGS, type Mountain, type MountainTag } from './mountain';
 import { estimateDurationMin, type TrailFigures } from './trail';
 
-export const MOUNTAIN_INDEX_FORMAT_VERSION = 1;
-export const ROW_SEPARATOR = '\n';
+const MOUNTAIN_INDEX_FORMAT_VERSION = 1;
+const ROW_SEPARATOR = '\n';
 export const NAME_SEPARATOR = '\t';
 
 const SUMMIT_SUPPORTED_FLAG = 1;

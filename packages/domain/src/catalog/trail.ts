@@ -10,13 +10,13 @@ const MAX_MODERATE_DURATION_MIN = 240;
 const MAX_MODERATE_GAIN_M = 700;
 
 export const TRAIL_SHAPES = ['oneWay', 'loop'] as const;
-export type TrailShape = (typeof TRAIL_SHAPES)[number];
+type TrailShape = (typeof TRAIL_SHAPES)[number];
 
 /** `routed` is computed on a path network, `relation` is an OSM route, `course` is published. */
 export const TRAIL_SOURCES = ['routed', 'relation', 'course'] as const;
 export type TrailSource = (typeof TRAIL_SOURCES)[number];
 
-export type TrailDifficulty = 'easy' | 'moderate' | 'hard';
+type TrailDifficulty = 'easy' | 'moderate' | 'hard';
 
 export interface TrailFigures {
   distanceM: number;

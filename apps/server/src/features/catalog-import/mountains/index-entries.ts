@@ -9,11 +9,23 @@ import type { MergedMountain } from './merge-peaks';
 
 const FAME_PER_TRAIL = 2;
 const MAX_TRAIL_FAME = 8;
+const DISTANCE_STEP_M = 100;
+const GAIN_STEP_M = 10;
 
 export type IndexedTrail = Pick<
   TrailSummary,
   'mountainId' | 'forestTrailId' | 'distanceM' | 'elevGainM'
 >;
+
+/** Filters need only coarse figures, which compress far better when rounded and sorted. */
+function listFilterFigures(trails: IndexedTrail[]): MountainIndexEntry['trails'] {
+  return trails
+    .map(({ distanceM, elevGainM }) => ({
+      distanceM: Math.round(distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
+      elevGainM: elevGainM === null ? null : Math.round(elevGainM / GAIN_STEP_M) * GAIN_STEP_M,
+    }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
 
 function createIndexEntry(
   { aliases, ...mountain }: MergedMountain,
@@ -29,7 +41,7 @@ function createIndexEntry(
       trailCount: trails.length,
     },
     aliases,
-    trails,
+    trails: listFilterFigures(trails),
   };
 }
 

@@ -20,7 +20,7 @@ export interface ImportedMapFeature extends MapFeature {
 }
 
 /** The records derived from one block of an extract. */
-export interface OsmBatch {
+interface OsmBatch {
   mapFeatures: ImportedMapFeature[];
   ways: WalkableWay[];
   landmarks: Landmark[];

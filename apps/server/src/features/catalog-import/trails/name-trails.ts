@@ -26,7 +26,7 @@ const VIA_KINDS: LandmarkKind[] = ['pass', 'temple', 'hut', 'trailhead', 'locali
 
 export type ImportedTrail = Omit<Trail, 'popularity'>;
 
-export interface NamingContext {
+interface NamingContext {
   mountain: MergedMountain;
   mountainGrid: SpatialGrid<MergedMountain>;
   landmarkGrid: SpatialGrid<Landmark>;
