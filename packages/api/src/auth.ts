@@ -1,10 +1,11 @@
 import * as v from 'valibot';
-import { languageSchema } from './common';
+import { createTextSchema, languageSchema, timeMsSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { userSchema, userSettingsSchema } from './users';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MIN = 10;
+export const MAX_DEVICE_NAME_LENGTH = 100;
 
 export const emailSchema = v.pipe(
   v.string(),
@@ -17,6 +18,8 @@ export const emailSchema = v.pipe(
 );
 
 const signInCodeSchema = v.pipe(v.string(), v.trim(), v.digits(), v.length(SIGN_IN_CODE_LENGTH));
+
+export const deviceNameSchema = createTextSchema(0, MAX_DEVICE_NAME_LENGTH);
 
 export const sessionSchema = v.object({ sessionToken: v.string(), user: userSchema });
 export type Session = v.InferOutput<typeof sessionSchema>;
@@ -37,7 +40,12 @@ export const verifySignInCodeEndpoint = defineEndpoint({
   path: '/api/auth/email-sessions',
   summary: 'Exchange a sign-in code for a session, creating the account on first use',
   isPublic: true,
-  body: v.object({ email: emailSchema, code: signInCodeSchema, ...userSettingsSchema.entries }),
+  body: v.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    deviceName: v.optional(deviceNameSchema),
+    ...userSettingsSchema.entries,
+  }),
   response: sessionSchema,
 });
 
@@ -45,4 +53,36 @@ export const signOutEndpoint = defineEndpoint({
   method: 'DELETE',
   path: '/api/auth/session',
   summary: 'Revoke the current session',
+});
+
+/** Earlier tokens of the session stay valid, so a lost response signs nobody out. */
+export const renewSessionEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/auth/session/renewals',
+  summary: 'Extend the current session and get a token with the new expiry',
+  response: v.object({ sessionToken: v.string() }),
+});
+
+const listedSessionSchema = v.object({
+  id: uuidSchema,
+  deviceName: v.string(),
+  /** The app renews its session once on each day that it is used. */
+  renewedAt: timeMsSchema,
+  isCurrent: v.boolean(),
+});
+
+export type ListedSession = v.InferOutput<typeof listedSessionSchema>;
+
+export const listSessionsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/api/auth/sessions',
+  summary: 'List the sessions of the signed-in user, the current one first',
+  response: v.object({ sessions: v.array(listedSessionSchema) }),
+});
+
+export const revokeSessionEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/api/auth/sessions/:sessionId',
+  summary: 'Revoke one session of the signed-in user',
+  params: v.object({ sessionId: uuidSchema }),
 });

@@ -63,3 +63,19 @@ export const updateProfileEndpoint = defineEndpoint({
   body: profileChangesSchema,
   response: userSchema,
 });
+
+export const deleteAccountEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/api/profile',
+  summary: 'Revoke all access to the account and queue the deletion of its data',
+});
+
+/** A phone that was refused a deletion as unauthorized learns here whether it already happened. */
+export const getAccountStatusEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/api/account-status',
+  summary: 'Report whether the account of a revoked session token has been deleted',
+  isPublic: true,
+  body: v.object({ sessionToken: v.string() }),
+  response: v.object({ isDeleted: v.boolean() }),
+});

@@ -9,8 +9,10 @@ import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import { deriveKey } from '../../signing';
 import type { AttemptLimit, AttemptLimiter } from '../attempts/attempt-limiter';
+import { withCurrentEntitlement } from '../users/entitlement';
 import { findOrInsertUser } from '../users/repository';
-import type { EmailSender } from './email-sender';
+import { buildDeletionEmail } from './deletion-email';
+import type { Email, EmailSender } from './email-sender';
 import type { SessionService } from './session-service';
 import * as repository from './sign-in-code-repository';
 import { buildSignInEmail } from './sign-in-email';
@@ -24,6 +26,11 @@ const CODE_LIMITS_PER_EMAIL: AttemptLimit[] = [
   { name: 'signInCodesPerDay', maxAttempts: 10, windowMs: DAY_MS },
 ];
 
+const BUILD_EMAIL_BY_PURPOSE = { signIn: buildSignInEmail, deletion: buildDeletionEmail };
+
+/** A code is accepted only for the purpose that its e-mail states. */
+type CodePurpose = keyof typeof BUILD_EMAIL_BY_PURPOSE;
+
 interface EmailSignInDependencies {
   config: Config;
   database: Database;
@@ -34,9 +41,13 @@ interface EmailSignInDependencies {
   sessions: SessionService;
 }
 
-interface CodeSubmission extends UserSettings {
+interface CodeSubmission {
   email: string;
   code: string;
+}
+
+interface SignInRequest extends CodeSubmission, UserSettings {
+  deviceName?: string;
 }
 
 export type EmailSignInService = ReturnType<typeof createEmailSignInService>;
@@ -55,27 +66,33 @@ export function createEmailSignInService(dependencies: EmailSignInDependencies) 
   };
 
   // The hash is keyed because an unkeyed hash of 6 digits is reversed by enumeration.
-  function hashCode(email: string, code: string): Buffer {
-    return createHmac('sha256', hashKey).update(`${email}:${code}`).digest();
+  function hashCode(purpose: CodePurpose, email: string, code: string): Buffer {
+    return createHmac('sha256', hashKey).update(`${purpose}:${email}:${code}`).digest();
   }
 
-  async function sendCode(email: string, code: string, language: Language): Promise<void> {
+  async function sendLimitedEmail(message: Email): Promise<void> {
+    const { to: email } = message;
     for (const limit of CODE_LIMITS_PER_EMAIL) await attemptLimiter.consumeAttempt(limit, email);
     try {
-      await emailSender.sendEmail(buildSignInEmail(email, code, language));
+      await emailSender.sendEmail(message);
     } catch (error) {
-      logger.error({ err: error }, 'sign-in e-mail failed');
+      logger.error({ err: error }, 'code e-mail failed');
       for (const limit of CODE_LIMITS_PER_EMAIL) await attemptLimiter.refundAttempt(limit, email);
-      throw new ApiError('unavailable', 'The SMTP server did not accept the sign-in e-mail');
+      throw new ApiError('unavailable', 'The SMTP server did not accept the code e-mail');
     }
   }
 
-  async function consumeCode(email: string, code: string): Promise<void> {
+  async function consumeCode(
+    purpose: CodePurpose,
+    { email, code }: CodeSubmission,
+    clientAddress: string,
+  ): Promise<void> {
+    await attemptLimiter.consumeAttempt(addressLimit, clientAddress);
     const attemptCount = await repository.incrementAttemptCount(database, email, clock.getTimeMs());
     if (attemptCount === undefined || attemptCount > MAX_ATTEMPTS_PER_CODE) {
       throw new ApiError('signInCodeExpired', 'The code is expired, used or out of attempts');
     }
-    if (!(await repository.deleteMatchingCode(database, email, hashCode(email, code)))) {
+    if (!(await repository.deleteMatchingCode(database, email, hashCode(purpose, email, code)))) {
       throw new ApiError('signInCodeInvalid', 'The code does not match');
     }
     // A used code is not abuse, so it does not delay signing in on another phone.
@@ -83,22 +100,30 @@ export function createEmailSignInService(dependencies: EmailSignInDependencies) 
   }
 
   return {
-    async requestCode(email: string, language: Language, clientAddress: string) {
+    consumeCode,
+
+    async requestCode(
+      purpose: CodePurpose,
+      { email, lang }: { email: string; lang: Language },
+      clientAddress: string,
+    ) {
       await attemptLimiter.consumeAttempt(addressLimit, clientAddress);
       const code = generateCode();
       // Sending first keeps the previous code valid when the SMTP server fails.
-      await sendCode(email, code, language);
+      await sendLimitedEmail(BUILD_EMAIL_BY_PURPOSE[purpose](email, code, lang));
       const expiresAt = clock.getTimeMs() + SIGN_IN_CODE_TTL_MIN * MINUTE_MS;
-      await repository.upsertCode(database, email, hashCode(email, code), expiresAt);
+      await repository.upsertCode(database, email, hashCode(purpose, email, code), expiresAt);
       return { resendAfterSec: RESEND_DELAY_SEC };
     },
 
-    async verifyCode(submission: CodeSubmission, clientAddress: string): Promise<Session> {
-      const { email, code, ...settings } = submission;
-      await attemptLimiter.consumeAttempt(addressLimit, clientAddress);
-      await consumeCode(email, code);
+    async signIn(request: SignInRequest, clientAddress: string): Promise<Session> {
+      const { email, code, deviceName, ...settings } = request;
+      await consumeCode('signIn', { email, code }, clientAddress);
       const user = await findOrInsertUser(database, email, settings, clock.getTimeMs());
-      return { sessionToken: await sessions.createSession(user.id), user };
+      return {
+        sessionToken: await sessions.createSession(user.id, deviceName),
+        user: withCurrentEntitlement(user, clock.getTimeMs()),
+      };
     },
 
     deleteExpiredCodes: () => repository.deleteExpiredCodes(database, clock.getTimeMs()),

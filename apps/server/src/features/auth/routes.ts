@@ -1,5 +1,8 @@
 import {
+  listSessionsEndpoint,
+  renewSessionEndpoint,
   requestSignInCodeEndpoint,
+  revokeSessionEndpoint,
   signOutEndpoint,
   verifySignInCodeEndpoint,
 } from '@hiking/api/auth';
@@ -14,12 +17,24 @@ export function registerAuthRoutes(
   sessions: SessionService,
 ): void {
   registerEndpoint(app, requestSignInCodeEndpoint, ({ body, clientAddress }) =>
-    emailSignIn.requestCode(body.email, body.lang, clientAddress),
+    emailSignIn.requestCode('signIn', body, clientAddress),
   );
 
   registerEndpoint(app, verifySignInCodeEndpoint, ({ body, clientAddress }) =>
-    emailSignIn.verifyCode(body, clientAddress),
+    emailSignIn.signIn(body, clientAddress),
   );
 
-  registerEndpoint(app, signOutEndpoint, ({ sessionId }) => sessions.revokeSession(sessionId));
+  registerEndpoint(app, signOutEndpoint, (identity) => sessions.revokeSession(identity));
+
+  registerEndpoint(app, renewSessionEndpoint, async (identity) => ({
+    sessionToken: await sessions.renewSession(identity),
+  }));
+
+  registerEndpoint(app, listSessionsEndpoint, async (identity) => ({
+    sessions: await sessions.listSessions(identity),
+  }));
+
+  registerEndpoint(app, revokeSessionEndpoint, ({ userId, params }) =>
+    sessions.revokeSession({ userId, sessionId: params.sessionId }),
+  );
 }

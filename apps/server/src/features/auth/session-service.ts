@@ -1,3 +1,5 @@
+import type { ListedSession } from '@hiking/api/auth';
+import { ApiError } from '@hiking/api/errors';
 import { DAY_MS, type Clock } from '@hiking/domain/time';
 import type { Config } from '../../config';
 import type { Database } from '../../database/database';
@@ -27,10 +29,11 @@ export function createSessionService({ config, database, clock }: SessionDepende
 
   return {
     /** Returns the session token. */
-    async createSession(userId: string): Promise<string> {
+    async createSession(userId: string, deviceName = ''): Promise<string> {
       const createdAt = clock.getTimeMs();
       const expiresAt = createdAt + SESSION_TTL_MS;
-      const sessionId = await repository.insertSession(database, { userId, createdAt, expiresAt });
+      const session = { userId, deviceName, createdAt, expiresAt };
+      const sessionId = await repository.insertSession(database, session);
       return signer.signToken({ sub: userId, sid: sessionId }, expiresAt);
     },
 
@@ -40,7 +43,31 @@ export function createSessionService({ config, database, clock }: SessionDepende
       return { userId: claims.sub, sessionId: claims.sid };
     },
 
-    revokeSession: (sessionId: string) => repository.deleteSession(database, sessionId),
+    /** Also accepts a revoked token, so the result must not grant access. */
+    readUserId: (sessionToken: string) => signer.verifyToken(sessionToken)?.sub ?? null,
+
+    /** Returns a token of the same session that is valid for another SESSION_TTL_MS. */
+    async renewSession({ userId, sessionId }: SessionIdentity): Promise<string> {
+      const expiresAt = clock.getTimeMs() + SESSION_TTL_MS;
+      await repository.setSessionExpiry(database, sessionId, expiresAt);
+      return signer.signToken({ sub: userId, sid: sessionId }, expiresAt);
+    },
+
+    async listSessions(identity: SessionIdentity): Promise<ListedSession[]> {
+      const rows = await repository.listSessions(database, identity, clock.getTimeMs());
+      return rows.map(({ id, deviceName, expiresAt }) => ({
+        id,
+        deviceName,
+        renewedAt: expiresAt - SESSION_TTL_MS,
+        isCurrent: id === identity.sessionId,
+      }));
+    },
+
+    async revokeSession(identity: SessionIdentity): Promise<void> {
+      if (!(await repository.deleteSession(database, identity))) {
+        throw new ApiError('notFound', `Session ${identity.sessionId} does not exist`);
+      }
+    },
 
     deleteExpiredSessions: () => repository.deleteExpiredSessions(database, clock.getTimeMs()),
   };

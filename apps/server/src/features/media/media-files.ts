@@ -7,8 +7,12 @@ export function createMediaFiles(storageDirectory: string) {
   // It is on the same volume as the media, so that a rename is atomic.
   const temporaryDirectory = join(storageDirectory, 'uploads');
 
+  function getUserDirectory(userId: string): string {
+    return join(storageDirectory, 'media', userId.slice(0, 2), userId);
+  }
+
   function getFilePath(userId: string, mediaId: string): string {
-    return join(storageDirectory, 'media', userId.slice(0, 2), userId, mediaId.toLowerCase());
+    return join(getUserDirectory(userId), mediaId.toLowerCase());
   }
 
   return {
@@ -37,6 +41,10 @@ export function createMediaFiles(storageDirectory: string) {
 
     deleteFile(userId: string, mediaId: string): Promise<void> {
       return rm(getFilePath(userId, mediaId), { force: true });
+    },
+
+    deleteUserFiles(userId: string): Promise<void> {
+      return rm(getUserDirectory(userId), { recursive: true, force: true });
     },
 
     async deleteTemporaryFiles(modifiedBeforeMs: number): Promise<void> {

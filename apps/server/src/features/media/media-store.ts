@@ -93,6 +93,9 @@ export function createMediaStore({ config, database, clock }: MediaStoreDependen
       await files.deleteFile(userId, mediaId);
     },
 
+    /** Removes every file of `userId`, whose rows are deleted with the user. */
+    deleteUserFiles: files.deleteUserFiles,
+
     /** Removes the temporary files that a killed process left. */
     deleteInterruptedUploads: () => files.deleteTemporaryFiles(clock.getTimeMs() - DAY_MS),
   };

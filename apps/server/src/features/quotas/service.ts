@@ -10,7 +10,7 @@ import {
 } from '@hiking/domain/quota';
 import { DAY_MS, MINUTE_MS, type Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
-import { getEntitlement } from '../users/entitlement';
+import { withCurrentEntitlement } from '../users/entitlement';
 import { getUser, lockUser } from '../users/repository';
 import * as repository from './repository';
 import type { QuotaUse } from './tables';
@@ -70,7 +70,7 @@ export class QuotaService {
 
   private async readStatus(database: Database, userId: string): Promise<QuotaStatus> {
     const nowMs = this.clock.getTimeMs();
-    const user = await getUser(database, userId);
+    const user = withCurrentEntitlement(await getUser(database, userId), nowMs);
     const counters = await repository.listCounters(database, userId);
 
     function getBalance(feature: PeriodicFeature): QuotaBalance {
@@ -82,7 +82,7 @@ export class QuotaService {
     }
 
     return {
-      entitlement: getEntitlement(user, nowMs),
+      entitlement: { isPremium: user.isPremium, premiumUntil: user.premiumUntil },
       balances: {
         plant: getBalance('plant'),
         preview3d: getBalance('preview3d'),

@@ -1,7 +1,7 @@
-import type { Entitlement } from '@hiking/api/users';
+import type { User } from '@hiking/api/users';
 import { isPremiumAt } from '@hiking/domain/quota';
 
-/** The stored `isPremium` is cleared by a periodic job, so requests derive it from the expiry. */
-export function getEntitlement({ premiumUntil }: Entitlement, nowMs: number): Entitlement {
-  return { isPremium: isPremiumAt(premiumUntil, nowMs), premiumUntil };
+/** The stored `isPremium` is cleared by an hourly job, so a request derives it from the expiry. */
+export function withCurrentEntitlement(user: User, nowMs: number): User {
+  return { ...user, isPremium: isPremiumAt(user.premiumUntil, nowMs) };
 }

@@ -51,3 +51,23 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
     .forNoKeyUpdate()
     .execute();
 }
+
+/** Returns false from the moment that the deletion of `userId` is requested. */
+export async function isActiveUser(database: Database, userId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function findUserId(database: Database, email: string): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.id;
+}

@@ -14,5 +14,6 @@ export interface UserTables {
     isRankingVisible: Generated<boolean>;
     arTriesUsed: Generated<number>;
     createdAt: number;
+    deletionRequestedAt: number | null;
   };
 }
