@@ -42,6 +42,7 @@ test('map filters and layers', async ({ hiker }) => {
 test('search', async ({ hiker }) => {
   const { page, t } = hiker;
   await hiker.tapButton(t('search:placeholder'));
+  await hiker.getText(t('search:suggestions')).waitFor();
   await captureScreen(hiker, 'explore-search-suggestions');
   await page.getByRole('textbox').fill(MOUNTAIN_NAME.slice(0, 7));
   await hiker.getText(t('search:trails')).first().waitFor();
@@ -71,6 +72,7 @@ test('forest trail', async ({ hiker }) => {
 test('mountain detail', async ({ hiker }) => {
   const { t } = hiker;
   await openMountain(hiker, MOUNTAIN_NAME);
+  await hiker.getButton(t('mountain:comparison.open')).waitFor();
   await captureScreen(hiker, 'explore-mountain-detail');
   await scrollToHeading(hiker, t('mountain:trails.title'));
   await captureScreen(hiker, 'explore-mountain-trails');

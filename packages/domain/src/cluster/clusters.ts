@@ -35,7 +35,8 @@ interface CellGroup<Item> {
 
 /**
  * Groups the items of a viewport. In order of importance, each cell joins the nearest cluster whose
- * marker box it would overlap, or else starts a cluster. `zoom` may be fractional.
+ * marker box it would overlap, or else starts a cluster. `zoom` may be fractional. The result is in
+ * descending order of importance.
  */
 export function computeClusters<Item extends LatLon>(
   quadtree: Quadtree<Item>,
