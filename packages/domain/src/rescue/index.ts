@@ -1,0 +1,3 @@
+export * from './compass';
+export * from './korea';
+export * from './national-point-number';
