@@ -30,7 +30,7 @@ export default defineConfig(({ mode }) => ({
     host: 'localhost',
     port: Number(process.env.PREVIEW_PORT ?? 5173),
     strictPort: true,
-    proxy: { '^/(api|dev)/': { target: apiUrl, ws: true } },
+    proxy: { '^/(api/|dev/|terms|privacy|delete-account)': { target: apiUrl, ws: true } },
   },
   build: {
     minify: false,

@@ -13,6 +13,7 @@ import { loadSources } from '../src/features/data-download/sources';
 import { startServer } from '../src/server';
 import { prepareCatalogDirectory, prepareSampleDirectory } from './catalog-directory';
 import { DEV_ENVIRONMENT } from './dev-environment';
+import { createFakeStoreGateway } from './fake-store-gateway';
 import { createDatabaseIfMissing } from './postgres-admin';
 import { startPreview } from './preview-process';
 import { createPushInbox } from './push-inbox';
@@ -51,6 +52,8 @@ runCommand(async () => {
   await importCatalogIfChanged(database, catalogDirectory);
 
   const dependencies = { config, database, ...createProductionAdapters(config) };
+  const fakeStoreGateway = createFakeStoreGateway();
+  dependencies.storeGateways = { apple: fakeStoreGateway, google: fakeStoreGateway };
   if (!options['live-weather']) {
     dependencies.weatherProvider = createSampleWeatherProvider(dependencies.clock);
   }

@@ -13,6 +13,18 @@ const directorySchema = v.pipe(
   v.transform((path) => resolve(path)),
 );
 const integerSchema = v.pipe(v.string(), v.digits('must be an integer'), v.toNumber());
+const secretSchema = v.pipe(
+  v.string(),
+  v.minLength(MIN_SECRET_KEY_LENGTH, `must have at least ${MIN_SECRET_KEY_LENGTH} characters`),
+);
+const fingerprintListSchema = v.pipe(
+  v.string(),
+  v.transform((text): string[] => text.toUpperCase().match(/[^\s,]+/g) ?? []),
+  v.everyItem(
+    (fingerprint) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(fingerprint),
+    'must be SHA-256 fingerprints (AB:CD:...), separated by commas',
+  ),
+);
 export const httpUrlSchema = createUrlSchema(/^https?:\/\//, 'must be an http(s):// URL');
 const databaseUrlSchema = createUrlSchema(/^postgres(ql)?:\/\//, 'must be a postgres:// URL');
 
@@ -42,10 +54,7 @@ const configSchema = v.object({
     ),
     'info',
   ),
-  secretKey: v.pipe(
-    v.string(),
-    v.minLength(MIN_SECRET_KEY_LENGTH, `must have at least ${MIN_SECRET_KEY_LENGTH} characters`),
-  ),
+  secretKey: secretSchema,
   smtpUrl: createUrlSchema(/^smtps?:\/\//, 'must be an smtp(s):// URL'),
   mailFrom: v.string(),
   metNorwayUrl: v.optional(
@@ -59,6 +68,21 @@ const configSchema = v.object({
   apnsTeamId: v.optional(v.string()),
   apnsTopic: v.optional(v.string()),
   apnsUrl: v.optional(httpUrlSchema, 'https://api.push.apple.com'),
+  operatorContact: v.optional(v.string()),
+  termsUrl: v.optional(httpUrlSchema),
+  privacyUrl: v.optional(httpUrlSchema),
+  androidCertificateFingerprints: v.optional(fingerprintListSchema, ''),
+  appleTeamId: v.optional(v.string()),
+  appleRootCertificateFile: v.optional(v.string()),
+  appStoreAppId: v.optional(integerSchema),
+  appStoreIssuerId: v.optional(v.string()),
+  appStoreKeyId: v.optional(v.string()),
+  appStoreKeyFile: v.optional(v.string()),
+  appStoreUrl: v.optional(httpUrlSchema, 'https://api.storekit.apple.com'),
+  appStoreSandboxUrl: v.optional(httpUrlSchema, 'https://api.storekit-sandbox.apple.com'),
+  googlePlayServiceAccountFile: v.optional(v.string()),
+  googlePlayNotificationSecret: v.optional(secretSchema),
+  googlePlayUrl: v.optional(httpUrlSchema, 'https://androidpublisher.googleapis.com'),
   maxRequestsPerMinute: v.optional(integerSchema, '1200'),
   maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
 });

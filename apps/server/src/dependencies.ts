@@ -2,6 +2,7 @@ import type { Clock } from '@hiking/domain/time';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { EmailSender } from './features/auth/email-sender';
+import type { StoreGateways } from './features/purchases/store-gateway';
 import type { PushSender } from './features/push/push-sender';
 import type { WeatherProvider } from './features/weather/weather-provider';
 import type { LogStream } from './http/logging';
@@ -11,6 +12,7 @@ export interface Adapters {
   clock: Clock;
   emailSender: EmailSender;
   pushSender: PushSender;
+  storeGateways: StoreGateways;
   weatherProvider: WeatherProvider;
   /** Defaults to standard output. */
   logStream?: LogStream;

@@ -13,14 +13,18 @@ export const deleteExpiredDataJob = defineJob({
 export function createJobHandlers(services: Services): JobHandler[] {
   return [
     createJobHandler(deleteExpiredDataJob, async () => {
+      await services.accountDeletion.resumeDeletions();
       await services.attemptLimiter.deleteExpiredCounters();
       await services.emailSignIn.deleteExpiredCodes();
       await services.sessions.deleteExpiredSessions();
+      await services.passkeys.deleteExpiredChallenges();
       await services.quotas.deleteExpiredUses();
       await services.weather.deleteExpiredForecasts();
       await services.mediaStore.deleteInterruptedUploads();
       await services.photos.deleteUnattachedPhotos();
     }),
+    services.accountDeletion.jobHandler,
+    ...services.memberships.jobHandlers,
     services.recordRecalculationHandler,
     services.photos.createFileDeletionHandler(),
     ...services.pushJobHandlers,

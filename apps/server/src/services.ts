@@ -1,10 +1,13 @@
 import type { Dependencies } from './dependencies';
+import { AccountDeletionService } from './features/account-deletion/service';
 import { createAttemptLimiter } from './features/attempts/attempt-limiter';
 import { createEmailSignInService } from './features/auth/email-sign-in-service';
 import { createSessionService } from './features/auth/session-service';
 import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
+import { PasskeyService } from './features/passkeys/service';
+import { MembershipService } from './features/purchases/service';
 import { QuotaService } from './features/quotas/service';
 import { MessageService } from './features/messages/service';
 import { ModerationService } from './features/moderation/service';
@@ -48,8 +51,14 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const elevationReader = createElevationReader(dependencies.database);
   const tiles = createTileService({ ...dependencies, elevationReader });
   const relief = createReliefService({ ...dependencies, elevationReader });
+  const accountDeletion = new AccountDeletionService({
+    ...dependencies,
+    mediaStore,
+    deletionHooks: [(userId) => messages.deleteUserMessages(userId)],
+  });
 
   return {
+    accountDeletion,
     attemptLimiter,
     elevationReader,
     emailSignIn,

@@ -1,5 +1,7 @@
 import type { Config } from '../config';
 import type { Adapters } from '../dependencies';
+import { createAppStoreGateway } from './app-store-gateway';
+import { createGooglePlayGateway } from './google-play-gateway';
 import { createMetNorwayWeatherProvider } from './met-norway-weather-provider';
 import { createPlatformPushSender } from './platform-push-sender';
 import { createSmtpEmailSender } from './smtp-email-sender';
@@ -11,6 +13,10 @@ export function createProductionAdapters(config: Config): Adapters {
     clock,
     emailSender: createSmtpEmailSender(config),
     pushSender: createPlatformPushSender(config, clock),
+    storeGateways: {
+      apple: createAppStoreGateway(config),
+      google: createGooglePlayGateway(config),
+    },
     weatherProvider: createMetNorwayWeatherProvider(config, clock),
   };
 }

@@ -5,7 +5,9 @@ import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { ModerationTables } from '../features/moderation/tables';
+import type { PasskeyTables } from '../features/passkeys/tables';
 import type { PhotoTables } from '../features/photos/tables';
+import type { PurchaseTables } from '../features/purchases/tables';
 import type { PushTables } from '../features/push/tables';
 import type { QuotaTables } from '../features/quotas/tables';
 import type { RecordTables } from '../features/records/tables';
@@ -21,6 +23,8 @@ export type Tables = AttemptTables &
   ModerationTables &
   PhotoTables &
   PushTables &
+  PasskeyTables &
+  PurchaseTables &
   QuotaTables &
   RecordTables &
   UserTables &

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@hiking/api/client';
+import { createFakeStoreGateway } from '../../dev/fake-store-gateway';
 import { createSampleWeatherProvider } from '../../dev/sample-weather-provider';
 import { buildApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
@@ -27,6 +28,7 @@ function createFakeAdapters() {
     clock,
     emailSender: new FakeEmailSender(),
     pushSender: new FakePushSender(),
+    storeGateways: { apple: createFakeStoreGateway() },
     weatherProvider: createSampleWeatherProvider(clock),
   };
 }

@@ -1,13 +1,17 @@
 import { getProfileEndpoint, updateProfileEndpoint } from '@hiking/api/users';
+import type { Clock } from '@hiking/domain/time';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../../database/database';
 import { registerEndpoint } from '../../http/register-endpoint';
+import { withCurrentEntitlement } from './entitlement';
 import { getUser, updateUser } from './repository';
 
-export function registerUserRoutes(app: FastifyInstance, database: Database): void {
-  registerEndpoint(app, getProfileEndpoint, ({ userId }) => getUser(database, userId));
+export function registerUserRoutes(app: FastifyInstance, database: Database, clock: Clock): void {
+  registerEndpoint(app, getProfileEndpoint, async ({ userId }) =>
+    withCurrentEntitlement(await getUser(database, userId), clock.getTimeMs()),
+  );
 
-  registerEndpoint(app, updateProfileEndpoint, ({ userId, body }) =>
-    updateUser(database, userId, body),
+  registerEndpoint(app, updateProfileEndpoint, async ({ userId, body }) =>
+    withCurrentEntitlement(await updateUser(database, userId, body), clock.getTimeMs()),
   );
 }
