@@ -3,6 +3,7 @@ import type { Dependencies } from './dependencies';
 import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
+import { registerCrewRoutes } from './features/crews/routes';
 import { registerElevationRoutes } from './features/elevation/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
@@ -18,6 +19,7 @@ import { registerPushRoutes } from './features/push/routes';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerRecordRoutes } from './features/records/routes';
 import { registerReliefRoutes } from './features/relief/routes';
+import { registerSharedRecordRoutes } from './features/shared-records/routes';
 import { registerTileRoutes } from './features/tiles/routes';
 import { registerUserRoutes } from './features/users/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
@@ -60,6 +62,8 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerPhotoRoutes(app, services.photos);
   registerPushRoutes(app, database, dependencies.pushSender);
   registerMessageRoutes(app, services.messages);
+  registerCrewRoutes(app, services.crews);
+  registerSharedRecordRoutes(app, services.sharedRecords);
   registerModerationRoutes(app, services.moderation);
   registerRecordRoutes(app, database, services.records);
 

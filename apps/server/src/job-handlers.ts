@@ -25,6 +25,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     }),
     services.accountDeletion.jobHandler,
     ...services.memberships.jobHandlers,
+    services.crews.idleCrewsHandler,
     services.recordRecalculationHandler,
     services.photos.createFileDeletionHandler(),
     ...services.pushJobHandlers,

@@ -3,6 +3,7 @@ import { AccountDeletionService } from './features/account-deletion/service';
 import { createAttemptLimiter } from './features/attempts/attempt-limiter';
 import { createEmailSignInService } from './features/auth/email-sign-in-service';
 import { createSessionService } from './features/auth/session-service';
+import { createCrewServices } from './features/crews/crew-services';
 import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
@@ -16,6 +17,7 @@ import { createPushJobHandlers } from './features/push/push-jobs';
 import { PostgresEventBus } from './features/realtime/postgres-event-bus';
 import { RealtimeHub } from './features/realtime/realtime-hub';
 import { createReliefService } from './features/relief/service';
+import { createSharedRecordService } from './features/shared-records/service';
 import { createTileService } from './features/tiles/service';
 import { createWeatherService } from './features/weather/service';
 import { createRecalculationHandler } from './features/records/recalculation-job';
@@ -45,6 +47,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     photos,
     realtime,
   });
+  const crews = createCrewServices({ ...dependencies, attemptLimiter, messages, realtime });
   // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
   const recordListeners = [updateTrailPopularity];
   const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
@@ -60,6 +63,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   return {
     accountDeletion,
     attemptLimiter,
+    crews,
     elevationReader,
     emailSignIn,
     mediaSigner,
@@ -74,6 +78,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     records,
     relief,
     sessions,
+    sharedRecords: createSharedRecordService({ ...dependencies, messages }),
     tiles,
     weather,
   };

@@ -13,6 +13,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   termsNotAccepted: 403,
   notFound: 404,
   conflict: 409,
+  alreadyInCrew: 409,
+  crewFull: 409,
   gone: 410,
   payloadTooLarge: 413,
   unsupportedMediaType: 415,

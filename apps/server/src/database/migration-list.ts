@@ -8,6 +8,7 @@ import * as elevation from './migrations/0006-elevation';
 import * as weather from './migrations/0007-weather';
 import * as push from './migrations/0008-push';
 import * as messages from './migrations/0009-messages';
+import * as crews from './migrations/0010-crews';
 import * as quotas from './migrations/0011-quotas';
 import * as purchases from './migrations/0012-purchases';
 import * as passkeys from './migrations/0013-passkeys';
@@ -24,6 +25,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007-weather': weather,
   '0008-push': push,
   '0009-messages': messages,
+  '0010-crews': crews,
   '0011-quotas': quotas,
   '0012-purchases': purchases,
   '0013-passkeys': passkeys,

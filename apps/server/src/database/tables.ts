@@ -1,6 +1,7 @@
 import type { AttemptTables } from '../features/attempts/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
+import type { CrewTables } from '../features/crews/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
@@ -11,12 +12,14 @@ import type { PurchaseTables } from '../features/purchases/tables';
 import type { PushTables } from '../features/push/tables';
 import type { QuotaTables } from '../features/quotas/tables';
 import type { RecordTables } from '../features/records/tables';
+import type { SharedRecordTables } from '../features/shared-records/tables';
 import type { UserTables } from '../features/users/tables';
 import type { WeatherTables } from '../features/weather/tables';
 
 export type Tables = AttemptTables &
   AuthTables &
   CatalogTables &
+  CrewTables &
   ElevationTables &
   MediaTables &
   MessageTables &
@@ -27,5 +30,6 @@ export type Tables = AttemptTables &
   PurchaseTables &
   QuotaTables &
   RecordTables &
+  SharedRecordTables &
   UserTables &
   WeatherTables;
