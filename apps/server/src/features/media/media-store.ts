@@ -8,6 +8,8 @@ import * as repository from './repository';
 import type { Media } from './tables';
 
 export const MAX_STORED_BYTES_PER_USER = 20 * 1024 ** 3;
+export const UNREFERENCED_MEDIA_TTL_MS = 30 * DAY_MS;
+const MAX_FILES_PER_SWEEP = 10_000;
 
 type Content = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
@@ -34,7 +36,10 @@ async function* checkByteCount(content: Content, expectedByteCount: number) {
   }
 }
 
-/** Stores each user's immutable files: a row in `media` and a file under STORAGE_DIRECTORY. */
+/**
+ * Stores each user's immutable files: a row in `media` and a file under STORAGE_DIRECTORY. To keep
+ * a file beyond UNREFERENCED_MEDIA_TTL_MS, refer to its row with a foreign key.
+ */
 export function createMediaStore({ config, database, clock }: MediaStoreDependencies) {
   const files = createMediaFiles(config.storageDirectory);
 
@@ -95,6 +100,16 @@ export function createMediaStore({ config, database, clock }: MediaStoreDependen
 
     /** Removes every file of `userId`, whose rows are deleted with the user. */
     deleteUserFiles: files.deleteUserFiles,
+
+    async deleteUnreferencedMedia(): Promise<void> {
+      const createdBeforeMs = clock.getTimeMs() - UNREFERENCED_MEDIA_TTL_MS;
+      const rows = await repository.deleteUnreferencedMedia(
+        database,
+        createdBeforeMs,
+        MAX_FILES_PER_SWEEP,
+      );
+      for (const { userId, id } of rows) await files.deleteFile(userId, id);
+    },
 
     /** Removes the temporary files that a killed process left. */
     deleteInterruptedUploads: () => files.deleteTemporaryFiles(clock.getTimeMs() - DAY_MS),
