@@ -21,6 +21,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
       await services.quotas.deleteExpiredUses();
       await services.weather.deleteExpiredForecasts();
       await services.mediaStore.deleteInterruptedUploads();
+      await services.mediaStore.deleteUnreferencedMedia();
       await services.photos.deleteUnattachedPhotos();
     }),
     services.accountDeletion.jobHandler,
