@@ -1,0 +1,59 @@
+import {
+  getMetersPerLonDegree,
+  METERS_PER_DEGREE,
+  offsetPosition,
+  wrapDegrees,
+  type LatLon,
+} from '../geo';
+import { projectOriginOntoSegment } from '../route/interpolation';
+
+/** Nothing this near the start or the end of a track appears in a shared image or video. */
+export const HIDDEN_END_RADIUS_M = 200;
+
+/** Three cuts on one circle reveal its center, so the center is not the end of the track itself. */
+const ZONE_OFFSET_M = 40;
+const ZONE_RADIUS_M = HIDDEN_END_RADIUS_M + ZONE_OFFSET_M;
+
+/** The direction comes from the last digits of `end`, which a viewer does not know. */
+function getZoneCenter(end: LatLon): LatLon {
+  const angleRad = (end.lat + end.lon) * 1e7;
+  return offsetPosition(
+    end,
+    ZONE_OFFSET_M * Math.sin(angleRad),
+    ZONE_OFFSET_M * Math.cos(angleRad),
+  );
+}
+
+function crossesZone(from: LatLon, to: LatLon, center: LatLon): boolean {
+  const metersPerLonDegree = getMetersPerLonDegree(center.lat);
+  const startX = wrapDegrees(from.lon - center.lon) * metersPerLonDegree;
+  const startY = (from.lat - center.lat) * METERS_PER_DEGREE;
+  const deltaX = wrapDegrees(to.lon - from.lon) * metersPerLonDegree;
+  const deltaY = (to.lat - from.lat) * METERS_PER_DEGREE;
+  const fraction = projectOriginOntoSegment(startX, startY, deltaX, deltaY);
+  return Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY) < ZONE_RADIUS_M;
+}
+
+/**
+ * Removes every step near the first or last position of `runs`, including later passes, and splits
+ * a run where steps are missing. `runs` must be the whole track. The result may be empty.
+ */
+export function hideTrackEnds<Run extends { positions: readonly LatLon[] }>(
+  runs: readonly Run[],
+): Run[] {
+  const allPositions = runs.flatMap((run) => run.positions);
+  const centers = [...allPositions.slice(0, 1), ...allPositions.slice(-1)].map(getZoneCenter);
+
+  return runs.flatMap((run) => {
+    const parts: LatLon[][] = [];
+    run.positions.forEach((position, index) => {
+      const previous = run.positions[index - 1];
+      if (previous && !centers.some((center) => crossesZone(previous, position, center))) {
+        parts.at(-1)!.push(position);
+      } else {
+        parts.push([position]);
+      }
+    });
+    return parts.filter((part) => part.length > 1).map((positions) => ({ ...run, positions }));
+  });
+}
