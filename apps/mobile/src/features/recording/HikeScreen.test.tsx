@@ -34,6 +34,16 @@ test('draws the track in the color of each speed', async () => {
   expect(colors).toEqual(expect.arrayContaining([speedSlow, speedMedium, speedFast]));
 });
 
+test('does not redraw the line during a rest', async () => {
+  const phone = await renderHikeInProgress();
+  await walkLegs(phone, [WALK, { durationSec: 900 }]);
+  const { polylines } = screen.getByTestId('map').props;
+
+  await walkLegs(phone, [{ durationSec: 120 }]);
+
+  expect(screen.getByTestId('map').props.polylines).toBe(polylines);
+});
+
 test('shows that the disk is full', async () => {
   const phone = await renderHikeInProgress();
   phone.isDiskFull = true;
@@ -55,10 +65,10 @@ test('keeps the figures and leads to the settings when location is revoked', asy
 
 test('does not repeat a dismissed pause prompt during the same stop', async () => {
   const phone = await renderHikeInProgress();
-  await walkLegs(phone, [{ durationSec: 1200 }], 300);
+  await walkLegs(phone, [{ durationSec: 1800 }], 300);
 
   await pressButton('Dismiss');
-  await walkLegs(phone, [{ durationSec: 1200 }], 300);
+  await walkLegs(phone, [{ durationSec: 1800 }], 300);
 
   expect(screen.queryByText('Taking a break?')).toBeNull();
 });

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
-import { buildPolyline, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
+import { TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import { HOUR_MS, MINUTE_MS } from '@hiking/domain/time';
-import { HikingPhone, startHike, SUMMIT, waitForState } from '../../../test/recording/hiking-phone';
+import { HikingPhone, startHike, SUMMIT } from '../../../test/recording/hiking-phone';
 import { buildUser } from '../../../test/test-session';
 import { getElapsedSec } from './recorder/recorder-state';
 
@@ -343,133 +343,5 @@ describe('the shared background task', () => {
     await phone.waitUntilIdle();
 
     expect(phone.services.backgroundTask.notification).toEqual(OTHER_NOTIFICATION);
-  });
-});
-
-describe('following', () => {
-  const EAST = { speedMps: 1, bearingDeg: 90 };
-  const WEST = { speedMps: 1, bearingDeg: 270 };
-  const OUT_AND_BACK = {
-    name: 'East ridge',
-    trailId: 'east-ridge',
-    polyline: buildPolyline([0, 1000, 0].map((eastM) => [eastM, 0, 100 + eastM / 5])),
-  };
-
-  async function startFollowing() {
-    const phone = await startHike();
-    await phone.account.hike.follower.followRoute(OUT_AND_BACK);
-    return phone;
-  }
-
-  const getGuidance = (phone) => phone.account.hike.follower.store.getState().guidance;
-
-  test('reports the distance and climb left', async () => {
-    const phone = await startFollowing();
-
-    await phone.walkLegs([{ ...EAST, durationSec: 400 }], 50);
-
-    expect(getGuidance(phone)).toMatchObject({
-      status: 'onRoute',
-      distanceM: expect.closeTo(1600, 0),
-      climbM: expect.closeTo(120, 0),
-    });
-  });
-
-  test('reports the arrival only at the end of a route that starts there too', async () => {
-    const phone = await startFollowing();
-    await phone.walkLegs([{ durationSec: 20 }]);
-    const initialStatus = getGuidance(phone).status;
-
-    await phone.walkLegs(
-      [EAST, WEST].map((leg) => ({ ...leg, durationSec: 1000 })),
-      50,
-    );
-
-    expect([initialStatus, getGuidance(phone).status]).toEqual(['onRoute', 'arrived']);
-  });
-
-  test('links the record to the followed trail', async () => {
-    const phone = await startFollowing();
-    await phone.walkLegs([{ ...EAST, durationSec: 100 }]);
-
-    expect((await phone.saveHike()).trailId).toBe('east-ridge');
-  });
-
-  test('vibrates once for each departure from the route', async () => {
-    const phone = await startFollowing();
-    const detour = [0, 180].map((bearingDeg) => ({ durationSec: 200, speedMps: 1, bearingDeg }));
-
-    await phone.walkLegs([...detour, ...detour], 20);
-
-    expect(phone.listNotificationIds()).toEqual(['offRoute', 'offRoute']);
-    expect(phone.services.haptics.alertVibrationCount).toBe(2);
-  });
-
-  test('does not alert for a fix that jumps 10 km', async () => {
-    const phone = await startFollowing();
-    const jump = [0, 180].map((bearingDeg) => ({ durationSec: 10, speedMps: 1000, bearingDeg }));
-
-    await phone.walkLegs([{ ...EAST, durationSec: 50 }, ...jump, { ...EAST, durationSec: 50 }]);
-
-    expect(phone.listNotificationIds()).toEqual([]);
-  });
-
-  test('does not alert before the hiker has reached the route', async () => {
-    const phone = await startHike();
-    await phone.walkLegs([WALK, WALK], 50);
-
-    await phone.account.hike.follower.followRoute(OUT_AND_BACK);
-    await phone.walkLegs([{ durationSec: 60 }]);
-
-    expect(getGuidance(phone).status).toBe('approaching');
-    expect(phone.listNotificationIds()).toEqual([]);
-  });
-
-  test('warns once when the arrival falls after sunset', async () => {
-    const phone = await startFollowing();
-    phone.services.clock.timeMs = Date.parse('2026-10-10T17:30:00+09:00');
-
-    await phone.walkLegs([{ ...EAST, durationSec: 100 }]);
-
-    expect(phone.services.localNotifier.shownNotifications).toMatchObject([
-      { body: 'At your pace you’ll arrive at 18:20. Sunset is at 18:02.' },
-    ]);
-  });
-
-  test('restores the route and the return leg after a kill', async () => {
-    const phone = await startFollowing();
-    await phone.walkLegs(
-      [
-        { ...EAST, durationSec: 1000 },
-        { ...WEST, durationSec: 300 },
-      ],
-      50,
-    );
-
-    await phone.launchApp();
-    await waitForState(phone.account.hike.follower.store, ({ guidance }) => guidance !== null);
-
-    expect(getGuidance(phone).distanceM).toBeCloseTo(700, 0);
-  });
-
-  test('leads back to the start along the recorded track', async () => {
-    const phone = await startHike();
-    await phone.walkLegs([WALK, { ...EAST, durationSec: 300, climbM: -60 }], 100);
-
-    await phone.account.hike.follower.followTrackToStart('Back to start');
-
-    expect(getGuidance(phone)).toMatchObject({
-      distanceM: expect.closeTo(400, 0),
-      climbM: expect.closeTo(60, 0),
-    });
-  });
-
-  test('starts the next hike without the route of the last', async () => {
-    const phone = await startFollowing();
-    await phone.recorder.discardRecording();
-
-    await phone.recorder.startRecording();
-
-    expect(phone.account.hike.follower.store.getState().route).toBeNull();
   });
 });

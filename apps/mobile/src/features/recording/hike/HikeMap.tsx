@@ -25,11 +25,16 @@ export function HikeMap({ camera, position }: { camera: HikeCamera; position: La
   const { track } = useRecorderState();
   const { route } = useFollowerState();
   const routePositions = useMemo(() => route?.polyline.map(toLatLon) ?? [], [route]);
-  const routePolylines = artwork.createRoutePolylines('route', [
-    { style: 'planned', positions: routePositions },
-  ]);
   const finalPolylines = useRunPolylines('final', track.finalRuns);
   const pendingPolylines = useRunPolylines('pending', track.pendingRuns);
+  const polylines = useMemo(
+    () => [
+      ...artwork.createRoutePolylines('route', [{ style: 'planned', positions: routePositions }]),
+      ...finalPolylines,
+      ...pendingPolylines,
+    ],
+    [artwork, finalPolylines, pendingPolylines, routePositions],
+  );
   const summitMarkers = useSummitMarkers(camera.viewport, track.summitIds);
 
   const startPosition = track.startPosition ?? routePositions[0];
@@ -41,11 +46,7 @@ export function HikeMap({ camera, position }: { camera: HikeCamera; position: La
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={camera.onLayout}>
-      <TopoMap
-        {...camera.mapProps}
-        polylines={[...routePolylines, ...finalPolylines, ...pendingPolylines]}
-        markers={markers}
-      />
+      <TopoMap {...camera.mapProps} polylines={polylines} markers={markers} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { LatLon } from '@hiking/domain/geo';
+import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { SUMMIT_RADIUS_M, SummitDetector } from '@hiking/domain/summit';
 import {
   analyzeTrack,
@@ -13,6 +13,9 @@ import {
   type TrackStats,
 } from '@hiking/domain/track';
 import type { Catalog } from '../../catalog/catalog';
+
+/** A smaller change to the end of the line is not redrawn, so the map is idle during a rest. */
+const MIN_REDRAW_DISTANCE_M = 2;
 
 export interface TrackSnapshot {
   /** Equal to the figures that saving the hike now would give. */
@@ -45,7 +48,10 @@ export class LiveTrack {
   private readonly summitDetector: SummitDetector;
   private readonly runBuilder = new SpeedRunBuilder();
   private stopDetector = new StopDetector();
-  private finalRuns: readonly SpeedRun[] | null = null;
+  private finalRuns: readonly SpeedRun[] = [];
+  private drawnVertexCount = 0;
+  private pendingRuns: readonly SpeedRun[] = [];
+  private drawnEnd: LatLon | null = null;
   private summitIds: readonly string[] = [];
   private isLongStop = false;
 
@@ -57,13 +63,8 @@ export class LiveTrack {
   }
 
   addPoints(points: readonly TrackPoint[]): void {
-    const previousVertexCount = this.analyzer.path.length;
     const finalPoints = points.flatMap((point) => this.analyzer.addPoint(point));
     for (const point of finalPoints) this.addFinalPoint(point);
-    for (const vertex of this.analyzer.path.slice(previousVertexCount)) {
-      this.runBuilder.addPoint(vertex);
-      this.finalRuns = null;
-    }
   }
 
   /** Forgets the current stop, so that the time of a pause does not count towards it. */
@@ -73,14 +74,13 @@ export class LiveTrack {
   }
 
   computeSnapshot(): TrackSnapshot {
-    const { path } = this.analyzer;
     const { stats, pendingPath, lastAcceptedPoint } = this.analyzer.computePreview();
-    this.finalRuns ??= this.runBuilder.getRuns();
+    this.updateRuns(pendingPath);
     return {
       stats,
       finalRuns: this.finalRuns,
-      pendingRuns: buildSpeedRuns([...path.slice(-1), ...pendingPath]),
-      startPosition: path[0] ?? pendingPath[0] ?? null,
+      pendingRuns: this.pendingRuns,
+      startPosition: this.analyzer.path[0] ?? pendingPath[0] ?? null,
       lastAcceptedPoint,
       altM: pendingPath.findLast((vertex) => vertex.altM !== null)?.altM ?? null,
       summitIds: this.summitIds,
@@ -90,6 +90,22 @@ export class LiveTrack {
 
   computePath(): PathPoint[] {
     return [...this.analyzer.path, ...this.analyzer.computePreview().pendingPath];
+  }
+
+  private updateRuns(pendingPath: readonly PathPoint[]): void {
+    const { path } = this.analyzer;
+    if (path.length > this.drawnVertexCount) {
+      for (const vertex of path.slice(this.drawnVertexCount)) this.runBuilder.addPoint(vertex);
+      this.finalRuns = this.runBuilder.getRuns();
+      this.drawnVertexCount = path.length;
+      this.drawnEnd = null;
+    }
+
+    const end = pendingPath.at(-1) ?? null;
+    if (end && this.drawnEnd && computeDistanceM(this.drawnEnd, end) < MIN_REDRAW_DISTANCE_M)
+      return;
+    this.pendingRuns = buildSpeedRuns([...path.slice(-1), ...pendingPath]);
+    this.drawnEnd = end;
   }
 
   private addFinalPoint(point: FlaggedTrackPoint): void {
