@@ -7,7 +7,7 @@ import { latSchema, lonSchema, urlNumberSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 export const MAX_RELIEF_POSITION_COUNT = 4000;
-const MAX_GRID_SPAN_DEG = 4;
+export const MAX_GRID_SPAN_DEG = 4;
 
 const RELIEF_SIZES = ['card', 'hero'] as const;
 export type ReliefSize = (typeof RELIEF_SIZES)[number];

@@ -2,4 +2,5 @@ export * from './elevation-grid';
 export * from './encoding';
 export * from './filters';
 export * from './hgt';
+export * from './merge-grids';
 export * from './resampling';

@@ -130,6 +130,11 @@ export class CatalogStorage {
       trails: summaries,
       pois,
     });
+    // Reads prefer cached responses, which are now older than the pinned copies.
+    await this.fileSystem.removePath(`${this.cacheDirectory}/mountains/${mountain.id}.json`);
+    for (const { id } of trails) {
+      await this.fileSystem.removePath(`${this.cacheDirectory}/trails/${id}.json`);
+    }
   }
 
   unpinContent(mountainId: string): Promise<void> {

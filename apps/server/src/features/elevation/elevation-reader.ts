@@ -7,7 +7,7 @@ import {
 } from '@hiking/domain/geo';
 import {
   copyGridOverlap,
-  createGrid,
+  createAlignedGrid,
   sampleElevation,
   type ElevationGrid,
 } from '@hiking/terrain/grid';
@@ -26,20 +26,6 @@ export interface ElevationReader {
    * when there is no data. Its samples lie on a global lattice, so overlapping grids agree.
    */
   loadGrid(bounds: Bounds, minSpacingM: number): Promise<ElevationGrid | null>;
-}
-
-function createAlignedGrid(bounds: Bounds, resolution: number): ElevationGrid {
-  const westIndex = Math.floor(bounds.west * resolution);
-  const southIndex = Math.floor(bounds.south * resolution);
-  const eastIndex = Math.floor(bounds.east * resolution) + 1;
-  const northIndex = Math.floor(bounds.north * resolution) + 1;
-  const alignedBounds = {
-    west: westIndex / resolution,
-    south: southIndex / resolution,
-    east: eastIndex / resolution,
-    north: northIndex / resolution,
-  };
-  return createGrid(alignedBounds, eastIndex - westIndex + 1, northIndex - southIndex + 1);
 }
 
 function selectResolution(cells: ElevationCell[], minSpacingM: number): number {

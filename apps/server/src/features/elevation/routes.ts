@@ -1,13 +1,10 @@
 import { getElevationGridEndpoint } from '@hiking/api/terrain';
 import { METERS_PER_DEGREE } from '@hiking/domain/geo';
-import { encodeGrid } from '@hiking/terrain/grid';
+import { encodeGrid, MAX_GRID_INTERVAL_COUNT } from '@hiking/terrain/grid';
 import type { FastifyInstance } from 'fastify';
 import { registerRawEndpoint } from '../../http/register-endpoint';
 import type { ElevationReader } from './elevation-reader';
 import { sendPublicBytes } from './send-public-bytes';
-
-/** Alignment to the stored lattice adds up to three samples, for at most 512 a side. */
-const MAX_GRID_INTERVAL_COUNT = 509;
 
 export function registerElevationRoutes(app: FastifyInstance, reader: ElevationReader): void {
   registerRawEndpoint(app, getElevationGridEndpoint, async ({ query: bounds }, reply) => {
