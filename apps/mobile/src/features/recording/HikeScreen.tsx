@@ -31,8 +31,9 @@ export function HikeScreen() {
   }
   if (!isGranted && recordId === null) {
     return (
-      <Screen {...screenProps} footer={<StartRecordingButton />}>
+      <Screen {...screenProps}>
         <LocationExplainer />
+        <StartRecordingButton />
       </Screen>
     );
   }

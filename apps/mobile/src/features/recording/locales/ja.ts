@@ -34,7 +34,7 @@ export const ja: Translation<typeof en> = {
     off: 'GPS オフ',
   },
   daylight: { remaining: '日没まで{{duration}}', sunrise: '日の出 {{time}}', dark: '日没後' },
-  summit: { title: '登頂しました', top100: '韓国百名山 {{number}}座' },
+  summit: { title: '登頂しました', top100: '韓国100名山 {{number}}座' },
   notification: { recording: '山行を記録中', paused: '記録を一時停止中' },
   alerts: {
     longStop: {
@@ -54,7 +54,7 @@ export const ja: Translation<typeof en> = {
       message: 'アプリを終了せずに空き容量を増やしてください。空きができ次第、軌跡を保存します。',
     },
     lowBattery: {
-      title: 'バッテリー残量が少なくなりました',
+      title: '電池残量わずか',
       message: '省電力モードでは測位の回数を減らして記録を続けます。',
     },
   },
