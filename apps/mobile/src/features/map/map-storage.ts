@@ -4,9 +4,9 @@ import type { Season } from '@hiking/terrain/season';
 import type { Tile, TileTheme } from '@hiking/terrain/tiles';
 import type { Services } from '../../platform/services';
 
-// Every path at which a tile or a relief image is stored.
+// Every path at which a tile, a relief image or a saved mountain is stored.
 
-type StorageServices = Pick<Services, 'fileSystem' | 'serverUrl'>;
+export type StorageServices = Pick<Services, 'fileSystem' | 'serverUrl'>;
 
 /** A public file on the server, and the path of its copy on the phone. */
 export interface MapFile {
@@ -31,11 +31,24 @@ export function getTileUrlTemplate({ serverUrl }: StorageServices, theme: TileTh
   return serverUrl + decodeURI(buildPath(getTileEndpoint.path, placeholders));
 }
 
+export function getTilePath(services: StorageServices, theme: TileTheme, tile: Tile): string {
+  return `${getTileDirectory(services, theme)}/${tile.z}/${tile.x}/${tile.y}`;
+}
+
 export function getTileFile(services: StorageServices, theme: TileTheme, tile: Tile): MapFile {
   return {
     url: services.serverUrl + buildPath(getTileEndpoint.path, { theme, ...tile }),
-    path: `${getTileDirectory(services, theme)}/${tile.z}/${tile.x}/${tile.y}`,
+    path: getTilePath(services, theme, tile),
   };
+}
+
+/** Holds the manifests and elevation grids of saved mountains, in a subdirectory per mountain id. */
+export function getSavedMapDirectory(services: StorageServices): string {
+  return `${getMapDirectory(services)}/saved`;
+}
+
+export function getMountainReliefDirectory(services: StorageServices, mountainId: string): string {
+  return `${getMapDirectory(services)}/relief/${mountainId}`;
 }
 
 export function getMountainReliefFile(
@@ -45,7 +58,7 @@ export function getMountainReliefFile(
 ): MapFile {
   return {
     url: services.serverUrl + buildPath(getMountainReliefEndpoint.path, { mountainId }, query),
-    path: `${getMapDirectory(services)}/relief/${mountainId}/${query.size}-${query.season}.jpg`,
+    path: `${getMountainReliefDirectory(services, mountainId)}/${query.size}-${query.season}.jpg`,
   };
 }
 
@@ -54,10 +67,29 @@ export function getRouteReliefDirectory({ fileSystem }: StorageServices, userId:
   return `${fileSystem.cacheDirectory}/route-relief/${userId}`;
 }
 
+/** The directories that browsing fills. Some of their files also belong to saved mountains. */
+export function listImageDirectories(services: StorageServices): string[] {
+  return [
+    `${getMapDirectory(services)}/tiles`,
+    `${getMapDirectory(services)}/relief`,
+    `${services.fileSystem.cacheDirectory}/route-relief`,
+  ];
+}
+
 /** Downloads `file` unless it is already on the phone. */
 export async function ensureMapFile(services: StorageServices, file: MapFile): Promise<void> {
   const { fileSystem } = services;
   if (await fileSystem.exists(file.path)) return;
   await fileSystem.createNoBackupDirectory(getMapDirectory(services));
   await fileSystem.downloadFile(file.url, file.path);
+}
+
+/** An interrupted write leaves no partial file at `path`. */
+export async function replaceFile(
+  { fileSystem }: StorageServices,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await fileSystem.writeBytes(`${path}.partial`, bytes);
+  await fileSystem.moveFile(`${path}.partial`, path);
 }

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../platform/services-context';
 import { ensureMapFile, type MapFile } from './map-storage';
 
+export const STORED_IMAGE_QUERY_KEY = ['storedImage'];
+
 /**
  * Returns the URI of the image at `path`, or null while there is none. `createFile` runs when the
  * file is missing and, after a failure, again on reconnection. It may decline to create the file.
@@ -9,7 +11,7 @@ import { ensureMapFile, type MapFile } from './map-storage';
 export function useStoredImage(path: string, createFile: () => Promise<void>): string | null {
   const { fileSystem } = useServices();
   const { data: uri } = useQuery({
-    queryKey: ['storedImage', path],
+    queryKey: [...STORED_IMAGE_QUERY_KEY, path],
     async queryFn() {
       if (!(await fileSystem.exists(path))) await createFile();
       return (await fileSystem.exists(path)) ? fileSystem.getFileUri(path) : null;

@@ -10,6 +10,7 @@ import { getMountainReliefFile } from '../map/map-storage';
 import { RouteOutline } from '../map/static-map/RouteOutline';
 import { useMeasuredSize } from '../map/use-measured-size';
 import { useMapFileImage } from '../map/use-stored-image';
+import { useOfflineRelief } from './use-offline-relief';
 import { useRouteRelief } from './use-route-relief';
 
 /** Clears the status bar, the floating buttons and the sheet of a HeroScreen. */
@@ -50,10 +51,12 @@ export function MountainReliefImage(props: MountainReliefImageProps) {
     getMountainReliefFile(services, mountain.id, { size: 'card', season }),
   );
   const uri = useMapFileImage(getMountainReliefFile(services, mountain.id, { size, season }));
+  const offlineUri = useOfflineRelief(mountain.id, size);
 
   return (
     <View style={[styles.frame, style]}>
       <RidgeIllustration seed={mountain.id} season={season} />
+      {uri === null && offlineUri !== null && <FadingImage uri={offlineUri} />}
       {size === 'hero' && cardUri !== null && <FadingImage uri={cardUri} />}
       {uri !== null && <FadingImage uri={uri} />}
       {children}

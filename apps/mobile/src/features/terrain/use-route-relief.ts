@@ -4,7 +4,7 @@ import type { Season } from '@hiking/terrain/season';
 import { toByteArray } from 'base64-js';
 import { useServices } from '../../platform/services-context';
 import { useAccountRuntime } from '../../runtime/runtime-context';
-import { getRouteReliefDirectory } from '../map/map-storage';
+import { getRouteReliefDirectory, replaceFile } from '../map/map-storage';
 import { useStoredImage } from '../map/use-stored-image';
 
 /** Covers the server's queue and about 250 kB on a weak signal. */
@@ -32,7 +32,6 @@ export function useRouteRelief(
       { timeoutMs: REQUEST_TIMEOUT_MS },
     );
     if (jpegBase64 === null) return;
-    await services.fileSystem.writeBytes(`${path}.partial`, toByteArray(jpegBase64));
-    await services.fileSystem.moveFile(`${path}.partial`, path);
+    await replaceFile(services, path, toByteArray(jpegBase64));
   });
 }

@@ -1,0 +1,77 @@
+export const en = {
+  title: 'Offline maps',
+  progress: 'Download progress',
+  storageFailure: 'This phone’s storage couldn’t be changed. Free up some space and try again.',
+  button: {
+    save: 'Save for offline',
+    saved: 'Saved for offline',
+    unfinished: 'Download not finished',
+  },
+  sheet: {
+    title: 'Offline map',
+    introduction: 'Keep this mountain on your phone and find your way with no signal. It’s free.',
+    noTerrain:
+      'There is no terrain data for this area yet, so the offline map will have no contours and may be blank.',
+  },
+  items: {
+    map: 'Topographic map, light and dark',
+    trails_one: '1 trail',
+    trails_other: 'All {{count}} trails',
+    points_one: '1 nearby point',
+    points_other: '{{count}} nearby points',
+    terrain: 'Terrain for 3D previews',
+    forecast: 'The latest forecast, where available',
+  },
+  actions: {
+    download: 'Download',
+    downloadWithSize: 'Download · about {{size}}',
+    pause: 'Pause',
+    resume: 'Resume',
+    cancelDownload: 'Cancel download',
+    cancelUpdate: 'Cancel update',
+    update: 'Update',
+    delete: 'Delete map',
+  },
+  phases: {
+    saved: 'Ready offline',
+    downloading: 'Downloading',
+    updating: 'Updating',
+    queued: 'Waiting to start',
+    paused: 'Paused',
+    noConnection: 'Waiting for signal',
+    storageFull: 'Not enough space',
+    failed: 'Download failed',
+  },
+  hints: {
+    notUsable: 'This map isn’t ready for offline use yet.',
+    previousMapUsable: 'Your saved map still works in the meantime.',
+    downloading: '{{size}} so far. Keep the app open until it finishes.',
+    queued: 'It starts when the current download finishes.',
+    paused: 'It will continue from where it stopped.',
+    noConnection: 'It continues by itself when the connection is back.',
+    storageFull:
+      'It needs about {{requiredSize}} free, including room to record a hike. Clear the cache or delete another map.',
+    failed: 'Try again. What’s already downloaded is kept.',
+  },
+  deletion: {
+    title: 'Delete the map of {{name}}?',
+    message: 'You’ll need a signal to see it again. Your records aren’t affected.',
+  },
+  empty: {
+    title: 'Take the map where there’s no signal',
+    message: 'Open a mountain and tap the download button before you leave.',
+    action: 'Find a mountain',
+  },
+  list: { title: 'Mountains', add: 'Add', manage: 'Manage {{name}}' },
+  storage: { saved: 'Your maps', cache: 'Cache', free: 'Free space' },
+  cache: {
+    title: 'Recently viewed',
+    description:
+      'Areas you’ve browsed are kept for a while, and the oldest are removed automatically.',
+    clear: 'Clear cache',
+    confirmTitle: 'Clear the cache?',
+    confirmMessage: 'Saved mountains stay. Other areas will need a signal again.',
+    confirm: 'Clear',
+    cleared: 'Cache cleared',
+  },
+};

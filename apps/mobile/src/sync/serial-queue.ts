@@ -1,0 +1,10 @@
+/** Returns a function that runs tasks one at a time, in the order of the calls. */
+export function createSerialQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+}
