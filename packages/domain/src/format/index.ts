@@ -1,0 +1,19 @@
+import type { Language, UnitSystem } from '../locale';
+import { createDateFormatter } from './date-formatter';
+import { createDurationFormatter } from './duration-formatter';
+import { createQuantityFormatter } from './quantity-formatter';
+
+export * from './units';
+
+/** Converts SI values and Unix milliseconds to text in one language and unit system. */
+export function createFormatter({ language, units }: { language: Language; units: UnitSystem }) {
+  return {
+    language,
+    units,
+    ...createQuantityFormatter(language, units),
+    ...createDurationFormatter(language),
+    ...createDateFormatter(language, units),
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
