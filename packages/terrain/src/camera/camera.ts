@@ -20,7 +20,7 @@ export interface Camera extends ScenePoint {
   horizonFraction: number;
 }
 
-/** A camera, and its distance from the subject at the scene's origin. */
+/** A camera, and its distance from its subject. */
 export interface View {
   camera: Camera;
   distanceM: number;
@@ -39,11 +39,13 @@ export interface ImagePoint {
 }
 
 export function getHeadingVector(headingDeg: number): { east: number; north: number } {
+  'worklet';
   const headingRad = headingDeg * RADIANS_PER_DEGREE;
   return { east: Math.sin(headingRad), north: Math.cos(headingRad) };
 }
 
 export function projectPoint(point: ScenePoint, camera: Camera, size: ImageSize): ImagePoint {
+  'worklet';
   const forward = getHeadingVector(camera.headingDeg);
   const eastM = point.eastM - camera.eastM;
   const northM = point.northM - camera.northM;
@@ -56,6 +58,14 @@ export function projectPoint(point: ScenePoint, camera: Camera, size: ImageSize)
     y: camera.horizonFraction * size.height + downM * pixelsPerMeter,
     depthM,
   };
+}
+
+/** Returns the depth at which the ground merges into the sky, just inside the scene's edge. */
+export function getFarDepthM(camera: Camera, sceneRadiusM: number): number {
+  'worklet';
+  const forward = getHeadingVector(camera.headingDeg);
+  const originDepthM = -(camera.eastM * forward.east + camera.northM * forward.north);
+  return 0.88 * (sceneRadiusM + originDepthM);
 }
 
 /** Returns the lowest elevation above `viewpoint` from which no ground hides `target`. */

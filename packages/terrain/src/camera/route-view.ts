@@ -1,3 +1,4 @@
+import { getMidrange } from '../math/series';
 import {
   computeMinSightElevationM,
   getHeadingVector,
@@ -19,10 +20,6 @@ const FRAMING_POINT_COUNT = 120;
 
 /** The part of the image, in fractions of its size, that buttons and the sheet leave clear. */
 const ROUTE_FRAME = { halfWidth: 0.4, centerY: 0.59, height: 0.46 };
-
-function getMidrange(values: number[]): number {
-  return (Math.min(...values) + Math.max(...values)) / 2;
-}
 
 /** Moves back from the route until it fits in ROUTE_FRAME. */
 function fitView(

@@ -1,2 +1,3 @@
 export * from './interpolation';
 export * from './noise';
+export * from './series';

@@ -1,9 +1,11 @@
 export function clamp(value: number, min: number, max: number): number {
+  'worklet';
   if (value < min) return min;
   return value > max ? max : value;
 }
 
 export function lerp(from: number, to: number, fraction: number): number {
+  'worklet';
   return from + (to - from) * fraction;
 }
 

@@ -1,4 +1,4 @@
-import { getHeadingVector, VERTICAL_EXAGGERATION, type Camera } from '../camera';
+import { getFarDepthM, getHeadingVector, VERTICAL_EXAGGERATION, type Camera } from '../camera';
 import { sampleHeightmap } from '../grid/elevation-grid';
 import { clamp, smoothstep } from '../math/interpolation';
 import { findLayer, type Scene } from '../scene';
@@ -51,9 +51,7 @@ function listRaySteps(
   options: RenderOptions,
 ): RayStep[] {
   const { nearDepthM, hazeDepthM, stepCount } = options;
-  const forward = getHeadingVector(camera.headingDeg);
-  const originDepthM = -(camera.eastM * forward.east + camera.northM * forward.north);
-  const farDepthM = 0.88 * (scene.layers.at(-1)!.radiusM + originDepthM);
+  const farDepthM = getFarDepthM(camera, scene.layers.at(-1)!.radiusM);
 
   return Array.from({ length: stepCount }, (_, index) => {
     const depthM = nearDepthM * (farDepthM / nearDepthM) ** (index / (stepCount - 1));

@@ -1,1 +1,3 @@
+export * from './atlas';
 export * from './scene';
+export type { Texture, TextureSize } from './texture';

@@ -6,7 +6,7 @@ import { createLightDirection } from '../shading/light';
 import { estimateTreeLineM } from '../shading/tree-line';
 import { carveGullies } from './gullies';
 import { SEASON_STYLES } from './season-styles';
-import { createSkyTexture } from './sky';
+import { createSkyTexture, DETAILED_SKY_SIZE } from './sky';
 import { shadeLayer, type SurfaceOptions } from './surface';
 import {
   blendLayerBorder,
@@ -15,7 +15,7 @@ import {
   toLayerRow,
   type TerrainLayer,
 } from './terrain-layer';
-import type { Texture } from './texture';
+import type { Texture, TextureSize } from './texture';
 
 const MIN_HEIGHT_M = 400;
 
@@ -33,17 +33,23 @@ export interface SceneSource {
   sunAzimuthDeg: number;
   /** At least one, in ascending order of `radiusM`. */
   layers: LayerSource[];
+  /** Defaults to DETAILED_SKY_SIZE. */
+  skySize?: TextureSize;
 }
 
-/** Terrain and sky, shaded once so that any number of frames can be drawn from them. */
-export interface Scene {
+/** The shape of a scene's ground. */
+export interface Landform {
   origin: LatLon;
   /** Nested squares, the smallest and most detailed first. */
   layers: TerrainLayer[];
-  sky: Texture;
-  hazeColor: Color;
   baseElevationM: number;
   heightM: number;
+}
+
+/** Terrain and sky, shaded once so that any number of frames can be drawn from them. */
+export interface Scene extends Landform {
+  sky: Texture;
+  hazeColor: Color;
 }
 
 function measureElevationRange({ elevations }: TerrainLayer) {
@@ -56,12 +62,33 @@ function measureElevationRange({ elevations }: TerrainLayer) {
   return { baseElevationM: minM, heightM: Math.max(MIN_HEIGHT_M, maxM - minM) };
 }
 
-export function createScene(source: SceneSource): Scene {
-  const { origin, season, sunAzimuthDeg } = source;
-  const style = SEASON_STYLES[season];
-  const layers = source.layers.map(({ grid, radiusM, sideLength }) =>
+function createLayers({ layers, origin }: SceneSource): TerrainLayer[] {
+  return layers.map(({ grid, radiusM, sideLength }) =>
     createTerrainLayer(grid, origin, radiusM, sideLength),
   );
+}
+
+function blendLayers(layers: TerrainLayer[]): void {
+  for (let index = 1; index < layers.length; index++) {
+    blendLayerBorder(layers[index - 1]!, layers[index]!);
+  }
+}
+
+export function getHazeColor(season: Season): Color {
+  return SEASON_STYLES[season].palette.haze;
+}
+
+/** Skips shading, which takes most of the time of `createScene`. */
+export function createLandform(source: SceneSource): Landform {
+  const layers = createLayers(source);
+  blendLayers(layers);
+  return { origin: source.origin, layers, ...measureElevationRange(layers[0]!) };
+}
+
+export function createScene(source: SceneSource): Scene {
+  const { origin, season, sunAzimuthDeg, skySize = DETAILED_SKY_SIZE } = source;
+  const style = SEASON_STYLES[season];
+  const layers = createLayers(source);
   const range = measureElevationRange(layers[0]!);
   const treeLineM = estimateTreeLineM(origin.lat);
   const surface: SurfaceOptions = {
@@ -80,16 +107,15 @@ export function createScene(source: SceneSource): Scene {
     carveGullies(layer);
     shadeLayer(layer, surface);
   }
-  for (let index = 1; index < layers.length; index++)
-    blendLayerBorder(layers[index - 1]!, layers[index]!);
+  blendLayers(layers);
 
-  const sky = createSkyTexture(style, Math.round((origin.lat + origin.lon) * 1000));
-  return { origin, layers, sky, hazeColor: style.palette.haze, ...range };
+  const sky = createSkyTexture(style, Math.round((origin.lat + origin.lon) * 1000), skySize);
+  return { origin, layers, sky, hazeColor: getHazeColor(season), ...range };
 }
 
 /** Returns the most detailed layer at a point, or undefined outside the scene. */
 export function findLayer(
-  { layers }: Scene,
+  { layers }: Landform,
   eastM: number,
   northM: number,
 ): TerrainLayer | undefined {
@@ -100,7 +126,7 @@ export function findLayer(
   return undefined;
 }
 
-export function sampleSceneElevation(scene: Scene, eastM: number, northM: number): number {
+export function sampleSceneElevation(scene: Landform, eastM: number, northM: number): number {
   const layer = findLayer(scene, eastM, northM);
   if (layer === undefined) return scene.baseElevationM;
   return sampleHeightmap(layer, toLayerColumn(layer, eastM), toLayerRow(layer, northM));

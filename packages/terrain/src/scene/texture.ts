@@ -1,9 +1,12 @@
 import { mixColors, type Color } from '../shading/color';
 
-/** Colors in row-major order. */
-export interface Texture {
+export interface TextureSize {
   columnCount: number;
   rowCount: number;
+}
+
+/** Colors in row-major order. */
+export interface Texture extends TextureSize {
   colors: Int32Array;
 }
 
