@@ -4,6 +4,7 @@ import * as follow from '../features/follow/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
 import * as mountain from '../features/mountain/locales';
+import * as offlineMaps from '../features/offline-maps/locales';
 import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as recording from '../features/recording/locales';
@@ -24,6 +25,7 @@ export const localesByNamespace = {
   gpx,
   map,
   mountain,
+  offlineMaps,
   onboarding,
   permissions,
   recording,

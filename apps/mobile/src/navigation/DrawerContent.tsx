@@ -1,5 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { ListRow, spacing } from '../ui';
 
 /** Each entry opens a screen of the root stack. */
 const DRAWER_ENTRIES = [
+  { routeName: 'OfflineMaps', labelKey: 'navigation.offlineMaps', icon: Download },
   { routeName: 'Settings', labelKey: 'navigation.settings', icon: Settings },
 ] as const;
 

@@ -6,6 +6,7 @@ import { GpxImportScreen } from '../features/gpx/GpxImportScreen';
 import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
 import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
 import { MountainPointsScreen } from '../features/mountain/points/MountainPointsScreen';
+import { OfflineMapsScreen } from '../features/offline-maps/screen/OfflineMapsScreen';
 import { DisplayNameScreen } from '../features/onboarding/DisplayNameScreen';
 import { getOnboardingStep } from '../features/onboarding/onboarding-step';
 import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScreen';
@@ -38,6 +39,7 @@ const accountScreens = (
     <Stack.Screen name="RecordSummary" component={RecordSummaryScreen} />
     <Stack.Screen name="RecordMap" component={RecordMapScreen} />
     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
+    <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
   </>

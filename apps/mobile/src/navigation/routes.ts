@@ -37,6 +37,7 @@ export type RootStackParamList = {
   RecordMap: { recordId: string };
   GpxImport: undefined;
   Paywall: { reachedLimit: QuotaFeature } | undefined;
+  OfflineMaps: undefined;
   Settings: undefined;
   DataCredits: undefined;
 };

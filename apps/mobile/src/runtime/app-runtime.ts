@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Catalog } from '../features/catalog/catalog';
 import { BackgroundTaskCoordinator } from '../features/location/background-task-coordinator';
+import { OfflineMaps } from '../features/offline-maps/offline-maps';
 import {
   loadPermissionStore,
   type PermissionStore,
@@ -32,6 +33,7 @@ export interface DeviceRuntime {
   getFormatter: () => Formatter;
   queryClient: QueryClient;
   catalog: Catalog;
+  offlineMaps: OfflineMaps;
   speaker: Speaker;
   backgroundTaskCoordinator: BackgroundTaskCoordinator;
 }
@@ -60,6 +62,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     permissions,
     queryClient,
     catalog,
+    offlineMaps: new OfflineMaps({ ...services, api, catalog, queryClient }),
     speaker: new Speaker(services.speechSynthesizer),
     backgroundTaskCoordinator: new BackgroundTaskCoordinator(services.backgroundTask),
     ...createLocalization(preferences),
@@ -79,6 +82,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const stopFunctions = [
     permissions.stop,
     catalog.start(),
+    device.offlineMaps.start(),
     session.store.subscribe((state) => switchAccount(state.session?.user.id)),
   ];
   switchAccount(session.store.getState().session?.user.id);

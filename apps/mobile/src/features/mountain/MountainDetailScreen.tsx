@@ -15,6 +15,7 @@ import {
 import { useMountain, useMountainDetail } from '../catalog/hooks';
 import { QueryFallback } from '../catalog/QueryFallback';
 import { useCatalogText } from '../catalog/use-catalog-text';
+import { SaveMountainButton } from '../offline-maps/SaveMountainButton';
 import { MountainReliefImage } from '../terrain/ReliefImage';
 import { WeatherSection } from '../weather/WeatherSection';
 import { MountainHeader } from './MountainHeader';
@@ -38,7 +39,12 @@ export function MountainDetailScreen({ route }: RootScreenProps<'MountainDetail'
     <HeroScreen
       title={formatName(mountain)}
       hero={<MountainReliefImage mountain={mountain} size="hero" />}
-      actions={<ShareButton mountain={mountain} />}
+      actions={
+        <>
+          <SaveMountainButton mountain={mountain} />
+          <ShareButton mountain={mountain} />
+        </>
+      }
     >
       <MountainHeader mountain={mountain} />
       <WeatherSection mountain={mountain} shelterCount={detail && countShelters(detail.pois)} />

@@ -12,6 +12,7 @@ import { MapSheetScreen } from '../catalog/MapSheetScreen';
 import { QueryFallback } from '../catalog/QueryFallback';
 import { useCatalogText } from '../catalog/use-catalog-text';
 import { useOpenDirections } from '../mountain/points/poi-hooks';
+import { SaveMountainButton } from '../offline-maps/SaveMountainButton';
 import { LocationNotice } from '../permissions';
 import { StartRecordingButton } from '../recording/StartRecordingButton';
 import { TrailSheetContent } from './TrailSheetContent';
@@ -37,7 +38,12 @@ function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
           <StartRecordingButton route={{ name, trailId: trail.id, polyline: trail.polyline }} />
         </>
       }
-      actions={<TrailMenuButton detail={detail} />}
+      actions={
+        <>
+          <SaveMountainButton mountain={detail.mountain} />
+          <TrailMenuButton detail={detail} />
+        </>
+      }
     >
       <TrailSheetContent detail={detail} {...contentProps} />
     </MapSheetScreen>

@@ -25,6 +25,7 @@ export const en = {
     map: 'Map',
     records: 'Records',
     hike: 'Hike',
+    offlineMaps: 'Offline maps',
     settings: 'Settings',
   },
   elevationChart: {

@@ -28,6 +28,7 @@ export const ja: Translation<typeof en> = {
     map: '地図',
     records: '記録',
     hike: '登山',
+    offlineMaps: 'オフライン地図',
     settings: '設定',
   },
   elevationChart: {
