@@ -1,10 +1,10 @@
+import { LENGTH_UNITS } from '@hiking/domain/format';
 import { SEASON_TAGS } from '@hiking/domain/catalog';
 import { createRanges, type MountainFilter, type NumberRange } from '@hiking/domain/filter';
 import type { UnitSystem } from '@hiking/domain/locale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
-import { LENGTH_UNITS } from '../../i18n/units';
 import { Chip } from '../../ui';
 import { HorizontalList } from '../catalog/HorizontalList';
 import { SEASON_APPEARANCES } from '../catalog/seasons';

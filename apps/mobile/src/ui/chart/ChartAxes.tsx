@@ -1,7 +1,7 @@
+import { LENGTH_UNITS } from '@hiking/domain/format';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { LENGTH_UNITS } from '../../i18n/units';
 import { Text } from '../content/Text';
 import { createThemedStyles, spacing } from '../theme';
 import { getLeftOffset, getTopOffset, type ChartModel } from './chart-model';

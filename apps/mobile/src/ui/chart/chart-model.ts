@@ -1,5 +1,5 @@
+import { LENGTH_UNITS } from '@hiking/domain/format';
 import type { UnitSystem } from '@hiking/domain/locale';
-import { LENGTH_UNITS } from '../../i18n/units';
 
 const BUCKET_COUNT = 120;
 const MAX_ELEVATION_INTERVAL_COUNT = 3;
