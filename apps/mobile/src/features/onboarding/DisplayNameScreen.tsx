@@ -19,7 +19,7 @@ export function DisplayNameScreen() {
     resolver: valibotResolver(formSchema),
   });
   const saveDisplayName = handleSubmit(({ displayName }) =>
-    session.setDisplayName(displayName).catch(showError),
+    session.editProfile({ displayName }).catch(showError),
   );
 
   return (

@@ -9,7 +9,7 @@ import {
 import { MINUTE_MS } from '@hiking/domain/time';
 import type { NetworkMonitor } from '../../platform/network-monitor';
 import type { PreferenceStore } from '../preferences/preference-store';
-import type { CachedSession, SessionStore } from './session-store';
+import { getUnsentEdit, type CachedSession, type SessionStore } from './session-store';
 
 const RETRY_DELAY_MS = MINUTE_MS;
 
@@ -21,11 +21,9 @@ interface ProfileSyncDependencies {
 }
 
 /** Returns the local values that the server does not have, or null when there are none. */
-function getUnsentChanges(
-  { user, hasUnsentDisplayName }: CachedSession,
-  settings: UserSettings,
-): ProfileChanges | null {
-  if (hasUnsentDisplayName) return { ...settings, displayName: user.displayName };
+function getUnsentChanges(session: CachedSession, settings: UserSettings): ProfileChanges | null {
+  const { user, unsentFields } = session;
+  if (unsentFields.length > 0) return { ...settings, ...getUnsentEdit(session) };
   const isCurrent =
     user.lang === settings.lang &&
     user.units === settings.units &&
@@ -34,7 +32,7 @@ function getUnsentChanges(
 }
 
 /**
- * Keeps the server's profile equal to the phone's display name, language, units and time zone, and
+ * Keeps the server's profile equal to the phone's profile edits, language, units and time zone, and
  * refreshes the cached profile. It needs no queue, because it derives changes from stored state.
  */
 export function startProfileSync({

@@ -5,86 +5,143 @@ import { loadPersistentStore } from '../../storage/persistent-store';
 
 export const SESSION_STORAGE_KEY = 'session';
 
+const EDITABLE_FIELDS = ['displayName', 'isRankingVisible'] as const;
+
 const cachedSessionSchema = v.object({
   token: v.string(),
-  /** The last profile from the server, apart from an unsent `displayName`. */
+  /** The phone's time when `token` was issued. */
+  renewedAt: v.optional(v.number(), 0),
+  /** The last profile from the server, apart from `unsentFields`. */
   user: userSchema,
+  unsentFields: v.optional(v.array(v.picklist(EDITABLE_FIELDS)), []),
   /** True after the server refused `token`. The account stays open, and only sync stops. */
   isExpired: v.optional(v.boolean(), false),
   /** True from a sign-in until the permission prompts have been answered. */
   isOnboarding: v.optional(v.boolean(), false),
-  hasUnsentDisplayName: v.optional(v.boolean(), false),
+  /** True from an e-mail sign-in until the user adds or declines a passkey. */
+  hasPasskeyOffer: v.optional(v.boolean(), false),
+});
+
+const sessionStateSchema = v.object({
+  session: v.nullable(cachedSessionSchema),
+  /** The tokens of the sign-outs that the server has not confirmed. */
+  tokensToRevoke: v.optional(v.array(v.string()), []),
+  /** The deleted accounts that may still have data on this phone. */
+  userIdsToErase: v.optional(v.array(v.string()), []),
+  hasDeletionNotice: v.optional(v.boolean(), false),
 });
 
 export type CachedSession = v.InferOutput<typeof cachedSessionSchema>;
 export type SessionStore = Awaited<ReturnType<typeof loadSessionStore>>;
+type SessionState = v.InferOutput<typeof sessionStateSchema>;
+type ProfileEdit = Partial<Pick<User, (typeof EDITABLE_FIELDS)[number]>>;
+type SignInDetails = Partial<Pick<CachedSession, 'renewedAt' | 'hasPasskeyOffer'>>;
 
-/** Takes `serverUser` as the profile, and keeps a display name that the server does not have yet. */
+export function getUnsentEdit({ user, unsentFields }: CachedSession): ProfileEdit {
+  return Object.fromEntries(unsentFields.map((field) => [field, user[field]]));
+}
+
+/** Takes `serverUser` as the profile, and keeps the edits that the server does not have yet. */
 function mergeProfile(session: CachedSession, serverUser: User): CachedSession {
-  const { displayName } = session.user;
-  const hasUnsentDisplayName =
-    session.hasUnsentDisplayName && displayName !== serverUser.displayName;
   return {
     ...session,
-    hasUnsentDisplayName,
-    user: hasUnsentDisplayName ? { ...serverUser, displayName } : serverUser,
+    user: { ...serverUser, ...getUnsentEdit(session) },
+    unsentFields: session.unsentFields.filter((field) => session.user[field] !== serverUser[field]),
+  };
+}
+
+function applyEdit(session: CachedSession, edit: ProfileEdit): CachedSession {
+  return {
+    ...session,
+    user: { ...session.user, ...edit },
+    unsentFields: EDITABLE_FIELDS.filter(
+      (field) => field in edit || session.unsentFields.includes(field),
+    ),
+  };
+}
+
+function applySignIn(
+  state: SessionState,
+  token: string,
+  user: User,
+  details: SignInDetails,
+): SessionState {
+  const session =
+    state.session?.user.id === user.id
+      ? { ...mergeProfile(state.session, user), token, isExpired: false }
+      : v.parse(cachedSessionSchema, { token, user, isOnboarding: true });
+  return { ...state, session: { ...session, ...details }, hasDeletionNotice: false };
+}
+
+function applySignOut(state: SessionState): SessionState {
+  const { session, tokensToRevoke } = state;
+  if (session === null) return state;
+  return { ...state, session: null, tokensToRevoke: [...tokensToRevoke, session.token] };
+}
+
+function applyDeletion(state: SessionState, userId: string): SessionState {
+  return {
+    ...state,
+    session: state.session?.user.id === userId ? null : state.session,
+    userIdsToErase: [...state.userIdsToErase, userId],
+    hasDeletionNotice: true,
   };
 }
 
 /** Loads the session from the keychain, with no request. Each change rejects when it is not stored. */
 export async function loadSessionStore(secureStorage: SecureStorage) {
   const { store, updateState } = await loadPersistentStore({
-    schema: v.object({ session: v.nullable(cachedSessionSchema) }),
-    defaultState: { session: null },
+    schema: sessionStateSchema,
+    defaultState: v.parse(sessionStateSchema, { session: null }),
     readText: () => secureStorage.getItem(SESSION_STORAGE_KEY),
     writeText: (text) => secureStorage.setItem(SESSION_STORAGE_KEY, text),
   });
 
   function updateSession(update: (session: CachedSession) => CachedSession): Promise<void> {
-    return updateState(({ session }) => ({ session: session && update(session) }));
+    return updateState((state) => ({ ...state, session: state.session && update(state.session) }));
+  }
+
+  /** Has no effect when `token` has been replaced since its request was sent. */
+  function updateTokenSession(token: string, changes: Partial<CachedSession>): Promise<void> {
+    return updateSession((session) =>
+      session.token === token ? { ...session, ...changes } : session,
+    );
+  }
+
+  /** Has no effect when `userId` is no longer signed in. */
+  function updateUserSession(userId: string, update: (session: CachedSession) => CachedSession) {
+    return updateSession((session) => (session.user.id === userId ? update(session) : session));
+  }
+
+  function removeItem(key: 'tokensToRevoke' | 'userIdsToErase', value: string): Promise<void> {
+    return updateState((state) => ({
+      ...state,
+      [key]: state[key].filter((item) => item !== value),
+    }));
   }
 
   return {
     store,
-
     /** Signs in, or replaces the token when `user` is already signed in. */
-    startSession: (token: string, user: User) =>
-      updateState(({ session }) => ({
-        session:
-          session?.user.id === user.id
-            ? { ...mergeProfile(session, user), token, isExpired: false }
-            : { token, user, isExpired: false, isOnboarding: true, hasUnsentDisplayName: false },
-      })),
-
-    endSession: () => updateState(() => ({ session: null })),
-
-    /** Has no effect when `refusedToken` has been replaced since its request was sent. */
-    expireToken: (refusedToken: string) =>
-      updateSession((session) =>
-        session.token === refusedToken ? { ...session, isExpired: true } : session,
-      ),
-
+    startSession: (token: string, user: User, details: SignInDetails = {}) =>
+      updateState((state) => applySignIn(state, token, user, details)),
+    endSession: () => updateState(applySignOut),
+    confirmRevocation: (token: string) => removeItem('tokensToRevoke', token),
+    endDeletedAccount: (userId: string) => updateState((state) => applyDeletion(state, userId)),
+    confirmErasure: (userId: string) => removeItem('userIdsToErase', userId),
+    dismissDeletionNotice: () => updateState((state) => ({ ...state, hasDeletionNotice: false })),
+    expireToken: (refusedToken: string) => updateTokenSession(refusedToken, { isExpired: true }),
+    renewToken: (previousToken: string, token: string, renewedAt: number) =>
+      updateTokenSession(previousToken, { token, renewedAt }),
     completeOnboarding: () => updateSession((session) => ({ ...session, isOnboarding: false })),
-
-    setDisplayName: (displayName: string) =>
-      updateSession((session) => ({
-        ...session,
-        user: { ...session.user, displayName },
-        hasUnsentDisplayName: true,
-      })),
-
-    /** Has no effect when `userId` is no longer signed in. */
-    applyEntitlement: (userId: string, entitlement: Entitlement) =>
-      updateSession((session) =>
-        session.user.id === userId
-          ? { ...session, user: { ...session.user, ...entitlement } }
-          : session,
-      ),
-
-    /** Has no effect when `serverUser` is no longer signed in. */
+    endPasskeyOffer: () => updateSession((session) => ({ ...session, hasPasskeyOffer: false })),
+    editProfile: (edit: ProfileEdit) => updateSession((session) => applyEdit(session, edit)),
     applyProfile: (serverUser: User) =>
-      updateSession((session) =>
-        session.user.id === serverUser.id ? mergeProfile(session, serverUser) : session,
-      ),
+      updateUserSession(serverUser.id, (session) => mergeProfile(session, serverUser)),
+    applyEntitlement: (userId: string, entitlement: Entitlement) =>
+      updateUserSession(userId, (session) => ({
+        ...session,
+        user: { ...session.user, ...entitlement },
+      })),
   };
 }

@@ -10,7 +10,7 @@ import { useSession } from '../session/use-session';
 export function AccountSection() {
   const { t } = useTranslation(['settings', 'onboarding']);
   const navigation = useNavigation();
-  const { setDisplayName } = useAppRuntime().session;
+  const { editProfile } = useAppRuntime().session;
   const { requestText, showError } = useOverlays();
   const session = useSession();
 
@@ -25,7 +25,8 @@ export function AccountSection() {
       schema: displayNameSchema,
       invalidMessage: t('onboarding:displayName.invalid', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
     });
-    if (newDisplayName !== null) await setDisplayName(newDisplayName).catch(showError);
+    if (newDisplayName !== null)
+      await editProfile({ displayName: newDisplayName }).catch(showError);
   }
 
   return (

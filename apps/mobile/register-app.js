@@ -1,0 +1,28 @@
+import { createElement } from 'react';
+import { AppRegistry, Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './src/App';
+import { createNativeServices } from './src/native/native-services';
+
+export function createPhoneServices() {
+  return createNativeServices({
+    serverUrl: process.env.APP_SERVER_URL,
+    loadCatalogBundle: () => require('./src/generated/catalog-bundle.json'),
+    loadLocalityTable: async () => require('./src/generated/localities.json'),
+    // Metro folds the condition, which keeps the grid out of the iOS bundle.
+    loadGeoidGrid: () => (Platform.OS === 'android' ? require('./src/generated/geoid.json') : []),
+  });
+}
+
+/** `services` outlive the React tree, which Android can destroy while a recording continues. */
+export function registerApp(services) {
+  function Root() {
+    return createElement(
+      SafeAreaProvider,
+      { initialMetrics: initialWindowMetrics },
+      createElement(App, { services }),
+    );
+  }
+
+  AppRegistry.registerComponent('HikingMapGps', () => Root);
+}

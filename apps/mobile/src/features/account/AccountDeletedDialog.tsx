@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAppRuntime } from '../../runtime/runtime-context';
+import { Dialog, useOverlays } from '../../ui';
+
+export function AccountDeletedDialog() {
+  const { t } = useTranslation(['account', 'common']);
+  const { session } = useAppRuntime();
+  const { showError } = useOverlays();
+  const isOpen = useStore(session.store, (state) => state.hasDeletionNotice);
+  const closeDialog = () => session.dismissDeletionNotice().catch(showError);
+
+  return (
+    <Dialog
+      isOpen={isOpen}
+      title={t('deletion.doneTitle')}
+      message={t('deletion.doneMessage')}
+      onClose={closeDialog}
+      actions={[{ label: t('common:actions.ok'), onPress: closeDialog }]}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ApiClient } from '@hiking/api/client';
+import { hasErrorCode } from '@hiking/api/errors';
+import { deleteAccountEndpoint, getAccountStatusEndpoint } from '@hiking/api/users';
+import { getAccountDirectory } from '../../database/account-directory';
+import { openAccountDatabase } from '../../database/open-account-database';
+import type { Services } from '../../platform/services';
+import type { SessionStore } from '../session/session-store';
+
+interface DeletionDependencies {
+  api: ApiClient;
+  services: Services;
+  session: SessionStore;
+}
+
+async function eraseLocalData(
+  { createDatabaseAdapter, fileSystem }: Services,
+  userId: string,
+): Promise<void> {
+  await openAccountDatabase(userId, createDatabaseAdapter).deleteAllData();
+  await fileSystem.removePath(getAccountDirectory(fileSystem, userId));
+  // The cache holds exports, photos and route images. The OS protects some entries of its own.
+  const cacheEntries = await fileSystem.listDirectory(fileSystem.cacheDirectory);
+  await Promise.allSettled(cacheEntries.map(({ path }) => fileSystem.removePath(path)));
+}
+
+/** Also resolves when the account was deleted elsewhere, or by a request whose response was lost. */
+async function deleteServerAccount(api: ApiClient, sessionToken: string): Promise<void> {
+  try {
+    await api.request(deleteAccountEndpoint, {});
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+    const { isDeleted } = await api.request(getAccountStatusEndpoint, { body: { sessionToken } });
+    if (!isDeleted) throw error;
+  }
+}
+
+/** Deletes the signed-in account. The phone's copy is erased only after the server has confirmed. */
+export async function deleteAccount({
+  api,
+  services,
+  session,
+}: DeletionDependencies): Promise<void> {
+  const currentSession = session.store.getState().session;
+  if (currentSession === null) return;
+  await deleteServerAccount(api, currentSession.token);
+  await session.endDeletedAccount(currentSession.user.id);
+  await eraseLocalData(services, currentSession.user.id);
+}
+
+/** Erases each deleted account again at launch, in case of a crash or a write that finished late. */
+export async function eraseDeletedAccounts(
+  services: Services,
+  session: SessionStore,
+): Promise<void> {
+  await Promise.allSettled(
+    session.store.getState().userIdsToErase.map(async (userId) => {
+      await eraseLocalData(services, userId);
+      await session.confirmErasure(userId);
+    }),
+  );
+}

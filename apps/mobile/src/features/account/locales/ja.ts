@@ -1,0 +1,68 @@
+import type { Translation } from '../../../i18n';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  unknownDevice: 'スマートフォン',
+  lastUsedOn: '{{date}}に使用',
+  passkeys: {
+    title: 'パスキー',
+    summary: '顔や指紋でログイン',
+    signIn: 'パスキーでログイン',
+    offer: '次回はコードなしでログイン',
+    offerAction: 'パスキー追加',
+    emptyTitle: 'コードなしでログイン',
+    explanation:
+      'パスキーがあれば、顔・指紋・画面ロックでログインできます。なくしてもメールのコードでログインできます。',
+    unsupported: 'この端末ではパスキーを使えません。メールのコードでいつでもログインできます。',
+    add: 'パスキーを追加',
+    addedOn: '{{date}}に追加',
+    remove: '{{deviceName}}のパスキーを削除',
+    removeTitle: 'パスキーを削除しますか？',
+    removeMessage:
+      'このパスキーではログインできなくなります。パスワードマネージャーからも削除できます。',
+    notFoundTitle: '登録済みのパスキーがありません',
+    notFoundMessage: 'メールでログインしてから、設定でパスキーを追加してください。',
+    results: {
+      added: 'パスキーを追加しました。',
+      alreadyRegistered: 'この端末にはすでにパスキーがあります。',
+      unavailable: '先に画面ロックとパスワードマネージャーを設定してください。',
+    },
+  },
+  devices: {
+    title: 'ログイン中の端末',
+    explanation:
+      'なくした端末や心当たりのない端末は、ここでログアウトし、パスキーも削除してください。',
+    current: 'この端末',
+    signOut: 'ログアウト',
+    signOutTitle: '{{deviceName}}をログアウトしますか？',
+    signOutMessage: '再ログインするまで、その端末のバックアップ、位置共有、通知が止まります。',
+  },
+  deletion: {
+    title: 'アカウントの削除',
+    introduction:
+      '削除すると元に戻せません。登山記録を残すには、先に記録タブから書き出してください。',
+    access: {
+      title: 'すぐにログアウトされます',
+      message: 'すべての端末でアクセスできなくなり、この端末のデータが消去されます。',
+    },
+    data: {
+      title: 'データが削除されます',
+      message:
+        '登山記録、植物、写真、動画、メッセージ、バッジは30日以内にサーバーから消去されます。',
+    },
+    groups: {
+      title: 'グループから退出します',
+      message: 'クルーのリーダーは他のメンバーに引き継がれ、主催するイベントは中止されます。',
+    },
+    billingTitle: 'プレミアムは別途解約が必要です',
+    billingMessage: '登録中の場合、ストアで解約するまで請求が続きます。',
+    billingAction: '管理',
+    action: 'アカウントを削除',
+    confirmTitle: 'アカウントを削除しますか？',
+    confirmMessage: '{{email}} のアカウントとすべてのデータが完全に削除されます。',
+    confirmAction: '完全に削除',
+    doneTitle: 'アカウントを削除しました',
+    doneMessage:
+      'データは30日以内にサーバーから消去されます。登録中だった場合は、ストアでの解約をお忘れなく。',
+  },
+};
