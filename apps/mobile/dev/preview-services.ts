@@ -3,6 +3,7 @@ import localityTableUrl from '../src/generated/localities.json?url';
 import type { Services } from '../src/platform/services';
 import { browserDocumentPicker } from './device/browser-document-picker';
 import { createBrowserFileSystem } from './device/browser-file-system';
+import { browserPasskeyAuthenticator } from './device/browser-passkey-authenticator';
 import { browserPhotoPicker } from './device/browser-photo-picker';
 import { createBrowserShareSheet } from './device/browser-share-sheet';
 import { browserSecureStorage } from './device/browser-storage';
@@ -18,6 +19,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     createDatabaseAdapter: simulator.databases.createAdapter,
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => (await fetch(localityTableUrl)).json() as Promise<LocalityTable>,
+    setSystemTheme: () => {},
     backgroundTask: simulator.backgroundTask,
     deviceInfo: simulator.deviceInfo,
     documentPicker: browserDocumentPicker,
@@ -42,8 +44,10 @@ export function createPreviewServices(simulator: Simulator): Services {
     },
     locationProvider: simulator.locationProvider,
     networkMonitor: network,
+    passkeyAuthenticator: browserPasskeyAuthenticator,
     permissionService,
     photoPicker: browserPhotoPicker,
+    purchaseService: simulator.purchaseService,
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
     speechSynthesizer: simulator.speechSynthesizer,

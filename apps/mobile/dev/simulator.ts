@@ -1,6 +1,7 @@
 import { BrowserSpeechSynthesizer } from './device/browser-speech-synthesizer';
-import { BrowserDatabases } from './device/browser-storage';
+import { BrowserDatabases, browserSecureStorage } from './device/browser-storage';
 import { EventLog } from './device/event-log';
+import { FakePurchaseService } from './device/fake-purchase-service';
 import { SimulatedBackgroundTask } from './device/simulated-background-task';
 import { createSimulatedCamera } from './device/simulated-camera';
 import { SimulatedClock } from './device/simulated-clock';
@@ -17,6 +18,15 @@ export function createSimulator() {
   const eventLog = new EventLog();
   const permissionService = new SimulatedPermissionService(eventLog);
   const locationProvider = new SimulatedLocationProvider(clock, permissionService);
+  const network = new SimulatedNetwork();
+  const purchaseService = new FakePurchaseService({
+    clock,
+    createUuid: () => crypto.randomUUID(),
+    fetch: network.fetch,
+    networkMonitor: network,
+    secureStorage: browserSecureStorage,
+    serverUrl: window.location.origin,
+  });
   return {
     backgroundTask: new SimulatedBackgroundTask(),
     camera: createSimulatedCamera(),
@@ -26,8 +36,9 @@ export function createSimulator() {
     eventLog,
     locationProvider,
     map: new SimulatedMap(),
-    network: new SimulatedNetwork(),
+    network,
     permissionService,
+    purchaseService,
     speechSynthesizer: new BrowserSpeechSynthesizer(eventLog),
     walkSimulator: new WalkSimulator(clock, locationProvider),
   };

@@ -20,6 +20,14 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: () => ({
+      addPurchaseUpdatedListener: () => 1,
+      initConnection: async () => false,
+    }),
+  },
+}));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 // This file exists only after `npm run catalog:bundle`.
 jest.mock('../src/generated/catalog-bundle.json', () => null, { virtual: true });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FakePurchaseService } from '../dev/device/fake-purchase-service';
 import type { Services } from '../src/platform/services';
 import {
   FakeBackgroundTask,
@@ -12,6 +13,7 @@ import {
   FakeLocationProvider,
   FakeMapView,
   FakeNetworkMonitor,
+  FakePasskeyAuthenticator,
   FakePermissionService,
   FakePhotoPicker,
   FakeSecureStorage,
@@ -38,6 +40,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     createDatabaseAdapter: createSqliteAdapterFactory(),
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => ({}),
+    setSystemTheme: () => {},
     backgroundTask: new FakeBackgroundTask(),
     deviceInfo: new FakeDeviceInfo(),
     documentPicker: new FakeDocumentPicker(),
@@ -47,6 +50,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     localNotifier: new FakeLocalNotifier(),
     locationProvider: new FakeLocationProvider(),
     networkMonitor: new FakeNetworkMonitor(),
+    passkeyAuthenticator: new FakePasskeyAuthenticator(),
     permissionService: new FakePermissionService(),
     photoPicker: new FakePhotoPicker(),
     secureStorage: new FakeSecureStorage(),
@@ -54,6 +58,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     speechSynthesizer: new FakeSpeechSynthesizer(),
     CameraView: FakeCameraView,
     MapView: FakeMapView,
-  } satisfies Services;
-  return { ...services, ...overrides };
+  } satisfies Omit<Services, 'purchaseService'>;
+  const purchaseService = new FakePurchaseService({ ...services, ...overrides });
+  return { ...services, purchaseService, ...overrides };
 }

@@ -12,6 +12,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     timeZone: 'Asia/Seoul',
     isPremium: false,
     premiumUntil: null,
+    isRankingVisible: false,
     arTriesUsed: 0,
     createdAt: Date.UTC(2026, 0, 1),
     ...overrides,

@@ -15,6 +15,10 @@ export class SimulatedDeviceInfo implements DeviceInfo {
     };
   }
 
+  getModelName(): string {
+    return 'Browser preview';
+  }
+
   async getBatteryState(): Promise<BatteryState> {
     return { levelPercent: this.store.getState().batteryPercent, isCharging: false };
   }

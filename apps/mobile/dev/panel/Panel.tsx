@@ -4,6 +4,7 @@ import { CameraSection } from './CameraSection';
 import { DeviceSection } from './DeviceSection';
 import { EventSection } from './EventSection';
 import { InboxSection } from './InboxSection';
+import { StoreSection } from './StoreSection';
 import { WalkSection } from './WalkSection';
 
 export function Panel({ simulator, runtime }: { simulator: Simulator; runtime: AppRuntime }) {
@@ -12,6 +13,7 @@ export function Panel({ simulator, runtime }: { simulator: Simulator; runtime: A
       <InboxSection />
       <WalkSection simulator={simulator} runtime={runtime} />
       <DeviceSection simulator={simulator} />
+      <StoreSection simulator={simulator} runtime={runtime} />
       <EventSection simulator={simulator} />
       <CameraSection simulator={simulator} />
     </>

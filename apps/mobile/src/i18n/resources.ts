@@ -1,3 +1,4 @@
+import * as account from '../features/account/locales';
 import * as catalog from '../features/catalog/locales';
 import * as explore from '../features/explore/locales';
 import * as follow from '../features/follow/locales';
@@ -7,6 +8,7 @@ import * as mountain from '../features/mountain/locales';
 import * as offlineMaps from '../features/offline-maps/locales';
 import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
+import * as premium from '../features/premium/locales';
 import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
@@ -18,6 +20,7 @@ import * as common from './locales';
 
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
 export const localesByNamespace = {
+  account,
   catalog,
   common,
   explore,
@@ -28,6 +31,7 @@ export const localesByNamespace = {
   offlineMaps,
   onboarding,
   permissions,
+  premium,
   recording,
   records,
   search,

@@ -1,4 +1,5 @@
-import { getPowerState } from 'react-native-device-info';
+import { MAX_DEVICE_NAME_LENGTH } from '@hiking/api/auth';
+import { getModel, getPowerState } from 'react-native-device-info';
 import { getCountry, getLocales, getTimeZone, usesMetricSystem } from 'react-native-localize';
 import type { DeviceInfo } from '../platform/device-info';
 
@@ -9,6 +10,7 @@ export const nativeDeviceInfo: DeviceInfo = {
     timeZone: getTimeZone(),
     usesMetricSystem: usesMetricSystem(),
   }),
+  getModelName: () => getModel().slice(0, MAX_DEVICE_NAME_LENGTH),
   async getBatteryState() {
     const { batteryLevel = -1, batteryState } = await getPowerState();
     return {

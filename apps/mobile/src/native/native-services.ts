@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { Services } from '../platform/services';
 import { NativeSpeechSynthesizer } from './audio/speech-synthesizer';
 import { createNativeDatabaseAdapter } from './database-adapter';
@@ -13,9 +14,11 @@ import type { GeoidGrid } from './location/geoid';
 import { NativeLocationProvider } from './location/location-provider';
 import { NativeMapView } from './map/NativeMapView';
 import { createNativeNetworkMonitor } from './network-monitor';
+import { nativePasskeyAuthenticator } from './passkey-authenticator';
 import { createNativePermissionService } from './permission-service';
 import { NativeCameraView } from './photos/NativeCameraView';
 import { createNativePhotoPicker } from './photos/photo-picker';
+import { NativePurchaseService } from './purchase-service';
 import { nativeSecureStorage } from './secure-storage';
 import { createUuid } from './uuid';
 
@@ -37,6 +40,8 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     fetch: (url, init) => fetch(url, init),
     createUuid,
     createDatabaseAdapter: createNativeDatabaseAdapter,
+    setSystemTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     backgroundTask,
     deviceInfo: nativeDeviceInfo,
     documentPicker: new NativeDocumentPicker(),
@@ -50,8 +55,10 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
       loadGeoidGrid,
     }),
     networkMonitor: createNativeNetworkMonitor(),
+    passkeyAuthenticator: nativePasskeyAuthenticator,
     permissionService,
     photoPicker: createNativePhotoPicker(permissionService),
+    purchaseService: new NativePurchaseService(),
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
     speechSynthesizer: new NativeSpeechSynthesizer(),

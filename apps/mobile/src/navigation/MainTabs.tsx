@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PasskeyOffer } from '../features/account/PasskeyOffer';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { RecoveryDialog } from '../features/recording/RecoveryDialog';
@@ -17,6 +18,7 @@ export function MainTabs() {
       screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
       tabBar={(tabBarProps) => (
         <TabBar {...tabBarProps}>
+          {TABS[tabBarProps.state.index]?.name === 'Map' && <PasskeyOffer />}
           <ExpiredSessionBar />
           {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
           <RecoveryDialog />

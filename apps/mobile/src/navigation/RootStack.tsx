@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { DevicesScreen } from '../features/account/DevicesScreen';
+import { PasskeysScreen } from '../features/account/PasskeysScreen';
 import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDetailScreen';
 import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
 import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
@@ -13,6 +16,7 @@ import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScr
 import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
 import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { PaywallScreen } from '../features/premium/PaywallScreen';
 import { RecordMapScreen } from '../features/records/summary/RecordMapScreen';
 import { RecordSummaryScreen } from '../features/records/summary/RecordSummaryScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -40,8 +44,16 @@ const accountScreens = (
     <Stack.Screen name="RecordMap" component={RecordMapScreen} />
     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
     <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+    <Stack.Screen
+      name="Paywall"
+      component={PaywallScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
+    <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+    <Stack.Screen name="Devices" component={DevicesScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );
 

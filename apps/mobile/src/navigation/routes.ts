@@ -40,6 +40,9 @@ export type RootStackParamList = {
   OfflineMaps: undefined;
   Settings: undefined;
   DataCredits: undefined;
+  Passkeys: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -16,5 +16,7 @@ export interface BatteryState {
 
 export interface DeviceInfo {
   getLocale(): DeviceLocale;
+  /** Returns a name such as "Pixel 9", of at most MAX_DEVICE_NAME_LENGTH characters. */
+  getModelName(): string;
   getBatteryState(): Promise<BatteryState>;
 }

@@ -14,8 +14,10 @@ import type { LocalNotifier } from './local-notifier';
 import type { LocationProvider } from './location-provider';
 import type { MapView } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
+import type { PasskeyAuthenticator } from './passkey-authenticator';
 import type { PermissionService } from './permission-service';
 import type { PhotoPicker } from './photo-picker';
+import type { PurchaseService } from './purchase-service';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
 import type { SpeechSynthesizer } from './speech-synthesizer';
@@ -31,6 +33,8 @@ export interface Services {
   /** Returns the catalog that is built into the app, or null when there is none. */
   loadCatalogBundle: () => CatalogBundle | null;
   loadLocalityTable: () => Promise<LocalityTable>;
+  /** Sets the theme of the keyboard, pickers and other system UI inside the app. */
+  setSystemTheme: (theme: 'system' | 'light' | 'dark') => void;
   backgroundTask: BackgroundTask;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;
@@ -40,8 +44,10 @@ export interface Services {
   localNotifier: LocalNotifier;
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
+  passkeyAuthenticator: PasskeyAuthenticator;
   permissionService: PermissionService;
   photoPicker: PhotoPicker;
+  purchaseService: PurchaseService;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;

@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { PurchaseSync } from '../features/premium/purchase-sync';
 import { QuotaTracker } from '../features/quota/quota-tracker';
 import { createHikeServices } from '../features/recording/hike-services';
 import { createRecordServices } from '../features/records/record-services';
@@ -20,6 +21,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const { recordingRepository } = records;
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
+  const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
 
   function resumeSync(): void {
@@ -27,6 +29,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     void records.sync.synchronize();
     void profileSync.syncProfile();
     void quotas.refreshStatus();
+    void purchases.synchronize();
   }
 
   outbox.start();
@@ -35,6 +38,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     records.start(),
     hike.start(),
     quotas.start(),
+    purchases.start(),
     profileSync.stop,
     () => outbox.stop(),
   ];
@@ -48,6 +52,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     records,
     hike,
     quotas,
+    purchases,
     stop() {
       for (const stop of stopFunctions) stop();
     },

@@ -2,6 +2,7 @@ import type { ApiClient } from '@hiking/api/client';
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { eraseDeletedAccounts } from '../features/account/account-deletion';
 import { Catalog } from '../features/catalog/catalog';
 import { BackgroundTaskCoordinator } from '../features/location/background-task-coordinator';
 import { OfflineMaps } from '../features/offline-maps/offline-maps';
@@ -15,6 +16,7 @@ import {
 } from '../features/preferences/preference-store';
 import { createSessionApi } from '../features/session/session-api';
 import { loadSessionStore, type SessionStore } from '../features/session/session-store';
+import { startTokenMaintenance } from '../features/session/token-maintenance';
 import { Speaker } from '../features/speech/speaker';
 import type { Formatter } from '../i18n';
 import type { Services } from '../platform/services';
@@ -51,6 +53,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     loadPreferenceStore(services),
     loadPermissionStore(services.permissionService),
   ]);
+  await eraseDeletedAccounts(services, session);
   const api = createSessionApi(services, session);
   const queryClient = createQueryClient(services.networkMonitor);
   const catalog = new Catalog({ ...services, api });
@@ -82,6 +85,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const stopFunctions = [
     permissions.stop,
     catalog.start(),
+    startTokenMaintenance(services, session),
     device.offlineMaps.start(),
     session.store.subscribe((state) => switchAccount(state.session?.user.id)),
   ];

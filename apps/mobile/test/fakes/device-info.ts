@@ -13,6 +13,10 @@ export class FakeDeviceInfo implements DeviceInfo {
     return this.locale;
   }
 
+  getModelName() {
+    return 'Test phone';
+  }
+
   async getBatteryState() {
     return this.batteryState;
   }

@@ -6,6 +6,7 @@ export * from './FakeCameraView';
 export * from './FakeMapView';
 export * from './location';
 export * from './network';
+export * from './passkey-authenticator';
 export * from './permission-service';
 export * from './pickers';
 export * from './secure-storage';

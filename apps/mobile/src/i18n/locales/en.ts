@@ -26,6 +26,7 @@ export const en = {
     records: 'Records',
     hike: 'Hike',
     offlineMaps: 'Offline maps',
+    premium: 'Premium',
     settings: 'Settings',
   },
   elevationChart: {

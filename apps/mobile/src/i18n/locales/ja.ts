@@ -29,6 +29,7 @@ export const ja: Translation<typeof en> = {
     records: '記録',
     hike: '登山',
     offlineMaps: 'オフライン地図',
+    premium: 'プレミアム',
     settings: '設定',
   },
   elevationChart: {
