@@ -1,3 +1,4 @@
+import { APP_ID } from '@hiking/api/purchases';
 import type { Clock } from '@hiking/domain/time';
 import type { Config } from '../config';
 import type { PushSender } from '../features/push/push-sender';
@@ -6,18 +7,12 @@ import { createApnsPushSender } from './apns-push-sender';
 import { createFcmPushSender } from './fcm-push-sender';
 
 function createConfiguredApnsSender(config: Config, clock: Clock): PushSender | null {
-  const {
-    apnsUrl: url,
-    apnsKeyFile: key,
-    apnsKeyId: keyId,
-    apnsTeamId: teamId,
-    apnsTopic,
-  } = config;
+  const { apnsUrl: url, apnsKeyFile: key, apnsKeyId: keyId, appleTeamId: teamId } = config;
   if (key === undefined) return null;
-  if (keyId === undefined || teamId === undefined || apnsTopic === undefined) {
-    throw new UsageError('APNS_KEY_FILE requires APNS_KEY_ID, APNS_TEAM_ID and APNS_TOPIC.');
+  if (keyId === undefined || teamId === undefined) {
+    throw new UsageError('APNS_KEY_FILE requires APNS_KEY_ID and APPLE_TEAM_ID.');
   }
-  return createApnsPushSender({ url, bundleId: apnsTopic, token: { key, keyId, teamId } }, clock);
+  return createApnsPushSender({ url, bundleId: APP_ID, token: { key, keyId, teamId } }, clock);
 }
 
 /** Sends each push through the provider of its token. A provider without credentials fails. */

@@ -7,14 +7,14 @@ import {
 } from '@hiking/api/messages';
 import { MINUTE_MS, type Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
+import type { JobHandler } from '../../jobs/job';
 import type { AttemptLimit, AttemptLimiter } from '../attempts/attempt-limiter';
 import type { ModerationService } from '../moderation/service';
 import type { UserContent } from '../moderation/tables';
 import type { PhotoService } from '../photos/service';
-import { enqueuePush } from '../push/push-queue';
 import type { EventBus, Topic } from '../realtime/event-bus';
 import type { RealtimeHub } from '../realtime/realtime-hub';
-import { createMessagePush } from './message-push';
+import { createMessagePushHandler, scheduleMessagePush } from './message-push';
 import * as repository from './repository';
 import type { ThreadKind } from './tables';
 import { createThreadNotFoundError, ThreadDirectory, type ThreadPolicy } from './thread-directory';
@@ -49,6 +49,7 @@ interface MessageServiceDependencies {
 
 export class MessageService {
   readonly reader: ThreadReader;
+  readonly pushJobHandler: JobHandler;
   private readonly dependencies: MessageServiceDependencies;
   private readonly threads: ThreadDirectory;
 
@@ -57,11 +58,11 @@ export class MessageService {
     this.dependencies = dependencies;
     this.threads = new ThreadDirectory(database);
     this.reader = createThreadReader({ ...dependencies, threads: this.threads });
+    this.pushJobHandler = createMessagePushHandler(database, this.threads);
 
     eventBus.subscribe(messageChangedTopic, (key) => this.sendToLocalSubscribers(key));
     realtime.registerChannel(threadChannel, {
-      canSubscribe: async (userId, threadId) =>
-        (await this.threads.findReadableThread(userId, threadId)) !== null,
+      canSubscribe: async (userId, threadId) => (await this.getAccess(userId, threadId)) !== 'none',
     });
     moderation.registerContentType('message', {
       findContent: (viewerId, messageId) => this.findContent(viewerId, messageId),
@@ -71,6 +72,12 @@ export class MessageService {
 
   registerThreadKind(kind: ThreadKind, policy: ThreadPolicy): void {
     this.threads.registerKind(kind, policy);
+  }
+
+  async getAccess(userId: string, threadId: string): Promise<'none' | 'read' | 'write'> {
+    const thread = await this.threads.findReadableThread(userId, threadId);
+    if (thread === null) return 'none';
+    return thread.canPost ? 'write' : 'read';
   }
 
   /** Throws conflict when `threadId` is in use, so that no owner can adopt another's thread. */
@@ -109,10 +116,10 @@ export class MessageService {
   async postMessage(postedMessage: PostedMessage): Promise<Message> {
     const { database, eventBus } = this.dependencies;
     const { id, threadId, userId } = postedMessage;
-    const { canPost, policy } = await this.threads.getReadableThread(userId, threadId);
+    const { canPost } = await this.threads.getReadableThread(userId, threadId);
     if ((await repository.findMessage(database, id)) === undefined) {
       if (!canPost) throw new ApiError('forbidden', `Thread ${threadId} is read-only`);
-      await this.insertMessage(postedMessage, policy);
+      await this.insertMessage(postedMessage);
     }
 
     const message = await this.reader.findMessage(id);
@@ -127,7 +134,7 @@ export class MessageService {
   /** An author can delete a message even after losing access to its thread. */
   async deleteOwnMessage(userId: string, { id, threadId }: MessageKey): Promise<void> {
     const message = await repository.findMessage(this.dependencies.database, id);
-    if (message?.userId !== userId || message.threadId !== threadId) {
+    if (message?.userId !== userId || message.threadId !== threadId || message.systemEvent) {
       throw new ApiError('notFound', `The user has no message ${id} in thread ${threadId}`);
     }
     await this.eraseMessages({ id });
@@ -138,12 +145,11 @@ export class MessageService {
     return this.eraseMessages({ userId });
   }
 
-  private async insertMessage(message: PostedMessage, policy: ThreadPolicy): Promise<void> {
+  private async insertMessage(message: PostedMessage): Promise<void> {
     const { database, clock, attemptLimiter, moderation, photos } = this.dependencies;
     const { id, threadId, userId, text, photoId } = message;
     await attemptLimiter.consumeAttempt(MESSAGE_LIMIT, userId);
     await moderation.checkPost(userId, [text]);
-    const push = await createMessagePush(database, message, await policy.getAudience(threadId));
 
     await database.transaction().execute(async (transaction) => {
       const thread = await threadRepository.lockThread(transaction, threadId);
@@ -151,7 +157,7 @@ export class MessageService {
       if (await repository.findMessage(transaction, id)) return;
       if (photoId !== null) await photos.attachPhoto(transaction, userId, photoId);
       await repository.appendMessage(transaction, { ...message, t: clock.getTimeMs() });
-      await enqueuePush(transaction, push);
+      await scheduleMessagePush(transaction, id);
     });
   }
 

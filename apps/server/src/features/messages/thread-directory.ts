@@ -5,7 +5,7 @@ import type { ThreadKind } from './tables';
 import { findThread } from './thread-repository';
 
 /** Who gets a push for a new message, with its title and what it opens. */
-export interface ThreadAudience {
+interface ThreadAudience {
   title: string;
   userIds: readonly string[];
   link: PushLink;
@@ -39,7 +39,12 @@ export class ThreadDirectory {
     const policy = thread && this.policies.get(thread.kind);
     if (thread === undefined || policy === undefined) return null;
     const access = await policy.getAccess(userId, threadId);
-    return access === 'none' ? null : { ...thread, policy, canPost: access === 'write' };
+    return access === 'none' ? null : { ...thread, canPost: access === 'write' };
+  }
+
+  async findAudience(threadId: string): Promise<ThreadAudience | undefined> {
+    const thread = await findThread(this.database, threadId);
+    return thread && this.policies.get(thread.kind)?.getAudience(threadId);
   }
 
   /** Throws the same notFound for a missing thread and for one that `userId` may not read. */

@@ -66,3 +66,14 @@ export async function advanceReadMarker(
     )
     .execute();
 }
+
+/** Returns the users who have read the message at `sequenceNumber`. */
+export async function listReaderIds(database: Database, threadId: string, sequenceNumber: number) {
+  const rows = await database
+    .selectFrom('readMarkers')
+    .select('userId')
+    .where('threadId', '=', threadId)
+    .where('sequenceNumber', '>=', sequenceNumber)
+    .execute();
+  return rows.map(({ userId }) => userId);
+}

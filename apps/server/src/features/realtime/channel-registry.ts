@@ -41,8 +41,8 @@ export class ChannelRegistry {
     return this.channels.has(channel);
   }
 
-  isSubscribed(channel: string, subscriber: Subscriber): boolean {
-    return this.channels.get(channel)?.get(subscriber)?.isActive === true;
+  findSubscription(channel: string, subscriber: Subscriber): Subscription | undefined {
+    return this.channels.get(channel)?.get(subscriber);
   }
 
   /** The subscription exists during the access check, so that a concurrent revocation ends it. */

@@ -94,8 +94,12 @@ export class Connection {
     const { channels } = this.dependencies;
     const { kindName, channelId } = parseChannelName(channel);
     const definition = channels.findDefinition(kindName);
-    if (definition === undefined || !channels.isSubscribed(channel, subscriber)) {
+    const subscription = channels.findSubscription(channel, subscriber);
+    if (definition === undefined || subscription === undefined) {
       throw new ApiError('forbidden', `The connection is not subscribed to channel ${channel}`);
+    }
+    if (!subscription.isActive) {
+      throw new ApiError('unavailable', `The access check for channel ${channel} is in progress`);
     }
     const result = v.safeParse(definition.kind.commandSchema ?? v.never(), command);
     if (!result.success) throw new ApiError('invalidRequest', `Invalid ${kindName} command`);

@@ -1,0 +1,2 @@
+export { ThreadScreen } from './thread/ThreadScreen';
+export { useUnreadCount } from './use-unread-count';

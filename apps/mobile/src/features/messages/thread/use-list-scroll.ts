@@ -1,0 +1,53 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { ThreadItem } from '../thread-items';
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+const END_THRESHOLD = 0.25;
+/** With fewer unread items, the first of them is visible from the end of the list. */
+const MIN_UNREAD_COUNT_TO_SCROLL = 8;
+
+const CONTENT_POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+};
+
+/** Opens the list at the first unread message, and moves to its end when the user sends one. */
+export function useListScroll(
+  items: readonly ThreadItem[],
+  firstUnreadId: string | null | undefined,
+) {
+  const ref = useRef<FlashListRef<ThreadItem>>(null);
+  const [initialScrollIndex] = useState(() => {
+    const index = items.findIndex(({ id }) => id === firstUnreadId);
+    return index >= 0 && items.length - index >= MIN_UNREAD_COUNT_TO_SCROLL ? index : undefined;
+  });
+  const lastItem = items.at(-1);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [lastSeenId, setLastSeenId] = useState(lastItem?.id);
+  if (isAtEnd && lastSeenId !== lastItem?.id) setLastSeenId(lastItem?.id);
+
+  const lastPendingId = lastItem?.sendState === 'pending' ? lastItem.id : null;
+  useEffect(() => {
+    if (lastPendingId !== null) ref.current?.scrollToEnd({ animated: false });
+  }, [lastPendingId]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+  }
+
+  return {
+    listProps: {
+      ref,
+      initialScrollIndex,
+      onScroll,
+      maintainVisibleContentPosition: CONTENT_POSITION_OPTIONS,
+    },
+    isAtEnd,
+    hasUnseenItems: lastSeenId !== lastItem?.id,
+    scrollToEnd: () => ref.current?.scrollToEnd({ animated: false }),
+  };
+}

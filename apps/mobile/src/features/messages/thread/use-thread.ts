@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useAccountRuntime } from '../../../runtime/runtime-context';
+import { useOverlays } from '../../../ui';
+import { useIsForeground } from '../../location/foreground';
+import { useBlockedUserIds } from '../../moderation';
+import { getSubjectId } from '../storage/message-operations';
+import { listThreadItems, listUnreadMessages } from '../thread-items';
+import { useLiveThread } from '../use-live-thread';
+
+export type ThreadView = ReturnType<typeof useThread>;
+
+/** The content of a thread screen. It marks the messages as read while the screen is visible. */
+export function useThread(threadId: string) {
+  const { messages: messageStore, outbox, userId } = useAccountRuntime();
+  const { showError } = useOverlays();
+  const sync = messageStore.getThread(threadId);
+  const { thread, messages, firstSequenceNumber } = useStore(sync.window.store);
+  const { error } = useStore(sync.store);
+  const blockedUserIds = useBlockedUserIds();
+  const entries = useStore(
+    outbox.store,
+    useShallow((state) =>
+      state.entries.filter(({ subjectId }) => subjectId === getSubjectId(threadId)),
+    ),
+  );
+  const items = useMemo(
+    () => listThreadItems(messages, entries, { userId, blockedUserIds }),
+    [blockedUserIds, entries, messages, userId],
+  );
+  const olderPage = useMutation({ mutationFn: () => sync.loadOlderPage() });
+
+  // It is fixed when the thread first loads, so that the divider stays while messages become read.
+  const [firstUnreadId, setFirstUnreadId] = useState<string | null>();
+  if (firstUnreadId === undefined && thread !== null) {
+    const [firstUnread] = listUnreadMessages(messages, thread.readSequenceNumber, {
+      userId,
+      blockedUserIds,
+    });
+    setFirstUnreadId(firstUnread?.id ?? null);
+  }
+
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const lastSequenceNumber = thread?.lastSequenceNumber ?? 0;
+  useLiveThread(threadId);
+  useEffect(() => {
+    if (isFocused && isForeground && lastSequenceNumber > 0) sync.markRead().catch(showError);
+  }, [isFocused, isForeground, showError, sync, lastSequenceNumber]);
+  useEffect(() => () => void sync.window.trimMessages(), [sync]);
+
+  return {
+    threadId,
+    items,
+    firstUnreadId,
+    error,
+    olderPage,
+    isLoaded: thread !== null,
+    hasOlderMessages: firstSequenceNumber > 1,
+    // Without a copy of the thread, the user can still write; the server decides later.
+    canPost: thread?.canPost ?? true,
+    refreshThread: () => sync.refreshThread(),
+  };
+}

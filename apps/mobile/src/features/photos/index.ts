@@ -1,0 +1,3 @@
+export { CachedPhoto } from './CachedPhoto';
+export { PhotoViewer } from './PhotoViewer';
+export { usePhotoChooser } from './use-photo-chooser';

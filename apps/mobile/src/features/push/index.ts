@@ -1,0 +1,2 @@
+export { NotificationsOffNotice } from './NotificationsOffNotice';
+export { useOpenedPush } from './use-opened-push';

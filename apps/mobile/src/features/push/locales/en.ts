@@ -1,0 +1,3 @@
+export const en = {
+  turnOn: 'Turn on',
+} as const;

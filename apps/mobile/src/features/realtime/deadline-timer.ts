@@ -1,0 +1,32 @@
+import type { Clock } from '@hiking/domain/time';
+
+/** A timeout that `checkDeadline` can also fire, because timers stop in the background. */
+export class DeadlineTimer {
+  private readonly clock: Clock;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private deadline: { timeMs: number; fire: () => void } | null = null;
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  /** Replaces the scheduled callback. */
+  schedule(delayMs: number, callback: () => void): void {
+    const fire = () => {
+      this.cancel();
+      callback();
+    };
+    this.cancel();
+    this.timer = setTimeout(fire, delayMs);
+    this.deadline = { timeMs: this.clock.getTimeMs() + delayMs, fire };
+  }
+
+  checkDeadline(): void {
+    if (this.deadline && this.clock.getTimeMs() >= this.deadline.timeMs) this.deadline.fire();
+  }
+
+  cancel(): void {
+    clearTimeout(this.timer);
+    this.deadline = null;
+  }
+}
