@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Button, FormTextField, Screen } from '../../ui';
+import { Button, Column, FormTextField, Screen, Text } from '../../ui';
 import { useSession } from '../session/use-session';
+import { LegalLinks } from '../settings/LegalLinks';
 import { FormHeading } from './FormHeading';
 import { SignInErrorNotice } from './SignInErrorNotice';
 import { useRequestSignInCode } from './use-email-sign-in';
@@ -64,6 +65,12 @@ export function SignInEmailScreen({ navigation }: RootScreenProps<'SignInEmail'>
           limitAction={{ label: t('limited.enterCode'), onPress: enterEarlierCode }}
         />
       )}
+      <Column>
+        <Text variant="label" color="textSecondary" align="center">
+          {t('email.consent')}
+        </Text>
+        <LegalLinks />
+      </Column>
     </Screen>
   );
 }

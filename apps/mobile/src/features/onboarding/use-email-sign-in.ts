@@ -2,6 +2,7 @@ import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@hiking/api
 import { SECOND_MS } from '@hiking/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { useAppRuntime } from '../../runtime/runtime-context';
+import { useStartSession } from '../session/use-start-session';
 
 /** Sends a sign-in code to an address. The result holds the earliest time for another code. */
 export function useRequestSignInCode() {
@@ -20,15 +21,14 @@ export function useRequestSignInCode() {
 
 /** Exchanges a sign-in code for a session and starts it. */
 export function useVerifySignInCode(email: string) {
-  const { api, preferences, session } = useAppRuntime();
+  const { api, preferences, services } = useAppRuntime();
+  const startSession = useStartSession('email');
 
   return useMutation({
     async mutationFn(code: string) {
-      const body = { email, code, ...preferences.getUserSettings() };
-      const { sessionToken, user } = await api.request(verifySignInCodeEndpoint, { body });
-      const isRenewal = session.store.getState().session !== null;
-      if (!isRenewal) await preferences.adoptAccountPreferences(user);
-      await session.startSession(sessionToken, user);
+      const deviceName = services.deviceInfo.getModelName();
+      const body = { email, code, deviceName, ...preferences.getUserSettings() };
+      await startSession(await api.request(verifySignInCodeEndpoint, { body }));
     },
   });
 }

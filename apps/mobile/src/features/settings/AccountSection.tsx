@@ -2,20 +2,21 @@ import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@hiking/api/users';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../runtime/runtime-context';
 import { Avatar, Button, IconButton, ListGroup, ListRow, Notice, useOverlays } from '../../ui';
 import { useSession } from '../session/use-session';
 
 export function AccountSection() {
-  const { t } = useTranslation(['settings', 'onboarding']);
+  const { t } = useTranslation(['settings', 'onboarding', 'premium']);
   const navigation = useNavigation();
   const { editProfile } = useAppRuntime().session;
   const { requestText, showError } = useOverlays();
   const session = useSession();
 
   if (session === null) return null;
-  const { displayName, email } = session.user;
+  const { displayName, email, isPremium } = session.user;
 
   async function editDisplayName() {
     const newDisplayName = await requestText({
@@ -46,6 +47,12 @@ export function AccountSection() {
               onPress={editDisplayName}
             />
           }
+        />
+        <ListRow
+          icon={Sparkles}
+          title={t(isPremium ? 'premium:member.active' : 'premium:name')}
+          subtitle={t('premium:offer.summary')}
+          onPress={() => navigation.navigate('Paywall')}
         />
       </ListGroup>
       {session.isExpired && (

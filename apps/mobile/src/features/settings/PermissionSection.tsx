@@ -1,9 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import type { PermissionName } from '../../platform/permission-service';
 import { useServices } from '../../platform/services-context';
 import { ListRow, Tag, useOverlays, type IconComponent } from '../../ui';
 import { usePermission } from '../permissions';
@@ -22,17 +24,12 @@ export function PermissionSection() {
     <SettingsSection title={t('permissions.title')}>
       <PermissionRow name="location" icon={MapPin} />
       <PermissionRow name="notifications" icon={Bell} />
+      <PermissionRow name="camera" icon={Camera} />
     </SettingsSection>
   );
 }
 
-function PermissionRow({
-  name,
-  icon,
-}: {
-  name: 'location' | 'notifications';
-  icon: IconComponent;
-}) {
+function PermissionRow({ name, icon }: { name: PermissionName; icon: IconComponent }) {
   const { t } = useTranslation('settings');
   const { permissionService } = useServices();
   const { showError } = useOverlays();

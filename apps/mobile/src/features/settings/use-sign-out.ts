@@ -1,8 +1,13 @@
-import { signOutEndpoint } from '@hiking/api/auth';
 import { useTranslation } from 'react-i18next';
-import { useOpenTab } from '../../navigation/use-open-tab';
 import { useAccountRuntime, useAppRuntime } from '../../runtime/runtime-context';
+import type { OutboxEntry } from '../../sync/outbox-entry';
 import { useOverlays } from '../../ui';
+import { addOfflineUseOperation } from '../quota/quota-tracker';
+import { useActiveHikeGuard } from './use-active-hike-guard';
+
+function isUserContent({ queue, operationName }: OutboxEntry): boolean {
+  return queue !== 'position' && operationName !== addOfflineUseOperation.name;
+}
 
 /**
  * Returns a function that signs out after a confirmation, unless a hike is in progress. The
@@ -11,21 +16,12 @@ import { useOverlays } from '../../ui';
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation('settings');
   const { session } = useAppRuntime();
-  const { api, outbox, hike } = useAccountRuntime();
+  const { outbox } = useAccountRuntime();
   const { requestConfirmation, showError } = useOverlays();
-  const openTab = useOpenTab();
-
-  async function offerActiveHike(): Promise<void> {
-    const isAccepted = await requestConfirmation({
-      title: t('signOut.recordingTitle'),
-      message: t('signOut.recordingMessage'),
-      confirmLabel: t('signOut.recordingAction'),
-    });
-    if (isAccepted) openTab('Hike');
-  }
+  const checkNoActiveHike = useActiveHikeGuard();
 
   function confirmSignOut(): Promise<boolean> {
-    const { entries } = outbox.store.getState();
+    const entries = outbox.store.getState().entries.filter(isUserContent);
     const count = new Set(entries.map(({ subjectId }) => subjectId)).size;
     return requestConfirmation({
       title: t('signOut.title'),
@@ -36,11 +32,8 @@ export function useSignOut(): () => Promise<void> {
   }
 
   return async function signOut() {
-    if (hike.recorder.store.getState().recordId !== null) return offerActiveHike();
-    if (!(await confirmSignOut())) return;
-
-    // Sign-out must work offline, so a failed revocation leaves the token to expire on the server.
-    api.request(signOutEndpoint, {}).catch(() => undefined);
-    await session.endSession().catch(showError);
+    if ((await checkNoActiveHike()) && (await confirmSignOut())) {
+      await session.endSession().catch(showError);
+    }
   };
 }

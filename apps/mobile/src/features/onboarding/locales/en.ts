@@ -21,6 +21,7 @@ export const en = {
     label: 'E-mail address',
     invalid: 'Enter an address like name@example.com.',
     submit: 'Send code',
+    consent: 'By continuing, you agree to the terms of use.',
   },
   code: {
     title: 'Check your inbox',

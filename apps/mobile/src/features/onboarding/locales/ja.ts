@@ -24,6 +24,7 @@ export const ja: Translation<typeof en> = {
     label: 'メールアドレス',
     invalid: 'name@example.com の形式で入力してください。',
     submit: 'コードを送信',
+    consent: '続けると、利用規約に同意したことになります。',
   },
   code: {
     title: 'メールをご確認ください',

@@ -24,6 +24,7 @@ export const ko: Translation<typeof en> = {
     label: '이메일 주소',
     invalid: 'name@example.com 형식으로 입력해 주세요.',
     submit: '인증 코드 받기',
+    consent: '계속하면 이용약관에 동의하게 돼요.',
   },
   code: {
     title: '메일함을 확인하세요',

@@ -4,13 +4,20 @@ export const en = {
   language: 'Language',
   units: { label: 'Units', metric: 'Metric (km)', imperial: 'Imperial (mi)' },
   theme: { label: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  privacy: {
+    title: 'Sign-in and privacy',
+    ranking: 'Show me in rankings',
+    rankingDetail: 'Others see your name and totals',
+  },
   permissions: {
     title: 'Permissions',
     location: { title: 'Location', purpose: 'Needed to record hikes' },
-    notifications: { title: 'Notifications', purpose: 'Summit and route alerts' },
+    notifications: { title: 'Notifications', purpose: 'Summit, route and SOS alerts' },
+    camera: { title: 'Camera', purpose: 'Plant scans, AR and photos' },
     status: { granted: 'On', approximate: 'Not precise', requestable: 'Off', blocked: 'Off' },
   },
   about: 'About',
+  legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
   credits: {
     title: 'Data credits',
     coverage:
@@ -36,7 +43,7 @@ export const en = {
     unsentMessage_other:
       '{{count}} items aren’t backed up yet. They stay on this phone only, until you sign in here again.',
     recordingTitle: 'Finish your hike first',
-    recordingMessage: 'You can’t sign out while a hike is being recorded.',
+    recordingMessage: 'You can do this once the recording has stopped.',
     recordingAction: 'Go to hike',
   },
 } as const;

@@ -7,13 +7,20 @@ export const ja: Translation<typeof en> = {
   language: '言語',
   units: { label: '単位', metric: 'メートル (km)', imperial: 'マイル (mi)' },
   theme: { label: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },
+  privacy: {
+    title: 'ログインとプライバシー',
+    ranking: 'ランキングに表示',
+    rankingDetail: '表示名と合計が公開されます',
+  },
   permissions: {
     title: 'アクセス許可',
     location: { title: '位置情報', purpose: '登山の記録に必要です' },
-    notifications: { title: '通知', purpose: '登頂・ルート外れの通知' },
+    notifications: { title: '通知', purpose: '登頂・ルート外れ・SOS' },
+    camera: { title: 'カメラ', purpose: '植物スキャン・AR・写真' },
     status: { granted: 'オン', approximate: 'おおよそ', requestable: 'オフ', blocked: 'オフ' },
   },
   about: 'アプリについて',
+  legal: { terms: '利用規約', privacy: 'プライバシーポリシー' },
   credits: {
     title: 'データの出典',
     coverage:
@@ -36,7 +43,7 @@ export const ja: Translation<typeof en> = {
     unsentMessage_other:
       '未バックアップの項目が{{count}}件あります。この端末で再ログインするまで、端末内にのみ保存されます。',
     recordingTitle: '先に記録を終了してください',
-    recordingMessage: '登山の記録中はログアウトできません。',
+    recordingMessage: '記録を終了してから、もう一度お試しください。',
     recordingAction: '記録画面へ',
   },
 };

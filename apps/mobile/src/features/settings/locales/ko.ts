@@ -7,13 +7,20 @@ export const ko: Translation<typeof en> = {
   language: '언어',
   units: { label: '단위', metric: '미터법 (km)', imperial: '야드법 (mi)' },
   theme: { label: '테마', system: '자동', light: '밝게', dark: '어둡게' },
+  privacy: {
+    title: '로그인 및 개인정보',
+    ranking: '랭킹에 내 이름 표시',
+    rankingDetail: '닉네임과 누적 기록이 공개돼요',
+  },
   permissions: {
     title: '권한',
     location: { title: '위치', purpose: '산행 기록에 필요해요' },
-    notifications: { title: '알림', purpose: '정상 도착, 코스 이탈 알림' },
+    notifications: { title: '알림', purpose: '정상 도착, 코스 이탈, SOS 알림' },
+    camera: { title: '카메라', purpose: '식물 스캔, AR, 사진 촬영' },
     status: { granted: '켜짐', approximate: '대략적', requestable: '꺼짐', blocked: '꺼짐' },
   },
   about: '앱 정보',
+  legal: { terms: '이용약관', privacy: '개인정보 처리방침' },
   credits: {
     title: '데이터 출처',
     coverage:
@@ -37,7 +44,7 @@ export const ko: Translation<typeof en> = {
     unsentMessage_other:
       '아직 백업되지 않은 항목이 {{count}}개 있어요. 여기서 다시 로그인할 때까지 이 휴대폰에만 남아요.',
     recordingTitle: '산행을 먼저 마쳐 주세요',
-    recordingMessage: '산행을 기록하는 동안에는 로그아웃할 수 없어요.',
+    recordingMessage: '기록을 끝낸 뒤에 다시 시도해 주세요.',
     recordingAction: '산행 보기',
   },
 };
