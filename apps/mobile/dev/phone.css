@@ -46,6 +46,11 @@ textarea {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Equivalent of the native `hangul-word` line break strategy. */
 html:lang(ko) {
   word-break: keep-all;

@@ -7,6 +7,7 @@ import { browserPasskeyAuthenticator } from './device/browser-passkey-authentica
 import { browserPhotoPicker } from './device/browser-photo-picker';
 import { createBrowserShareSheet } from './device/browser-share-sheet';
 import { browserSecureStorage } from './device/browser-storage';
+import { createSimulatedSocketFactory } from './device/simulated-socket';
 import type { Simulator } from './simulator';
 
 export function createPreviewServices(simulator: Simulator): Services {
@@ -15,6 +16,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     serverUrl: window.location.origin,
     clock: simulator.clock,
     fetch: network.fetch,
+    openSocket: createSimulatedSocketFactory(network),
     createUuid: () => crypto.randomUUID(),
     createDatabaseAdapter: simulator.databases.createAdapter,
     loadCatalogBundle: () => null,
@@ -48,6 +50,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     permissionService,
     photoPicker: browserPhotoPicker,
     purchaseService: simulator.purchaseService,
+    pushService: simulator.pushService,
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
     speechSynthesizer: simulator.speechSynthesizer,

@@ -10,12 +10,14 @@ import { SimulatedLocationProvider } from './device/simulated-location-provider'
 import { SimulatedMap } from './device/simulated-map';
 import { SimulatedNetwork } from './device/simulated-network';
 import { SimulatedPermissionService } from './device/simulated-permission-service';
+import { SimulatedPushService } from './device/simulated-push-service';
 import { WalkSimulator } from './device/walk-simulator';
 
 /** The controllable parts of the simulated phone. The panel and the e2e tests both drive them. */
 export function createSimulator() {
   const clock = new SimulatedClock();
   const eventLog = new EventLog();
+  const network = new SimulatedNetwork();
   const permissionService = new SimulatedPermissionService(eventLog);
   const locationProvider = new SimulatedLocationProvider(clock, permissionService);
   const network = new SimulatedNetwork();
@@ -38,6 +40,7 @@ export function createSimulator() {
     map: new SimulatedMap(),
     network,
     permissionService,
+    pushService: new SimulatedPushService(network, permissionService),
     purchaseService,
     speechSynthesizer: new BrowserSpeechSynthesizer(eventLog),
     walkSimulator: new WalkSimulator(clock, locationProvider),

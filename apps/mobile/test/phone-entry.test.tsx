@@ -28,11 +28,13 @@ jest.mock('react-native-nitro-modules', () => ({
     }),
   },
 }));
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 // This file exists only after `npm run catalog:bundle`.
 jest.mock('../src/generated/catalog-bundle.json', () => null, { virtual: true });
 
 NativeModules.RNKeychainManager = createNativeModuleMock('getGenericPasswordForOptions');
+NativeModules.RNCPushNotificationIOS = createNativeModuleMock('abandonPermissions');
 global.fetch = fetchOffline;
 
 test('the first launch shows the welcome screen on the native adapters', async () => {

@@ -16,8 +16,10 @@ import {
   FakePasskeyAuthenticator,
   FakePermissionService,
   FakePhotoPicker,
+  FakePushService,
   FakeSecureStorage,
   FakeShareSheet,
+  FakeSockets,
   FakeSpeechSynthesizer,
   fetchOffline,
 } from './fakes';
@@ -32,10 +34,12 @@ export function createTestServices<Overrides extends Partial<Services>>(
   overrides = {} as Overrides,
 ) {
   const { fetch = fetchOffline } = overrides;
+  const sockets = new FakeSockets();
   const services = {
     serverUrl: 'https://api.example.com',
     clock: new FakeClock(),
     fetch,
+    openSocket: sockets.openSocket,
     createUuid: () => randomUUID(),
     createDatabaseAdapter: createSqliteAdapterFactory(),
     loadCatalogBundle: () => null,
@@ -53,12 +57,13 @@ export function createTestServices<Overrides extends Partial<Services>>(
     passkeyAuthenticator: new FakePasskeyAuthenticator(),
     permissionService: new FakePermissionService(),
     photoPicker: new FakePhotoPicker(),
+    pushService: new FakePushService(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     CameraView: FakeCameraView,
     MapView: FakeMapView,
   } satisfies Omit<Services, 'purchaseService'>;
-  const purchaseService = new FakePurchaseService({ ...services, ...overrides });
+  const purchaseService = new FakePurchaseService({ ...services, sockets, ...overrides });
   return { ...services, purchaseService, ...overrides };
 }

@@ -65,8 +65,6 @@ const configSchema = v.object({
   fcmUrl: v.optional(httpUrlSchema, 'https://fcm.googleapis.com'),
   apnsKeyFile: v.optional(v.string()),
   apnsKeyId: v.optional(v.string()),
-  apnsTeamId: v.optional(v.string()),
-  apnsTopic: v.optional(v.string()),
   apnsUrl: v.optional(httpUrlSchema, 'https://api.push.apple.com'),
   operatorContact: v.optional(v.string()),
   termsUrl: v.optional(httpUrlSchema),

@@ -28,6 +28,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...services.memberships.jobHandlers,
     services.crews.idleCrewsHandler,
     services.recordRecalculationHandler,
+    services.messages.pushJobHandler,
     services.photos.createFileDeletionHandler(),
     ...services.pushJobHandlers,
   ];

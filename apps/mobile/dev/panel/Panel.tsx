@@ -5,6 +5,7 @@ import { DeviceSection } from './DeviceSection';
 import { EventSection } from './EventSection';
 import { InboxSection } from './InboxSection';
 import { StoreSection } from './StoreSection';
+import { PushSection } from './PushSection';
 import { WalkSection } from './WalkSection';
 
 export function Panel({ simulator, runtime }: { simulator: Simulator; runtime: AppRuntime }) {
@@ -14,6 +15,7 @@ export function Panel({ simulator, runtime }: { simulator: Simulator; runtime: A
       <WalkSection simulator={simulator} runtime={runtime} />
       <DeviceSection simulator={simulator} />
       <StoreSection simulator={simulator} runtime={runtime} />
+      <PushSection simulator={simulator} />
       <EventSection simulator={simulator} />
       <CameraSection simulator={simulator} />
     </>

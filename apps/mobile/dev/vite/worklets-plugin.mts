@@ -6,7 +6,7 @@ import { transformAsync } from '@babel/core';
 import workletsManifest from 'react-native-worklets/package.json' with { type: 'json' };
 
 const WORKLET_PACKAGE_PATTERN =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|drawer-layout)|@gorhom|victory-native|@shopify\/react-native-skia)\//;
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|drawer-layout|zoom-toolkit)|@gorhom|victory-native|@shopify\/react-native-skia)\//;
 const WORKLET_CODE_PATTERN =
   /worklet|useAnimated|useDerived|useFrameCallback|Gesture|withTiming|withSpring/;
 

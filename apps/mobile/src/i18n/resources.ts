@@ -4,11 +4,15 @@ import * as explore from '../features/explore/locales';
 import * as follow from '../features/follow/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
+import * as messages from '../features/messages/locales';
+import * as moderation from '../features/moderation/locales';
 import * as mountain from '../features/mountain/locales';
 import * as offlineMaps from '../features/offline-maps/locales';
 import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as premium from '../features/premium/locales';
+import * as photos from '../features/photos/locales';
+import * as push from '../features/push/locales';
 import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
@@ -27,11 +31,15 @@ export const localesByNamespace = {
   follow,
   gpx,
   map,
+  messages,
+  moderation,
   mountain,
   offlineMaps,
   onboarding,
   permissions,
   premium,
+  photos,
+  push,
   recording,
   records,
   search,

@@ -1,30 +1,40 @@
 import { Platform } from 'react-native';
-import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
+import notifee, { AuthorizationStatus, type Notification } from 'react-native-notify-kit';
 import type { LocalNotifier } from '../platform/local-notifier';
 import { NOTIFICATION_COLOR, NOTIFICATION_ICON_NAME } from './notification-style';
 
 /** Created, with its translated name, in NotificationChannels.kt. */
 const HIKE_ALERTS_CHANNEL_ID = 'hike_alerts';
 
+interface NotificationContent extends Pick<Notification, 'id' | 'data'> {
+  title: string;
+  body: string;
+}
+
 export const nativeLocalNotifier: LocalNotifier = {
-  async showNotification({ id, title, body }) {
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return;
-    await notifee.displayNotification({
-      id,
-      title: toNotificationText(title),
-      body: toNotificationText(body),
-      android: {
-        channelId: HIKE_ALERTS_CHANNEL_ID,
-        smallIcon: NOTIFICATION_ICON_NAME,
-        color: NOTIFICATION_COLOR,
-        pressAction: { id: 'default' },
-      },
-      ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
-    });
-  },
+  showNotification: (notification) => displayNotification(notification, HIKE_ALERTS_CHANNEL_ID),
   cancelNotification: (id) => notifee.cancelNotification(id),
 };
+
+export async function displayNotification(
+  content: NotificationContent,
+  channelId: string,
+): Promise<void> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return;
+  await notifee.displayNotification({
+    ...content,
+    title: toNotificationText(content.title),
+    body: toNotificationText(content.body),
+    android: {
+      channelId,
+      smallIcon: NOTIFICATION_ICON_NAME,
+      color: NOTIFICATION_COLOR,
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
+  });
+}
 
 /** On Android, the library parses the title and the body as HTML. */
 function toNotificationText(text: string): string {

@@ -21,11 +21,12 @@ import { createNativePhotoPicker } from './photos/photo-picker';
 import { NativePurchaseService } from './purchase-service';
 import { nativeSecureStorage } from './secure-storage';
 import { createUuid } from './uuid';
+import { openWebSocket } from './web-socket';
 
-/** The settings and generated tables that are compiled into the bundle. */
+/** The settings, generated tables and push provider that are compiled into the bundle. */
 interface BuildInputs extends Pick<
   Services,
-  'serverUrl' | 'loadCatalogBundle' | 'loadLocalityTable'
+  'serverUrl' | 'loadCatalogBundle' | 'loadLocalityTable' | 'pushService'
 > {
   loadGeoidGrid: () => GeoidGrid;
 }
@@ -38,6 +39,7 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     ...buildInputs,
     clock: { getTimeMs: () => Date.now() },
     fetch: (url, init) => fetch(url, init),
+    openSocket: openWebSocket,
     createUuid,
     createDatabaseAdapter: createNativeDatabaseAdapter,
     setSystemTheme: (theme) =>

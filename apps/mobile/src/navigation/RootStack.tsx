@@ -6,6 +6,7 @@ import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDe
 import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
 import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
 import { GpxImportScreen } from '../features/gpx/GpxImportScreen';
+import { BlockedUsersScreen } from '../features/moderation/BlockedUsersScreen';
 import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
 import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
 import { MountainPointsScreen } from '../features/mountain/points/MountainPointsScreen';
@@ -50,6 +51,7 @@ const accountScreens = (
       options={{ animation: 'slide_from_bottom' }}
     />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
     <Stack.Screen name="Passkeys" component={PasskeysScreen} />
     <Stack.Screen name="Devices" component={DevicesScreen} />

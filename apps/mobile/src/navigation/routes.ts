@@ -39,6 +39,7 @@ export type RootStackParamList = {
   Paywall: { reachedLimit: QuotaFeature } | undefined;
   OfflineMaps: undefined;
   Settings: undefined;
+  BlockedUsers: undefined;
   DataCredits: undefined;
   Passkeys: undefined;
   Devices: undefined;

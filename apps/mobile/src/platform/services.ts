@@ -18,8 +18,10 @@ import type { PasskeyAuthenticator } from './passkey-authenticator';
 import type { PermissionService } from './permission-service';
 import type { PhotoPicker } from './photo-picker';
 import type { PurchaseService } from './purchase-service';
+import type { PushService } from './push-service';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
+import type { SocketFactory } from './socket';
 import type { SpeechSynthesizer } from './speech-synthesizer';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
@@ -28,6 +30,7 @@ export interface Services {
   serverUrl: string;
   clock: Clock;
   fetch: FetchFunction;
+  openSocket: SocketFactory;
   createUuid: () => string;
   createDatabaseAdapter: DatabaseAdapterFactory;
   /** Returns the catalog that is built into the app, or null when there is none. */
@@ -48,6 +51,7 @@ export interface Services {
   permissionService: PermissionService;
   photoPicker: PhotoPicker;
   purchaseService: PurchaseService;
+  pushService: PushService;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;

@@ -1,5 +1,6 @@
 import { openAccountDatabase } from '../database/open-account-database';
 import { PurchaseSync } from '../features/premium/purchase-sync';
+import { createMessagingServices } from '../features/messages/messaging-services';
 import { QuotaTracker } from '../features/quota/quota-tracker';
 import { createHikeServices } from '../features/recording/hike-services';
 import { createRecordServices } from '../features/records/record-services';
@@ -17,6 +18,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const api = createSessionApi(services, session, userId);
   const database = openAccountDatabase(userId, services.createDatabaseAdapter);
   const outbox = new Outbox({ ...services, database });
+  const messaging = createMessagingServices({ ...device, userId, api, database, outbox });
   const records = createRecordServices({ ...device, userId, api, database, outbox });
   const { recordingRepository } = records;
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
@@ -26,6 +28,8 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
 
   function resumeSync(): void {
     void outbox.resume();
+    messaging.realtime.resume();
+    void messaging.moderation.refreshState();
     void records.sync.synchronize();
     void profileSync.syncProfile();
     void quotas.refreshStatus();
@@ -35,6 +39,8 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   outbox.start();
   const stopFunctions = [
     subscribeToSyncTriggers(session, resumeSync),
+    messaging.realtime.start(),
+    messaging.moderation.start(),
     records.start(),
     hike.start(),
     quotas.start(),
@@ -49,6 +55,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     api,
     database,
     outbox,
+    ...messaging,
     records,
     hike,
     quotas,

@@ -14,6 +14,7 @@ import {
   loadPreferenceStore,
   type PreferenceStore,
 } from '../features/preferences/preference-store';
+import { startPushRegistration } from '../features/push/push-registration';
 import { createSessionApi } from '../features/session/session-api';
 import { loadSessionStore, type SessionStore } from '../features/session/session-store';
 import { startTokenMaintenance } from '../features/session/token-maintenance';
@@ -85,6 +86,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const stopFunctions = [
     permissions.stop,
     catalog.start(),
+    startPushRegistration({ ...services, api, permissions, session }),
     startTokenMaintenance(services, session),
     device.offlineMaps.start(),
     session.store.subscribe((state) => switchAccount(state.session?.user.id)),

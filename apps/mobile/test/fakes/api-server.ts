@@ -5,6 +5,7 @@ import { fetchOffline } from './network';
 
 interface ReceivedRequest {
   endpoint: Endpoint;
+  url: URL;
   token: string | undefined;
   body: object | undefined;
 }
@@ -29,7 +30,12 @@ export class FakeApiServer {
     if (!this.isReachable || !endpoint) return fetchOffline(url);
 
     const token = init.headers.authorization?.replace('Bearer ', '');
-    const request = { endpoint, token, body: init.body && JSON.parse(init.body) };
+    const request = {
+      endpoint,
+      url: new URL(url),
+      token,
+      body: init.body && JSON.parse(init.body),
+    };
     this.requests.push(request);
 
     const result = await this.handlers.get(endpoint)(request);

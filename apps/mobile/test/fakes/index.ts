@@ -9,5 +9,7 @@ export * from './network';
 export * from './passkey-authenticator';
 export * from './permission-service';
 export * from './pickers';
+export * from './push-service';
 export * from './secure-storage';
+export * from './sockets';
 export * from './speech-synthesizer';

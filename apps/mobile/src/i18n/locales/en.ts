@@ -49,6 +49,14 @@ export const en = {
     notFound: { title: 'We couldn’t find that', message: 'It may have been removed.' },
     tooLarge: { title: 'That’s too large to send', message: 'Try a smaller file.' },
     rateLimited: { title: 'Too many tries', message: 'Wait a little, then try again.' },
+    contentRejected: {
+      title: 'That has words that aren’t allowed',
+      message: 'Please rephrase it.',
+    },
+    postingSuspended: {
+      title: 'Your account can’t post',
+      message: 'Posting was suspended after a report. The terms of use say how to reach us.',
+    },
     unknown: { title: 'Something went wrong', message: 'Please try again.' },
   },
 } as const;

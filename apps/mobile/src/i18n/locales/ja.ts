@@ -58,6 +58,14 @@ export const ja: Translation<typeof en> = {
       title: '試行回数が多すぎます',
       message: '少し待ってからもう一度お試しください。',
     },
+    contentRejected: {
+      title: '使用できない表現が含まれています',
+      message: '内容を見直してください。',
+    },
+    postingSuspended: {
+      title: 'このアカウントでは投稿できません',
+      message: '報告を確認した結果、投稿を制限しています。お問い合わせ先は利用規約をご覧ください。',
+    },
     unknown: { title: '問題が発生しました', message: 'もう一度お試しください。' },
   },
 };

@@ -52,6 +52,11 @@ export const ko: Translation<typeof en> = {
       title: '시도 횟수가 너무 많아요',
       message: '조금 기다린 뒤 다시 시도해 주세요.',
     },
+    contentRejected: { title: '사용할 수 없는 표현이 있어요', message: '내용을 고쳐 주세요.' },
+    postingSuspended: {
+      title: '글을 올릴 수 없는 계정이에요',
+      message: '신고 검토 결과 글쓰기가 제한되었어요. 문의처는 이용약관에서 확인해 주세요.',
+    },
     unknown: { title: '문제가 생겼어요', message: '다시 시도해 주세요.' },
   },
 };

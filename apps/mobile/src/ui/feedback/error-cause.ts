@@ -13,6 +13,8 @@ const CAUSE_BY_ERROR_CODE: Partial<Record<ErrorCode, ErrorCause>> = {
   gone: 'notFound',
   payloadTooLarge: 'tooLarge',
   rateLimited: 'rateLimited',
+  contentRejected: 'contentRejected',
+  postingSuspended: 'postingSuspended',
   internal: 'server',
   unavailable: 'server',
 };

@@ -9,6 +9,7 @@ import { BackButton } from './NavigationButtons';
 interface ScreenProps {
   children: ReactNode;
   title?: string;
+  subtitle?: string;
   /** Defaults to a BackButton. A tab screen passes a MenuButton. */
   leading?: ReactNode;
   /** IconButtons at the end of the header. */
@@ -23,6 +24,7 @@ interface ScreenProps {
 export function Screen({
   children,
   title,
+  subtitle,
   leading = <BackButton />,
   actions,
   footer,
@@ -47,6 +49,11 @@ export function Screen({
           {title !== undefined && (
             <Text role="heading" variant="heading" numberOfLines={1}>
               {title}
+            </Text>
+          )}
+          {subtitle !== undefined && (
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {subtitle}
             </Text>
           )}
         </View>

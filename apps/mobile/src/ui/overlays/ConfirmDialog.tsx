@@ -1,9 +1,12 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
 
 export interface ConfirmationOptions {
   title: string;
   message?: string;
+  /** Shown below the message. */
+  content?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -16,6 +19,7 @@ interface ConfirmDialogProps extends ConfirmationOptions {
 export function ConfirmDialog({
   title,
   message,
+  content,
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -40,6 +44,8 @@ export function ConfirmDialog({
           onPress: () => onResult(true),
         },
       ]}
-    />
+    >
+      {content}
+    </Dialog>
   );
 }
