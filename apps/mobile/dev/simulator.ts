@@ -20,7 +20,6 @@ export function createSimulator() {
   const network = new SimulatedNetwork();
   const permissionService = new SimulatedPermissionService(eventLog);
   const locationProvider = new SimulatedLocationProvider(clock, permissionService);
-  const network = new SimulatedNetwork();
   const purchaseService = new FakePurchaseService({
     clock,
     createUuid: () => crypto.randomUUID(),

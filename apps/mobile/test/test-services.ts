@@ -64,6 +64,6 @@ export function createTestServices<Overrides extends Partial<Services>>(
     CameraView: FakeCameraView,
     MapView: FakeMapView,
   } satisfies Omit<Services, 'purchaseService'>;
-  const purchaseService = new FakePurchaseService({ ...services, sockets, ...overrides });
-  return { ...services, purchaseService, ...overrides };
+  const purchaseService = new FakePurchaseService({ ...services, ...overrides });
+  return { ...services, purchaseService, sockets, ...overrides };
 }
