@@ -10,7 +10,7 @@ module.exports = (api) => {
     plugins: ['react-native-worklets/plugin'],
     overrides: [
       {
-        test: (filePath) => filePath === require.resolve('./index.js'),
+        test: (filePath) => filePath === require.resolve('./register-app.js'),
         plugins: [['transform-define', { 'process.env.APP_SERVER_URL': serverUrl }]],
       },
     ],
