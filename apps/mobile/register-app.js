@@ -9,7 +9,11 @@ export function createPhoneServices() {
     serverUrl: process.env.APP_SERVER_URL,
     loadCatalogBundle: () => require('./src/generated/catalog-bundle.json'),
     loadLocalityTable: async () => require('./src/generated/localities.json'),
-    // Metro folds the condition, which keeps the grid out of the iOS bundle.
+    // Metro folds these conditions, which keeps Firebase and the grid out of the iOS bundle.
+    pushService:
+      Platform.OS === 'android'
+        ? require('./src/native/push/fcm-push-service').createFcmPushService()
+        : require('./src/native/push/apns-push-service').createApnsPushService(),
     loadGeoidGrid: () => (Platform.OS === 'android' ? require('./src/generated/geoid.json') : []),
   });
 }
