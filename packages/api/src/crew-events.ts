@@ -1,11 +1,11 @@
-import { ALERT_TYPES, type CrewAlert, type CrewPosition } from '@hiking/domain/crew';
+import { ALERT_TYPES, type CrewAlert, type CrewFix, type CrewPosition } from '@hiking/domain/crew';
 import { DAY_MS } from '@hiking/domain/time';
 import * as v from 'valibot';
 import { latSchema, lonSchema, timeMsSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { defineChannelKind } from './realtime';
 
-export const MAX_AGE_MS = 30 * DAY_MS;
+const MAX_AGE_MS = 30 * DAY_MS;
 
 export const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 export const crewParamsSchema = v.object({ crewId: idSchema });
@@ -18,7 +18,7 @@ const fixEntries = { lat: latSchema, lon: lonSchema, accM: distanceMSchema };
 
 export const crewFixSchema = v.object({ ...fixEntries, t: v.number() });
 
-export const crewProgressSchema = v.object({
+const crewProgressSchema = v.object({
   routeVersion: v.pipe(v.number(), v.safeInteger()),
   alongM: v.nullable(distanceMSchema),
   offsetM: distanceMSchema,
@@ -76,6 +76,15 @@ const crewEventSchema = v.variant('type', [
 export type PositionReport = v.InferOutput<typeof positionReportSchema>;
 export type AlertReport = v.InferOutput<typeof alertReportSchema>;
 export type CrewEvent = v.InferOutput<typeof crewEventSchema>;
+
+/** Returns a valid `ageMs`, even when the phone's clock was changed after `timeMs`. */
+export function computeAgeMs(timeMs: number, nowMs: number): number {
+  return Math.min(Math.max(Math.round(nowMs - timeMs), 0), MAX_AGE_MS);
+}
+
+export function toFixReport({ lat, lon, accM, t }: CrewFix, nowMs: number) {
+  return { lat, lon, accM, ageMs: computeAgeMs(t, nowMs) };
+}
 
 /** A command is equivalent to `reportPositionEndpoint`. */
 export const crewChannel = defineChannelKind({

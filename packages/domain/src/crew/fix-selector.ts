@@ -1,6 +1,7 @@
 import { JumpFilter, MIN_FIX_INTERVAL_MS } from '../track/jump-filter';
 import { isValidPosition, MAX_TRACK_ACCURACY_M } from '../track/point-validation';
 import { STALE_AGE_MS, type CrewFix } from './crew';
+import { isStale } from './status';
 
 /** Chooses the fixes that are reliable enough to show to a crew. */
 export class FixSelector {
@@ -21,7 +22,7 @@ export class FixSelector {
     if (isFirstOfSeries) this.jumpFilter = new JumpFilter();
     const trackFix = { ...fix, index: 0, altM: null, speedMps: 0, partStartedAt: null };
     const confirmedFix = this.jumpFilter.push(trackFix).at(-1);
-    if (isFirstOfSeries) return toUnconfirmedFix(fix, nowMs);
+    if (isFirstOfSeries) return isStale(fix, nowMs) ? null : toUnconfirmedFix(fix, nowMs);
     if (confirmedFix === undefined) return null;
 
     const { lat, lon, accM, t } = confirmedFix;

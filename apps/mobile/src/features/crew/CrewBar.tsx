@@ -1,0 +1,44 @@
+import Radio from 'lucide-react-native/icons/radio';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
+import { useOpenTab } from '../../navigation/use-open-tab';
+import { CompactBar } from '../../ui';
+import { useCrewState, useIsSharing, useMembers, useOwnSos } from './hooks';
+import { useSosTitle } from './sos/SosStatusNotice';
+import { countNeedingAttention } from './state/member-views';
+
+/** Shows on the other tabs that the position is being shared, or that there is an SOS. */
+export function CrewBar() {
+  const { snapshot } = useCrewState();
+  return useOwnSos() === null && snapshot === null ? null : <ActiveCrewBar />;
+}
+
+function ActiveCrewBar() {
+  const { t } = useTranslation('crew');
+  const members = useMembers();
+  const ownSos = useOwnSos();
+  const isSharing = useIsSharing();
+  const getSosTitle = useSosTitle();
+  const openTab = useOpenTab();
+  const openCrew = () => openTab('Crew');
+  const sosBarProps = { icon: Siren, tone: 'danger', onPress: openCrew } as const;
+  const sender = members.find(({ sos, isSelf }) => sos && !isSelf);
+  const count = countNeedingAttention(members);
+
+  if (ownSos) return <CompactBar {...sosBarProps} title={getSosTitle(ownSos)} />;
+  if (sender) {
+    return (
+      <CompactBar {...sosBarProps} title={t('incoming.title', { name: sender.displayName })} />
+    );
+  }
+  if (!isSharing) return null;
+  return (
+    <CompactBar
+      icon={Radio}
+      tone={count > 0 ? 'warning' : 'success'}
+      title={t('sharing.bar')}
+      detail={count > 0 ? t('attentionCount', { count }) : undefined}
+      onPress={openCrew}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { Crew } from '@hiking/api/crews';
+import { isStale } from '@hiking/domain/crew';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Route from 'lucide-react-native/icons/route';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAccountRuntime } from '../../../runtime/runtime-context';
+import { Column, Notice, Row, Text } from '../../../ui';
+import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
+import { NotificationsOffNotice } from '../../push';
+import { useCrewState, useServerTimeMs } from '../hooks';
+import type { MemberView } from '../state/member-views';
+import { listUnsentWithdrawals } from '../state/own-sos';
+import { MemberRow } from './MemberRow';
+import { usePinInvitation } from './PinButton';
+import { SharingChip } from './SharingChip';
+
+function CrewHeading({ crew }: { crew: Crew }) {
+  const { t } = useTranslation('crew');
+  const { formatName } = useCatalogText();
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {crew.name}
+        </Text>
+        <Text variant="label" color="textSecondary" numberOfLines={1}>
+          {joinDetails([
+            t('memberCount', { count: crew.members.length }),
+            crew.route && formatName(crew.route),
+          ])}
+        </Text>
+      </Column>
+      <SharingChip />
+    </Row>
+  );
+}
+
+/** Says which flags cannot be given, because "OK" would otherwise promise too much. */
+function UnavailableFlagsNotice({ crew }: { crew: Crew }) {
+  const { t } = useTranslation('crew');
+  const navigation = useNavigation();
+  const isLeader = useAccountRuntime().userId === crew.ownerId;
+  const { route, positions } = useCrewState();
+  const nowMs = useServerTimeMs();
+  const leaderPosition = positions.find(({ userId }) => userId === crew.ownerId);
+
+  if (crew.route === null) {
+    const onPress = () => navigation.navigate('CrewRoute', { crewId: crew.id });
+    const action = isLeader ? { label: t('route.set'), onPress } : undefined;
+    return <Notice icon={Route} message={t('route.missing')} action={action} />;
+  }
+  if (route === null) return <Notice icon={Route} message={t('route.notDownloaded')} />;
+  if (leaderPosition && !isStale(leaderPosition, nowMs)) return null;
+  return <Notice icon={Route} message={t('route.noLeaderPosition')} />;
+}
+
+function InvitationNotice({ crew }: { crew: Crew }) {
+  const { t } = useTranslation('crew');
+  const { inviteHikers } = usePinInvitation(crew);
+  const action = { label: t('pin.invite'), onPress: inviteHikers };
+  return <Notice icon={UserPlus} tone="info" message={t('pin.alone')} action={action} />;
+}
+
+interface CrewSheetContentProps {
+  crew: Crew;
+  members: readonly MemberView[];
+  onSelectMember: (userId: string) => void;
+}
+
+export function CrewSheetContent({ crew, members, onSelectMember }: CrewSheetContentProps) {
+  const { t } = useTranslation('crew');
+  const { ownFix } = useCrewState();
+  const serverNowMs = useServerTimeMs();
+  const isWithdrawing = useStore(
+    useAccountRuntime().outbox.store,
+    (state) => listUnsentWithdrawals(state).length > 0,
+  );
+
+  return (
+    <Column gap="sm">
+      <CrewHeading crew={crew} />
+      {isWithdrawing && (
+        <Notice icon={CloudOff} tone="warning" message={t('sos.withdrawalNotSent')} />
+      )}
+      <NotificationsOffNotice message={t('notificationsOff')} />
+      {members.length === 1 && <InvitationNotice crew={crew} />}
+      <UnavailableFlagsNotice crew={crew} />
+      <Column>
+        {members.map((member) => (
+          <MemberRow
+            key={member.userId}
+            member={member}
+            ownPosition={ownFix}
+            serverNowMs={serverNowMs}
+            onPress={() => onSelectMember(member.userId)}
+          />
+        ))}
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  formatDecimalDegrees,
+  getNationalPointNumber,
+  KOREA_RESCUE_NUMBER,
+} from '@hiking/domain/rescue';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n';
+import { useServices } from '../../../platform/services-context';
+import { useAccountRuntime } from '../../../runtime/runtime-context';
+import { Button, Column, Row, Text, useOverlays } from '../../../ui';
+import { useSession } from '../../session/use-session';
+import { useCrewState, useServerTimeMs } from '../hooks';
+import { getBestFix } from '../state/crew-state';
+import type { OwnSos } from '../state/own-sos';
+import { CallButtons } from './CallButtons';
+import { LocationCard } from './LocationCard';
+import { SosStatusNotice } from './SosStatusNotice';
+
+/** An SMS often gets through where data does not. In Korea, 119 accepts one. */
+function SmsButton() {
+  const { t } = useTranslation('crew');
+  const { externalApps } = useServices();
+  const { formatTime } = useFormatter();
+  const { showToast } = useOverlays();
+  const name = useSession()?.user.displayName;
+  const fix = getBestFix(useCrewState());
+
+  function openSms(): void {
+    const pointNumber = fix && getNationalPointNumber(fix);
+    const lines = [
+      t('sms.request', { name }),
+      fix && t('sms.position', { position: formatDecimalDegrees(fix), time: formatTime(fix.t) }),
+      pointNumber && t('sms.pointNumber', { pointNumber }),
+    ];
+    const phoneNumber = pointNumber ? KOREA_RESCUE_NUMBER : undefined;
+    externalApps
+      .openSms({ phoneNumber, body: lines.filter(Boolean).join('\n') })
+      .catch(() => showToast({ message: t('sms.unavailable'), tone: 'danger' }));
+  }
+
+  return (
+    <Button
+      flex={1}
+      variant="secondary"
+      icon={MessageSquareText}
+      label={t('sms.action')}
+      onPress={openSms}
+    />
+  );
+}
+
+export function WithdrawSosButton() {
+  const { t } = useTranslation('crew');
+  const { alerts } = useAccountRuntime().crew;
+  const { showError } = useOverlays();
+  return <Button label={t('sos.withdraw')} onPress={() => alerts.withdrawSos().catch(showError)} />;
+}
+
+/** The state of the user's SOS, the other ways to get help, and the position to give. */
+export function OwnSosDetails({ sos, onNavigate }: { sos: OwnSos; onNavigate?: () => void }) {
+  const { t } = useTranslation('crew');
+  const state = useCrewState();
+  const phoneTimeMs = useServerTimeMs() - state.clockOffsetMs;
+
+  return (
+    <Column gap="md">
+      <SosStatusNotice sos={sos} onNavigate={onNavigate} />
+      <Row gap="sm" canWrap>
+        <CallButtons flex={1} />
+        <SmsButton />
+      </Row>
+      <Text variant="label" color="textSecondary" align="center">
+        {t('sos.disclaimer')}
+      </Text>
+      <LocationCard fix={getBestFix(state)} nowMs={phoneTimeMs} />
+    </Column>
+  );
+}

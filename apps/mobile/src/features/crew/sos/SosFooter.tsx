@@ -1,0 +1,84 @@
+import { getNationalPointNumber } from '@hiking/domain/rescue';
+import Siren from 'lucide-react-native/icons/siren';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../../platform/services-context';
+import { useAccountRuntime } from '../../../runtime/runtime-context';
+import { ActionBar, Button, Column, ModalSheet, Row, sizes, Text, useOverlays } from '../../../ui';
+import { useCrewState, useOwnSos } from '../hooks';
+import { getBestFix } from '../state/crew-state';
+import { CallButtons } from './CallButtons';
+import { OwnSosDetails, WithdrawSosButton } from './OwnSosDetails';
+import { useSosTitle } from './SosStatusNotice';
+
+/** Keeps large text from pushing the map and the member list off the screen. */
+const MAX_FOOTNOTE_FONT_SCALE = 1.2;
+
+function Footnotes() {
+  const { t } = useTranslation('crew');
+  const fix = getBestFix(useCrewState());
+  const pointNumber = fix && getNationalPointNumber(fix);
+  const textProps = {
+    variant: 'caption',
+    align: 'center',
+    maxFontSizeMultiplier: MAX_FOOTNOTE_FONT_SCALE,
+  } as const;
+
+  return (
+    <Column>
+      <Text {...textProps} color="textSecondary">
+        {t('sos.disclaimer')}
+      </Text>
+      {pointNumber !== null && (
+        <Text {...textProps}>{t('location.koreaFootnote', { pointNumber })}</Text>
+      )}
+    </Column>
+  );
+}
+
+export function SosFooter() {
+  const { t } = useTranslation('crew');
+  const { haptics } = useServices();
+  const { alerts } = useAccountRuntime().crew;
+  const { showToast } = useOverlays();
+  const sos = useOwnSos();
+  const getSosTitle = useSosTitle();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function handleSosPress(): void {
+    setIsSheetOpen(true);
+    if (sos !== null) return;
+    haptics.playFeedback('warning');
+    alerts.sendSos().catch(() => showToast({ message: t('sos.failed'), tone: 'danger' }));
+  }
+
+  return (
+    <ActionBar>
+      <Row gap="sm">
+        <Button
+          flex={1}
+          variant="danger"
+          icon={Siren}
+          label={sos ? getSosTitle(sos) : t('sos.send')}
+          onPress={handleSosPress}
+          style={styles.button}
+        />
+        <CallButtons style={styles.button} />
+      </Row>
+      <Footnotes />
+      {sos && (
+        <ModalSheet
+          isOpen={isSheetOpen}
+          title={t('sos.sheetTitle')}
+          footer={<WithdrawSosButton />}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <OwnSosDetails sos={sos} onNavigate={() => setIsSheetOpen(false)} />
+        </ModalSheet>
+      )}
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minHeight: sizes.walkingTouchTarget } });

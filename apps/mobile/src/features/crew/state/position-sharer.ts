@@ -1,0 +1,108 @@
+import {
+  FixSelector,
+  POSITION_UPLOAD_INTERVAL_MS,
+  toUnconfirmedFix,
+  trackRoute,
+} from '@hiking/domain/crew';
+import { SECOND_MS } from '@hiking/domain/time';
+import { isValidPosition } from '@hiking/domain/track';
+import { createStore } from 'zustand/vanilla';
+import type { LocationFix } from '../../../platform/location-provider';
+import type { Unsubscribe } from '../../../platform/subscription';
+import { BackgroundLocationWatch } from '../../location/background-location-watch';
+import type { AlertSender } from './alert-sender';
+import type { CrewSync } from './crew-sync';
+import type { CrewDependencies } from './dependencies';
+import { PositionUploader } from './position-uploader';
+
+const FIX_INTERVAL_MS = 10 * SECOND_MS;
+
+/** A fix that arrives slightly early must not postpone the upload by a whole fix interval. */
+const UPLOAD_TOLERANCE_MS = 500;
+
+/** Shares the position while the user consents, and for the duration of their SOS. */
+export class PositionSharer {
+  readonly store = createStore(() => ({ isSharing: false }));
+  readonly locationWatch: BackgroundLocationWatch;
+
+  private readonly uploader: PositionUploader;
+  private fixSelector = new FixSelector();
+  private lastUploadAt = -Infinity;
+
+  constructor(
+    private readonly dependencies: CrewDependencies & { alerts: AlertSender; sync: CrewSync },
+  ) {
+    const { outbox, realtime, sync } = dependencies;
+    this.uploader = new PositionUploader(dependencies, () => this.isSharing);
+    this.locationWatch = new BackgroundLocationWatch(dependencies, (fix) => {
+      this.addFix(fix);
+      // Timers stop in the background, so fixes drive the periodic work.
+      realtime.checkConnection();
+      sync.pollCrew();
+      void outbox.flush();
+    });
+  }
+
+  start(): Unsubscribe {
+    const { crewStore, outbox, sync } = this.dependencies;
+    const subscriptions = [
+      crewStore.store.subscribe(({ snapshot }, previous) => {
+        if (snapshot?.crew.id !== previous.snapshot?.crew.id) this.fixSelector = new FixSelector();
+        this.updateSharing();
+      }),
+      outbox.store.subscribe(() => this.updateSharing()),
+      sync.connectionListeners.add(() => {
+        if (this.isSharing) void this.uploader.enqueueUpload();
+      }),
+      this.locationWatch.start(),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  setConsent(isGranted: boolean): Promise<void> {
+    return this.dependencies.crewStore.updateState({ consent: isGranted ? 'granted' : 'refused' });
+  }
+
+  /** While sharing is off, the fix stays on the phone, for distances and for an alert. */
+  addFix(fix: LocationFix): void {
+    const { clock, crewStore } = this.dependencies;
+    if (!isValidPosition(fix)) return;
+    const nowMs = clock.getTimeMs();
+    const unconfirmedFix = toUnconfirmedFix(fix, nowMs);
+    const ownFix = this.fixSelector.addFix(fix, nowMs);
+    if (ownFix === null) return crewStore.publishState({ unconfirmedFix });
+
+    const { route, tracking } = crewStore.store.getState();
+    const changes = {
+      unconfirmedFix,
+      ownFix,
+      tracking: route && trackRoute(route, ownFix, tracking),
+    };
+    const elapsedMs = Math.abs(nowMs - this.lastUploadAt);
+    if (elapsedMs < POSITION_UPLOAD_INTERVAL_MS - UPLOAD_TOLERANCE_MS) {
+      return crewStore.publishState(changes);
+    }
+    this.lastUploadAt = nowMs;
+    void crewStore.updateState(changes);
+    if (this.isSharing) void this.uploader.enqueueUpload();
+  }
+
+  private get isSharing(): boolean {
+    return this.store.getState().isSharing;
+  }
+
+  private updateSharing(): void {
+    const { alerts, crewStore, i18n } = this.dependencies;
+    const { snapshot, consent } = crewStore.store.getState();
+    const hasSos = Boolean(alerts.getOwnSos()?.key);
+    const isSharing = snapshot !== null && (consent === 'granted' || hasSos);
+    if (isSharing === this.isSharing) return;
+
+    this.store.setState({ isSharing });
+    this.lastUploadAt = -Infinity;
+    void this.uploader.enqueueUpload();
+    if (!isSharing) return this.locationWatch.setRequest(null);
+    const notification = { title: snapshot.crew.name, body: i18n.t('crew:sharing.notification') };
+    this.locationWatch.setRequest({ intervalMs: FIX_INTERVAL_MS, notification });
+  }
+}

@@ -1,0 +1,25 @@
+import { decodeOutline } from '@hiking/domain/record';
+import type { RouteRun } from '@hiking/terrain/route';
+import { useMemo } from 'react';
+import { RouteThumbnail } from '../map/RouteThumbnail';
+
+const DEFAULT_SIZE = 72;
+
+interface OutlineThumbnailProps {
+  /** See `encodeOutline`. */
+  outline: readonly number[];
+  width?: number;
+  height?: number;
+}
+
+export function OutlineThumbnail({
+  outline,
+  width = DEFAULT_SIZE,
+  height = DEFAULT_SIZE,
+}: OutlineThumbnailProps) {
+  const runs = useMemo(
+    (): RouteRun[] => [{ style: 'planned', positions: decodeOutline(outline) }],
+    [outline],
+  );
+  return <RouteThumbnail runs={runs} width={width} height={height} />;
+}
