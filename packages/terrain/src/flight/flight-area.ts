@@ -6,7 +6,7 @@ import {
   type PolylinePoint,
 } from '@hiking/domain/geo';
 import { toGroundPoint } from '../camera';
-import type { ElevationGrid } from '../grid';
+import { sampleElevation, type ElevationGrid } from '../grid';
 import { getMidrange } from '../math';
 import type { SceneSource, TextureSize } from '../scene';
 import { DETAILED_SKY_SIZE } from '../scene/sky';
@@ -66,6 +66,18 @@ export function planFlightArea(polyline: readonly PolylinePoint[]): FlightArea {
 /** Identifies an area in a URL or a file name. */
 export function getAreaKey({ origin, radiiM, sunAzimuthDeg }: FlightArea): string {
   return [origin.lat.toFixed(3), origin.lon.toFixed(3), ...radiiM, sunAzimuthDeg].join('_');
+}
+
+/** Returns a grid for each of `area.radiiM`, or null where part of `polyline` has no elevation. */
+export async function loadAreaGrids(
+  polyline: readonly PolylinePoint[],
+  area: FlightArea,
+  loadGrid: (radiusM: number, layerIndex: number) => Promise<ElevationGrid | null>,
+): Promise<ElevationGrid[] | null> {
+  const [inner, outer] = await Promise.all(area.radiiM.map(loadGrid));
+  if (!inner || !outer) return null;
+  const isCovered = polyline.every((point) => sampleElevation(inner, toLatLon(point)) !== null);
+  return isCovered ? [inner, outer] : null;
 }
 
 /** `grids` has one grid for each of `area.radiiM`. */

@@ -10,7 +10,7 @@ const CASING_COLOR = '#FFFFFF';
 const HIDDEN_LINE_COLOR = 'rgba(255, 255, 255, 0.6)';
 const END_DOT_COLOR = '#17211B';
 
-const COLOR_BY_STYLE: Record<RouteStyle, string> = {
+export const COLOR_BY_STYLE: Record<RouteStyle, string> = {
   planned: '#2457D6',
   slow: '#E5484D',
   medium: '#F5B800',
@@ -18,7 +18,7 @@ const COLOR_BY_STYLE: Record<RouteStyle, string> = {
   excluded: '#D5DAD6',
 };
 
-function strokeLines(
+export function strokeLines(
   context: SKRSContext2D,
   lines: ImagePoint[][],
   color: string,
@@ -37,7 +37,7 @@ function strokeLines(
   }
 }
 
-function fillCircle(
+export function fillCircle(
   context: SKRSContext2D,
   { x, y, depthM }: ImagePoint,
   radius: number,

@@ -1,11 +1,5 @@
 import type { ReliefSize } from '@hiking/api/terrain';
-import {
-  computeBounds,
-  computeDistanceM,
-  getBoundsAround,
-  getBoundsCenter,
-  type LatLon,
-} from '@hiking/domain/geo';
+import { computeBounds, computeDistanceM, getBoundsCenter, type LatLon } from '@hiking/domain/geo';
 import {
   chooseMountainView,
   chooseRouteView,
@@ -19,6 +13,7 @@ import type { RouteRun } from '@hiking/terrain/route';
 import type { LayerSource } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import type { ElevationReader } from '../elevation/elevation-reader';
+import { loadGridAround } from './load-grids';
 import type { ReliefTask } from './relief.worker';
 
 const MOUNTAIN_IMAGE_SIZES: Record<ReliefSize, ImageSize> = {
@@ -28,8 +23,6 @@ const MOUNTAIN_IMAGE_SIZES: Record<ReliefSize, ImageSize> = {
 const ROUTE_IMAGE_SIZE: ImageSize = { width: 1170, height: 960 };
 
 const MAX_ROUTE_RADIUS_M = 40_000;
-/** Nearer to a pole, a scene would span too many degrees of longitude. */
-const MAX_ABSOLUTE_LAT = 80;
 const SURVEY_SIDE_LENGTH = 400;
 /** From the left and slightly behind the camera, which models ridges best. */
 const SUN_OFFSET_DEG = -105;
@@ -40,16 +33,6 @@ const LAYER_SCALES = [
   { radius: 2.2, sideLength: 0.42 },
   { radius: 8, sideLength: 0.34 },
 ];
-
-async function loadGridAround(
-  reader: ElevationReader,
-  origin: LatLon,
-  radiusM: number,
-  sideLength: number,
-) {
-  if (Math.abs(origin.lat) > MAX_ABSOLUTE_LAT) return null;
-  return reader.loadGrid(getBoundsAround(origin, radiusM), (1.5 * radiusM) / sideLength);
-}
 
 async function loadTask(
   reader: ElevationReader,

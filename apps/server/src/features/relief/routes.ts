@@ -1,4 +1,5 @@
 import { getMountainReliefEndpoint, renderRouteReliefEndpoint } from '@hiking/api/terrain';
+import { getTrailTextureEndpoint } from '@hiking/api/trail-textures';
 import type { FastifyInstance } from 'fastify';
 import { registerEndpoint, registerRawEndpoint } from '../../http/register-endpoint';
 import { sendPublicBytes } from '../elevation/send-public-bytes';
@@ -11,6 +12,11 @@ export function registerReliefRoutes(app: FastifyInstance, relief: ReliefService
 
   registerRawEndpoint(app, getMountainReliefEndpoint, async ({ params, query }, reply) => {
     const image = await relief.getMountainImage(params.mountainId, query.size, query.season);
+    return sendPublicBytes(reply, 'image/jpeg', image);
+  });
+
+  registerRawEndpoint(app, getTrailTextureEndpoint, async ({ params, query }, reply) => {
+    const image = await relief.getTrailTexture(params.trailId, query.season, query.areaKey);
     return sendPublicBytes(reply, 'image/jpeg', image);
   });
 

@@ -1,13 +1,16 @@
 import path from 'node:path';
 import { ApiError } from '@hiking/api/errors';
 import type { ReliefSize } from '@hiking/api/terrain';
+import { getAreaKey, planFlightArea, SERVER_DETAIL, toSceneSource } from '@hiking/terrain/flight';
 import type { RouteRun } from '@hiking/terrain/route';
+import type { SceneSource } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import { createWorkerPool } from '../../workers/worker-pool';
-import { findMountain, getCatalogInfo } from '../catalog/repository';
+import { findMountain, findTrail, getCatalogInfo } from '../catalog/repository';
 import { createImageCache } from '../tiles/image-cache';
 import { createRenderQueue } from '../tiles/render-queue';
 import type { RenderingDependencies } from '../tiles/service';
+import { loadFlightGrids } from './load-grids';
 import { prepareMountainTask, prepareRouteTask } from './relief-task';
 import type { ReliefTask } from './relief.worker';
 
@@ -25,6 +28,7 @@ export interface ReliefService {
     season: Season,
   ): Promise<Uint8Array | null>;
   renderRouteImage(runs: readonly RouteRun[], season: Season): Promise<Uint8Array | null>;
+  getTrailTexture(trailId: string, season: Season, areaKey: string): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }
 
@@ -32,6 +36,10 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
   const { config, database, elevationReader, logger } = dependencies;
   const pool = createWorkerPool<ReliefTask, Uint8Array>(
     new URL('./relief.worker', import.meta.url),
+    { maxThreadCount: THREAD_COUNT },
+  );
+  const texturePool = createWorkerPool<SceneSource, Uint8Array>(
+    new URL('./trail-texture.worker', import.meta.url),
     { maxThreadCount: THREAD_COUNT },
   );
   // A list requests many cards at once, and the image of an open screen must not wait for them.
@@ -49,6 +57,17 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
     });
   }
 
+  async function renderTrailTexture(trailId: string, season: Season, areaKey: string) {
+    const trail = await findTrail(database, trailId);
+    if (!trail) throw new ApiError('notFound', `trailId ${trailId} does not exist`);
+    const area = planFlightArea(trail.polyline);
+    if (getAreaKey(area) !== areaKey) return null;
+    return queues.hero(async () => {
+      const grids = await loadFlightGrids(elevationReader, trail.polyline, area);
+      return grids && texturePool.runTask(toSceneSource(area, grids, season, SERVER_DETAIL));
+    });
+  }
+
   return {
     async getMountainImage(mountainId, size, season) {
       const { version } = await getCatalogInfo(database);
@@ -63,6 +82,13 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
     },
     renderRouteImage: (runs, season) =>
       renderImage('hero', () => prepareRouteTask(elevationReader, runs, season)),
-    close: () => pool.close(),
+    async getTrailTexture(trailId, season, areaKey) {
+      const { version } = await getCatalogInfo(database);
+      const key = [RELIEF_STYLE_VERSION, version, 'texture', trailId, season, areaKey].join('/');
+      return cache.getImage(key, () => renderTrailTexture(trailId, season, areaKey));
+    },
+    async close() {
+      await Promise.all([pool.close(), texturePool.close()]);
+    },
   };
 }

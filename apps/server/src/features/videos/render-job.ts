@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { getTrackOptions } from '@hiking/domain/record';
+import { MINUTE_MS, SECOND_MS, type Clock } from '@hiking/domain/time';
+import type { Database } from '../../database/database';
+import type { Logger } from '../../http/logging';
+import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
+import type { MediaStore } from '../media/media-store';
+import { findRecord } from '../records/repository';
+import { getUser } from '../users/repository';
+import { deleteVideoFilesJob, renderNextVideoJob } from './jobs';
+import * as repository from './repository';
+import type { StoredVideo } from './tables';
+import { getVideoContent, hashVideoContent } from './video-content';
+import { VideoError, type VideoRenderer } from './video-renderer';
+
+const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+export const HEARTBEAT_TIMEOUT_MS = 45 * SECOND_MS;
+const RENDER_TIMEOUT_MS = 10 * MINUTE_MS;
+/** A video that kills its process is not started again forever. */
+export const MAX_RENDER_ATTEMPTS = 3;
+
+export interface RenderJobDependencies {
+  clock: Clock;
+  database: Database;
+  logger: Logger;
+  mediaStore: MediaStore;
+  renderer: VideoRenderer;
+}
+
+async function renderClaimedVideo(
+  { database, mediaStore, renderer }: RenderJobDependencies,
+  { userId, recordId, claimId, attemptCount }: StoredVideo,
+  signal: AbortSignal,
+): Promise<void> {
+  if (attemptCount > MAX_RENDER_ATTEMPTS) {
+    throw new Error(`attemptCount exceeds MAX_RENDER_ATTEMPTS (${MAX_RENDER_ATTEMPTS})`);
+  }
+  const record = await findRecord(database, userId, recordId);
+  if (record === undefined) return;
+  const content = getVideoContent(record, await getUser(database, userId));
+  const { filePath } = await mediaStore.getMedia(userId, recordId);
+  const track = { filePath, options: getTrackOptions(record) };
+  const { mp4, poster } = await renderer.renderVideo(track, content, signal);
+
+  async function storeFile(contentType: string, bytes: Uint8Array): Promise<string> {
+    const id = randomUUID();
+    await mediaStore.storeMedia({ id, userId, contentType, byteCount: bytes.length }, [bytes]);
+    return id;
+  }
+  const fileIds = {
+    videoId: await storeFile('video/mp4', mp4),
+    posterId: await storeFile('image/jpeg', poster),
+  };
+  const outcome = {
+    videoState: 'ready',
+    contentHash: hashVideoContent(content),
+    ...fileIds,
+  } as const;
+  if (!(await repository.releaseClaim(database, claimId!, outcome))) {
+    await enqueueJob(database, deleteVideoFilesJob, { userId, ...fileIds });
+  }
+}
+
+export function createRenderHandler(dependencies: RenderJobDependencies): JobHandler {
+  const { clock, database, logger } = dependencies;
+
+  return createJobHandler(renderNextVideoJob, async (_payload, { signal: shutdownSignal }) => {
+    const claimId = randomUUID();
+    const nowMs = clock.getTimeMs();
+    const stalledBeforeMs = nowMs - HEARTBEAT_TIMEOUT_MS;
+    const video = await repository.claimNextVideo(database, { claimId, nowMs, stalledBeforeMs });
+    if (video === undefined) return;
+
+    const heartbeatTimer = setInterval(() => {
+      repository
+        .recordHeartbeat(database, claimId, clock.getTimeMs())
+        .catch((error: unknown) => logger.warn({ err: error }, 'video heartbeat failed'));
+    }, HEARTBEAT_INTERVAL_MS);
+    const timeout = new AbortController();
+    const timeoutTimer = setTimeout(() => timeout.abort(), RENDER_TIMEOUT_MS);
+    try {
+      await renderClaimedVideo(
+        dependencies,
+        video,
+        AbortSignal.any([shutdownSignal, timeout.signal]),
+      );
+    } catch (error) {
+      if (shutdownSignal.aborted) {
+        const attemptCount = video.attemptCount - 1;
+        await repository.releaseClaim(database, claimId, { videoState: 'queued', attemptCount });
+        await enqueueJob(database, renderNextVideoJob, {});
+        return;
+      }
+      const failure = error instanceof VideoError ? error.failure : 'renderError';
+      if (failure !== 'trackTooShort') {
+        logger.error({ err: error, recordId: video.recordId }, 'video rendering failed');
+      }
+      await repository.releaseClaim(database, claimId, { videoState: 'failed', failure });
+    } finally {
+      clearInterval(heartbeatTimer);
+      clearTimeout(timeoutTimer);
+    }
+  });
+}

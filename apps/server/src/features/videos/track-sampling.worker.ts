@@ -1,0 +1,18 @@
+import { readFile } from 'node:fs/promises';
+import { decodeTrackFile } from '@hiking/domain/record';
+import { analyzeTrack, type TrackOptions } from '@hiking/domain/track';
+import { sampleVisibleTrack, type TrackSample } from './track-samples';
+
+export interface SamplingTask {
+  /** A track file that was validated when its record was stored. */
+  filePath: string;
+  options: TrackOptions;
+}
+
+export default async function sampleTrackFile({
+  filePath,
+  options,
+}: SamplingTask): Promise<TrackSample[]> {
+  const points = await decodeTrackFile(await readFile(filePath));
+  return sampleVisibleTrack(analyzeTrack(points, options).path);
+}
