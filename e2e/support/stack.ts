@@ -63,6 +63,8 @@ export async function startStack({ databaseUrl, storageDirectory, isSample }) {
     DATABASE_URL: databaseUrl,
     STORAGE_DIRECTORY: storageDirectory,
     PUBLIC_URL: baseUrl,
+    // Otherwise each recorded hike would occupy a core.
+    VIDEO_RENDERING: process.env.E2E_VIDEO_RENDERING ?? 'off',
   };
   const [apiServer] = await Promise.all([startApiServer(environment, isSample), build(viteConfig)]);
 

@@ -22,6 +22,7 @@ import { registerReliefRoutes } from './features/relief/routes';
 import { registerSharedRecordRoutes } from './features/shared-records/routes';
 import { registerTileRoutes } from './features/tiles/routes';
 import { registerUserRoutes } from './features/users/routes';
+import { registerVideoRoutes } from './features/videos/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer } from './http/http-server';
@@ -66,6 +67,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerSharedRecordRoutes(app, services.sharedRecords);
   registerModerationRoutes(app, services.moderation);
   registerRecordRoutes(app, database, services.records);
+  registerVideoRoutes(app, services.videos);
 
   return { app, services, routes };
 }

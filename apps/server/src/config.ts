@@ -81,6 +81,16 @@ const configSchema = v.object({
   googlePlayServiceAccountFile: v.optional(v.string()),
   googlePlayNotificationSecret: v.optional(secretSchema),
   googlePlayUrl: v.optional(httpUrlSchema, 'https://androidpublisher.googleapis.com'),
+  videoRendering: v.optional(v.picklist(['on', 'off'], 'must be on or off'), 'on'),
+  videoFrameRate: v.optional(
+    v.pipe(
+      integerSchema,
+      v.minValue(1, 'must be at least 1'),
+      v.maxValue(60, 'must be at most 60'),
+    ),
+    '30',
+  ),
+  ffmpegPath: v.optional(v.string(), 'ffmpeg'),
   maxRequestsPerMinute: v.optional(integerSchema, '1200'),
   maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
 });

@@ -31,5 +31,6 @@ export function createJobHandlers(services: Services): JobHandler[] {
     services.messages.pushJobHandler,
     services.photos.createFileDeletionHandler(),
     ...services.pushJobHandlers,
+    ...services.videos.jobHandlers,
   ];
 }

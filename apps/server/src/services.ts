@@ -19,6 +19,7 @@ import { RealtimeHub } from './features/realtime/realtime-hub';
 import { createReliefService } from './features/relief/service';
 import { createSharedRecordService } from './features/shared-records/service';
 import { createTileService } from './features/tiles/service';
+import { createVideoServices } from './features/videos/video-services';
 import { createWeatherService } from './features/weather/service';
 import { createRecalculationHandler } from './features/records/recalculation-job';
 import { RecordService } from './features/records/service';
@@ -48,10 +49,17 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     realtime,
   });
   const crews = createCrewServices({ ...dependencies, attemptLimiter, messages, realtime });
-  // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
-  const recordListeners = [updateTrailPopularity];
-  const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
   const elevationReader = createElevationReader(dependencies.database);
+  const videos = createVideoServices({
+    ...dependencies,
+    attemptLimiter,
+    elevationReader,
+    mediaSigner,
+    mediaStore,
+  });
+  // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
+  const recordListeners = [updateTrailPopularity, videos.service.handleRecordEvent];
+  const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
   const tiles = createTileService({ ...dependencies, elevationReader });
   const relief = createReliefService({ ...dependencies, elevationReader });
   const accountDeletion = new AccountDeletionService({
@@ -82,6 +90,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     sessions,
     sharedRecords: createSharedRecordService({ ...dependencies, messages }),
     tiles,
+    videos,
     weather,
   };
 }

@@ -13,6 +13,7 @@ import * as quotas from './migrations/0011-quotas';
 import * as purchases from './migrations/0012-purchases';
 import * as passkeys from './migrations/0013-passkeys';
 import * as accountSettings from './migrations/0014-account-settings';
+import * as videos from './migrations/0015-videos';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-purchases': purchases,
   '0013-passkeys': passkeys,
   '0014-account-settings': accountSettings,
+  '0015-videos': videos,
 };

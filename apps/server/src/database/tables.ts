@@ -14,6 +14,7 @@ import type { QuotaTables } from '../features/quotas/tables';
 import type { RecordTables } from '../features/records/tables';
 import type { SharedRecordTables } from '../features/shared-records/tables';
 import type { UserTables } from '../features/users/tables';
+import type { VideoTables } from '../features/videos/tables';
 import type { WeatherTables } from '../features/weather/tables';
 
 export type Tables = AttemptTables &
@@ -32,4 +33,5 @@ export type Tables = AttemptTables &
   RecordTables &
   SharedRecordTables &
   UserTables &
+  VideoTables &
   WeatherTables;

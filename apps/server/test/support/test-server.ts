@@ -20,6 +20,7 @@ export const TEST_ENVIRONMENT = {
   SECRET_KEY: 'test-secret-key-with-32-characters',
   SMTP_URL: 'smtp://127.0.0.1',
   MAIL_FROM: 'sign-in@example.com',
+  VIDEO_RENDERING: 'off',
 };
 
 function createFakeAdapters() {
