@@ -1,5 +1,6 @@
 import * as account from '../features/account/locales';
 import * as catalog from '../features/catalog/locales';
+import * as crew from '../features/crew/locales';
 import * as explore from '../features/explore/locales';
 import * as follow from '../features/follow/locales';
 import * as gpx from '../features/gpx/locales';
@@ -17,6 +18,7 @@ import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
 import * as settings from '../features/settings/locales';
+import * as sharedRecords from '../features/shared-records/locales';
 import * as speech from '../features/speech/locales';
 import * as trail from '../features/trail/locales';
 import * as weather from '../features/weather/locales';
@@ -27,6 +29,7 @@ export const localesByNamespace = {
   account,
   catalog,
   common,
+  crew,
   explore,
   follow,
   gpx,
@@ -44,6 +47,7 @@ export const localesByNamespace = {
   records,
   search,
   settings,
+  sharedRecords,
   speech,
   trail,
   weather,

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PasskeyOffer } from '../features/account/PasskeyOffer';
+import { CrewAlertHost } from '../features/crew/CrewAlertHost';
+import { CrewBar } from '../features/crew/CrewBar';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { RecoveryDialog } from '../features/recording/RecoveryDialog';
@@ -20,8 +22,10 @@ export function MainTabs() {
         <TabBar {...tabBarProps}>
           {TABS[tabBarProps.state.index]?.name === 'Map' && <PasskeyOffer />}
           <ExpiredSessionBar />
+          {TABS[tabBarProps.state.index]?.name !== 'Crew' && <CrewBar />}
           {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
           <RecoveryDialog />
+          <CrewAlertHost />
         </TabBar>
       )}
     >

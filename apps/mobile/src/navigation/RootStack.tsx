@@ -2,6 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
 import { PasskeysScreen } from '../features/account/PasskeysScreen';
+import { CrewChatScreen } from '../features/crew/CrewChatScreen';
+import { CrewMemoryScreen } from '../features/crew/memories/CrewMemoryScreen';
+import { CrewRouteScreen } from '../features/crew/route/CrewRouteScreen';
+import { CreateCrewScreen } from '../features/crew/start/CreateCrewScreen';
+import { JoinCrewScreen } from '../features/crew/start/JoinCrewScreen';
 import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDetailScreen';
 import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
 import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
@@ -44,6 +49,11 @@ const accountScreens = (
     <Stack.Screen name="RecordSummary" component={RecordSummaryScreen} />
     <Stack.Screen name="RecordMap" component={RecordMapScreen} />
     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
+    <Stack.Screen name="CreateCrew" component={CreateCrewScreen} />
+    <Stack.Screen name="JoinCrew" component={JoinCrewScreen} />
+    <Stack.Screen name="CrewRoute" component={CrewRouteScreen} />
+    <Stack.Screen name="CrewChat" component={CrewChatScreen} />
+    <Stack.Screen name="CrewMemory" component={CrewMemoryScreen} />
     <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
     <Stack.Screen
       name="Paywall"

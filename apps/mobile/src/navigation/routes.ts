@@ -12,6 +12,7 @@ export type TabParamList = {
   Map: undefined;
   Records: undefined;
   Hike: undefined;
+  Crew: undefined;
 };
 
 export type DrawerParamList = {
@@ -36,6 +37,11 @@ export type RootStackParamList = {
   RecordSummary: { recordId: string };
   RecordMap: { recordId: string };
   GpxImport: undefined;
+  CreateCrew: undefined;
+  JoinCrew: undefined;
+  CrewRoute: { crewId: string };
+  CrewChat: { crewId: string };
+  CrewMemory: { crewId: string };
   Paywall: { reachedLimit: QuotaFeature } | undefined;
   OfflineMaps: undefined;
   Settings: undefined;

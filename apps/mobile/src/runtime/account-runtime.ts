@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { createCrewServices } from '../features/crew/crew-services';
 import { PurchaseSync } from '../features/premium/purchase-sync';
 import { createMessagingServices } from '../features/messages/messaging-services';
 import { QuotaTracker } from '../features/quota/quota-tracker';
@@ -22,6 +23,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const records = createRecordServices({ ...device, userId, api, database, outbox });
   const { recordingRepository } = records;
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
+  const crew = createCrewServices({ ...device, ...messaging, userId, api, database, outbox });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
@@ -30,6 +32,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     void outbox.resume();
     messaging.realtime.resume();
     void messaging.moderation.refreshState();
+    void crew.sync.refreshCrew();
     void records.sync.synchronize();
     void profileSync.syncProfile();
     void quotas.refreshStatus();
@@ -43,6 +46,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     messaging.moderation.start(),
     records.start(),
     hike.start(),
+    crew.start(),
     quotas.start(),
     purchases.start(),
     profileSync.stop,
@@ -58,6 +62,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     ...messaging,
     records,
     hike,
+    crew,
     quotas,
     purchases,
     stop() {

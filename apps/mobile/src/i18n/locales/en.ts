@@ -25,6 +25,7 @@ export const en = {
     map: 'Map',
     records: 'Records',
     hike: 'Hike',
+    crew: 'Crew',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

@@ -28,6 +28,7 @@ export const ja: Translation<typeof en> = {
     map: '地図',
     records: '記録',
     hike: '登山',
+    crew: 'クルー',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -28,6 +28,7 @@ export const ko: Translation<typeof en> = {
     map: '지도',
     records: '기록',
     hike: '산행',
+    crew: '크루',
     offlineMaps: '오프라인 지도',
     premium: '프리미엄',
     settings: '설정',
