@@ -21,11 +21,7 @@ export function useCrewActions({ id: crewId, members, ownerId }: Crew) {
   const { requestConfirmation, showError } = useOverlays();
   const params = { crewId };
 
-  async function runAction(
-    action: ActionName,
-    name: string | undefined,
-    request: () => Promise<void>,
-  ) {
+  async function runAction(action: ActionName, name: string, request: () => Promise<void>) {
     const isDestructive = action !== 'handOver' && action !== 'renewPin';
     const hasSos = listActiveSos(crew.crewStore.store.getState()).length > 0;
     const message = t(`actions.${action}.message`, { name });
@@ -48,13 +44,12 @@ export function useCrewActions({ id: crewId, members, ownerId }: Crew) {
 
   const successor = members.find((member) => member.userId !== userId);
   return {
-    endCrew: () => runAction('end', undefined, () => exitCrew(endCrewEndpoint)),
+    endCrew: () => runAction('end', '', () => exitCrew(endCrewEndpoint)),
     leaveCrew: () =>
-      runAction(ownerId === userId ? 'leaveAsLeader' : 'leave', successor?.displayName, () =>
+      runAction(ownerId === userId ? 'leaveAsLeader' : 'leave', successor?.displayName ?? '', () =>
         exitCrew(leaveCrewEndpoint),
       ),
-    renewPin: () =>
-      runAction('renewPin', undefined, () => api.request(renewCrewPinEndpoint, { params })),
+    renewPin: () => runAction('renewPin', '', () => api.request(renewCrewPinEndpoint, { params })),
     transferLeadership: ({ userId: memberId, displayName }: CrewMember) =>
       runAction('handOver', displayName, () =>
         api.request(setCrewLeaderEndpoint, { params, body: { memberId } }),

@@ -23,7 +23,7 @@ function SmsButton() {
   const { externalApps } = useServices();
   const { formatTime } = useFormatter();
   const { showToast } = useOverlays();
-  const name = useSession()?.user.displayName;
+  const name = useSession()?.user.displayName ?? '';
   const fix = getBestFix(useCrewState());
 
   function openSms(): void {

@@ -15,7 +15,7 @@ import { useEnterCrew } from './use-enter-crew';
 export function CreateCrewScreen() {
   const { t } = useTranslation('crew');
   const { api } = useAccountRuntime();
-  const displayName = useSession()?.user.displayName;
+  const displayName = useSession()?.user.displayName ?? '';
   // One id for every attempt, so that a retry after a lost response creates no second crew.
   const [crewId] = useState(useServices().createUuid);
   const { enterCrew, errorMessage, isPending } = useEnterCrew((body: { name: string }) =>

@@ -41,7 +41,8 @@ export function startCrewNotifications(
     unseenAlerts = listUnseenSos(crewStore.store.getState(), userId);
     for (const alert of [...previousAlerts, ...unseenAlerts]) {
       const isUnseen = unseenAlerts.some(({ id }) => id === alert.id);
-      alerter.setCondition(`sos-${alert.id}`, isUnseen, () => buildSosText(alert));
+      // The push has the same id, so one notification replaces the other.
+      alerter.setCondition(alert.id, isUnseen, () => buildSosText(alert));
     }
     setVibrating(unseenAlerts.length > 0);
 

@@ -1,0 +1,132 @@
+import { acknowledgeAlertEndpoint, withdrawSosEndpoint } from '@hiking/api/crew-events';
+import { getActiveCrewEndpoint } from '@hiking/api/crews';
+import { offsetPosition, toLatLon } from '@hiking/domain/geo';
+import { getLocalizedName } from '@hiking/domain/locale';
+import { createRoute, getPointAtDistance } from '@hiking/domain/route';
+import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
+import { createAccount } from '../support/account';
+import { findTrail } from '../support/catalog';
+import { joinCrew, reportPosition, sendAlert } from '../support/crews';
+import { buildGpxFile, getRecordRow, importGpxFiles } from '../support/records';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+
+const TRAIL_OPTIONS = {
+  mountainName: MOUNTAIN_NAME,
+  trailName: process.env.DATA_DIRECTORY ? 'Bukhansanseong' : '',
+};
+
+function getTrailPosition(trail, fraction) {
+  const route = createRoute(trail.polyline);
+  return toLatLon(getPointAtDistance(route, route.lengthM * fraction));
+}
+
+async function getSnapshot(hiker) {
+  return (await hiker.account.api.request(getActiveCrewEndpoint, {})).snapshot;
+}
+
+async function captureCreation(hiker) {
+  await hiker.openTab(hiker.t('common:navigation.crew'));
+  await captureScreen(hiker, 'crew-start');
+  await hiker.tapButton(hiker.t('crew:start.join'));
+  await hiker.page.getByLabel(hiker.t('crew:join.pinLabel')).fill('000000');
+  await captureScreen(hiker, 'crew-wrong-pin');
+  await hiker.tapButton(hiker.t('common:actions.back'));
+  await hiker.tapButton(hiker.t('crew:start.create'));
+  await hiker.page.getByLabel(hiker.t('crew:create.nameLabel')).fill('Saturday club');
+  await hiker.tapButton(hiker.t('crew:create.action'));
+  await captureScreen(hiker, 'crew-consent');
+  await hiker.tapButton(hiker.t('crew:sharing.consent.label'));
+  await captureScreen(hiker, 'crew-new');
+}
+
+async function captureRouteChoice(hiker, { mountain, trail }) {
+  const { lang } = hiker.account.user;
+  await hiker.tapButton(hiker.t('crew:route.set'));
+  await hiker.page.getByRole('textbox').fill(MOUNTAIN_NAME);
+  await getRecordRow(hiker, getLocalizedName(mountain, lang)).first().click();
+  await captureScreen(hiker, 'crew-route');
+  await getRecordRow(hiker, getLocalizedName(trail, lang)).first().click();
+}
+
+/** Adds one member of each status, and returns the one who is off the route. */
+async function addMembers(crew, trail) {
+  const reportsByName = {
+    'Hiker B': { ...getTrailPosition(trail, 0.68), batteryPercent: 64 },
+    'Hiker E': { ...getTrailPosition(trail, 0.22), ageMs: 24 * MINUTE_MS, batteryPercent: 9 },
+    'Hiker D': { ...getTrailPosition(trail, 0.42), ageMs: 20 * SECOND_MS, batteryPercent: 47 },
+    'Hiker C': offsetPosition(getTrailPosition(trail, 0.62), 60, -450),
+  };
+  const members = [];
+  for (const [displayName, report] of Object.entries(reportsByName)) {
+    const account = await createAccount({ displayName });
+    await joinCrew(account, crew);
+    await reportPosition(account, crew, report);
+    members.push({ ...account, position: report });
+  }
+  return members.at(-1);
+}
+
+async function captureIncomingAlerts(hiker, crew, member) {
+  const alert = await sendAlert(member, crew, 'sos', member.position);
+  await captureScreen(hiker, 'crew-sos-incoming');
+  await hiker.tapButton(hiker.t('crew:incoming.acknowledge'));
+  await captureScreen(hiker, 'crew-sos-map');
+  await member.api.request(withdrawSosEndpoint, { params: { crewId: crew.id, alertId: alert.id } });
+  await sendAlert(member, crew, 'position', offsetPosition(member.position, -400, 100));
+}
+
+async function captureOwnSos(hiker, crew, member) {
+  await hiker.setOnline(false);
+  await hiker.tapButton(hiker.t('crew:sos.send'));
+  await captureScreen(hiker, 'crew-sos-not-sent');
+  await hiker.tapButton(hiker.t('common:actions.close'));
+  await captureScreen(hiker, 'crew-offline');
+  await hiker.setOnline(true);
+  await hiker.tapButton(hiker.t('crew:sos.sent.title'));
+  const [{ id: alertId }] = (await getSnapshot(hiker)).alerts;
+  await member.api.request(acknowledgeAlertEndpoint, { params: { crewId: crew.id, alertId } });
+  await captureScreen(hiker, 'crew-sos-seen');
+  await hiker.tapButton(hiker.t('crew:sos.withdraw'));
+}
+
+async function captureMemories(hiker, trail) {
+  await hiker.tapButton(hiker.t('crew:menu'));
+  await captureScreen(hiker, 'crew-menu');
+  await hiker.tapButton(hiker.t('crew:actions.end.label'));
+  await hiker.getText(hiker.t('crew:actions.end.title')).waitFor();
+  await hiker.tapButton(hiker.t('crew:actions.end.label'));
+  await hiker.getButton(hiker.t('crew:start.create')).waitFor();
+
+  const startedAt = Date.now() - trail.distanceM * 2 * SECOND_MS;
+  const points = createRoute(trail.polyline).vertices.map(({ lat, lon, elevM, alongM }) => {
+    const t = startedAt + alongM * 2 * SECOND_MS;
+    return { lat, lon, t, altM: elevM, accM: null, segmentIndex: 0 };
+  });
+  await importGpxFiles(hiker, [await buildGpxFile('Morning hike', points)]);
+  await hiker.openTab(hiker.t('common:navigation.crew'));
+  await captureScreen(hiker, 'crew-memories');
+  await getRecordRow(hiker, 'Saturday club').click();
+  await hiker.tapButton(hiker.t('sharedRecords:share'));
+  await captureScreen(hiker, 'crew-share-hike');
+  await getRecordRow(hiker, 'Morning hike').click();
+  await captureScreen(hiker, 'crew-memory');
+}
+
+test('a crew from its creation to its memories', async ({ hiker }) => {
+  const { mountain, trail } = await findTrail(hiker, TRAIL_OPTIONS);
+  await hiker.setPosition(getTrailPosition(trail, 0.79));
+  await captureCreation(hiker);
+  await captureRouteChoice(hiker, { mountain, trail });
+
+  const { crew } = await getSnapshot(hiker);
+  const member = await addMembers(crew, trail);
+  await hiker.page.getByLabel(hiker.t('crew:member.marker', { name: 'Hiker C' })).waitFor();
+  await captureScreen(hiker, 'crew-map');
+  await getRecordRow(hiker, 'Hiker C').click();
+  await captureScreen(hiker, 'crew-member');
+  await hiker.tapButton(hiker.t('common:actions.close'));
+
+  await captureOwnSos(hiker, crew, member);
+  await captureIncomingAlerts(hiker, crew, member);
+  await captureMemories(hiker, trail);
+});
