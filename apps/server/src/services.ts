@@ -65,7 +65,10 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const accountDeletion = new AccountDeletionService({
     ...dependencies,
     mediaStore,
-    deletionHooks: [(userId) => messages.deleteUserMessages(userId)],
+    deletionHooks: [
+      (userId) => crews.membership.leaveAllCrews(userId),
+      (userId) => messages.deleteUserMessages(userId),
+    ],
   });
 
   return {

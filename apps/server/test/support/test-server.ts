@@ -1,8 +1,10 @@
+import { userSchema } from '@hiking/api/users';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@hiking/api/client';
+import * as v from 'valibot';
 import { createFakeStoreGateway } from '../../dev/fake-store-gateway';
 import { createSampleWeatherProvider } from '../../dev/sample-weather-provider';
 import { buildApp } from '../../src/app';
@@ -40,7 +42,10 @@ async function insertUser(
 ) {
   const settings = { lang: 'en', units: 'metric', timeZone: 'Asia/Seoul' };
   const { id } = await findOrInsertUser(database, email, settings, clock.getTimeMs());
-  return updateUser(database, id, { displayName: 'Hiker A', ...profile });
+  return v.parse(
+    userSchema,
+    await updateUser(database, id, { displayName: 'Hiker A', ...profile }),
+  );
 }
 
 /**
