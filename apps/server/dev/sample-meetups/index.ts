@@ -1,0 +1,2 @@
+export { simulateSampleHosts } from './sample-hosts';
+export { seedSampleMeetups } from './seed-meetups';

@@ -1,0 +1,2 @@
+export * from './local-date-time';
+export * from './schedule';
