@@ -1,12 +1,14 @@
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
+import { registerAlbumRoutes } from './features/albums/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerCrewRoutes } from './features/crews/routes';
 import { registerElevationRoutes } from './features/elevation/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerMeetupRoutes } from './features/meetups/routes';
 import { registerDeletionPage } from './features/pages/deletion-routes';
 import { registerLegalPages } from './features/pages/legal-routes';
 import { registerPasskeyRoutes } from './features/passkeys/routes';
@@ -64,6 +66,8 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerPushRoutes(app, database, dependencies.pushSender);
   registerMessageRoutes(app, services.messages);
   registerCrewRoutes(app, services.crews);
+  registerMeetupRoutes(app, services.meetups);
+  registerAlbumRoutes(app, services.albums);
   registerSharedRecordRoutes(app, services.sharedRecords);
   registerModerationRoutes(app, services.moderation);
   registerRecordRoutes(app, database, services.records);

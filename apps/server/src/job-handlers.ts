@@ -23,6 +23,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
       await services.mediaStore.deleteInterruptedUploads();
       await services.mediaStore.deleteUnreferencedMedia();
       await services.photos.deleteUnattachedPhotos();
+      await services.albums.deleteOrphanedPhotos();
     }),
     services.accountDeletion.jobHandler,
     ...services.memberships.jobHandlers,

@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies';
 import { AccountDeletionService } from './features/account-deletion/service';
+import { AlbumService } from './features/albums/service';
 import { createAttemptLimiter } from './features/attempts/attempt-limiter';
 import { createEmailSignInService } from './features/auth/email-sign-in-service';
 import { createSessionService } from './features/auth/session-service';
@@ -7,6 +8,7 @@ import { createCrewServices } from './features/crews/crew-services';
 import { createElevationReader } from './features/elevation/elevation-reader';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
+import { createMeetupServices } from './features/meetups/meetup-services';
 import { PasskeyService } from './features/passkeys/service';
 import { MembershipService } from './features/purchases/service';
 import { QuotaService } from './features/quotas/service';
@@ -49,6 +51,16 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     realtime,
   });
   const crews = createCrewServices({ ...dependencies, attemptLimiter, messages, realtime });
+  const albums = new AlbumService({ ...dependencies, messages, moderation, photos, realtime });
+  const meetups = createMeetupServices({
+    ...dependencies,
+    albums,
+    attemptLimiter,
+    crews,
+    messages,
+    moderation,
+    realtime,
+  });
   const elevationReader = createElevationReader(dependencies.database);
   const videos = createVideoServices({
     ...dependencies,
@@ -66,6 +78,8 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     ...dependencies,
     mediaStore,
     deletionHooks: [
+      (userId) => meetups.removal.removeUser(userId),
+      (userId) => albums.deleteUserPhotos(userId),
       (userId) => crews.membership.leaveAllCrews(userId),
       (userId) => messages.deleteUserMessages(userId),
     ],
@@ -73,6 +87,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
 
   return {
     accountDeletion,
+    albums,
     attemptLimiter,
     crews,
     elevationReader,
@@ -80,6 +95,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     mediaSigner,
     mediaStore,
     quotas,
+    meetups,
     memberships: new MembershipService(dependencies),
     messages,
     moderation,

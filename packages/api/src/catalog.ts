@@ -24,7 +24,7 @@ export const catalogIdSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,100}$/));
 const nameEntries = { name: v.string(), names: localizedNamesSchema };
 const positionEntries = { lat: latSchema, lon: lonSchema };
 
-const mountainSchema = v.object({
+export const mountainSchema = v.object({
   id: catalogIdSchema,
   ...nameEntries,
   summitName: v.nullable(v.object(nameEntries)),
@@ -37,7 +37,7 @@ const mountainSchema = v.object({
   trailCount: v.number(),
 });
 
-const trailSummarySchema = v.object({
+export const trailSummarySchema = v.object({
   id: catalogIdSchema,
   mountainId: catalogIdSchema,
   forestTrailId: v.nullable(catalogIdSchema),

@@ -15,6 +15,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   conflict: 409,
   alreadyInCrew: 409,
   crewFull: 409,
+  meetupFull: 409,
   gone: 410,
   payloadTooLarge: 413,
   unsupportedMediaType: 415,

@@ -14,6 +14,8 @@ import * as purchases from './migrations/0012-purchases';
 import * as passkeys from './migrations/0013-passkeys';
 import * as accountSettings from './migrations/0014-account-settings';
 import * as videos from './migrations/0015-videos';
+import * as meetups from './migrations/0019-meetups';
+import * as albums from './migrations/0020-albums';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -32,4 +34,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013-passkeys': passkeys,
   '0014-account-settings': accountSettings,
   '0015-videos': videos,
+  '0019-meetups': meetups,
+  '0020-albums': albums,
 };

@@ -1,9 +1,11 @@
+import type { AlbumTables } from '../features/albums/tables';
 import type { AttemptTables } from '../features/attempts/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
 import type { CrewTables } from '../features/crews/tables';
 import type { ElevationTables } from '../features/elevation/tables';
 import type { MediaTables } from '../features/media/tables';
+import type { MeetupTables } from '../features/meetups/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { ModerationTables } from '../features/moderation/tables';
 import type { PasskeyTables } from '../features/passkeys/tables';
@@ -17,12 +19,14 @@ import type { UserTables } from '../features/users/tables';
 import type { VideoTables } from '../features/videos/tables';
 import type { WeatherTables } from '../features/weather/tables';
 
-export type Tables = AttemptTables &
+export type Tables = AlbumTables &
+  AttemptTables &
   AuthTables &
   CatalogTables &
   CrewTables &
   ElevationTables &
   MediaTables &
+  MeetupTables &
   MessageTables &
   ModerationTables &
   PhotoTables &

@@ -95,6 +95,15 @@ export function listTrailSummaries(
   return selectMountainTrails(database, mountainId).execute();
 }
 
+/** Also lists retired trails. */
+export async function listTrailSummariesByIds(
+  database: Database,
+  trailIds: readonly string[],
+): Promise<TrailSummary[]> {
+  if (trailIds.length === 0) return [];
+  return selectTrailSummaries(database).where('trails.id', 'in', trailIds).execute();
+}
+
 export function listTrails(database: Database, mountainId: string): Promise<Trail[]> {
   return selectMountainTrails(database, mountainId).select('polyline').execute();
 }
