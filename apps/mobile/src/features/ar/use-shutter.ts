@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CameraViewHandle } from '../../platform/camera-view';
+import { useServices } from '../../platform/services-context';
+import { useOverlays } from '../../ui';
+import { AR_PHOTO_LENGTH_PX, type ArShot } from './ArPhotoSheet';
+import type { Viewfinder } from './use-viewfinder';
+
+export function useShutter(viewfinder: Viewfinder) {
+  const { t } = useTranslation('ar');
+  const { fileSystem, haptics } = useServices();
+  const { showToast } = useOverlays();
+  const cameraRef = useRef<CameraViewHandle>(null);
+
+  async function captureShot(): Promise<ArShot | undefined> {
+    const orientation = viewfinder.orientation.get();
+    if (cameraRef.current === null || orientation === null) return undefined;
+    haptics.playFeedback('selection');
+    const photo = await cameraRef.current.capturePhoto({ maxDimensionPx: AR_PHOTO_LENGTH_PX });
+    const uri = await fileSystem.getFileUri(photo.path);
+    return { photo, uri, orientation, peaks: viewfinder.peaks, viewSize: viewfinder.size };
+  }
+
+  const {
+    data: shot,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({
+    mutationFn: captureShot,
+    onError: () => showToast({ tone: 'danger', message: t('photo.failed') }),
+  });
+
+  return { cameraRef, shot, isCapturing: isPending, takePhoto: mutate, closeShot: reset };
+}

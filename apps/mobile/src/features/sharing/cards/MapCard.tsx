@@ -1,0 +1,129 @@
+import type { Mountain } from '@hiking/domain/catalog';
+import { getTileBounds } from '@hiking/terrain/tiles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MapCamera } from '../../../platform/map-view';
+import { radii, themes } from '../../../ui';
+import { projectToView } from '../../map/camera-math';
+import { CaptureImage } from '../capture/CaptureFrame';
+import type { CardProps } from '../shared-hike';
+import { CARD_SIZES, toPoints, VERTICAL_MARGINS, type CardSize } from './card-geometry';
+import type { CardTile } from './card-map';
+import { CardFigures, Dateline, SummitTag } from './card-parts';
+import { CardRoute } from './CardRoute';
+import { CardText } from './CardText';
+
+const PANEL_MARGIN = 12;
+const PIN_LENGTH = 14;
+const PIN_DOT_RADIUS = 4;
+
+interface MapFrame {
+  camera: MapCamera;
+  size: CardSize;
+}
+
+function MapTile({ tile, camera, size }: MapFrame & { tile: CardTile }) {
+  const { north, west, south, east } = getTileBounds(tile);
+  const topLeft = projectToView({ lat: north, lon: west }, camera, size);
+  const bottomRight = projectToView({ lat: south, lon: east }, camera, size);
+  // Whole units are whole pixels, so adjacent tiles meet without a seam.
+  const frame = {
+    left: toPoints(Math.round(topLeft.x)),
+    top: toPoints(Math.round(topLeft.y)),
+    width: toPoints(Math.round(bottomRight.x) - Math.round(topLeft.x)),
+    height: toPoints(Math.round(bottomRight.y) - Math.round(topLeft.y)),
+  };
+  return <CaptureImage uri={tile.uri} style={[styles.tile, frame]} />;
+}
+
+function SummitPin({ summit, camera, size }: MapFrame & { summit: Mountain }) {
+  const { x, y } = projectToView(summit, camera, size);
+  return (
+    <>
+      <View style={[styles.pin, { left: toPoints(x), top: toPoints(y - PIN_LENGTH) }]} />
+      <View style={[styles.pinDot, { left: toPoints(x), top: toPoints(y) }]} />
+      {/* The spacers keep a tag of any width above the pin and inside the card. */}
+      <View style={[styles.tagRow, { bottom: toPoints(size.height - y + PIN_LENGTH - 1) }]}>
+        <View style={{ flex: x }} />
+        <SummitTag summit={summit} isInverted />
+        <View style={{ flex: size.width - x }} />
+      </View>
+    </>
+  );
+}
+
+interface MapCardProps extends CardProps {
+  camera: MapCamera | null;
+  tiles: readonly CardTile[];
+}
+
+export function MapCard({ hike, format, camera, tiles }: MapCardProps) {
+  const { t } = useTranslation('map');
+  const { record, runs, summit } = hike;
+  const size = CARD_SIZES[format];
+
+  return (
+    <View style={styles.map}>
+      {camera && (
+        <>
+          {tiles.map((tile) => (
+            <MapTile key={tile.uri} tile={tile} camera={camera} size={size} />
+          ))}
+          <CardRoute runs={runs} size={size} camera={camera} />
+          {summit && <SummitPin summit={summit} camera={camera} size={size} />}
+        </>
+      )}
+      <View style={[styles.footer, { bottom: toPoints(VERTICAL_MARGINS[format] - 10) }]}>
+        {tiles.length > 0 && (
+          <CardText size={7} weight="medium" align="right" style={styles.attribution}>
+            {t('attribution')}
+          </CardText>
+        )}
+        <View style={styles.panel}>
+          <Dateline record={record} color="brand" />
+          <CardText size={20} numberOfLines={2}>
+            {record.title}
+          </CardText>
+          <CardFigures record={record} color="text" labelColor="textSecondary" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const { colors } = themes.light;
+const styles = StyleSheet.create({
+  map: { flex: 1, backgroundColor: colors.successSurface },
+  tile: { position: 'absolute' },
+  pin: {
+    position: 'absolute',
+    width: toPoints(2),
+    height: toPoints(PIN_LENGTH),
+    marginLeft: toPoints(-1),
+    backgroundColor: colors.onAccent,
+  },
+  pinDot: {
+    position: 'absolute',
+    padding: toPoints(PIN_DOT_RADIUS),
+    margin: toPoints(-PIN_DOT_RADIUS),
+    borderRadius: radii.pill,
+    backgroundColor: colors.onAccent,
+  },
+  tagRow: {
+    position: 'absolute',
+    left: toPoints(PANEL_MARGIN),
+    right: toPoints(PANEL_MARGIN),
+    flexDirection: 'row',
+  },
+  footer: { position: 'absolute', left: toPoints(PANEL_MARGIN), right: toPoints(PANEL_MARGIN) },
+  attribution: { marginRight: toPoints(12), marginBottom: toPoints(3) },
+  panel: {
+    gap: toPoints(7),
+    paddingHorizontal: toPoints(16),
+    paddingVertical: toPoints(14),
+    borderRadius: toPoints(18),
+    borderWidth: toPoints(1),
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,5 @@
+import type { GalleryPhoto } from '@hiking/api/gallery';
+
+export interface GalleryTables {
+  galleryPhotos: GalleryPhoto & { userId: string };
+}
