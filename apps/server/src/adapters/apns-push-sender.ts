@@ -27,15 +27,19 @@ export function createApnsPushSender(
   });
 
   function createNotification(push: Push) {
+    const isSos = push.category === 'sos';
+    // APNs keeps only the latest push for a phone without signal. The frequent kinds get expiry 0,
+    // which is not stored, so that they do not replace an SOS.
+    const isStored = isSos || push.link.type === 'meetup';
     return new apn.Notification({
       topic: bundleId,
       pushType: 'alert',
-      expiry: Math.floor(clock.getTimeMs() / SECOND_MS) + PUSH_TTL_SEC,
+      expiry: isStored ? Math.floor(clock.getTimeMs() / SECOND_MS) + PUSH_TTL_SEC : 0,
       collapseId: push.collapseKey,
       alert: { title: push.title, body: push.body },
       sound: 'default',
       threadId: `${push.link.type}:${push.link.id}`,
-      interruptionLevel: push.category === 'sos' ? 'time-sensitive' : 'active',
+      interruptionLevel: isSos ? 'time-sensitive' : 'active',
       payload: toPushData(push),
     });
   }

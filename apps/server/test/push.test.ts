@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { signOutEndpoint } from '@hiking/api/auth';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { recoverPushesJob } from '../src/features/push/push-jobs';
+import { enqueuePush } from '../src/features/push/push-queue';
+import { enqueueJob } from '../src/jobs/job';
+import { test } from './support/fixtures';
+import { registerPushToken } from './support/register-push-token';
+
+async function createRecipient(server, profile) {
+  const account = await server.signIn(profile);
+  return { ...account, token: await registerPushToken(account.api) };
+}
+
+function enqueueTestPush(
+  { database },
+  recipients,
+  createText = ({ lang }) => ({ title: 'Title', body: lang }),
+) {
+  const userIds = recipients.map(({ user }) => user.id);
+  const link = { type: 'crew', id: randomUUID() };
+  return enqueuePush(database, { userIds, category: 'sos', link, createText });
+}
+
+async function sendTestPush(server, recipients, createText) {
+  await enqueueTestPush(server, recipients, createText);
+  await server.runPendingJobs();
+}
+
+function countAttempts({ pushSender }, { token }) {
+  return pushSender.attempts.filter((push) => push.token === token).length;
+}
+
+test("writes each push in its recipient's language", async ({ sharedServer: server }) => {
+  const recipients = [
+    await createRecipient(server, { lang: 'ko' }),
+    await createRecipient(server, { lang: 'ja' }),
+  ];
+
+  await sendTestPush(server, recipients);
+
+  const pushes = recipients.flatMap(({ token }) => server.pushSender.listPushes(token));
+  expect(pushes).toMatchObject([{ body: 'ko' }, { body: 'ja' }]);
+});
+
+test('shortens a long body without splitting a character', async ({ sharedServer: server }) => {
+  const recipient = await createRecipient(server);
+
+  await sendTestPush(server, [recipient], () => ({ title: 'Title', body: '𠮷'.repeat(1000) }));
+
+  expect(server.pushSender.listPushes(recipient.token)[0].body).toBe(`${'𠮷'.repeat(240)}…`);
+});
+
+test('sends no queued push after a sign-out', async ({ sharedServer: server }) => {
+  const recipient = await createRecipient(server);
+  await enqueueTestPush(server, [recipient]);
+
+  await recipient.api.request(signOutEndpoint);
+  await server.runPendingJobs();
+
+  expect(countAttempts(server, recipient)).toBe(0);
+});
+
+test('sends nothing to a phone that another user has signed in on', async ({
+  sharedServer: server,
+}) => {
+  const previousOwner = await createRecipient(server);
+  await registerPushToken((await server.signIn()).api, previousOwner.token);
+
+  await sendTestPush(server, [previousOwner]);
+
+  expect(countAttempts(server, previousOwner)).toBe(0);
+});
+
+test('removes a token that the provider reports as invalid', async ({ sharedServer: server }) => {
+  const recipient = await createRecipient(server);
+  server.pushSender.invalidTokens.add(recipient.token);
+
+  await sendTestPush(server, [recipient]);
+  await sendTestPush(server, [recipient]);
+
+  expect(countAttempts(server, recipient)).toBe(1);
+});
+
+test('retries 3 times, and only for the phone that failed', async ({ sharedServer: server }) => {
+  const [failing, working] = [await createRecipient(server), await createRecipient(server)];
+  server.pushSender.failingTokens.add(failing.token);
+
+  await enqueueTestPush(server, [failing, working]);
+  for (let runIndex = 0; runIndex < 5; runIndex++) await server.runPendingJobs();
+
+  expect([countAttempts(server, failing), countAttempts(server, working)]).toEqual([4, 1]);
+});
+
+test('recovers a push whose job is locked by a killed instance', async ({
+  sharedServer: server,
+}) => {
+  const recipient = await createRecipient(server);
+  await enqueueTestPush(server, [recipient]);
+  await sql`
+    update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed-worker';
+    update pending_pushes set updated_at = now() - interval '1 minute';
+  `.execute(server.database);
+
+  await enqueueJob(server.database, recoverPushesJob, {});
+  await server.runPendingJobs();
+
+  expect(server.pushSender.listPushes(recipient.token)).toHaveLength(1);
+});
