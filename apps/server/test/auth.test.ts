@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
+  listSessionsEndpoint,
+  renewSessionEndpoint,
   requestSignInCodeEndpoint,
+  revokeSessionEndpoint,
   signOutEndpoint,
   verifySignInCodeEndpoint,
 } from '@hiking/api/auth';
@@ -204,6 +207,68 @@ describe('sessions', () => {
 
     await expect(first.api.request(getProfileEndpoint)).rejects.toMatchObject(UNAUTHORIZED);
     await expect(second.api.request(getProfileEndpoint)).resolves.toEqual(first.user);
+  });
+
+  test('accepts a renewed token after the first expiry', async ({ sharedServer: server }) => {
+    const { api, user } = await server.signIn();
+    server.clock.advanceTime(SESSION_TTL_MS - MINUTE_MS);
+
+    const { sessionToken } = await api.request(renewSessionEndpoint);
+    server.clock.advanceTime(2 * MINUTE_MS);
+    await server.services.sessions.deleteExpiredSessions();
+
+    expect(await server.createClient(sessionToken).request(getProfileEndpoint)).toHaveProperty(
+      'id',
+      user.id,
+    );
+  });
+
+  test('revokes a renewed token through the earlier one', async ({ sharedServer: server }) => {
+    const { api } = await server.signIn();
+    const { sessionToken } = await api.request(renewSessionEndpoint);
+
+    await api.request(signOutEndpoint);
+
+    await expect(
+      server.createClient(sessionToken).request(getProfileEndpoint),
+    ).rejects.toHaveProperty('code', 'unauthorized');
+  });
+
+  test('lists the current session first', async ({ sharedServer: server }) => {
+    const { api, user } = await server.signIn();
+    server.clock.advanceTime(MINUTE_MS);
+    await signInByEmail(server, user.email, { deviceName: 'Phone B' });
+
+    const { sessions } = await api.request(listSessionsEndpoint);
+
+    expect(sessions).toMatchObject([
+      { isCurrent: true },
+      { isCurrent: false, deviceName: 'Phone B' },
+    ]);
+  });
+
+  test('revokes another session of the user', async ({ sharedServer: server }) => {
+    const lostPhone = await server.signIn();
+    const { api } = await server.signIn({ email: lostPhone.user.email });
+
+    await api.request(revokeSessionEndpoint, {
+      params: { sessionId: jwt.decode(lostPhone.sessionToken).sid },
+    });
+
+    await expect(lostPhone.api.request(renewSessionEndpoint)).rejects.toHaveProperty(
+      'code',
+      'unauthorized',
+    );
+  });
+
+  test('refuses to revoke the session of another user', async ({ sharedServer: server }) => {
+    const params = { sessionId: jwt.decode((await server.signIn()).sessionToken).sid };
+    const { api } = await server.signIn();
+
+    await expect(api.request(revokeSessionEndpoint, { params })).rejects.toHaveProperty(
+      'code',
+      'notFound',
+    );
   });
 
   test('refuses an expired token', async ({ sharedServer: server }) => {

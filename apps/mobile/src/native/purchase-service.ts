@@ -12,6 +12,7 @@ import {
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
+  type EventSubscription,
   type ProductSubscriptionAndroid,
   type ProductSubscriptionIOS,
   type Purchase,
@@ -22,7 +23,7 @@ import type {
   StorePurchase,
   SubscriptionOffer,
 } from '../platform/purchase-service';
-import type { Unsubscribe } from '../platform/subscription';
+import { ListenerSet, type Unsubscribe } from '../platform/subscription';
 
 const RESULT_BY_ERROR_CODE: Record<string, PurchaseResult> = {
   [ErrorCode.UserCancelled]: 'canceled',
@@ -95,6 +96,8 @@ function showPaymentSheet(accountId: string, { offerToken }: StoreOffer): Promis
 
 export class NativePurchaseService implements PurchaseService {
   readonly storeName = Platform.OS === 'ios' ? 'apple' : 'google';
+  private readonly listeners = new ListenerSet<StorePurchase>();
+  private storeSubscription: EventSubscription | null = null;
   private connection: Promise<boolean> | null = null;
 
   async fetchOffer(): Promise<StoreOffer> {
@@ -138,9 +141,7 @@ export class NativePurchaseService implements PurchaseService {
   }
 
   subscribe(listener: (purchase: StorePurchase) => void): Unsubscribe {
-    return purchaseUpdatedListener((purchase) => {
-      for (const storePurchase of toStorePurchases(purchase)) listener(storePurchase);
-    }).remove;
+    return this.listeners.add(listener);
   }
 
   openManagement(): Promise<void> {
@@ -149,9 +150,18 @@ export class NativePurchaseService implements PurchaseService {
     );
   }
 
+  private subscribeToStore(): EventSubscription {
+    // Buying a subscription that is active returns its transaction again, which must not be dropped.
+    const options = { dedupeTransactionIOS: false };
+    return purchaseUpdatedListener((purchase) => {
+      for (const storePurchase of toStorePurchases(purchase)) this.listeners.emit(storePurchase);
+    }, options);
+  }
+
   /** Connects again after any failure, because Play can drop the connection at any time. */
   private async runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
+      this.storeSubscription ??= this.subscribeToStore();
       this.connection ??= initConnection();
       if (!(await this.connection)) throw new Error('initConnection returned false');
       return await operation();

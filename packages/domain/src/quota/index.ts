@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../time';
 import { getLocalDate, toTimeMs } from '../time-zone';
 
 export const QUOTA_FEATURES = ['plant', 'preview3d', 'ar'] as const;
@@ -44,6 +45,12 @@ function getNextPeriodStart(feature: PeriodicFeature, periodStart: string): stri
   return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+function getDayStartMs(date: string, timeZone: string): number {
+  const midnightMs = toTimeMs(date, 0, timeZone);
+  // Where daylight saving time skips midnight, `midnightMs` is 23:00 on the day before.
+  return getLocalDate(midnightMs, timeZone) < date ? midnightMs + HOUR_MS : midnightMs;
+}
+
 /**
  * Returns the balance at `nowMs`, given the last balance that was stored. A period keeps the end
  * that it started with and each calendar date starts at most one period, so a change of `timeZone`
@@ -61,7 +68,7 @@ export function getCurrentBalance(
   const localStart = getPeriodStart(feature, nowMs, timeZone);
   const isRepeated = lastPeriod !== null && localStart <= lastPeriod.periodStart;
   const periodStart = isRepeated ? getNextPeriodStart(feature, lastPeriod.periodStart) : localStart;
-  const resetsAt = toTimeMs(getNextPeriodStart(feature, periodStart), 0, timeZone);
+  const resetsAt = getDayStartMs(getNextPeriodStart(feature, periodStart), timeZone);
   return { count: 0, period: { periodStart, resetsAt } };
 }
 

@@ -3,6 +3,7 @@ import { ApiError } from '@hiking/api/errors';
 import { DAY_MS, type Clock } from '@hiking/domain/time';
 import type { BaseConfig } from '../../config';
 import type { Database } from '../../database/database';
+import { isActiveUser } from '../users/repository';
 import { createMediaFiles } from './media-files';
 import * as repository from './repository';
 import type { Media } from './tables';
@@ -75,6 +76,10 @@ export function createMediaStore({ config, database, clock }: MediaStoreDependen
 
     /** The first complete content stored under `media.id` is kept; a repeat changes nothing. */
     async storeMedia(media: Media, content: Content): Promise<void> {
+      // A signed upload path outlives the sessions of a deleted account.
+      if (!(await isActiveUser(database, media.userId))) {
+        throw new ApiError('gone', `User ${media.userId} is deleted`);
+      }
       await checkQuota(media);
       await files.withTemporaryFile(checkByteCount(content, media.byteCount), (temporaryPath) =>
         database.transaction().execute(async (transaction) => {

@@ -57,7 +57,7 @@ export const en = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'Your position is deleted when you leave a crew or the crew ends. Everything else stays until you delete it or your account. Deleting your account ends access at once and removes your data from the server within 30 days.',
+          'Your position is deleted when you leave a crew or the crew ends. Everything else stays until you delete it or your account. Deleting your account ends access at once and removes your data from the server within 30 days. A route that you set for a crew stays with that crew, without your name.',
         ],
       },
       {

@@ -1,0 +1,82 @@
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@hiking/api/auth';
+import { PAGE_PATHS } from '@hiking/api/pages';
+import { readSignInCode } from '../support/account';
+import { addVirtualAuthenticator } from '../support/passkeys';
+import { fillField, requestSignInCode } from '../support/sign-in';
+import { captureScreen, test } from './support/fixtures';
+
+async function buySubscription(phone, nextOutcome) {
+  await phone.runInSimulator(
+    ({ purchaseService }, state) => purchaseService.store.setState(state),
+    { nextOutcome },
+  );
+  await phone.tapButton(/\$0\.00/);
+}
+
+async function signInSecondPhone({ api, user }) {
+  await api.request(requestSignInCodeEndpoint, { body: user });
+  const body = { ...user, code: await readSignInCode(user.email), deviceName: 'Sample phone' };
+  await api.request(verifySignInCodeEndpoint, { body });
+}
+
+test('paywall', async ({ hiker }) => {
+  const { t } = hiker;
+
+  await hiker.openScreen('Paywall');
+  await captureScreen(hiker, 'paywall');
+
+  await hiker.openScreen('Paywall', { reachedLimit: 'plant' });
+  await captureScreen(hiker, 'paywall-limit');
+
+  await hiker.setOnline(false);
+  await captureScreen(hiker, 'paywall-offline');
+  await hiker.setOnline(true);
+
+  for (const outcome of ['pending', 'failed']) {
+    await buySubscription(hiker, outcome);
+    await captureScreen(hiker, `paywall-${outcome}`);
+    await hiker.tapButton(t('actions.ok'));
+  }
+  await buySubscription(hiker, 'purchased');
+  await captureScreen(hiker, 'paywall-member');
+});
+
+test('account', async ({ hiker }) => {
+  const { account, page, t } = hiker;
+  await addVirtualAuthenticator(hiker);
+  await signInSecondPhone(account);
+
+  await hiker.openScreen('Settings');
+  await captureScreen(hiker, 'account-settings-top');
+  await hiker.getText(t('settings:permissions.camera.purpose')).scrollIntoViewIfNeeded();
+  await captureScreen(hiker, 'account-settings-privacy');
+
+  await hiker.openScreen('Passkeys');
+  await captureScreen(hiker, 'account-passkeys-empty');
+  await hiker.tapButton(t('account:passkeys.add'));
+  await hiker.getText('Browser preview').waitFor();
+  await hiker.getText(t('account:passkeys.results.added')).waitFor({ state: 'hidden' });
+  await captureScreen(hiker, 'account-passkeys');
+
+  await hiker.openScreen('Devices');
+  await captureScreen(hiker, 'account-devices');
+
+  await hiker.openScreen('DeleteAccount');
+  await captureScreen(hiker, 'account-deletion');
+  await hiker.tapButton(t('account:deletion.action'));
+  await hiker.tapButton(t('account:deletion.confirmAction'));
+  await captureScreen(hiker, 'account-deleted');
+
+  await hiker.tapButton(t('actions.ok'));
+  await hiker.tapButton(t('onboarding:welcome.continueWithEmail'));
+  await fillField(hiker, 'onboarding:code.label', await requestSignInCode(hiker));
+  await fillField(hiker, 'onboarding:displayName.label', 'Hiker A');
+  await hiker.tapButton(t('actions.continue'));
+  await captureScreen(hiker, 'account-passkey-offer');
+
+  for (const path of [PAGE_PATHS.privacy, PAGE_PATHS.accountDeletion]) {
+    await page.goto(`${path}?lang=${account.user.lang}`);
+    hiker.pendingRequests.clear();
+    await captureScreen(hiker, `account-web-${path.slice(1)}`);
+  }
+});
