@@ -8,7 +8,7 @@ export const VIDEO_DURATION_SEC = 18;
 const VIDEO_FAILURES = ['trackTooShort', 'encoderMissing', 'renderError'] as const;
 export type VideoFailure = (typeof VIDEO_FAILURES)[number];
 
-const recordVideoSchema = v.variant('videoState', [
+export const recordVideoSchema = v.variant('videoState', [
   v.object({ videoState: v.literal('none') }),
   v.object({ videoState: v.literal('queued') }),
   v.object({ videoState: v.literal('failed'), failure: v.picklist(VIDEO_FAILURES) }),

@@ -1,0 +1,89 @@
+import { SERVER_DETAIL, PHONE_DETAIL, type SceneDetail } from '@hiking/terrain/flight';
+import {
+  createColorAtlas,
+  createHeightAtlas,
+  createLandform,
+  createScene,
+  getHazeColor,
+  listAtlasRegions,
+  type Landform,
+  type Texture,
+} from '@hiking/terrain/scene';
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkImage,
+  type SkRuntimeEffect,
+  type Uniforms,
+} from '@shopify/react-native-skia';
+import type { TerrainData } from './load-terrain';
+import { TERRAIN_SHADER_SOURCE } from './terrain-shader';
+
+const BYTES_PER_PIXEL = 4;
+/** Replaces the treetops that a texture of PHONE_DETAIL is too coarse to show. */
+const PHONE_GRAIN_STRENGTH = 0.16;
+
+/** The inputs of the terrain shader that are the same in every frame. */
+export interface TerrainModel {
+  landform: Landform;
+  effect: SkRuntimeEffect;
+  heightImage: SkImage;
+  colorImage: SkImage;
+  uniforms: Uniforms;
+}
+
+function createImage({ columnCount: width, rowCount: height, colors }: Texture): SkImage {
+  const image = Skia.Image.MakeImage(
+    { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque },
+    Skia.Data.fromBytes(new Uint8Array(colors.buffer)),
+    width * BYTES_PER_PIXEL,
+  );
+  if (!image) throw new Error(`Skia could not create an image of ${width}x${height} pixels`);
+  return image;
+}
+
+function shadeTerrain({ source, textureBytes }: TerrainData): {
+  landform: Landform;
+  colorImage: SkImage;
+  detail: SceneDetail;
+} {
+  const serverImage =
+    textureBytes && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(textureBytes));
+  if (serverImage)
+    return { landform: createLandform(source), colorImage: serverImage, detail: SERVER_DETAIL };
+  const scene = createScene(source);
+  return {
+    landform: scene,
+    colorImage: createImage(createColorAtlas(scene)),
+    detail: PHONE_DETAIL,
+  };
+}
+
+export function createTerrainModel(data: TerrainData): TerrainModel {
+  const effect = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
+  if (!effect) throw new Error('TERRAIN_SHADER_SOURCE does not compile');
+  const { landform, colorImage, detail } = shadeTerrain(data);
+  const heightAtlas = createHeightAtlas(landform);
+  const heightRegions = listAtlasRegions(landform.layers);
+  const colorRegions = listAtlasRegions([
+    ...detail.sideLengths.map((sideLength) => ({ columnCount: sideLength, rowCount: sideLength })),
+    detail.skySize,
+  ]);
+  const hazeColor = getHazeColor(data.source.season);
+
+  const uniforms = {
+    innerHeightRegion: heightRegions[0]!,
+    outerHeightRegion: heightRegions[1]!,
+    innerColorRegion: colorRegions[0]!,
+    outerColorRegion: colorRegions[1]!,
+    skyRegion: colorRegions[2]!,
+    radiiM: landform.layers.map((layer) => layer.radiusM),
+    maxElevationM: heightAtlas.maxElevationM,
+    baseElevationM: landform.baseElevationM,
+    heightM: landform.heightM,
+    hazeColor: [0, 8, 16].map((shift) => ((hazeColor >> shift) & 0xff) / 0xff),
+    grainStrength: detail === PHONE_DETAIL ? PHONE_GRAIN_STRENGTH : 0,
+  };
+  return { landform, effect, heightImage: createImage(heightAtlas), colorImage, uniforms };
+}

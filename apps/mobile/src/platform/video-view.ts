@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+export interface VideoViewProps {
+  /** From `FileSystem.getFileUri`. */
+  uri: string;
+  isPaused: boolean;
+  onError: () => void;
+}
+
+/** Loops a silent video within its parent, with the system's controls. Other audio keeps playing. */
+export type VideoView = ComponentType<VideoViewProps>;
