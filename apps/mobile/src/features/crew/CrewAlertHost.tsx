@@ -1,21 +1,23 @@
 import type { CrewAlert } from '@hiking/domain/crew';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../navigation/use-open-tab';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useOverlays } from '../../ui';
 import { useOpenedPush } from '../push';
+import { CrewBar } from './CrewBar';
 import { useCrewState } from './hooks';
 import { IncomingSosAlert } from './sos/IncomingSosAlert';
 import { findMemberName, listActiveSos, listUnseenSos } from './state/crew-state';
 import type { CrewState } from './state/crew-store';
 
 /** Announces another member's position alert, and the withdrawal of their SOS. */
-function useAlertToasts(): void {
+function useAlertToasts(isCrewTabSelected: boolean): void {
   const { t } = useTranslation('crew');
   const { crew, userId } = useAccountRuntime();
   const { showToast } = useOverlays();
+  const isMapVisible = useIsFocused() && isCrewTabSelected;
 
   useEffect(() => {
     function announceAlert(alert: CrewAlert, previous: CrewState): void {
@@ -25,18 +27,18 @@ function useAlertToasts(): void {
       if (alert.withdrawnAt !== null && listActiveSos(previous).some(hasSameId)) {
         showToast({ message: t('incoming.withdrawn', { name }), tone: 'success' });
       } else if (alert.type === 'position' && !previous.snapshot?.alerts.some(hasSameId)) {
-        showToast({ message: t('positionAlert.received', { name }) });
+        if (!isMapVisible) showToast({ message: t('positionAlert.received', { name }) });
       }
     }
 
     return crew.crewStore.store.subscribe(({ snapshot }, previous) => {
       for (const alert of snapshot?.alerts ?? []) announceAlert(alert, previous);
     });
-  }, [crew, showToast, t, userId]);
+  }, [crew, isMapVisible, showToast, t, userId]);
 }
 
-/** Stays mounted while signed in, so that an SOS covers whichever screen is open. */
-export function CrewAlertHost() {
+/** Stays mounted above the tab bar, so that an SOS covers whichever screen is open. */
+export function CrewAlertHost({ isCrewTabSelected }: { isCrewTabSelected: boolean }) {
   const { crew, userId } = useAccountRuntime();
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -47,10 +49,15 @@ export function CrewAlertHost() {
     openTab('Crew');
   }
 
-  useAlertToasts();
+  useAlertToasts(isCrewTabSelected);
   useOpenedPush('crew', openCrew);
   useOpenedPush('crewAlert', openCrew);
   useOpenedPush('crewChat', (crewId) => navigation.navigate('CrewChat', { crewId }));
 
-  return alert ? <IncomingSosAlert key={alert.id} alert={alert} onShowMap={openCrew} /> : null;
+  return (
+    <>
+      {!isCrewTabSelected && <CrewBar />}
+      {alert && <IncomingSosAlert key={alert.id} alert={alert} onShowMap={openCrew} />}
+    </>
+  );
 }

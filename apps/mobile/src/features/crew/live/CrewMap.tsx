@@ -1,4 +1,5 @@
 import { toLatLon } from '@hiking/domain/geo';
+import { projectOntoRoute } from '@hiking/domain/route';
 import { useMemo, useState } from 'react';
 import type { MapViewport } from '../../../platform/map-view';
 import { toPlannedRun } from '../../catalog/trail-geometry';
@@ -10,6 +11,8 @@ import type { MemberView } from '../state/member-views';
 import type { CrewCamera } from './use-crew-camera';
 import { useCrewMarkers } from './use-crew-markers';
 
+/** Peaks further from the route would only compete with the members' markers. */
+const MAX_SUMMIT_OFFSET_M = 300;
 const NO_REACHED_SUMMITS: readonly string[] = [];
 
 interface CrewMapProps {
@@ -27,10 +30,10 @@ export function CrewMap({ camera, members, onSelectMember }: CrewMapProps) {
     [artwork, route],
   );
 
-  const markers = [
-    ...useSummitMarkers(viewport, NO_REACHED_SUMMITS),
-    ...useCrewMarkers(members, onSelectMember),
-  ];
+  const summitMarkers = useSummitMarkers(viewport, NO_REACHED_SUMMITS).filter(
+    ({ position }) => !route || projectOntoRoute(route, position).offsetM <= MAX_SUMMIT_OFFSET_M,
+  );
+  const markers = [...summitMarkers, ...useCrewMarkers(members, onSelectMember)];
   const [startPoint, endPoint] = [route?.polyline[0], route?.polyline.at(-1)];
   if (startPoint) markers.push(artwork.createStartMarker(toLatLon(startPoint)));
   if (endPoint) markers.push(artwork.createEndMarker(toLatLon(endPoint)));

@@ -43,6 +43,8 @@ function useSheetLayout() {
 
   return {
     onParentLayout: onLayout,
+    // The view can mount behind another screen, where the sheet cannot find its initial position.
+    sheetKey: measuredSize === null ? 'unmeasured' : 'measured',
     coveredHeight: Math.min(height, restingHeight),
     revealMap: () => height > restingHeight && ref.current?.snapToIndex(RESTING_SNAP_INDEX),
     sheetProps: { ref, snapPoints, initialIndex: RESTING_SNAP_INDEX, onHeightChange: setHeight },
@@ -95,6 +97,7 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
           <MapNotice onShowPosition={showPosition} />
         </View>
         <MapSheet
+          key={sheet.sheetKey}
           {...sheet.sheetProps}
           hasFooter
           accessory={<MapControls onShowOverview={camera.showOverview} />}

@@ -26,7 +26,7 @@ export const en = {
   },
   join: {
     title: 'Enter the crew’s PIN',
-    message: 'Anyone in the crew can see it at the top of their Crew tab.',
+    message: 'Any member can read it from their Crew tab.',
     pinLabel: '6-digit PIN',
     action: 'Join crew',
   },
@@ -205,7 +205,7 @@ export const en = {
     fixTime: 'Position at {{time}}',
     direction: '{{direction}} of you ({{degrees}}°)',
     pointNumber: 'National point number',
-    koreaRescue: 'In Korea, the rescue number is 119. Give them this point number.',
+    koreaRescue: 'Korea’s rescue number is 119. Read this out to them.',
     koreaFootnote: 'Rescue in Korea: 119 · Point no. {{pointNumber}}',
   },
   compass: {
