@@ -23,7 +23,8 @@ async function importHike(phone) {
 
 async function countExportedPoints(phone) {
   const download = phone.page.waitForEvent('download');
-  await phone.tapButton('Export GPX');
+  await phone.tapButton('More options');
+  await phone.getText('Export GPX').click();
   const text = await readFile(await (await download).path(), 'utf8');
   return text.match(/<trkpt /g).length;
 }

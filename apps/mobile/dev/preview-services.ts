@@ -8,6 +8,7 @@ import { browserPhotoPicker } from './device/browser-photo-picker';
 import { createBrowserShareSheet } from './device/browser-share-sheet';
 import { browserSecureStorage } from './device/browser-storage';
 import { createSimulatedSocketFactory } from './device/simulated-socket';
+import { browserViewCapture } from './device/browser-view-capture';
 import type { Simulator } from './simulator';
 
 export function createPreviewServices(simulator: Simulator): Services {
@@ -54,7 +55,9 @@ export function createPreviewServices(simulator: Simulator): Services {
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
     speechSynthesizer: simulator.speechSynthesizer,
+    viewCapture: browserViewCapture,
     CameraView: simulator.camera.CameraView,
     MapView: simulator.map.MapView,
+    OrientationSensor: simulator.orientation.OrientationSensor,
   };
 }

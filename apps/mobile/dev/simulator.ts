@@ -9,6 +9,7 @@ import { SimulatedDeviceInfo } from './device/simulated-device-info';
 import { SimulatedLocationProvider } from './device/simulated-location-provider';
 import { SimulatedMap } from './device/simulated-map';
 import { SimulatedNetwork } from './device/simulated-network';
+import { createSimulatedOrientation } from './device/simulated-orientation';
 import { SimulatedPermissionService } from './device/simulated-permission-service';
 import { SimulatedPushService } from './device/simulated-push-service';
 import { WalkSimulator } from './device/walk-simulator';
@@ -20,6 +21,7 @@ export function createSimulator() {
   const network = new SimulatedNetwork();
   const permissionService = new SimulatedPermissionService(eventLog);
   const locationProvider = new SimulatedLocationProvider(clock, permissionService);
+  const orientation = createSimulatedOrientation(clock, locationProvider);
   const purchaseService = new FakePurchaseService({
     clock,
     createUuid: () => crypto.randomUUID(),
@@ -30,7 +32,7 @@ export function createSimulator() {
   });
   return {
     backgroundTask: new SimulatedBackgroundTask(),
-    camera: createSimulatedCamera(),
+    camera: createSimulatedCamera(orientation, locationProvider),
     clock,
     databases: new BrowserDatabases(),
     deviceInfo: new SimulatedDeviceInfo(),
@@ -38,6 +40,7 @@ export function createSimulator() {
     locationProvider,
     map: new SimulatedMap(),
     network,
+    orientation,
     permissionService,
     pushService: new SimulatedPushService(network, permissionService),
     purchaseService,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FakePurchaseService } from '../dev/device/fake-purchase-service';
 import type { Services } from '../src/platform/services';
 import {
+  createFakeOrientationSensor,
   FakeBackgroundTask,
   FakeCameraView,
   FakeClock,
@@ -21,6 +22,7 @@ import {
   FakeShareSheet,
   FakeSockets,
   FakeSpeechSynthesizer,
+  FakeViewCapture,
   fetchOffline,
 } from './fakes';
 import { NodeFileSystem } from './node-file-system';
@@ -61,8 +63,10 @@ export function createTestServices<Overrides extends Partial<Services>>(
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
+    viewCapture: new FakeViewCapture(),
     CameraView: FakeCameraView,
     MapView: FakeMapView,
+    OrientationSensor: createFakeOrientationSensor(),
   } satisfies Omit<Services, 'purchaseService'>;
   const purchaseService = new FakePurchaseService({ ...services, ...overrides });
   return { ...services, purchaseService, sockets, ...overrides };

@@ -6,6 +6,7 @@ import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerCrewRoutes } from './features/crews/routes';
 import { registerElevationRoutes } from './features/elevation/routes';
+import { registerGalleryRoutes } from './features/gallery/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerMeetupRoutes } from './features/meetups/routes';
@@ -63,6 +64,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerReliefRoutes(app, services.relief);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
   registerPhotoRoutes(app, services.photos);
+  registerGalleryRoutes(app, services.gallery);
   registerPushRoutes(app, database, dependencies.pushSender);
   registerMessageRoutes(app, services.messages);
   registerCrewRoutes(app, services.crews);

@@ -6,6 +6,7 @@ import { createEmailSignInService } from './features/auth/email-sign-in-service'
 import { createSessionService } from './features/auth/session-service';
 import { createCrewServices } from './features/crews/crew-services';
 import { createElevationReader } from './features/elevation/elevation-reader';
+import { GalleryService } from './features/gallery/service';
 import { createMediaSigner } from './features/media/media-signer';
 import { createMediaStore } from './features/media/media-store';
 import { createMeetupServices } from './features/meetups/meetup-services';
@@ -69,8 +70,13 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     mediaSigner,
     mediaStore,
   });
+  const gallery = new GalleryService({ ...dependencies, photos });
   // A feature that reacts to a stored, recalculated or deleted record adds its listener here.
-  const recordListeners = [updateTrailPopularity, videos.service.handleRecordEvent];
+  const recordListeners = [
+    updateTrailPopularity,
+    videos.service.handleRecordEvent,
+    gallery.deleteRecordPhotos,
+  ];
   const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
   const tiles = createTileService({ ...dependencies, elevationReader });
   const relief = createReliefService({ ...dependencies, elevationReader });
@@ -92,6 +98,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     crews,
     elevationReader,
     emailSignIn,
+    gallery,
     mediaSigner,
     mediaStore,
     quotas,

@@ -12,6 +12,10 @@ export const MAX_GRID_SPAN_DEG = 4;
 const RELIEF_SIZES = ['card', 'hero'] as const;
 export type ReliefSize = (typeof RELIEF_SIZES)[number];
 
+/** The hero image of a record, or the background of a 4:5 or 9:16 share card. */
+const ROUTE_RELIEF_FORMATS = ['hero', 'post', 'story'] as const;
+export type RouteReliefFormat = (typeof ROUTE_RELIEF_FORMATS)[number];
+
 const tileIndexSchema = v.pipe(urlNumberSchema, v.integer(), v.minValue(0));
 const urlLatSchema = v.pipe(urlNumberSchema, latSchema);
 const urlLonSchema = v.pipe(urlNumberSchema, lonSchema);
@@ -73,6 +77,7 @@ export const renderRouteReliefEndpoint = defineEndpoint({
   summary: 'Render a route over its terrain. The server stores neither the route nor the image',
   body: v.object({
     season: v.picklist(SEASONS),
+    format: v.optional(v.picklist(ROUTE_RELIEF_FORMATS), 'hero'),
     runs: v.pipe(
       v.array(routeRunSchema),
       v.minLength(1),

@@ -1,11 +1,18 @@
 import { appSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { galleryPhotosTable } from '../features/gallery/tables';
 import { MESSAGE_TABLES } from '../features/messages/storage/tables';
 import { blockedUsersTable } from '../features/moderation/tables';
 import { RECORD_TABLES } from '../features/records/storage/tables';
 import { outboxTable } from '../sync/outbox-entry';
 
-const TABLES = [outboxTable, blockedUsersTable, ...MESSAGE_TABLES, ...RECORD_TABLES];
+const TABLES = [
+  outboxTable,
+  blockedUsersTable,
+  galleryPhotosTable,
+  ...MESSAGE_TABLES,
+  ...RECORD_TABLES,
+];
 
 /** A change to a released table needs a higher version and a step in `migrations`. */
 export const schema = appSchema({ version: 1, tables: TABLES.map((table) => table.schema) });

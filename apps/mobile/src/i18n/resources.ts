@@ -1,8 +1,10 @@
 import * as account from '../features/account/locales';
+import * as ar from '../features/ar/locales';
 import * as catalog from '../features/catalog/locales';
 import * as crew from '../features/crew/locales';
 import * as explore from '../features/explore/locales';
 import * as follow from '../features/follow/locales';
+import * as gallery from '../features/gallery/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
 import * as messages from '../features/messages/locales';
@@ -19,6 +21,7 @@ import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
 import * as settings from '../features/settings/locales';
 import * as sharedRecords from '../features/shared-records/locales';
+import * as sharing from '../features/sharing/locales';
 import * as speech from '../features/speech/locales';
 import * as trail from '../features/trail/locales';
 import * as weather from '../features/weather/locales';
@@ -27,11 +30,13 @@ import * as common from './locales';
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
 export const localesByNamespace = {
   account,
+  ar,
   catalog,
   common,
   crew,
   explore,
   follow,
+  gallery,
   gpx,
   map,
   messages,
@@ -48,6 +53,7 @@ export const localesByNamespace = {
   search,
   settings,
   sharedRecords,
+  sharing,
   speech,
   trail,
   weather,

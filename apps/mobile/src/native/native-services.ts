@@ -18,8 +18,10 @@ import { nativePasskeyAuthenticator } from './passkey-authenticator';
 import { createNativePermissionService } from './permission-service';
 import { NativeCameraView } from './photos/NativeCameraView';
 import { createNativePhotoPicker } from './photos/photo-picker';
+import { nativeViewCapture } from './photos/view-capture';
 import { NativePurchaseService } from './purchase-service';
 import { nativeSecureStorage } from './secure-storage';
+import { NativeOrientationSensor } from './sensors/NativeOrientationSensor';
 import { createUuid } from './uuid';
 import { openWebSocket } from './web-socket';
 
@@ -64,7 +66,9 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
     speechSynthesizer: new NativeSpeechSynthesizer(),
+    viewCapture: nativeViewCapture,
     CameraView: NativeCameraView,
     MapView: NativeMapView,
+    OrientationSensor: NativeOrientationSensor,
   };
 }

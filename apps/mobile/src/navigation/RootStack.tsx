@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ArFinderScreen } from '../features/ar/ArFinderScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
 import { PasskeysScreen } from '../features/account/PasskeysScreen';
@@ -29,6 +30,7 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { useSession } from '../features/session/use-session';
 import { DataCreditsScreen } from '../features/settings/DataCreditsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { ShareRecordScreen } from '../features/sharing/ShareRecordScreen';
 import { TrailDetailScreen } from '../features/trail/TrailDetailScreen';
 import { MainDrawer } from './MainDrawer';
 import type { RootStackParamList } from './routes';
@@ -48,6 +50,11 @@ const accountScreens = (
     <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
     <Stack.Screen name="RecordSummary" component={RecordSummaryScreen} />
     <Stack.Screen name="RecordMap" component={RecordMapScreen} />
+    {/* A horizontal drag moves the photo or the labels, so only the screen's edge swipes back. */}
+    <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+      <Stack.Screen name="ShareRecord" component={ShareRecordScreen} />
+      <Stack.Screen name="ArFinder" component={ArFinderScreen} />
+    </Stack.Group>
     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
     <Stack.Screen name="CreateCrew" component={CreateCrewScreen} />
     <Stack.Screen name="JoinCrew" component={JoinCrewScreen} />

@@ -36,6 +36,8 @@ export type RootStackParamList = {
   TrailDetail: { trailId: string };
   RecordSummary: { recordId: string };
   RecordMap: { recordId: string };
+  ShareRecord: { recordId: string };
+  ArFinder: undefined;
   GpxImport: undefined;
   CreateCrew: undefined;
   JoinCrew: undefined;

@@ -15,6 +15,7 @@ import type { LocationProvider } from './location-provider';
 import type { MapView } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
 import type { PasskeyAuthenticator } from './passkey-authenticator';
+import type { OrientationSensor } from './orientation-sensor';
 import type { PermissionService } from './permission-service';
 import type { PhotoPicker } from './photo-picker';
 import type { PurchaseService } from './purchase-service';
@@ -23,6 +24,7 @@ import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
 import type { SocketFactory } from './socket';
 import type { SpeechSynthesizer } from './speech-synthesizer';
+import type { ViewCapture } from './view-capture';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
 export interface Services {
@@ -55,6 +57,8 @@ export interface Services {
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;
+  viewCapture: ViewCapture;
   CameraView: CameraView;
   MapView: MapView;
+  OrientationSensor: OrientationSensor;
 }

@@ -1,5 +1,6 @@
 import { openAccountDatabase } from '../database/open-account-database';
 import { createCrewServices } from '../features/crew/crew-services';
+import { Gallery } from '../features/gallery/gallery';
 import { PurchaseSync } from '../features/premium/purchase-sync';
 import { createMessagingServices } from '../features/messages/messaging-services';
 import { QuotaTracker } from '../features/quota/quota-tracker';
@@ -24,6 +25,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const { recordingRepository } = records;
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
   const crew = createCrewServices({ ...device, ...messaging, userId, api, database, outbox });
+  const gallery = new Gallery({ ...services, ...messaging, api, database, outbox });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
@@ -63,6 +65,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     records,
     hike,
     crew,
+    gallery,
     quotas,
     purchases,
     stop() {

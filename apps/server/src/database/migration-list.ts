@@ -14,6 +14,7 @@ import * as purchases from './migrations/0012-purchases';
 import * as passkeys from './migrations/0013-passkeys';
 import * as accountSettings from './migrations/0014-account-settings';
 import * as videos from './migrations/0015-videos';
+import * as gallery from './migrations/0016-gallery';
 import * as meetups from './migrations/0019-meetups';
 import * as albums from './migrations/0020-albums';
 
@@ -34,6 +35,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013-passkeys': passkeys,
   '0014-account-settings': accountSettings,
   '0015-videos': videos,
+  '0016-gallery': gallery,
   '0019-meetups': meetups,
   '0020-albums': albums,
 };

@@ -4,6 +4,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CatalogTables } from '../features/catalog/tables';
 import type { CrewTables } from '../features/crews/tables';
 import type { ElevationTables } from '../features/elevation/tables';
+import type { GalleryTables } from '../features/gallery/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MeetupTables } from '../features/meetups/tables';
 import type { MessageTables } from '../features/messages/tables';
@@ -25,6 +26,7 @@ export type Tables = AlbumTables &
   CatalogTables &
   CrewTables &
   ElevationTables &
+  GalleryTables &
   MediaTables &
   MeetupTables &
   MessageTables &

@@ -5,12 +5,12 @@ import { ensureMapFile, type MapFile } from './map-storage';
 export const STORED_IMAGE_QUERY_KEY = ['storedImage'];
 
 /**
- * Returns the URI of the image at `path`, or null while there is none. `createFile` runs when the
+ * Queries the URI of the image at `path`, which is null if there is none. `createFile` runs when the
  * file is missing and, after a failure, again on reconnection. It may decline to create the file.
  */
-export function useStoredImage(path: string, createFile: () => Promise<void>): string | null {
+export function useStoredImage(path: string, createFile: () => Promise<void>) {
   const { fileSystem } = useServices();
-  const { data: uri } = useQuery({
+  return useQuery({
     queryKey: [...STORED_IMAGE_QUERY_KEY, path],
     async queryFn() {
       if (!(await fileSystem.exists(path))) await createFile();
@@ -21,10 +21,9 @@ export function useStoredImage(path: string, createFile: () => Promise<void>): s
     staleTime: Infinity,
     retry: false,
   });
-  return uri ?? null;
 }
 
 export function useMapFileImage(file: MapFile): string | null {
   const services = useServices();
-  return useStoredImage(file.path, () => ensureMapFile(services, file));
+  return useStoredImage(file.path, () => ensureMapFile(services, file)).data ?? null;
 }

@@ -77,7 +77,7 @@ export function RouteReliefImage(props: RouteReliefImageProps) {
   const { colors } = useTheme();
   const { recordId, runs, startedAt, style = StyleSheet.absoluteFill, children } = props;
   const season = getSeason(startedAt ?? clock.getTimeMs(), runs[0]?.positions[0]?.lat ?? 0);
-  const uri = useRouteRelief(recordId, runs, season);
+  const { data: uri = null } = useRouteRelief({ recordId, runs, season, format: 'hero' });
   const { measuredSize, onLayout } = useMeasuredSize();
 
   return (

@@ -1,4 +1,8 @@
-import { MAX_RELIEF_POSITION_COUNT, renderRouteReliefEndpoint } from '@hiking/api/terrain';
+import {
+  MAX_RELIEF_POSITION_COUNT,
+  renderRouteReliefEndpoint,
+  type RouteReliefFormat,
+} from '@hiking/api/terrain';
 import { simplifyRuns, type RouteRun } from '@hiking/terrain/route';
 import type { Season } from '@hiking/terrain/season';
 import { toByteArray } from 'base64-js';
@@ -10,22 +14,25 @@ import { useStoredImage } from '../map/use-stored-image';
 /** Covers the server's queue and about 250 kB on a weak signal. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
-/** Returns the URI of the record's relief image, or null while there is none. */
-export function useRouteRelief(
-  recordId: string,
-  runs: readonly RouteRun[],
-  season: Season,
-): string | null {
+interface RouteReliefOptions {
+  recordId: string;
+  runs: readonly RouteRun[];
+  season: Season;
+  format: RouteReliefFormat;
+}
+
+/** Queries the URI of the record's relief image, which is null where there is no elevation. */
+export function useRouteRelief({ recordId, runs, season, format }: RouteReliefOptions) {
   const services = useServices();
   const { api, userId } = useAccountRuntime();
   // A recalculated track has other runs, and so gets another file.
   const positionCount = runs.reduce((sum, run) => sum + run.positions.length, 0);
-  const fileName = `${season}-${runs.length}-${positionCount}.jpg`;
+  const fileName = `${format}-${season}-${runs.length}-${positionCount}.jpg`;
   const path = `${getRouteReliefDirectory(services, userId)}/${recordId}/${fileName}`;
 
   return useStoredImage(path, async () => {
     if (positionCount === 0) return;
-    const body = { season, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) };
+    const body = { season, format, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) };
     const { jpegBase64 } = await api.request(
       renderRouteReliefEndpoint,
       { body },

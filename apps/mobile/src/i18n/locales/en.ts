@@ -26,6 +26,7 @@ export const en = {
     records: 'Records',
     hike: 'Hike',
     crew: 'Crew',
+    arFinder: 'AR finder',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

@@ -29,6 +29,7 @@ export const ja: Translation<typeof en> = {
     records: '記録',
     hike: '登山',
     crew: 'クルー',
+    arFinder: 'AR山ファインダー',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -29,6 +29,7 @@ export const ko: Translation<typeof en> = {
     records: '기록',
     hike: '산행',
     crew: '크루',
+    arFinder: 'AR 산 찾기',
     offlineMaps: '오프라인 지도',
     premium: '프리미엄',
     settings: '설정',

@@ -12,7 +12,7 @@ const MIN_UNIT_FONT_SIZE = 12;
 const MAX_UNIT_FONT_SIZE = 24;
 
 /** Captures the text after a number, so that `split` returns the units at odd indexes. */
-const UNIT_PATTERN = /([^\d.,:°+\-−–—±]+)/;
+export const UNIT_PATTERN = /([^\d.,:°+\-−–—±]+)/;
 
 interface QuantityProps {
   /** A formatted value, such as "2 h 10 min". Its units are drawn at half size. */

@@ -1,4 +1,4 @@
-import type { ReliefSize } from '@hiking/api/terrain';
+import type { ReliefSize, RouteReliefFormat } from '@hiking/api/terrain';
 import { computeBounds, computeDistanceM, getBoundsCenter, type LatLon } from '@hiking/domain/geo';
 import {
   chooseMountainView,
@@ -20,7 +20,11 @@ const MOUNTAIN_IMAGE_SIZES: Record<ReliefSize, ImageSize> = {
   card: { width: 660, height: 440 },
   hero: { width: 1170, height: 780 },
 };
-const ROUTE_IMAGE_SIZE: ImageSize = { width: 1170, height: 960 };
+const ROUTE_IMAGE_SIZES: Record<RouteReliefFormat, ImageSize> = {
+  hero: { width: 1170, height: 960 },
+  post: { width: 1080, height: 1350 },
+  story: { width: 1080, height: 1920 },
+};
 
 const MAX_ROUTE_RADIUS_M = 40_000;
 const SURVEY_SIDE_LENGTH = 400;
@@ -75,6 +79,7 @@ export async function prepareRouteTask(
   reader: ElevationReader,
   runs: readonly RouteRun[],
   season: Season,
+  format: RouteReliefFormat,
 ): Promise<ReliefTask | null> {
   // A drive home must not shrink the hike to a dot.
   const walkedRuns = runs.filter((run) => run.style !== 'excluded');
@@ -91,6 +96,7 @@ export async function prepareRouteTask(
 
   const sampleGround = createGridSampler(grid, origin);
   const points = positions.map((position) => toGroundPoint(position, origin, sampleGround));
-  const view = chooseRouteView(points, sampleGround, ROUTE_IMAGE_SIZE);
-  return loadTask(reader, origin, season, { view, size: ROUTE_IMAGE_SIZE, runs });
+  const size = ROUTE_IMAGE_SIZES[format];
+  const view = chooseRouteView(points, sampleGround, size);
+  return loadTask(reader, origin, season, { view, size, runs });
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { ApiError } from '@hiking/api/errors';
-import type { ReliefSize } from '@hiking/api/terrain';
+import type { ReliefSize, RouteReliefFormat } from '@hiking/api/terrain';
 import { getAreaKey, planFlightArea, SERVER_DETAIL, toSceneSource } from '@hiking/terrain/flight';
 import type { RouteRun } from '@hiking/terrain/route';
 import type { SceneSource } from '@hiking/terrain/scene';
@@ -27,7 +27,11 @@ export interface ReliefService {
     size: ReliefSize,
     season: Season,
   ): Promise<Uint8Array | null>;
-  renderRouteImage(runs: readonly RouteRun[], season: Season): Promise<Uint8Array | null>;
+  renderRouteImage(
+    runs: readonly RouteRun[],
+    season: Season,
+    format: RouteReliefFormat,
+  ): Promise<Uint8Array | null>;
   getTrailTexture(trailId: string, season: Season, areaKey: string): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }
@@ -80,8 +84,8 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
         );
       });
     },
-    renderRouteImage: (runs, season) =>
-      renderImage('hero', () => prepareRouteTask(elevationReader, runs, season)),
+    renderRouteImage: (runs, season, format) =>
+      renderImage('hero', () => prepareRouteTask(elevationReader, runs, season, format)),
     async getTrailTexture(trailId, season, areaKey) {
       const { version } = await getCatalogInfo(database);
       const key = [RELIEF_STYLE_VERSION, version, 'texture', trailId, season, areaKey].join('/');

@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { Button, ErrorNotice, HeroScreen, IconButton, Row, Skeleton } from '../../../ui';
 import { ElevationChart } from '../../../ui/chart/ElevationChart';
-import { useGpxExport } from '../../gpx/use-gpx-export';
+import { GallerySection } from '../../gallery/GallerySection';
 import { LocationNotice } from '../../permissions';
 import { StartRecordingButton } from '../../recording/StartRecordingButton';
 import { BackupFailureNotice } from '../BackupStatus';
@@ -25,27 +25,26 @@ const HERO_FRACTION_OF_WINDOW = 0.35;
 const CHART_HEIGHT = 120;
 
 function RecordFooter({ record, track }: { record: HikeRecord; track: RecordTrack | undefined }) {
-  const { t } = useTranslation('records');
-  const { exportRecord, isExporting } = useGpxExport();
+  const { t } = useTranslation(['records', 'common']);
+  const navigation = useNavigation();
   const polyline = track?.polyline ?? [];
   return (
     <>
       <LocationNotice />
       <Row gap="sm">
-        <Button
-          flex={1}
-          variant="secondary"
-          icon={Share}
-          label={t('actions.export')}
-          isLoading={isExporting}
-          onPress={() => exportRecord(record)}
-        />
         <StartRecordingButton
           flex={1}
+          variant="secondary"
           icon={Navigation}
           isDisabled={polyline.length < 2}
           label={t(isRoute(record) ? 'actions.follow' : 'actions.followAgain')}
           route={{ name: record.title, trailId: record.trailId, polyline }}
+        />
+        <Button
+          flex={3}
+          icon={Share}
+          label={t('common:actions.share')}
+          onPress={() => navigation.navigate('ShareRecord', { recordId: record.id })}
         />
       </Row>
     </>
@@ -87,6 +86,7 @@ function RecordSummary({ record }: { record: HikeRecord }) {
           height={CHART_HEIGHT}
         />
       )}
+      <GallerySection recordId={record.id} />
       <DetailFigures record={record} />
       <ExcludedParts
         record={record}
