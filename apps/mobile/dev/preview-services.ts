@@ -2,6 +2,7 @@ import type { LocalityTable } from '@hiking/domain/locality';
 import localityTableUrl from '../src/generated/localities.json?url';
 import type { Services } from '../src/platform/services';
 import { browserDocumentPicker } from './device/browser-document-picker';
+import { BrowserVideoView } from './device/BrowserVideoView';
 import { createBrowserFileSystem } from './device/browser-file-system';
 import { browserPasskeyAuthenticator } from './device/browser-passkey-authenticator';
 import { browserPhotoPicker } from './device/browser-photo-picker';
@@ -59,5 +60,6 @@ export function createPreviewServices(simulator: Simulator): Services {
     CameraView: simulator.camera.CameraView,
     MapView: simulator.map.MapView,
     OrientationSensor: simulator.orientation.OrientationSensor,
+    VideoView: BrowserVideoView,
   };
 }

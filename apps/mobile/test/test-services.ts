@@ -25,6 +25,7 @@ import {
   FakeViewCapture,
   fetchOffline,
 } from './fakes';
+import { FakeVideoView } from './fakes/FakeVideoView';
 import { NodeFileSystem } from './node-file-system';
 import { createSqliteAdapterFactory } from './sqlite-adapter';
 
@@ -67,6 +68,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     CameraView: FakeCameraView,
     MapView: FakeMapView,
     OrientationSensor: createFakeOrientationSensor(),
+    VideoView: FakeVideoView,
   } satisfies Omit<Services, 'purchaseService'>;
   const purchaseService = new FakePurchaseService({ ...services, ...overrides });
   return { ...services, purchaseService, sockets, ...overrides };

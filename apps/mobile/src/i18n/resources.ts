@@ -15,6 +15,7 @@ import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as premium from '../features/premium/locales';
 import * as photos from '../features/photos/locales';
+import * as preview3d from '../features/preview-3d/locales';
 import * as push from '../features/push/locales';
 import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
@@ -24,6 +25,7 @@ import * as sharedRecords from '../features/shared-records/locales';
 import * as sharing from '../features/sharing/locales';
 import * as speech from '../features/speech/locales';
 import * as trail from '../features/trail/locales';
+import * as video from '../features/video/locales';
 import * as weather from '../features/weather/locales';
 import * as common from './locales';
 
@@ -47,6 +49,7 @@ export const localesByNamespace = {
   permissions,
   premium,
   photos,
+  preview3d,
   push,
   recording,
   records,
@@ -56,6 +59,7 @@ export const localesByNamespace = {
   sharing,
   speech,
   trail,
+  video,
   weather,
 };
 

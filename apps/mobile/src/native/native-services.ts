@@ -16,6 +16,7 @@ import { NativeMapView } from './map/NativeMapView';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { nativePasskeyAuthenticator } from './passkey-authenticator';
 import { createNativePermissionService } from './permission-service';
+import { NativeVideoView } from './NativeVideoView';
 import { NativeCameraView } from './photos/NativeCameraView';
 import { createNativePhotoPicker } from './photos/photo-picker';
 import { nativeViewCapture } from './photos/view-capture';
@@ -70,5 +71,6 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     CameraView: NativeCameraView,
     MapView: NativeMapView,
     OrientationSensor: NativeOrientationSensor,
+    VideoView: NativeVideoView,
   };
 }

@@ -24,6 +24,7 @@ import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
 import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { PaywallScreen } from '../features/premium/PaywallScreen';
+import { TrailPreviewScreen } from '../features/preview-3d/TrailPreviewScreen';
 import { RecordMapScreen } from '../features/records/summary/RecordMapScreen';
 import { RecordSummaryScreen } from '../features/records/summary/RecordSummaryScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -32,6 +33,7 @@ import { DataCreditsScreen } from '../features/settings/DataCreditsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { ShareRecordScreen } from '../features/sharing/ShareRecordScreen';
 import { TrailDetailScreen } from '../features/trail/TrailDetailScreen';
+import { HikeVideoScreen } from '../features/video/HikeVideoScreen';
 import { MainDrawer } from './MainDrawer';
 import type { RootStackParamList } from './routes';
 
@@ -48,6 +50,12 @@ const accountScreens = (
     <Stack.Screen name="MountainPoints" component={MountainPointsScreen} />
     <Stack.Screen name="TrailComparison" component={TrailComparisonScreen} />
     <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
+    {/* A swipe back would compete with a drag along the scrub bar. */}
+    <Stack.Screen
+      name="TrailPreview"
+      component={TrailPreviewScreen}
+      options={{ gestureEnabled: false }}
+    />
     <Stack.Screen name="RecordSummary" component={RecordSummaryScreen} />
     <Stack.Screen name="RecordMap" component={RecordMapScreen} />
     {/* A horizontal drag moves the photo or the labels, so only the screen's edge swipes back. */}
@@ -55,6 +63,7 @@ const accountScreens = (
       <Stack.Screen name="ShareRecord" component={ShareRecordScreen} />
       <Stack.Screen name="ArFinder" component={ArFinderScreen} />
     </Stack.Group>
+    <Stack.Screen name="HikeVideo" component={HikeVideoScreen} />
     <Stack.Screen name="GpxImport" component={GpxImportScreen} />
     <Stack.Screen name="CreateCrew" component={CreateCrewScreen} />
     <Stack.Screen name="JoinCrew" component={JoinCrewScreen} />

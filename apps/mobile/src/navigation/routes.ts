@@ -34,10 +34,12 @@ export type RootStackParamList = {
   MountainPoints: { mountainId: string; type?: PoiType };
   TrailComparison: { mountainId: string; trailIds: string[] };
   TrailDetail: { trailId: string };
+  TrailPreview: { trailId: string };
   RecordSummary: { recordId: string };
   RecordMap: { recordId: string };
   ShareRecord: { recordId: string };
   ArFinder: undefined;
+  HikeVideo: { recordId: string };
   GpxImport: undefined;
   CreateCrew: undefined;
   JoinCrew: undefined;

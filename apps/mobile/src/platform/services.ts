@@ -25,6 +25,7 @@ import type { ShareSheet } from './share-sheet';
 import type { SocketFactory } from './socket';
 import type { SpeechSynthesizer } from './speech-synthesizer';
 import type { ViewCapture } from './view-capture';
+import type { VideoView } from './video-view';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
 export interface Services {
@@ -61,4 +62,5 @@ export interface Services {
   CameraView: CameraView;
   MapView: MapView;
   OrientationSensor: OrientationSensor;
+  VideoView: VideoView;
 }

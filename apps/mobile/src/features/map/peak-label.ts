@@ -13,7 +13,7 @@ function estimateAdvance(character: string): number {
   return character === character.toLowerCase() ? 0.61 : 0.74;
 }
 
-function estimateTextWidth(text: string): number {
+export function estimateTextWidth(text: string): number {
   const advanceSum = [...text].reduce((sum, character) => sum + estimateAdvance(character), 0);
   return advanceSum * PEAK_NAME_FONT_SIZE;
 }

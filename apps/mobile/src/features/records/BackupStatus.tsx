@@ -16,7 +16,7 @@ const APPEARANCE_BY_STATE: Record<BackupState, { icon: IconComponent; color: Col
   failed: { icon: CloudAlert, color: 'danger' },
 };
 
-function useBackupState(recordId: string): BackupState {
+export function useBackupState(recordId: string): BackupState {
   return useStore(useAccountRuntime().outbox.store, (state) => getBackupState(state, recordId));
 }
 

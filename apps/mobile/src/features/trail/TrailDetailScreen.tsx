@@ -6,7 +6,7 @@ import MountainIcon from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
-import { IconButton, useOverlays, type SheetAction } from '../../ui';
+import { IconButton, Row, useOverlays, type SheetAction } from '../../ui';
 import { useTrail } from '../catalog/hooks';
 import { MapSheetScreen } from '../catalog/MapSheetScreen';
 import { QueryFallback } from '../catalog/QueryFallback';
@@ -14,6 +14,7 @@ import { useCatalogText } from '../catalog/use-catalog-text';
 import { useOpenDirections } from '../mountain/points/poi-hooks';
 import { SaveMountainButton } from '../offline-maps/SaveMountainButton';
 import { LocationNotice } from '../permissions';
+import { PreviewButton } from '../preview-3d/PreviewButton';
 import { StartRecordingButton } from '../recording/StartRecordingButton';
 import { TrailSheetContent } from './TrailSheetContent';
 import { useTrailView } from './use-trail-view';
@@ -35,7 +36,13 @@ function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
       footer={
         <>
           <LocationNotice />
-          <StartRecordingButton route={{ name, trailId: trail.id, polyline: trail.polyline }} />
+          <Row gap="sm">
+            {trail.has3d && <PreviewButton trailId={trail.id} />}
+            <StartRecordingButton
+              flex={1}
+              route={{ name, trailId: trail.id, polyline: trail.polyline }}
+            />
+          </Row>
         </>
       }
       actions={

@@ -2,8 +2,11 @@ import type { HikeRecord } from '@hiking/domain/record';
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, Icon, radii, sizes, spacing, Text, Touchable } from '../../../ui';
+import { StyleSheet } from 'react-native';
+import { radii, Row, spacing } from '../../../ui';
 import { RouteReliefImage } from '../../terrain/ReliefImage';
+import { VideoHeroButton } from '../../video/PlayButtons';
+import { HeroButton } from './HeroButton';
 import type { RecordTrack } from './use-record-track';
 
 const NO_RUNS = [] as const;
@@ -16,7 +19,6 @@ export function RecordHero({
   track: RecordTrack | undefined;
 }) {
   const { t } = useTranslation('records');
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <RouteReliefImage
@@ -24,32 +26,25 @@ export function RecordHero({
       runs={track?.runs ?? NO_RUNS}
       startedAt={record.startedAt}
     >
-      {track?.bounds && (
-        <Touchable
-          style={styles.mapButton}
-          onPress={() => navigation.navigate('RecordMap', { recordId: record.id })}
-        >
-          <Icon icon={MapIcon} size={16} color="onImageOverlay" />
-          <Text variant="control" color="onImageOverlay">
-            {t('actions.openMap')}
-          </Text>
-        </Touchable>
-      )}
+      <Row canWrap gap="sm" justify="flex-end" style={styles.buttons}>
+        <VideoHeroButton record={record} />
+        {track?.bounds && (
+          <HeroButton
+            icon={MapIcon}
+            label={t('actions.openMap')}
+            onPress={() => navigation.navigate('RecordMap', { recordId: record.id })}
+          />
+        )}
+      </Row>
     </RouteReliefImage>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  mapButton: {
+const styles = StyleSheet.create({
+  buttons: {
     position: 'absolute',
+    left: spacing.lg,
     right: spacing.lg,
     bottom: radii.sheet + spacing.md,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.imageOverlay,
   },
-}));
+});

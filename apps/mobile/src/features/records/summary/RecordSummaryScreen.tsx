@@ -11,6 +11,7 @@ import { ElevationChart } from '../../../ui/chart/ElevationChart';
 import { GallerySection } from '../../gallery/GallerySection';
 import { LocationNotice } from '../../permissions';
 import { StartRecordingButton } from '../../recording/StartRecordingButton';
+import { VideoCard } from '../../video/VideoCard';
 import { BackupFailureNotice } from '../BackupStatus';
 import { useRecordActions } from '../use-record-actions';
 import { ExcludedParts } from './ExcludedParts';
@@ -87,6 +88,7 @@ function RecordSummary({ record }: { record: HikeRecord }) {
         />
       )}
       <GallerySection recordId={record.id} />
+      <VideoCard record={record} />
       <DetailFigures record={record} />
       <ExcludedParts
         record={record}
