@@ -3,7 +3,6 @@ import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PasskeyOffer } from '../features/account/PasskeyOffer';
 import { CrewAlertHost } from '../features/crew/CrewAlertHost';
-import { CrewBar } from '../features/crew/CrewBar';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { RecoveryDialog } from '../features/recording/RecoveryDialog';
@@ -22,10 +21,9 @@ export function MainTabs() {
         <TabBar {...tabBarProps}>
           {TABS[tabBarProps.state.index]?.name === 'Map' && <PasskeyOffer />}
           <ExpiredSessionBar />
-          {TABS[tabBarProps.state.index]?.name !== 'Crew' && <CrewBar />}
           {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
           <RecoveryDialog />
-          <CrewAlertHost />
+          <CrewAlertHost isCrewTabSelected={TABS[tabBarProps.state.index]?.name === 'Crew'} />
         </TabBar>
       )}
     >
