@@ -1,22 +1,9 @@
-import { computeDistanceM } from '@hiking/domain/geo';
 import { toTrackPoints } from '@hiking/domain/gpx';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { buildSwitchbackLegs, buildTrackPoints } from '@hiking/domain/test/track-builder';
 import { findTrail } from '../support/catalog';
-import { buildFile, buildGpxFile, getRecordRow, pickGpxFiles } from '../support/records';
+import { buildFile, buildGpxFile, buildWalk, getRecordRow, pickGpxFiles } from '../support/records';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
-
-/** Times the vertices at a speed that falls with the gradient. */
-function buildWalk(polyline, startTime) {
-  const points = toTrackPoints(polyline);
-  points[0].t = Date.parse(startTime);
-  for (const [index, point] of points.slice(1).entries()) {
-    const previous = points[index];
-    const climbM = Math.max(0, point.altM - previous.altM);
-    point.t = previous.t + Math.ceil(computeDistanceM(previous, point) * 600 + climbM * 4000);
-  }
-  return points;
-}
 
 async function scrollToEnd({ page }) {
   await page.mouse.move(180, 450);

@@ -1,4 +1,17 @@
-import { writeGpx } from '@hiking/domain/gpx';
+import { computeDistanceM } from '@hiking/domain/geo';
+import { toTrackPoints, writeGpx } from '@hiking/domain/gpx';
+
+/** Times the vertices at a speed that falls with the gradient. */
+export function buildWalk(polyline, startTime) {
+  const points = toTrackPoints(polyline);
+  points[0].t = Date.parse(startTime);
+  for (const [index, point] of points.slice(1).entries()) {
+    const previous = points[index];
+    const climbM = Math.max(0, point.altM - previous.altM);
+    point.t = previous.t + Math.ceil(computeDistanceM(previous, point) * 600 + climbM * 4000);
+  }
+  return points;
+}
 
 export function buildFile(name, content) {
   return { name, mimeType: 'application/gpx+xml', buffer: Buffer.from(content) };
