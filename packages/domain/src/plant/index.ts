@@ -1,0 +1,3 @@
+export * from './description';
+export * from './plant';
+export * from './toxicity';
