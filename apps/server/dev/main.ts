@@ -17,6 +17,7 @@ import { createFakeStoreGateway } from './fake-store-gateway';
 import { createDatabaseIfMissing } from './postgres-admin';
 import { startPreview } from './preview-process';
 import { createPushInbox } from './push-inbox';
+import { createSamplePlantIdentifier } from './sample-plant-identifier';
 import { createSampleWeatherProvider } from './sample-weather-provider';
 import { startSmtpInbox } from './smtp-inbox';
 
@@ -56,6 +57,10 @@ runCommand(async () => {
   dependencies.storeGateways = { apple: fakeStoreGateway, google: fakeStoreGateway };
   if (!options['live-weather']) {
     dependencies.weatherProvider = createSampleWeatherProvider(dependencies.clock);
+  }
+  if (!dependencies.plantIdentifier.isAvailable()) {
+    console.log('The plant model is not installed, so every scan gives the same sample result.');
+    dependencies.plantIdentifier = createSamplePlantIdentifier();
   }
   const pushInbox = createPushInbox();
   if (config.fcmServiceAccountFile === undefined && config.apnsKeyFile === undefined) {

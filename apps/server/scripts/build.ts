@@ -11,6 +11,7 @@ const COMMAND_PATHS = [
   'cli/import-catalog.ts',
   'cli/download-data.ts',
   'cli/moderate.ts',
+  'cli/identify-plants.ts',
 ];
 
 const sourcePaths = await readdir(SOURCE_DIRECTORY, { recursive: true });

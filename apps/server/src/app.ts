@@ -18,6 +18,7 @@ import { registerQuotaRoutes } from './features/quotas/routes';
 import { registerMessageRoutes } from './features/messages/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
+import { registerPlantRoutes } from './features/plants/routes';
 import { registerPushRoutes } from './features/push/routes';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerRecordRoutes } from './features/records/routes';
@@ -65,6 +66,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
   registerPhotoRoutes(app, services.photos);
   registerGalleryRoutes(app, services.gallery);
+  registerPlantRoutes(app, services.plantScans, services.plantCollection);
   registerPushRoutes(app, database, dependencies.pushSender);
   registerMessageRoutes(app, services.messages);
   registerCrewRoutes(app, services.crews);

@@ -37,6 +37,8 @@ const baseConfigSchema = v.object({
   databaseUrl: v.optional(databaseUrlSchema, DEFAULT_DATABASE_URL),
   dataDirectory: v.optional(directorySchema, 'data'),
   storageDirectory: v.optional(directorySchema, 'storage'),
+  plantModelFile: v.optional(v.string()),
+  plantLabelsFile: v.optional(v.string()),
 });
 
 const configSchema = v.object({

@@ -2,6 +2,7 @@ import type { Clock } from '@hiking/domain/time';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { EmailSender } from './features/auth/email-sender';
+import type { PlantIdentifier } from './features/plants/plant-identifier';
 import type { StoreGateways } from './features/purchases/store-gateway';
 import type { PushSender } from './features/push/push-sender';
 import type { WeatherProvider } from './features/weather/weather-provider';
@@ -11,6 +12,7 @@ import type { LogStream } from './http/logging';
 export interface Adapters {
   clock: Clock;
   emailSender: EmailSender;
+  plantIdentifier: PlantIdentifier;
   pushSender: PushSender;
   storeGateways: StoreGateways;
   weatherProvider: WeatherProvider;

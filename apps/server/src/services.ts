@@ -16,6 +16,8 @@ import { QuotaService } from './features/quotas/service';
 import { MessageService } from './features/messages/service';
 import { ModerationService } from './features/moderation/service';
 import { PhotoService } from './features/photos/service';
+import { PlantCollectionService } from './features/plants/collection-service';
+import { createPlantScanService } from './features/plants/scan-service';
 import { createPushJobHandlers } from './features/push/push-jobs';
 import { PostgresEventBus } from './features/realtime/postgres-event-bus';
 import { RealtimeHub } from './features/realtime/realtime-hub';
@@ -108,6 +110,8 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     moderation,
     passkeys: new PasskeyService({ ...dependencies, sessions }),
     photos,
+    plantCollection: new PlantCollectionService({ ...dependencies, photos }),
+    plantScans: createPlantScanService({ ...dependencies, attemptLimiter, photos, quotas }),
     pushJobHandlers: createPushJobHandlers(dependencies),
     realtime,
     recordRecalculationHandler: createRecalculationHandler({ ...dependencies, records }),

@@ -20,9 +20,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   payloadTooLarge: 413,
   unsupportedMediaType: 415,
   contentRejected: 422,
+  plantNotIdentified: 422,
   rateLimited: 429,
   internal: 500,
   unavailable: 503,
+  plantModelUnavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -3,6 +3,7 @@ import type { Adapters } from '../dependencies';
 import { createAppStoreGateway } from './app-store-gateway';
 import { createGooglePlayGateway } from './google-play-gateway';
 import { createMetNorwayWeatherProvider } from './met-norway-weather-provider';
+import { createLiteRtPlantIdentifier } from './plant-classifier/litert-plant-identifier';
 import { createPlatformPushSender } from './platform-push-sender';
 import { createSmtpEmailSender } from './smtp-email-sender';
 
@@ -12,6 +13,7 @@ export function createProductionAdapters(config: Config): Adapters {
   return {
     clock,
     emailSender: createSmtpEmailSender(config),
+    plantIdentifier: createLiteRtPlantIdentifier(config),
     pushSender: createPlatformPushSender(config, clock),
     storeGateways: {
       apple: createAppStoreGateway(config),

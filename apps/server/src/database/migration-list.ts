@@ -15,6 +15,7 @@ import * as passkeys from './migrations/0013-passkeys';
 import * as accountSettings from './migrations/0014-account-settings';
 import * as videos from './migrations/0015-videos';
 import * as gallery from './migrations/0016-gallery';
+import * as plants from './migrations/0017-plants';
 import * as meetups from './migrations/0019-meetups';
 import * as albums from './migrations/0020-albums';
 
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0014-account-settings': accountSettings,
   '0015-videos': videos,
   '0016-gallery': gallery,
+  '0017-plants': plants,
   '0019-meetups': meetups,
   '0020-albums': albums,
 };

@@ -11,6 +11,7 @@ import type { MessageTables } from '../features/messages/tables';
 import type { ModerationTables } from '../features/moderation/tables';
 import type { PasskeyTables } from '../features/passkeys/tables';
 import type { PhotoTables } from '../features/photos/tables';
+import type { PlantTables } from '../features/plants/tables';
 import type { PurchaseTables } from '../features/purchases/tables';
 import type { PushTables } from '../features/push/tables';
 import type { QuotaTables } from '../features/quotas/tables';
@@ -32,6 +33,7 @@ export type Tables = AlbumTables &
   MessageTables &
   ModerationTables &
   PhotoTables &
+  PlantTables &
   PushTables &
   PasskeyTables &
   PurchaseTables &

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createApiClient } from '@hiking/api/client';
 import * as v from 'valibot';
 import { createFakeStoreGateway } from '../../dev/fake-store-gateway';
+import { createSamplePlantIdentifier } from '../../dev/sample-plant-identifier';
 import { createSampleWeatherProvider } from '../../dev/sample-weather-provider';
 import { buildApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
@@ -30,6 +31,7 @@ function createFakeAdapters() {
   return {
     clock,
     emailSender: new FakeEmailSender(),
+    plantIdentifier: createSamplePlantIdentifier(),
     pushSender: new FakePushSender(),
     storeGateways: { apple: createFakeStoreGateway() },
     weatherProvider: createSampleWeatherProvider(clock),

@@ -7,7 +7,7 @@ import { UsageError } from '../../usage-error';
 import { fetchChunks, verifyDigest, writeFileAtomically, type DownloadContext } from './transfer';
 
 export const PLANT_MODEL_PATH = 'plant-model/aiy_plants_v1_3.tflite';
-const PLANT_LABELS_PATH = 'plant-model/inat_plant_labels.txt';
+export const PLANT_LABELS_PATH = 'plant-model/inat_plant_labels.txt';
 
 /** Returns the content of the archive's `.tflite` member, or no chunks when it has none. */
 async function extractModel(archive: Buffer): Promise<Buffer[]> {
