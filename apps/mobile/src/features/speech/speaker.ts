@@ -1,8 +1,10 @@
 import type { SpeechSynthesizer, Utterance } from '../../platform/speech-synthesizer';
 import { ListenerSet, type Unsubscribe } from '../../platform/subscription';
 
+export type SpeechProblem = 'noVoice' | 'failed';
+
 /** 'stopped' also covers replacement by another utterance and interruption by the OS. */
-export type SpeechOutcome = 'finished' | 'stopped' | 'noVoice' | 'failed';
+export type SpeechOutcome = 'finished' | 'stopped' | SpeechProblem;
 
 export interface SpeechHandle {
   /** Never rejects. */

@@ -3,8 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../platform/services-context';
 import { useOverlays, type Action } from '../../ui';
-
-export type SpeechProblem = 'noVoice' | 'failed';
+import type { SpeechProblem } from './speaker';
 
 interface ProblemDescription {
   title: string;

@@ -2,6 +2,7 @@ import type { Language } from '@hiking/domain/locale';
 import Speech, { type VoiceOptions } from '@mhpdev/react-native-speech';
 import { Platform } from 'react-native';
 import type { SpeechSynthesizer, Utterance } from '../../platform/speech-synthesizer';
+import type { NativeSpeechSession } from './speech-session';
 
 const LANGUAGE_TAGS: Record<Language, string> = { ko: 'ko-KR', en: 'en-US', ja: 'ja-JP' };
 
@@ -24,11 +25,13 @@ export class NativeSpeechSynthesizer implements SpeechSynthesizer {
   readonly openVoiceInstaller =
     Platform.OS === 'android' ? () => Speech.openVoiceDataInstaller() : null;
 
+  private readonly session: Pick<NativeSpeechSession, 'isActive'>;
   private activeUtterance: ActiveUtterance | null = null;
   private lastEndEvent: { id: string; reason: EndReason } | null = null;
   private engineQueue = Promise.resolve();
 
-  constructor() {
+  constructor(session: Pick<NativeSpeechSession, 'isActive'>) {
+    this.session = session;
     Speech.onFinish(({ id }) => this.handleEndEvent(id, 'finished'));
     Speech.onStopped(({ id }) => this.handleEndEvent(id, 'stopped'));
     // The app never calls Speech.pause, so a pause is an interruption by the OS.
@@ -67,7 +70,9 @@ export class NativeSpeechSynthesizer implements SpeechSynthesizer {
   private async startUtterance(utterance: Utterance, active: ActiveUtterance): Promise<void> {
     await stopEngine();
     if (this.activeUtterance !== active) return;
-    active.id = await Speech.speak(utterance.text, toVoiceOptions(utterance));
+    // Ducking lowers other audio and overrides the iOS silent switch, but would end a session.
+    const options = { ...toVoiceOptions(utterance), ducking: !this.session.isActive() };
+    active.id = await Speech.speak(utterance.text, options);
     // An immediate error event can arrive before the id does.
     if (this.lastEndEvent?.id === active.id) active.settle(this.lastEndEvent.reason);
   }

@@ -1,0 +1,16 @@
+export interface SpeechNotification {
+  title: string;
+  /** Also names the Android notification channel. */
+  featureName: string;
+  pauseLabel: string;
+}
+
+/** Takes the audio output for a long reading, and keeps it running while the screen is off. */
+export interface SpeechSession {
+  /**
+   * Resolves with false when the OS withholds the output, as it does during a call. `onInterrupted`
+   * reports a call, another app's audio, unplugged headphones and the notification's button.
+   */
+  startSession(notification: SpeechNotification, onInterrupted: () => void): Promise<boolean>;
+  stopSession(): void;
+}

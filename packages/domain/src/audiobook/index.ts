@@ -1,0 +1,2 @@
+export * from './stories';
+export * from './transcript';
