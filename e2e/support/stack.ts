@@ -77,6 +77,7 @@ export async function startStack({ databaseUrl, storageDirectory, isSample }) {
     ({ headers }) => delete headers['accept-encoding'],
   );
   process.env.E2E_BASE_URL = baseUrl;
+  process.env.E2E_STORAGE_DIRECTORY = storageDirectory;
 
   return async function stopStack() {
     await Promise.all([previewServer.close(), apiServer.stop()]);

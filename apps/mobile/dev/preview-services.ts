@@ -1,6 +1,7 @@
 import type { LocalityTable } from '@hiking/domain/locality';
 import localityTableUrl from '../src/generated/localities.json?url';
 import type { Services } from '../src/platform/services';
+import { BrowserAudioPlayer } from './device/browser-audio-player';
 import { browserDocumentPicker } from './device/browser-document-picker';
 import { BrowserVideoView } from './device/BrowserVideoView';
 import { createBrowserFileSystem } from './device/browser-file-system';
@@ -24,6 +25,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => (await fetch(localityTableUrl)).json() as Promise<LocalityTable>,
     setSystemTheme: () => {},
+    audioPlayer: new BrowserAudioPlayer(),
     backgroundTask: simulator.backgroundTask,
     deviceInfo: simulator.deviceInfo,
     documentPicker: browserDocumentPicker,
@@ -55,6 +57,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     pushService: simulator.pushService,
     secureStorage: browserSecureStorage,
     shareSheet: createBrowserShareSheet(eventLog),
+    speechSession: simulator.speechSession,
     speechSynthesizer: simulator.speechSynthesizer,
     viewCapture: browserViewCapture,
     CameraView: simulator.camera.CameraView,

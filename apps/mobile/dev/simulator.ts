@@ -12,6 +12,7 @@ import { SimulatedNetwork } from './device/simulated-network';
 import { createSimulatedOrientation } from './device/simulated-orientation';
 import { SimulatedPermissionService } from './device/simulated-permission-service';
 import { SimulatedPushService } from './device/simulated-push-service';
+import { SimulatedSpeechSession } from './device/simulated-speech-session';
 import { WalkSimulator } from './device/walk-simulator';
 
 /** The controllable parts of the simulated phone. The panel and the e2e tests both drive them. */
@@ -44,6 +45,7 @@ export function createSimulator() {
     permissionService,
     pushService: new SimulatedPushService(network, permissionService),
     purchaseService,
+    speechSession: new SimulatedSpeechSession(),
     speechSynthesizer: new BrowserSpeechSynthesizer(eventLog),
     walkSimulator: new WalkSimulator(clock, locationProvider),
   };

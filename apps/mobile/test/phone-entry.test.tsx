@@ -33,6 +33,7 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 // This file exists only after `npm run catalog:bundle`.
 jest.mock('../src/generated/catalog-bundle.json', () => null, { virtual: true });
 
+NativeModules.NativeAudioFocus = createNativeModuleMock('onFocusLost');
 NativeModules.RNKeychainManager = createNativeModuleMock('getGenericPasswordForOptions');
 NativeModules.RNCPushNotificationIOS = createNativeModuleMock('abandonPermissions');
 global.fetch = fetchOffline;

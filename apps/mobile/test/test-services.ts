@@ -3,6 +3,7 @@ import { FakePurchaseService } from '../dev/device/fake-purchase-service';
 import type { Services } from '../src/platform/services';
 import {
   createFakeOrientationSensor,
+  FakeAudioPlayer,
   FakeBackgroundTask,
   FakeCameraView,
   FakeClock,
@@ -21,6 +22,7 @@ import {
   FakeSecureStorage,
   FakeShareSheet,
   FakeSockets,
+  FakeSpeechSession,
   FakeSpeechSynthesizer,
   FakeViewCapture,
   fetchOffline,
@@ -48,6 +50,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => ({}),
     setSystemTheme: () => {},
+    audioPlayer: new FakeAudioPlayer(),
     backgroundTask: new FakeBackgroundTask(),
     deviceInfo: new FakeDeviceInfo(),
     documentPicker: new FakeDocumentPicker(),
@@ -63,6 +66,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     pushService: new FakePushService(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(),
+    speechSession: new FakeSpeechSession(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
     viewCapture: new FakeViewCapture(),
     CameraView: FakeCameraView,

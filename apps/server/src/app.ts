@@ -2,6 +2,7 @@ import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
 import { registerAlbumRoutes } from './features/albums/routes';
+import { registerAudiobookRoutes } from './features/audiobooks/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerCatalogRoutes } from './features/catalog/routes';
 import { registerCrewRoutes } from './features/crews/routes';
@@ -63,6 +64,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerElevationRoutes(app, services.elevationReader);
   registerTileRoutes(app, services.tiles);
   registerReliefRoutes(app, services.relief);
+  registerAudiobookRoutes(app, config.storageDirectory);
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
   registerPhotoRoutes(app, services.photos);
   registerGalleryRoutes(app, services.gallery);

@@ -12,6 +12,7 @@ const PUBLIC_ROUTES = [
   // Public data
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
+  'GET /api/audiobooks/audio/:fileName',
   'GET /api/catalog',
   'GET /api/catalog/index',
   'GET /api/elevation-grid',

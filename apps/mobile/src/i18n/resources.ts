@@ -1,5 +1,6 @@
 import * as account from '../features/account/locales';
 import * as ar from '../features/ar/locales';
+import * as audiobooks from '../features/audiobooks/locales';
 import * as catalog from '../features/catalog/locales';
 import * as crew from '../features/crew/locales';
 import * as explore from '../features/explore/locales';
@@ -33,6 +34,7 @@ import * as common from './locales';
 export const localesByNamespace = {
   account,
   ar,
+  audiobooks,
   catalog,
   common,
   crew,

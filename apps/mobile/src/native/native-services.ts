@@ -1,5 +1,7 @@
 import { Appearance } from 'react-native';
 import type { Services } from '../platform/services';
+import { NativeAudioPlayer } from './audio/audio-player';
+import { NativeSpeechSession } from './audio/speech-session';
 import { NativeSpeechSynthesizer } from './audio/speech-synthesizer';
 import { createNativeDatabaseAdapter } from './database-adapter';
 import { nativeDeviceInfo } from './device-info';
@@ -38,6 +40,7 @@ interface BuildInputs extends Pick<
 export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInputs): Services {
   const permissionService = createNativePermissionService();
   const backgroundTask = new NativeBackgroundTask(permissionService);
+  const speechSession = new NativeSpeechSession();
   return {
     ...buildInputs,
     clock: { getTimeMs: () => Date.now() },
@@ -47,6 +50,7 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     createDatabaseAdapter: createNativeDatabaseAdapter,
     setSystemTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    audioPlayer: new NativeAudioPlayer(),
     backgroundTask,
     deviceInfo: nativeDeviceInfo,
     documentPicker: new NativeDocumentPicker(),
@@ -66,7 +70,8 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     purchaseService: new NativePurchaseService(),
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
-    speechSynthesizer: new NativeSpeechSynthesizer(),
+    speechSession,
+    speechSynthesizer: new NativeSpeechSynthesizer(speechSession),
     viewCapture: nativeViewCapture,
     CameraView: NativeCameraView,
     MapView: NativeMapView,

@@ -4,6 +4,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useServices } from '../platform/services-context';
 import { OverlayProvider, useTheme, type Theme } from '../ui';
 import { navigationRef } from './navigation-ref';
 import { RootStack } from './RootStack';
@@ -25,6 +26,7 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 export function AppNavigation() {
+  const { audioPlayer } = useServices();
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
 
@@ -33,6 +35,7 @@ export function AppNavigation() {
       <OverlayProvider>
         <RootStack />
       </OverlayProvider>
+      <audioPlayer.Host />
     </NavigationContainer>
   );
 }

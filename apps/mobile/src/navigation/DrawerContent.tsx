@@ -1,6 +1,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import Headphones from 'lucide-react-native/icons/headphones';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -12,6 +13,7 @@ import { ListRow, spacing } from '../ui';
 
 /** Each entry opens a screen of the root stack. */
 const DRAWER_ENTRIES = [
+  { routeName: 'Audiobooks', labelKey: 'navigation.audiobooks', icon: Headphones },
   { routeName: 'ArFinder', labelKey: 'navigation.arFinder', icon: ScanSearch },
   { routeName: 'OfflineMaps', labelKey: 'navigation.offlineMaps', icon: Download },
   { routeName: 'Paywall', labelKey: 'navigation.premium', icon: Sparkles },

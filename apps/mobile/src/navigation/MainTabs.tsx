@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PasskeyOffer } from '../features/account/PasskeyOffer';
+import { MiniPlayer } from '../features/audiobooks/MiniPlayer';
 import { CrewAlertHost } from '../features/crew/CrewAlertHost';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
@@ -22,6 +23,7 @@ export function MainTabs() {
           {TABS[tabBarProps.state.index]?.name === 'Map' && <PasskeyOffer />}
           <ExpiredSessionBar />
           {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
+          <MiniPlayer />
           <RecoveryDialog />
           <CrewAlertHost isCrewTabSelected={TABS[tabBarProps.state.index]?.name === 'Crew'} />
         </TabBar>

@@ -3,6 +3,8 @@ import { ArFinderScreen } from '../features/ar/ArFinderScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
 import { PasskeysScreen } from '../features/account/PasskeysScreen';
+import { AudiobooksScreen } from '../features/audiobooks/library/AudiobooksScreen';
+import { AudiobookPlayerScreen } from '../features/audiobooks/player/AudiobookPlayerScreen';
 import { CrewChatScreen } from '../features/crew/CrewChatScreen';
 import { CrewMemoryScreen } from '../features/crew/memories/CrewMemoryScreen';
 import { CrewRouteScreen } from '../features/crew/route/CrewRouteScreen';
@@ -34,6 +36,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { ShareRecordScreen } from '../features/sharing/ShareRecordScreen';
 import { TrailDetailScreen } from '../features/trail/TrailDetailScreen';
 import { HikeVideoScreen } from '../features/video/HikeVideoScreen';
+import { AccountScreenLayout } from './AccountScreenLayout';
 import { MainDrawer } from './MainDrawer';
 import type { RootStackParamList } from './routes';
 
@@ -70,6 +73,12 @@ const accountScreens = (
     <Stack.Screen name="CrewRoute" component={CrewRouteScreen} />
     <Stack.Screen name="CrewChat" component={CrewChatScreen} />
     <Stack.Screen name="CrewMemory" component={CrewMemoryScreen} />
+    <Stack.Screen name="Audiobooks" component={AudiobooksScreen} />
+    <Stack.Screen
+      name="AudiobookPlayer"
+      component={AudiobookPlayerScreen}
+      options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+    />
     <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
     <Stack.Screen
       name="Paywall"
@@ -97,7 +106,11 @@ export function RootStack() {
       {step === 'permissions' && (
         <Stack.Screen name="PermissionSetup" component={PermissionSetupScreen} />
       )}
-      {step === 'complete' && accountScreens}
+      {step === 'complete' && (
+        <Stack.Group screenLayout={(layoutProps) => <AccountScreenLayout {...layoutProps} />}>
+          {accountScreens}
+        </Stack.Group>
+      )}
       {(session === null || session.isExpired) && (
         <>
           <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />

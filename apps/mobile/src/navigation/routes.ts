@@ -47,6 +47,8 @@ export type RootStackParamList = {
   CrewChat: { crewId: string };
   CrewMemory: { crewId: string };
   Paywall: { reachedLimit: QuotaFeature } | undefined;
+  Audiobooks: undefined;
+  AudiobookPlayer: undefined;
   OfflineMaps: undefined;
   Settings: undefined;
   BlockedUsers: undefined;

@@ -2,6 +2,7 @@ import type { FetchFunction } from '@hiking/api/client';
 import type { CatalogBundle } from '@hiking/domain/catalog';
 import type { LocalityTable } from '@hiking/domain/locality';
 import type { Clock } from '@hiking/domain/time';
+import type { AudioPlayer } from './audio-player';
 import type { BackgroundTask } from './background-task';
 import type { CameraView } from './camera-view';
 import type { DatabaseAdapterFactory } from './database-adapter';
@@ -23,6 +24,7 @@ import type { PushService } from './push-service';
 import type { SecureStorage } from './secure-storage';
 import type { ShareSheet } from './share-sheet';
 import type { SocketFactory } from './socket';
+import type { SpeechSession } from './speech-session';
 import type { SpeechSynthesizer } from './speech-synthesizer';
 import type { ViewCapture } from './view-capture';
 import type { VideoView } from './video-view';
@@ -41,6 +43,7 @@ export interface Services {
   loadLocalityTable: () => Promise<LocalityTable>;
   /** Sets the theme of the keyboard, pickers and other system UI inside the app. */
   setSystemTheme: (theme: 'system' | 'light' | 'dark') => void;
+  audioPlayer: AudioPlayer;
   backgroundTask: BackgroundTask;
   deviceInfo: DeviceInfo;
   documentPicker: DocumentPicker;
@@ -57,6 +60,7 @@ export interface Services {
   pushService: PushService;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
+  speechSession: SpeechSession;
   speechSynthesizer: SpeechSynthesizer;
   viewCapture: ViewCapture;
   CameraView: CameraView;

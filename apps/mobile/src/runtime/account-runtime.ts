@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { AudiobookPlayer } from '../features/audiobooks/playback/audiobook-player';
 import { createCrewServices } from '../features/crew/crew-services';
 import { Gallery } from '../features/gallery/gallery';
 import { PurchaseSync } from '../features/premium/purchase-sync';
@@ -28,6 +29,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const gallery = new Gallery({ ...services, ...messaging, api, database, outbox });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
+  const audiobookPlayer = new AudiobookPlayer({ ...device, ...services, userId, api });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
 
   function resumeSync(): void {
@@ -51,6 +53,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     crew.start(),
     quotas.start(),
     purchases.start(),
+    audiobookPlayer.start(),
     profileSync.stop,
     () => outbox.stop(),
   ];
@@ -68,6 +71,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     gallery,
     quotas,
     purchases,
+    audiobookPlayer,
     stop() {
       for (const stop of stopFunctions) stop();
     },

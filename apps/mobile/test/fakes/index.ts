@@ -1,4 +1,5 @@
 export * from './alerts';
+export * from './audio';
 export * from './clock';
 export * from './device-info';
 export * from './external-apps';

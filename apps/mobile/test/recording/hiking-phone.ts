@@ -8,17 +8,10 @@ import { createSqliteAdapterFactory } from '../sqlite-adapter';
 import { createTemporaryDirectory } from '../temporary-directory';
 import { createTestServices } from '../test-services';
 import { storeSession } from '../test-session';
+import { waitForState } from '../wait-for-state';
 
 /** The only summit of the phone's catalog, 500 m north of where walks start. */
 export const SUMMIT = buildMountain({ ...offsetPosition(TRACK_ORIGIN, 0, 500), tags: ['top100'] });
-
-export function waitForState(store, predicate) {
-  return new Promise((resolve) => {
-    const checkState = (state) => predicate(state) && resolve(state);
-    store.subscribe(checkState);
-    checkState(store.getState());
-  });
-}
 
 /** An offline phone with the app's real runtime and SQLite, and a receiver that tests control. */
 export class HikingPhone {

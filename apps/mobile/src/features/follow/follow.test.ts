@@ -1,5 +1,6 @@
 import { buildPolyline } from '@hiking/domain/test/track-builder';
-import { startHike, waitForState } from '../../../test/recording/hiking-phone';
+import { startHike } from '../../../test/recording/hiking-phone';
+import { waitForState } from '../../../test/wait-for-state';
 
 const NORTH = { durationSec: 100, speedMps: 1 };
 const EAST = { speedMps: 1, bearingDeg: 90 };

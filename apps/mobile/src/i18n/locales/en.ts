@@ -27,6 +27,7 @@ export const en = {
     hike: 'Hike',
     crew: 'Crew',
     arFinder: 'AR finder',
+    audiobooks: 'Audiobooks',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

@@ -30,6 +30,7 @@ export const ja: Translation<typeof en> = {
     hike: '登山',
     crew: 'クルー',
     arFinder: 'AR山ファインダー',
+    audiobooks: 'オーディオブック',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -30,6 +30,7 @@ export const ko: Translation<typeof en> = {
     hike: '산행',
     crew: '크루',
     arFinder: 'AR 산 찾기',
+    audiobooks: '오디오북',
     offlineMaps: '오프라인 지도',
     premium: '프리미엄',
     settings: '설정',
