@@ -29,7 +29,8 @@ export class CrewSync {
   /** Never rejects. `pollCrew` repeats a refresh that failed. */
   readonly refreshCrew = coalesceRuns(() => this.fetchSnapshot());
 
-  private readonly refreshRoute = coalesceRuns(() => this.fetchRoute().catch(() => undefined));
+  readonly refreshRoute = coalesceRuns(() => this.fetchRoute().catch(() => undefined));
+
   /** The events that arrived during a refresh, and are therefore applied again to its result. */
   private concurrentEvents: CrewEvent[] | null = null;
   /** Increases when the user joins or leaves, which outdates a refresh in progress. */

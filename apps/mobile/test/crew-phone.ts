@@ -1,0 +1,208 @@
+import { randomUUID } from 'node:crypto';
+import * as eventEndpoints from '@hiking/api/crew-events';
+import { getActiveCrewEndpoint, getCrewRouteEndpoint, leaveCrewEndpoint } from '@hiking/api/crews';
+import { getChannelName } from '@hiking/api/realtime';
+import { mergeAlerts, PIN_TTL_MS } from '@hiking/domain/crew';
+import { offsetPosition } from '@hiking/domain/geo';
+import { buildPolyline, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
+import { listMemberViews } from '../src/features/crew/state/member-views';
+import { createAppRuntime } from '../src/runtime/app-runtime';
+import { addCleanup } from './cleanup';
+import { FakeClock } from './fakes';
+import { FakeApiServer } from './fakes/api-server';
+import { createTestServices } from './test-services';
+import { buildUser, storeSession } from './test-session';
+
+export const OWN_ID = buildUser().id;
+export const MEMBER_ID = '00000000-0000-4000-8000-00000000000b';
+const CREW_ID = '00000000-0000-4000-8000-0000000000c1';
+
+/** 2 km north and back. */
+const ROUTE_POLYLINE = buildPolyline([
+  [0, 0],
+  [0, 2000],
+  [0, 0],
+]);
+
+function buildCrew(createdAt) {
+  return {
+    id: CREW_ID,
+    name: 'Saturday club',
+    pin: '482913',
+    ownerId: OWN_ID,
+    members: [
+      { userId: OWN_ID, displayName: 'Hiker A' },
+      { userId: MEMBER_ID, displayName: 'Hiker B' },
+    ],
+    active: true,
+    createdAt,
+    expiresAt: createdAt + PIN_TTL_MS,
+    route: { version: 1, name: 'Ridge', names: {}, distanceM: 4000, outline: [] },
+  };
+}
+
+/** The phone of Hiker A, who leads a crew with Hiker B, and the server that it talks to. */
+export class CrewPhone {
+  server = new FakeApiServer();
+  serverClock = new FakeClock();
+  services = createTestServices({ fetch: this.server.fetch });
+  /** The server's state. `crew` is null once the user is no longer a member. */
+  crew = buildCrew(this.serverClock.timeMs);
+  positions = [];
+  alerts = [];
+  runtime;
+
+  constructor() {
+    const { server } = this;
+    server.setHandler(getActiveCrewEndpoint, () => ({ snapshot: this.buildSnapshot() }));
+    server.setHandler(getCrewRouteEndpoint, () => ({
+      crewId: CREW_ID,
+      version: 1,
+      polyline: ROUTE_POLYLINE,
+    }));
+    server.setHandler(leaveCrewEndpoint, () => void (this.crew = null));
+    server.setHandler(eventEndpoints.reportPositionEndpoint, () => undefined);
+    server.setHandler(eventEndpoints.deletePositionEndpoint, () => undefined);
+    server.setHandler(eventEndpoints.acknowledgeAlertEndpoint, () => undefined);
+    server.setHandler(eventEndpoints.sendAlertEndpoint, ({ body }) =>
+      this.acceptAlert({ type: body.type }),
+    );
+    server.setHandler(eventEndpoints.withdrawSosEndpoint, () =>
+      this.acceptAlert({ withdrawnAt: this.serverClock.timeMs }),
+    );
+  }
+
+  get account() {
+    return this.runtime.accountStore.getState().account;
+  }
+
+  get state() {
+    return this.account.crew.crewStore.store.getState();
+  }
+
+  get ownSos() {
+    return this.account.crew.alerts.getOwnSos();
+  }
+
+  async launchApp() {
+    await storeSession(this.services);
+    this.runtime = await createAppRuntime(this.services);
+    addCleanup(this.runtime.stop);
+    await this.refreshCrew();
+  }
+
+  async restartApp() {
+    await this.waitUntilIdle();
+    this.runtime.stop();
+    await this.launchApp();
+  }
+
+  async refreshCrew() {
+    await this.account.crew.sync.refreshCrew();
+    await this.account.crew.sync.refreshRoute();
+    await this.waitUntilIdle();
+  }
+
+  async waitUntilIdle() {
+    const { crew, database, outbox } = this.account;
+    await database.write(() => undefined);
+    await outbox.flush();
+    await crew.crewStore.updateState({});
+  }
+
+  async setOnline(isOnline) {
+    this.server.isReachable = isOnline;
+    this.services.networkMonitor.setOnline(isOnline);
+    await this.waitUntilIdle();
+  }
+
+  async setConsent(isGranted) {
+    await this.account.crew.sharer.setConsent(isGranted);
+    await this.waitUntilIdle();
+  }
+
+  async sendSos() {
+    await this.account.crew.alerts.sendSos();
+    await this.waitUntilIdle();
+  }
+
+  advanceTime(durationMs) {
+    this.serverClock.advanceTime(durationMs);
+    this.services.clock.advanceTime(durationMs);
+  }
+
+  /** Delivers one fix at each distance north of the trailhead. */
+  async walkThrough(distancesM, intervalMs = 30_000) {
+    for (const northM of distancesM) {
+      this.advanceTime(intervalMs);
+      const position = offsetPosition(TRACK_ORIGIN, 0, northM);
+      const t = this.services.clock.timeMs;
+      this.services.locationProvider.emitFix({ ...position, t, accM: 8, altM: null });
+      await this.waitUntilIdle();
+    }
+  }
+
+  /** Stores a current position of Hiker B on the server. */
+  addMemberPosition(eastM, northM) {
+    const fix = {
+      ...offsetPosition(TRACK_ORIGIN, eastM, northM),
+      accM: 8,
+      t: this.serverClock.timeMs,
+    };
+    this.positions = [{ ...fix, userId: MEMBER_ID, batteryPercent: 9, progress: null }];
+  }
+
+  /** Returns an SOS of Hiker B, 400 m north of the trailhead. */
+  buildAlert(overrides = {}) {
+    const t = this.serverClock.timeMs;
+    return {
+      id: randomUUID(),
+      crewId: CREW_ID,
+      fromUserId: MEMBER_ID,
+      type: 'sos',
+      ...offsetPosition(TRACK_ORIGIN, 0, 400),
+      accM: 8,
+      fixedAt: t,
+      t,
+      sequenceNumber: this.alerts.length + 1,
+      withdrawnAt: null,
+      seenByUserIds: [],
+      ...overrides,
+    };
+  }
+
+  async connectSocket() {
+    this.services.sockets.latestSocket.acceptConnection();
+    await this.account.crew.sync.refreshCrew();
+  }
+
+  emitEvent(event) {
+    const channel = getChannelName(eventEndpoints.crewChannel, CREW_ID);
+    this.services.sockets.latestSocket.emitFrame({ type: 'event', channel, event });
+  }
+
+  listBodies(endpoint) {
+    return this.server.getRequests(endpoint).map(({ body }) => body);
+  }
+
+  listMembers() {
+    return listMemberViews(
+      this.state,
+      OWN_ID,
+      this.services.clock.timeMs + this.state.clockOffsetMs,
+    );
+  }
+
+  buildSnapshot() {
+    const { crew, positions, alerts, serverClock } = this;
+    return crew && { crew, positions, alerts: mergeAlerts(alerts), serverTime: serverClock.timeMs };
+  }
+
+  /** Stores the alert that is first in the outbox. */
+  acceptAlert(fields) {
+    const { entries } = this.account.outbox.store.getState();
+    const entry = entries.find(({ payload }) => payload.alertId);
+    this.alerts.push(this.buildAlert({ id: entry.payload.alertId, fromUserId: OWN_ID, ...fields }));
+    return this.alerts.at(-1);
+  }
+}
