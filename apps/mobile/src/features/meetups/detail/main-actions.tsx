@@ -1,0 +1,104 @@
+import {
+  isParticipantRole,
+  sendJoinRequestEndpoint,
+  startMeetupCrewEndpoint,
+  withdrawJoinRequestEndpoint,
+  type Meetup,
+} from '@hiking/api/meetups';
+import { isActivePhase } from '@hiking/domain/meetup';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenTab } from '../../../navigation/use-open-tab';
+import { useAccountRuntime } from '../../../runtime/runtime-context';
+import { Button, Text } from '../../../ui';
+import { getMeetupStatus } from '../MeetupTags';
+import { useMeetupMutation } from '../use-meetup-mutation';
+import { useScheduleSharing } from './use-schedule-sharing';
+
+interface MainActionProps {
+  meetup: Meetup;
+}
+
+function JoinButton({ meetup: { id: meetupId } }: MainActionProps) {
+  const { t } = useTranslation('meetups');
+  const { api } = useAccountRuntime();
+  const { mutate, isPending } = useMeetupMutation(() =>
+    api.request(sendJoinRequestEndpoint, { params: { meetupId } }),
+  );
+  return (
+    <Button icon={UserPlus} label={t('actions.join')} isLoading={isPending} onPress={mutate} />
+  );
+}
+
+function WithdrawButton({ meetup: { id: meetupId } }: MainActionProps) {
+  const { t } = useTranslation('meetups');
+  const { api } = useAccountRuntime();
+  const { mutate, isPending } = useMeetupMutation(() =>
+    api.request(withdrawJoinRequestEndpoint, { params: { meetupId } }),
+  );
+  return (
+    <Button
+      variant="secondary"
+      label={t('actions.withdraw')}
+      isLoading={isPending}
+      onPress={mutate}
+    />
+  );
+}
+
+function ShareButton({ meetup }: MainActionProps) {
+  const { t } = useTranslation('meetups');
+  const shareSchedule = useScheduleSharing(meetup);
+  const hasRequests = meetup.requests.some(({ state }) => state === 'pending');
+  return (
+    <Button
+      icon={CalendarPlus}
+      variant={hasRequests ? 'secondary' : 'primary'}
+      label={t('schedule.share')}
+      onPress={shareSchedule}
+    />
+  );
+}
+
+function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
+  const { t } = useTranslation('meetups');
+  const { api, crew } = useAccountRuntime();
+  const openTab = useOpenTab();
+  const { mutate, isPending } = useMeetupMutation(() =>
+    api.request(startMeetupCrewEndpoint, { params: { meetupId } }),
+  );
+
+  function openCrew(): void {
+    void crew.sync.refreshCrew();
+    openTab('Crew');
+  }
+
+  if (crewId !== null)
+    return <Button icon={UsersRound} label={t('actions.openCrew')} onPress={openCrew} />;
+  return (
+    <>
+      <Text variant="label" color="textSecondary" align="center">
+        {t('actions.startCrewHint')}
+      </Text>
+      <Button
+        icon={UsersRound}
+        label={t('actions.startCrew')}
+        isLoading={isPending}
+        onPress={() => mutate(undefined, { onSuccess: openCrew })}
+      />
+    </>
+  );
+}
+
+/** Returns the content of the action bar, or null when the user has nothing to do. */
+export function selectMainAction(meetup: Meetup): ComponentType<MainActionProps> | null {
+  const { crewId, phase, role } = meetup;
+  if (!isActivePhase(phase)) return null;
+  if (crewId !== null || (role === 'host' && phase === 'today')) return CrewButton;
+  if (isParticipantRole(role)) return ShareButton;
+  if (role === 'pending') return WithdrawButton;
+  return getMeetupStatus(meetup) === 'spots' ? JoinButton : null;
+}
