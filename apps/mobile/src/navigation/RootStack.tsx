@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlbumScreen } from '../features/albums/AlbumScreen';
 import { ArFinderScreen } from '../features/ar/ArFinderScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
@@ -14,6 +15,11 @@ import { ForestTrailDetailScreen } from '../features/explore/lists/ForestTrailDe
 import { ForestTrailListScreen } from '../features/explore/lists/ForestTrailListScreen';
 import { MountainListScreen } from '../features/explore/lists/MountainListScreen';
 import { GpxImportScreen } from '../features/gpx/GpxImportScreen';
+import { MeetupDetailScreen } from '../features/meetups/detail/MeetupDetailScreen';
+import { EditMeetupScreen, NewMeetupScreen } from '../features/meetups/form/form-screens';
+import { MeetupsScreen } from '../features/meetups/list/MeetupsScreen';
+import { MeetingPointScreen } from '../features/meetups/map/MeetingPointScreen';
+import { MeetupCommentsScreen } from '../features/meetups/MeetupCommentsScreen';
 import { BlockedUsersScreen } from '../features/moderation/BlockedUsersScreen';
 import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
 import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
@@ -73,6 +79,13 @@ const accountScreens = (
     <Stack.Screen name="CrewRoute" component={CrewRouteScreen} />
     <Stack.Screen name="CrewChat" component={CrewChatScreen} />
     <Stack.Screen name="CrewMemory" component={CrewMemoryScreen} />
+    <Stack.Screen name="Meetups" component={MeetupsScreen} />
+    <Stack.Screen name="NewMeetup" component={NewMeetupScreen} />
+    <Stack.Screen name="EditMeetup" component={EditMeetupScreen} />
+    <Stack.Screen name="MeetupDetail" component={MeetupDetailScreen} />
+    <Stack.Screen name="MeetupComments" component={MeetupCommentsScreen} />
+    <Stack.Screen name="MeetingPoint" component={MeetingPointScreen} />
+    <Stack.Screen name="Album" component={AlbumScreen} />
     <Stack.Screen name="Audiobooks" component={AudiobooksScreen} />
     <Stack.Screen
       name="AudiobookPlayer"

@@ -46,6 +46,13 @@ export type RootStackParamList = {
   CrewRoute: { crewId: string };
   CrewChat: { crewId: string };
   CrewMemory: { crewId: string };
+  Meetups: { mountainId: string } | undefined;
+  NewMeetup: { mountainId?: string };
+  EditMeetup: { meetupId: string };
+  MeetupDetail: { meetupId: string };
+  MeetupComments: { meetupId: string };
+  MeetingPoint: { meetupId: string };
+  Album: { threadId: string };
   Paywall: { reachedLimit: QuotaFeature } | undefined;
   Audiobooks: undefined;
   AudiobookPlayer: undefined;
