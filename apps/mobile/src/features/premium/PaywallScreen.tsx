@@ -48,9 +48,11 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
         {t('alwaysFree')}
       </Text>
       <Column>
-        <Text variant="caption" weight="regular" color="textSecondary" align="center">
-          {t('renewalTerms', { store: t(`stores.${paywall.storeName}`) })}
-        </Text>
+        {!isPremium && (
+          <Text variant="caption" weight="regular" color="textSecondary" align="center">
+            {t('renewalTerms', { store: t(`stores.${paywall.storeName}`) })}
+          </Text>
+        )}
         <LegalLinks />
       </Column>
       <OutcomeDialog paywall={paywall} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -9,7 +10,7 @@ import { useSession } from '../session/use-session';
 import { SettingsSection } from './SettingsSection';
 
 export function PrivacySection() {
-  const { t } = useTranslation(['settings', 'account']);
+  const { t } = useTranslation(['settings', 'account', 'moderation']);
   const navigation = useNavigation();
   const { editProfile } = useAppRuntime().session;
   const { showError } = useOverlays();
@@ -34,6 +35,11 @@ export function PrivacySection() {
         subtitle={t('privacy.rankingDetail')}
         value={user?.isRankingVisible ?? false}
         onChange={(isRankingVisible) => editProfile({ isRankingVisible }).catch(showError)}
+      />
+      <ListRow
+        icon={Ban}
+        title={t('moderation:blocked.title')}
+        onPress={() => navigation.navigate('BlockedUsers')}
       />
     </SettingsSection>
   );

@@ -1,23 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../navigation/use-open-tab';
+import type { AccountRuntime } from '../../runtime/account-runtime';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useOverlays } from '../../ui';
 
-/** Returns a function that resolves with false, after saying why, while a hike is being recorded. */
+const TAB_BY_ACTIVITY = { sos: 'Crew', recording: 'Hike' } as const;
+
+function findActivity({ crew, hike }: AccountRuntime): keyof typeof TAB_BY_ACTIVITY | null {
+  if (crew.alerts.getOwnSos()?.key) return 'sos';
+  return hike.recorder.store.getState().recordId === null ? null : 'recording';
+}
+
+/** Returns a function that resolves with false, after saying why, during a recording or an SOS. */
 export function useActiveHikeGuard(): () => Promise<boolean> {
   const { t } = useTranslation('settings');
-  const { hike } = useAccountRuntime();
+  const account = useAccountRuntime();
   const { requestConfirmation } = useOverlays();
   const openTab = useOpenTab();
 
   return async function checkNoActiveHike() {
-    if (hike.recorder.store.getState().recordId === null) return true;
+    const activity = findActivity(account);
+    if (activity === null) return true;
     const isAccepted = await requestConfirmation({
-      title: t('signOut.recordingTitle'),
-      message: t('signOut.recordingMessage'),
-      confirmLabel: t('signOut.recordingAction'),
+      title: t(`signOut.${activity}Title`),
+      message: t(`signOut.${activity}Message`),
+      confirmLabel: t(`signOut.${activity}Action`),
     });
-    if (isAccepted) openTab('Hike');
+    if (isAccepted) openTab(TAB_BY_ACTIVITY[activity]);
     return false;
   };
 }

@@ -5,11 +5,11 @@ export const en = {
     title: 'Passkeys',
     summary: 'Sign in with your face or fingerprint',
     signIn: 'Sign in with a passkey',
-    offer: 'Skip the e-mail code next time.',
+    offer: 'Sign in faster next time.',
     offerAction: 'Add passkey',
     emptyTitle: 'Sign in without a code',
     explanation:
-      'A passkey signs you in with your face, fingerprint or screen lock. If you lose it, an e-mail code still works.',
+      'A passkey signs you in with your face, fingerprint or screen lock. If you lose it, you can still get a code by e-mail.',
     unsupported: 'This phone can’t use passkeys. You can always sign in with an e-mail code.',
     add: 'Add a passkey',
     addedOn: 'Added {{date}}',

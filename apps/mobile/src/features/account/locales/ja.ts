@@ -8,7 +8,7 @@ export const ja: Translation<typeof en> = {
     title: 'パスキー',
     summary: '顔や指紋でログイン',
     signIn: 'パスキーでログイン',
-    offer: '次回はコードなしでログイン',
+    offer: '次回からコード不要に',
     offerAction: 'パスキー追加',
     emptyTitle: 'コードなしでログイン',
     explanation:

@@ -3,7 +3,7 @@ export const en = {
   unlimited: 'Unlimited',
   alwaysFree: 'Recording, search, offline maps and SOS are always free.',
   renewalTerms:
-    'Your {{store}} account is charged when you subscribe, and again each period unless you cancel there at least 24 hours before it renews.',
+    'Your {{store}} account is charged each period unless you cancel there at least 24 hours before renewal.',
   restore: 'Restore purchases',
   stores: { apple: 'App Store', google: 'Google Play' },
   features: {

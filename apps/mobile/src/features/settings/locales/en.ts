@@ -42,6 +42,9 @@ export const en = {
       '{{count}} item isn’t backed up yet. It stays on this phone only, until you sign in here again.',
     unsentMessage_other:
       '{{count}} items aren’t backed up yet. They stay on this phone only, until you sign in here again.',
+    sosTitle: 'Your SOS is still on',
+    sosMessage: 'Withdraw it first, so that your crew knows you’re safe.',
+    sosAction: 'Go to crew',
     recordingTitle: 'Finish your hike first',
     recordingMessage: 'You can do this once the recording has stopped.',
     recordingAction: 'Go to hike',

@@ -42,6 +42,9 @@ export const ja: Translation<typeof en> = {
     message: '再ログインすると記録をそのまま見られます。ログインには通信が必要です。',
     unsentMessage_other:
       '未バックアップの項目が{{count}}件あります。この端末で再ログインするまで、端末内にのみ保存されます。',
+    sosTitle: 'SOSを発信中です',
+    sosMessage: 'クルーに無事を伝えるため、先にSOSを取り消してください。',
+    sosAction: 'クルー画面へ',
     recordingTitle: '先に記録を終了してください',
     recordingMessage: '記録を終了してから、もう一度お試しください。',
     recordingAction: '記録画面へ',

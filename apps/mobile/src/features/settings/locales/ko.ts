@@ -43,6 +43,9 @@ export const ko: Translation<typeof en> = {
       '다시 로그인하면 산행 기록을 그대로 볼 수 있어요. 로그인하려면 인터넷 연결이 필요해요.',
     unsentMessage_other:
       '아직 백업되지 않은 항목이 {{count}}개 있어요. 여기서 다시 로그인할 때까지 이 휴대폰에만 남아요.',
+    sosTitle: 'SOS가 아직 켜져 있어요',
+    sosMessage: '크루가 안심할 수 있게 SOS를 먼저 취소해 주세요.',
+    sosAction: '크루 보기',
     recordingTitle: '산행을 먼저 마쳐 주세요',
     recordingMessage: '기록을 끝낸 뒤에 다시 시도해 주세요.',
     recordingAction: '산행 보기',
