@@ -3,6 +3,7 @@ import localityTableUrl from '../src/generated/localities.json?url';
 import type { Services } from '../src/platform/services';
 import { BrowserAudioPlayer } from './device/browser-audio-player';
 import { browserDocumentPicker } from './device/browser-document-picker';
+import { BrowserDateTimePicker } from './device/BrowserDateTimePicker';
 import { BrowserVideoView } from './device/BrowserVideoView';
 import { createBrowserFileSystem } from './device/browser-file-system';
 import { browserPasskeyAuthenticator } from './device/browser-passkey-authenticator';
@@ -61,6 +62,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     speechSynthesizer: simulator.speechSynthesizer,
     viewCapture: browserViewCapture,
     CameraView: simulator.camera.CameraView,
+    DateTimePicker: BrowserDateTimePicker,
     MapView: simulator.map.MapView,
     OrientationSensor: simulator.orientation.OrientationSensor,
     VideoView: BrowserVideoView,

@@ -17,6 +17,7 @@ import { createFakeStoreGateway } from './fake-store-gateway';
 import { createDatabaseIfMissing } from './postgres-admin';
 import { startPreview } from './preview-process';
 import { createPushInbox } from './push-inbox';
+import { seedSampleMeetups, simulateSampleHosts } from './sample-meetups';
 import { createSamplePlantIdentifier } from './sample-plant-identifier';
 import { createSampleWeatherProvider } from './sample-weather-provider';
 import { startSmtpInbox } from './smtp-inbox';
@@ -69,6 +70,8 @@ runCommand(async () => {
   const application = await buildApp(dependencies);
   pushInbox.registerRoute(application.app);
   application.app.get('/dev/emails', { config: { isPublic: true } }, async () => inbox.emails);
+  await seedSampleMeetups({ ...dependencies, services: application.services });
+  simulateSampleHosts(application, database);
   const server = await startServer(application, dependencies);
   console.log(`API: ${server.url}`);
 

@@ -1,6 +1,8 @@
 import { appSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { albumsTable } from '../features/albums/tables';
 import { galleryPhotosTable } from '../features/gallery/tables';
+import { meetupsTable } from '../features/meetups/meetup-storage';
 import { MESSAGE_TABLES } from '../features/messages/storage/tables';
 import { blockedUsersTable } from '../features/moderation/tables';
 import { RECORD_TABLES } from '../features/records/storage/tables';
@@ -9,6 +11,8 @@ import { outboxTable } from '../sync/outbox-entry';
 const TABLES = [
   outboxTable,
   blockedUsersTable,
+  albumsTable,
+  meetupsTable,
   galleryPhotosTable,
   ...MESSAGE_TABLES,
   ...RECORD_TABLES,

@@ -1,4 +1,5 @@
 import * as account from '../features/account/locales';
+import * as albums from '../features/albums/locales';
 import * as ar from '../features/ar/locales';
 import * as audiobooks from '../features/audiobooks/locales';
 import * as catalog from '../features/catalog/locales';
@@ -8,6 +9,7 @@ import * as follow from '../features/follow/locales';
 import * as gallery from '../features/gallery/locales';
 import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
+import * as meetups from '../features/meetups/locales';
 import * as messages from '../features/messages/locales';
 import * as moderation from '../features/moderation/locales';
 import * as mountain from '../features/mountain/locales';
@@ -33,6 +35,7 @@ import * as common from './locales';
 /** Each i18next namespace with its `en`, `ko` and `ja` messages. */
 export const localesByNamespace = {
   account,
+  albums,
   ar,
   audiobooks,
   catalog,
@@ -43,6 +46,7 @@ export const localesByNamespace = {
   gallery,
   gpx,
   map,
+  meetups,
   messages,
   moderation,
   mountain,

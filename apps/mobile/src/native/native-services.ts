@@ -15,6 +15,7 @@ import { NativeBackgroundTask } from './location/background-task';
 import type { GeoidGrid } from './location/geoid';
 import { NativeLocationProvider } from './location/location-provider';
 import { NativeMapView } from './map/NativeMapView';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { nativePasskeyAuthenticator } from './passkey-authenticator';
 import { createNativePermissionService } from './permission-service';
@@ -74,6 +75,7 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     speechSynthesizer: new NativeSpeechSynthesizer(speechSession),
     viewCapture: nativeViewCapture,
     CameraView: NativeCameraView,
+    DateTimePicker: NativeDateTimePicker,
     MapView: NativeMapView,
     OrientationSensor: NativeOrientationSensor,
     VideoView: NativeVideoView,

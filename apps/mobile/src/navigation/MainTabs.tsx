@@ -5,6 +5,7 @@ import { PasskeyOffer } from '../features/account/PasskeyOffer';
 import { MiniPlayer } from '../features/audiobooks/MiniPlayer';
 import { CrewAlertHost } from '../features/crew/CrewAlertHost';
 import { MeetupPushHandler } from '../features/meetups/MeetupPushHandler';
+import { MeetupPushHandler } from '../features/meetups/MeetupPushHandler';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { RecoveryDialog } from '../features/recording/RecoveryDialog';
@@ -27,6 +28,7 @@ export function MainTabs() {
           <MiniPlayer />
           <RecoveryDialog />
           <CrewAlertHost isCrewTabSelected={TABS[tabBarProps.state.index]?.name === 'Crew'} />
+          <MeetupPushHandler />
         </TabBar>
       )}
     >

@@ -6,6 +6,7 @@ import type { AudioPlayer } from './audio-player';
 import type { BackgroundTask } from './background-task';
 import type { CameraView } from './camera-view';
 import type { DatabaseAdapterFactory } from './database-adapter';
+import type { DateTimePicker } from './date-time-picker';
 import type { DeviceInfo } from './device-info';
 import type { DocumentPicker } from './document-picker';
 import type { ExternalApps } from './external-apps';
@@ -64,6 +65,7 @@ export interface Services {
   speechSynthesizer: SpeechSynthesizer;
   viewCapture: ViewCapture;
   CameraView: CameraView;
+  DateTimePicker: DateTimePicker;
   MapView: MapView;
   OrientationSensor: OrientationSensor;
   VideoView: VideoView;

@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { AlbumStore } from '../features/albums/album-store';
 import { AudiobookPlayer } from '../features/audiobooks/playback/audiobook-player';
 import { createCrewServices } from '../features/crew/crew-services';
 import { Gallery } from '../features/gallery/gallery';
@@ -27,6 +28,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const hike = createHikeServices({ ...device, userId, outbox, recordingRepository });
   const crew = createCrewServices({ ...device, ...messaging, userId, api, database, outbox });
   const gallery = new Gallery({ ...services, ...messaging, api, database, outbox });
+  const albums = new AlbumStore({ ...messaging, api, database, outbox });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const audiobookPlayer = new AudiobookPlayer({ ...device, ...services, userId, api });
@@ -68,6 +70,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     records,
     hike,
     crew,
+    albums,
     gallery,
     quotas,
     purchases,

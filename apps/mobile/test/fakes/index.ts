@@ -4,6 +4,7 @@ export * from './clock';
 export * from './device-info';
 export * from './external-apps';
 export * from './FakeCameraView';
+export * from './FakeDateTimePicker';
 export * from './FakeMapView';
 export * from './location';
 export * from './network';

@@ -15,6 +15,7 @@ import {
 import { useMountain, useMountainDetail } from '../catalog/hooks';
 import { QueryFallback } from '../catalog/QueryFallback';
 import { useCatalogText } from '../catalog/use-catalog-text';
+import { MountainMeetupsSection } from '../meetups/list/MountainMeetupsSection';
 import { SaveMountainButton } from '../offline-maps/SaveMountainButton';
 import { MountainReliefImage } from '../terrain/ReliefImage';
 import { WeatherSection } from '../weather/WeatherSection';
@@ -63,6 +64,7 @@ export function MountainDetailScreen({ route }: RootScreenProps<'MountainDetail'
           )}
         </>
       )}
+      <MountainMeetupsSection mountainId={mountain.id} />
       <SeasonalNotes mountain={mountain} />
     </HeroScreen>
   );

@@ -28,6 +28,7 @@ export const en = {
     crew: 'Crew',
     arFinder: 'AR finder',
     audiobooks: 'Audiobooks',
+    meetups: 'Meetups',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

@@ -31,6 +31,7 @@ export const ja: Translation<typeof en> = {
     crew: 'クルー',
     arFinder: 'AR山ファインダー',
     audiobooks: 'オーディオブック',
+    meetups: 'イベント',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -21,6 +21,7 @@ import {
   Text,
   useOverlays,
 } from '../../../ui';
+import { AlbumSection } from '../../albums/AlbumSection';
 import { QueryFallback } from '../../catalog/QueryFallback';
 import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
 import { useUnreadCount } from '../../messages';
@@ -110,7 +111,7 @@ function LeaveEndedCrewButton({ crewId }: { crewId: string }) {
   );
 }
 
-/** What remains of a crew: its members, its chat and the hikes that they shared. */
+/** What remains of a crew: its members, its chat and the photos and hikes that they shared. */
 export function CrewMemoryScreen({ route }: RootScreenProps<'CrewMemory'>) {
   const { t } = useTranslation('crew');
   const { crewId } = route.params;
@@ -124,6 +125,7 @@ export function CrewMemoryScreen({ route }: RootScreenProps<'CrewMemory'>) {
     >
       <CrewOverview crew={crew} />
       <ChatRow crewId={crewId} />
+      <AlbumSection threadId={crewId} />
       <SharedRecordsSection threadId={crewId} />
     </Screen>
   );

@@ -1,76 +1,30 @@
 import type { Mountain } from '@hiking/domain/catalog';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  EmptyState,
-  ErrorNotice,
-  ListRow,
-  SectionHeader,
-  SkeletonList,
-} from '../../../ui';
-import { useMountainDetail } from '../../catalog/hooks';
-import { TrailThumbnail } from '../../catalog/TrailRow';
+import { EmptyState, SectionHeader } from '../../../ui';
+import { SelectableTrailList } from '../../catalog/SelectableTrailList';
 import { useCatalogText } from '../../catalog/use-catalog-text';
-import { usePagedRows } from '../../mountain/use-paged-rows';
-import { MountainResults } from '../../search/MountainResults';
-import { SearchField } from '../../search/SearchField';
-
-interface TrailListProps {
-  mountain: Mountain;
-  onSelect: (trailId: string) => void;
-}
-
-function TrailList({ mountain, onSelect }: TrailListProps) {
-  const { t } = useTranslation('crew');
-  const { formatName, formatTrailFigures } = useCatalogText();
-  const { data, error, refetch } = useMountainDetail(mountain.id);
-  const { visibleRows, showMore } = usePagedRows(data?.trails ?? []);
-
-  if (data === undefined)
-    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonList />;
-  if (data.trails.length === 0)
-    return <EmptyState title={t('route.noTrails')} message={t('route.noTrailsMessage')} />;
-  return (
-    <Column>
-      {visibleRows.map((trail) => (
-        <ListRow
-          key={trail.id}
-          title={formatName(trail)}
-          subtitle={formatTrailFigures(trail)}
-          leading={<TrailThumbnail trail={trail} />}
-          onPress={() => onSelect(trail.id)}
-        />
-      ))}
-      {showMore && <Button variant="plain" {...showMore} />}
-    </Column>
-  );
-}
+import { MountainPicker } from '../../search/MountainPicker';
 
 /** A mountain search, followed by the trails of the chosen mountain. */
-export function TrailPicker({ onSelect }: Pick<TrailListProps, 'onSelect'>) {
+export function TrailPicker({ onSelect }: { onSelect: (trailId: string) => void }) {
   const { t } = useTranslation('crew');
   const { formatName } = useCatalogText();
-  const [text, setText] = useState('');
   const [mountain, setMountain] = useState<Mountain | null>(null);
-  const query = useDeferredValue(text.trim());
 
-  if (mountain === null) {
-    return (
-      <>
-        <SearchField label={t('route.searchMountains')} value={text} onChange={setText} />
-        <MountainResults query={query} onSelect={setMountain} onClearQuery={() => setText('')} />
-      </>
-    );
-  }
+  if (mountain === null)
+    return <MountainPicker label={t('route.searchMountains')} onSelect={setMountain} />;
   return (
     <>
       <SectionHeader
         title={formatName(mountain)}
         action={{ label: t('route.changeMountain'), onPress: () => setMountain(null) }}
       />
-      <TrailList mountain={mountain} onSelect={onSelect} />
+      <SelectableTrailList
+        mountainId={mountain.id}
+        emptyState={<EmptyState title={t('route.noTrails')} message={t('route.noTrailsMessage')} />}
+        onSelect={({ id }) => onSelect(id)}
+      />
     </>
   );
 }

@@ -10,10 +10,15 @@ import { useDescribePoi, useFormatPoiName } from './poi-hooks';
 const POI_MARKER_WIDTH_PX = 30;
 
 /** Returns the summit marker and the markers of the visible points that overlap no other point. */
-export function usePoiMarkers(mountain: Mountain, pois: readonly Poi[]) {
+export function usePoiMarkers(
+  mountain: Mountain,
+  pois: readonly Poi[],
+  onPress?: (poi: Poi) => void,
+) {
   const artwork = useMapArtwork();
   const formatPoiName = useFormatPoiName();
   const describePoi = useDescribePoi();
+  const handlePress = onPress ?? describePoi;
   const summitMarker = useSummitMarker(mountain);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
 
@@ -28,11 +33,11 @@ export function usePoiMarkers(mountain: Mountain, pois: readonly Poi[]) {
           position: poi,
           type: poi.type,
           label: formatPoiName(poi),
-          onPress: () => describePoi(poi),
+          onPress: () => handlePress(poi),
         }),
       );
     return [summitMarker, ...poiMarkers];
-  }, [pois, viewport, summitMarker, artwork, formatPoiName, describePoi]);
+  }, [pois, viewport, summitMarker, artwork, formatPoiName, handlePress]);
 
   return { markers, onViewportChange: setViewport };
 }
