@@ -10,7 +10,7 @@ import {
 } from './support/chat';
 import { createCrew } from './support/crews';
 import { expect, test as baseTest } from './support/fixtures';
-import { listPushes, tapLatestPush } from './support/pushes';
+import { listPushes, tapLatestPush, waitForPushRegistration } from './support/pushes';
 
 const test = baseTest.extend({
   /** A crew of Hiker A, on `phone`, and Hiker B, who uses the API as `member`. */
@@ -34,6 +34,7 @@ function createJpeg() {
 
 test('a push opens the chat, where messages arrive live', async ({ chat }) => {
   const { phone, member, crewId } = chat;
+  await waitForPushRegistration(phone);
   await postMessage(member, crewId, 'Lunch at the shelter?');
   await expect
     .poll(() => listPushes(phone))
@@ -99,11 +100,11 @@ test('history loads on scrolling, and a new message does not move it', async ({ 
 
 test('the viewer pages and zooms through the photos', async ({ chat }) => {
   const { phone, member, crewId, openChat } = chat;
-  for (let index = 0; index < 2; index++) {
-    await postMessage(member, crewId, '', await uploadPhoto(member, await createJpeg()));
+  for (const text of ['Ridge', 'Summit']) {
+    await postMessage(member, crewId, text, await uploadPhoto(member, await createJpeg()));
   }
   await openChat();
-  await phone.getButton('Hiker B: Photo').first().click();
+  await phone.tapButton('Hiker B: Ridge');
   await expect(phone.getText('1 of 2')).toBeVisible();
   const { mouse } = phone.page;
 

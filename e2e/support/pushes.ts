@@ -21,3 +21,10 @@ export async function listPushes(recipient) {
 export async function tapLatestPush(phone) {
   await phone.runInSimulator(({ pushService }) => pushService.tapPush(0));
 }
+
+/** A signed-in phone sends its token at launch. */
+export async function waitForPushRegistration({ pendingRequests }) {
+  await [...pendingRequests]
+    .find((request) => request.url().endsWith(registerPushTokenEndpoint.path))
+    ?.response();
+}

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError } from '@hiking/api/errors';
 import {
   deleteMessageEndpoint,
@@ -11,26 +10,7 @@ import {
 import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { FakeApiServer } from '../fakes/api-server';
 import { buildUser } from '../test-session';
-
-export const THREAD_ID = '00000000-0000-4000-8000-000000000001';
-export const OTHER_USER = { id: '00000000-0000-4000-8000-00000000000b', displayName: 'Hiker B' };
-
-export function buildMessage(sequenceNumber, overrides = {}) {
-  return {
-    id: randomUUID(),
-    threadId: THREAD_ID,
-    userId: OTHER_USER.id,
-    displayName: OTHER_USER.displayName,
-    text: `Message ${sequenceNumber}`,
-    photo: null,
-    systemEvent: null,
-    isDeleted: false,
-    sequenceNumber,
-    revision: sequenceNumber,
-    t: Date.UTC(2026, 9, 10),
-    ...overrides,
-  };
-}
+import { buildMessage } from './build-message';
 
 function getMessageId(url) {
   return url.pathname.split('/').at(-1);

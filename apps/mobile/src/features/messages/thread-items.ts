@@ -17,7 +17,7 @@ export interface ThreadItem extends Omit<Message, 'photo' | 'revision' | 'sequen
   errorCode?: ErrorCode | null;
 }
 
-interface Viewer {
+export interface Viewer {
   userId: string;
   blockedUserIds: ReadonlySet<string | null>;
 }

@@ -89,9 +89,14 @@ export class PhotoStore {
 
   /** Removes every copy on this phone. */
   async removePhoto(photoId: string): Promise<void> {
+    const { fileSystem, queryClient } = this.dependencies;
     for (const area of ['kept', 'original', 'thumbnail'] as const) {
-      await this.dependencies.fileSystem.removePath(this.getPath(area, photoId));
+      await fileSystem.removePath(this.getPath(area, photoId));
     }
+    await queryClient.invalidateQueries({
+      queryKey: getPhotoQueryKey(photoId),
+      refetchType: 'none',
+    });
   }
 
   /** Returns the path of a file of at least the size of `variant`, downloading it if necessary. */

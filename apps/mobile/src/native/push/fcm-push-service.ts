@@ -56,7 +56,11 @@ export function createFcmPushService(): PushService {
     subscribeToOpenedPushes(listener) {
       // After a failure, the app stays on its first screen.
       reportLaunchTap().catch(() => undefined);
-      return openedPushes.subscribe(listener);
+      return openedPushes.subscribe((push) => {
+        // notify-kit keeps each tap until it is read, and would report it to the next Activity.
+        notifee.getInitialNotification().catch(() => undefined);
+        listener(push);
+      });
     },
   };
 }

@@ -5,11 +5,8 @@ import {
   sendMessageEndpoint,
 } from '@hiking/api/messages';
 import fc from 'fast-check';
-import {
-  buildMessage,
-  FakeThreadServer,
-  THREAD_ID,
-} from '../../../../test/messaging/fake-thread-server';
+import { buildMessage, THREAD_ID } from '../../../../test/messaging/build-message';
+import { FakeThreadServer } from '../../../../test/messaging/fake-thread-server';
 import { startMessaging } from '../../../../test/messaging/start-messaging';
 import { createTestServices } from '../../../../test/test-services';
 import { mergeMessages } from './merge-messages';
@@ -162,6 +159,18 @@ describe('sending', () => {
     await outbox.resume();
 
     expect(server.messages).toMatchObject([{ isDeleted: true }]);
+  });
+
+  test('drops an unsent message when access has ended', async () => {
+    const { messages, outbox, server } = await launchPhone(new FakeThreadServer());
+    for (const endpoint of [sendMessageEndpoint, listThreadChangesEndpoint]) {
+      server.setHandler(endpoint, () => new ApiError('notFound', 'No access'));
+    }
+
+    await messages.sendText(THREAD_ID, 'Text');
+    await outbox.flush();
+
+    expect(outbox.store.getState().entries).toEqual([]);
   });
 
   test('sends text while a photo upload fails', async () => {

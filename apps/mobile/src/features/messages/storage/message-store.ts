@@ -33,8 +33,8 @@ export class MessageStore {
   constructor(dependencies: MessageStoreDependencies) {
     const { outbox } = dependencies;
     this.dependencies = dependencies;
-    outbox.registerHandler(sendTextOperation, (message) => this.postMessage(message));
-    outbox.registerHandler(sendPhotoOperation, (message) => this.postMessage(message));
+    outbox.registerHandler(sendTextOperation, (message) => this.postOrDropMessage(message));
+    outbox.registerHandler(sendPhotoOperation, (message) => this.postOrDropMessage(message));
     outbox.registerHandler(deleteMessageOperation, (key) => this.postDeletion(key));
   }
 
@@ -91,6 +91,19 @@ export class MessageStore {
   private async findSendEntry({ threadId, messageId }: MessageKey) {
     const entries = await this.dependencies.outbox.getEntries(getSubjectId(threadId));
     return entries.filter(isSendEntry).find(({ payload }) => payload.messageId === messageId);
+  }
+
+  /** Drops a message whose thread is gone, because no screen could show it as rejected. */
+  private async postOrDropMessage(message: UnsentMessage): Promise<void> {
+    try {
+      await this.postMessage(message);
+    } catch (error) {
+      if (!hasErrorCode(error, 'notFound')) throw error;
+      const thread = this.getThread(message.threadId);
+      await thread.pullChanges();
+      if (!hasErrorCode(thread.store.getState().error, 'notFound')) throw error;
+      if (message.photo) await this.dependencies.photos.removePhoto(message.photo.id);
+    }
   }
 
   private async postMessage({ threadId, messageId, text, photo }: UnsentMessage): Promise<void> {

@@ -64,9 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
-    // iOS ignores paddingVertical for the top of a multiline input.
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingVertical: 11,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     borderRadius: sizes.touchTarget / 2,

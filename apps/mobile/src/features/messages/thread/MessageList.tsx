@@ -19,7 +19,10 @@ function getItemType({ systemEvent, photo }: ThreadItem): string {
 
 export function MessageList({ thread }: { thread: ThreadView }) {
   const { items, firstUnreadId, hasOlderMessages, olderPage } = thread;
-  const { listProps, isAtEnd, hasUnseenItems, scrollToEnd } = useListScroll(items, firstUnreadId);
+  const { listProps, isAtEnd, hasUnseenItems, onContainerLayout, scrollToEnd } = useListScroll(
+    items,
+    firstUnreadId,
+  );
   const showActions = useMessageActions();
   const [viewedItem, setViewedItem] = useState<ThreadItem | null>(null);
 
@@ -45,7 +48,7 @@ export function MessageList({ thread }: { thread: ThreadView }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={onContainerLayout}>
       <FlashList
         {...listProps}
         data={items}

@@ -2,11 +2,8 @@ import { ApiError } from '@hiking/api/errors';
 import { listThreadChangesEndpoint } from '@hiking/api/messages';
 import { reportContentEndpoint } from '@hiking/api/moderation';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  FakeThreadServer,
-  OTHER_USER,
-  THREAD_ID,
-} from '../../../../test/messaging/fake-thread-server';
+import { OTHER_USER, THREAD_ID } from '../../../../test/messaging/build-message';
+import { FakeThreadServer } from '../../../../test/messaging/fake-thread-server';
 import { renderSignedIn } from '../../../../test/render-app';
 import { createTestServices } from '../../../../test/test-services';
 import { buildUser } from '../../../../test/test-session';

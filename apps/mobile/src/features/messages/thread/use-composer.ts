@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@hiking/api/messages';
 import { containsProhibitedText } from '@hiking/domain/moderation';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { useOverlays } from '../../../ui';
@@ -38,6 +38,7 @@ export function useComposer(threadId: string) {
   const choosePhotos = usePhotoChooser();
   const [draft, setDraft] = useDraft(threadId);
   const [prohibitedText, setProhibitedText] = useState<string | null>(null);
+  const isSendingRef = useRef(false);
   const text = draft.trim();
 
   function getErrorMessage(): string | undefined {
@@ -46,17 +47,19 @@ export function useComposer(threadId: string) {
     return text === prohibitedText ? t('composer.prohibited') : undefined;
   }
 
-  /** Clears the field at once, so that a second tap sends nothing, and restores it on a failure. */
+  /** The draft stays until the outbox has it. What was typed in the meantime is kept. */
   async function sendText(): Promise<void> {
     if (containsProhibitedText(text)) return setProhibitedText(text);
-    const restoreDraft = () => setDraft((newText = '') => draft + newText);
-    setDraft('');
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
     try {
-      if (await requestTermsAcceptance()) await messages.sendText(threadId, text);
-      else restoreDraft();
+      if (!(await requestTermsAcceptance())) return;
+      await messages.sendText(threadId, text);
+      setDraft((newDraft = '') => (newDraft.startsWith(draft) ? newDraft.slice(draft.length) : ''));
     } catch (error) {
-      restoreDraft();
       showError(error);
+    } finally {
+      isSendingRef.current = false;
     }
   }
 

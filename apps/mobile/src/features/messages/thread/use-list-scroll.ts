@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ThreadItem } from '../thread-items';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
@@ -11,14 +11,14 @@ const MIN_UNREAD_COUNT_TO_SCROLL = 8;
 const CONTENT_POSITION_OPTIONS = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
+  // During an animation the list is away from its end, and would miss a further message.
+  animateAutoScrollToBottom: false,
 };
 
 /** Opens the list at the first unread message, and moves to its end when the user sends one. */
-export function useListScroll(
-  items: readonly ThreadItem[],
-  firstUnreadId: string | null | undefined,
-) {
+export function useListScroll(items: readonly ThreadItem[], firstUnreadId: string | undefined) {
   const ref = useRef<FlashListRef<ThreadItem>>(null);
+  const heightRef = useRef(0);
   const [initialScrollIndex] = useState(() => {
     const index = items.findIndex(({ id }) => id === firstUnreadId);
     return index >= 0 && items.length - index >= MIN_UNREAD_COUNT_TO_SCROLL ? index : undefined;
@@ -39,6 +39,16 @@ export function useListScroll(
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
   }
 
+  function scrollToEnd(): void {
+    ref.current?.scrollToEnd({ animated: false });
+  }
+
+  /** Keeps the last message visible when the keyboard or the composer takes space from the list. */
+  function onContainerLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isAtEnd && layout.height < heightRef.current) scrollToEnd();
+    heightRef.current = layout.height;
+  }
+
   return {
     listProps: {
       ref,
@@ -48,6 +58,7 @@ export function useListScroll(
     },
     isAtEnd,
     hasUnseenItems: lastSeenId !== lastItem?.id,
-    scrollToEnd: () => ref.current?.scrollToEnd({ animated: false }),
+    onContainerLayout,
+    scrollToEnd,
   };
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
@@ -8,8 +8,9 @@ import { useOverlays } from '../../../ui';
 import { useIsForeground } from '../../location/foreground';
 import { useBlockedUserIds } from '../../moderation';
 import { getSubjectId } from '../storage/message-operations';
-import { listThreadItems, listUnreadMessages } from '../thread-items';
+import { listThreadItems } from '../thread-items';
 import { useLiveThread } from '../use-live-thread';
+import { useFirstUnreadId } from './use-first-unread-id';
 
 export type ThreadView = ReturnType<typeof useThread>;
 
@@ -32,16 +33,7 @@ export function useThread(threadId: string) {
     [blockedUserIds, entries, messages, userId],
   );
   const olderPage = useMutation({ mutationFn: () => sync.loadOlderPage() });
-
-  // It is fixed when the thread first loads, so that the divider stays while messages become read.
-  const [firstUnreadId, setFirstUnreadId] = useState<string | null>();
-  if (firstUnreadId === undefined && thread !== null) {
-    const [firstUnread] = listUnreadMessages(messages, thread.readSequenceNumber, {
-      userId,
-      blockedUserIds,
-    });
-    setFirstUnreadId(firstUnread?.id ?? null);
-  }
+  const firstUnreadId = useFirstUnreadId(sync, { userId, blockedUserIds });
 
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
