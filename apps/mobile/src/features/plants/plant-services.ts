@@ -1,0 +1,38 @@
+import type { ApiClient } from '@hiking/api/client';
+import type { Services } from '../../platform/services';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { QuotaTracker } from '../quota/quota-tracker';
+import { PlantRepository, type PlantStorageDependencies } from './storage/plant-repository';
+import { PlantScanner } from './storage/plant-scanner';
+import { PlantSync } from './storage/plant-sync';
+
+interface PlantServicesOptions extends PlantStorageDependencies {
+  api: ApiClient;
+  quotas: QuotaTracker;
+  services: Services;
+}
+
+/** Builds the plant objects of one account, and registers their handlers with `outbox`. */
+export function createPlantServices({ services, ...account }: PlantServicesOptions) {
+  const repository = new PlantRepository(account);
+  const scanner = new PlantScanner({ ...account, clock: services.clock, repository });
+  const { puller } = new PlantSync({ ...account, repository });
+
+  async function synchronize(): Promise<void> {
+    await Promise.all([puller.pullChanges(), scanner.retryTemporaryFailures()]);
+  }
+
+  function start(): Unsubscribe {
+    const stopFunctions = [
+      puller.stop,
+      scanner.start(),
+      services.networkMonitor.subscribe((isOnline) => {
+        if (isOnline) void synchronize();
+      }),
+    ];
+    void synchronize();
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return { repository, scanner, pullStore: puller.store, synchronize, start };
+}
