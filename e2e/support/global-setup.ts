@@ -10,6 +10,8 @@ import { getSiblingDatabaseUrl, startStack } from './stack';
 export default async function setUpE2e() {
   const databaseUrl = getSiblingDatabaseUrl(`e2e_${randomBytes(4).toString('hex')}`);
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'hiking-e2e-'));
+  // The real plant model needs real photos. Without them, it is hidden and the sample one answers.
+  if (!process.env.FIXTURE_DIRECTORY) process.env.DATA_DIRECTORY = storageDirectory;
   const stopStack = await startStack({ databaseUrl, storageDirectory, isSample: true });
 
   return async function tearDownE2e() {

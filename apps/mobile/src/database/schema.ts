@@ -5,6 +5,7 @@ import { galleryPhotosTable } from '../features/gallery/tables';
 import { meetupsTable } from '../features/meetups/meetup-storage';
 import { MESSAGE_TABLES } from '../features/messages/storage/tables';
 import { blockedUsersTable } from '../features/moderation/tables';
+import { plantsTable } from '../features/plants/storage/tables';
 import { RECORD_TABLES } from '../features/records/storage/tables';
 import { outboxTable } from '../sync/outbox-entry';
 
@@ -14,6 +15,7 @@ const TABLES = [
   albumsTable,
   meetupsTable,
   galleryPhotosTable,
+  plantsTable,
   ...MESSAGE_TABLES,
   ...RECORD_TABLES,
 ];

@@ -18,6 +18,7 @@ import * as onboarding from '../features/onboarding/locales';
 import * as permissions from '../features/permissions/locales';
 import * as premium from '../features/premium/locales';
 import * as photos from '../features/photos/locales';
+import * as plants from '../features/plants/locales';
 import * as preview3d from '../features/preview-3d/locales';
 import * as push from '../features/push/locales';
 import * as recording from '../features/recording/locales';
@@ -55,6 +56,7 @@ export const localesByNamespace = {
   permissions,
   premium,
   photos,
+  plants,
   preview3d,
   push,
   recording,

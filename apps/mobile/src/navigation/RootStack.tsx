@@ -31,6 +31,11 @@ import { PermissionSetupScreen } from '../features/onboarding/PermissionSetupScr
 import { SignInCodeScreen } from '../features/onboarding/SignInCodeScreen';
 import { SignInEmailScreen } from '../features/onboarding/SignInEmailScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { PlantCameraScreen } from '../features/plants/camera/PlantCameraScreen';
+import { HikePlantsScreen } from '../features/plants/collection/HikePlantsScreen';
+import { PlantDetailScreen } from '../features/plants/detail/PlantDetailScreen';
+import { PlantEditScreen } from '../features/plants/detail/PlantEditScreen';
+import { PlantResultScreen } from '../features/plants/detail/PlantResultScreen';
 import { PaywallScreen } from '../features/premium/PaywallScreen';
 import { TrailPreviewScreen } from '../features/preview-3d/TrailPreviewScreen';
 import { RecordMapScreen } from '../features/records/summary/RecordMapScreen';
@@ -92,6 +97,19 @@ const accountScreens = (
       component={AudiobookPlayerScreen}
       options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
     />
+    <Stack.Screen
+      name="PlantCamera"
+      component={PlantCameraScreen}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen
+      name="PlantResult"
+      component={PlantResultScreen}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+    <Stack.Screen name="PlantEdit" component={PlantEditScreen} />
+    <Stack.Screen name="HikePlants" component={HikePlantsScreen} />
     <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
     <Stack.Screen
       name="Paywall"

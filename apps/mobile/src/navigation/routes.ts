@@ -13,6 +13,7 @@ export type TabParamList = {
   Records: undefined;
   Hike: undefined;
   Crew: undefined;
+  Plants: undefined;
 };
 
 export type DrawerParamList = {
@@ -53,6 +54,11 @@ export type RootStackParamList = {
   MeetupComments: { meetupId: string };
   MeetingPoint: { meetupId: string };
   Album: { threadId: string };
+  PlantCamera: undefined;
+  PlantResult: { plantId: string };
+  PlantDetail: { plantId: string };
+  PlantEdit: { plantId: string };
+  HikePlants: { recordId: string };
   Paywall: { reachedLimit: QuotaFeature } | undefined;
   Audiobooks: undefined;
   AudiobookPlayer: undefined;

@@ -5,6 +5,7 @@ import { createCrewServices } from '../features/crew/crew-services';
 import { Gallery } from '../features/gallery/gallery';
 import { PurchaseSync } from '../features/premium/purchase-sync';
 import { createMessagingServices } from '../features/messages/messaging-services';
+import { createPlantServices } from '../features/plants/plant-services';
 import { QuotaTracker } from '../features/quota/quota-tracker';
 import { createHikeServices } from '../features/recording/hike-services';
 import { createRecordServices } from '../features/records/record-services';
@@ -30,6 +31,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const gallery = new Gallery({ ...services, ...messaging, api, database, outbox });
   const albums = new AlbumStore({ ...messaging, api, database, outbox });
   const quotas = new QuotaTracker({ ...services, userId, api, database, outbox, session });
+  const plants = createPlantServices({ ...messaging, services, api, database, outbox, quotas });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const audiobookPlayer = new AudiobookPlayer({ ...device, ...services, userId, api });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
@@ -42,6 +44,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     void records.sync.synchronize();
     void profileSync.syncProfile();
     void quotas.refreshStatus();
+    void plants.synchronize();
     void purchases.synchronize();
   }
 
@@ -54,6 +57,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     hike.start(),
     crew.start(),
     quotas.start(),
+    plants.start(),
     purchases.start(),
     audiobookPlayer.start(),
     profileSync.stop,
@@ -73,6 +77,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     albums,
     gallery,
     quotas,
+    plants,
     purchases,
     audiobookPlayer,
     stop() {

@@ -1,9 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
-import { PhotoError, type Photo, type PhotoOptions } from '../../platform/photo-picker';
+import type { Photo, PhotoOptions } from '../../platform/photo-picker';
 import { useServices } from '../../platform/services-context';
 import { useOverlays } from '../../ui';
+import { useShowPhotoError } from './use-show-photo-error';
 
 interface PhotoChooserOptions extends PhotoOptions {
   maxCount: number;
@@ -15,7 +16,8 @@ interface PhotoChooserOptions extends PhotoOptions {
 export function usePhotoChooser(): (options: PhotoChooserOptions) => void {
   const { t } = useTranslation('photos');
   const { photoPicker } = useServices();
-  const { showActionSheet, showError, showToast } = useOverlays();
+  const { showActionSheet } = useOverlays();
+  const showPhotoError = useShowPhotoError();
 
   return ({ onChosen, ...options }) => {
     async function choosePhotos(selection: Promise<Photo[] | Photo | null>): Promise<void> {
@@ -23,8 +25,7 @@ export function usePhotoChooser(): (options: PhotoChooserOptions) => void {
         const photos = [(await selection) ?? []].flat();
         if (photos.length > 0) await onChosen(photos);
       } catch (error) {
-        if (!(error instanceof PhotoError)) return showError(error);
-        showToast({ message: t(`chooser.errors.${error.code}`), tone: 'danger' });
+        showPhotoError(error);
       }
     }
 

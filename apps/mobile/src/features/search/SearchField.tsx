@@ -12,9 +12,16 @@ interface SearchFieldProps {
   onChange: (text: string) => void;
   /** An IconButton before the text. */
   leading?: ReactNode;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, leading }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  leading,
+  autoFocus = true,
+}: SearchFieldProps) {
   const { t } = useTranslation('search');
   const { colors, scheme } = useTheme();
   const styles = useStyles();
@@ -30,7 +37,7 @@ export function SearchField({ label, value, onChange, leading }: SearchFieldProp
       {leading}
       <TextInput
         ref={inputRef}
-        autoFocus
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -29,6 +29,7 @@ export const en = {
     arFinder: 'AR finder',
     audiobooks: 'Audiobooks',
     meetups: 'Meetups',
+    plants: 'Plants',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

@@ -32,6 +32,7 @@ export const ja: Translation<typeof en> = {
     arFinder: 'AR山ファインダー',
     audiobooks: 'オーディオブック',
     meetups: 'イベント',
+    plants: '植物',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -32,6 +32,7 @@ export const ko: Translation<typeof en> = {
     arFinder: 'AR 산 찾기',
     audiobooks: '오디오북',
     meetups: '모임',
+    plants: '식물',
     offlineMaps: '오프라인 지도',
     premium: '프리미엄',
     settings: '설정',

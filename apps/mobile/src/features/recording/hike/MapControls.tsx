@@ -2,7 +2,8 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, spacing } from '../../../ui';
+import { Column, IconButton, Row, spacing } from '../../../ui';
+import { ScanPlantButton } from '../../plants/ScanPlantButton';
 import { useRecorderState } from '../use-recorder';
 import { HikeOptionsButton } from './HikeOptionsButton';
 import { SpeedLegend } from './SpeedLegend';
@@ -22,20 +23,24 @@ export function MapControls({ camera }: { camera: HikeCamera }) {
         </View>
       )}
       {hasHike && <HikeOptionsButton />}
-      <IconButton
-        icon={camera.isTracking ? LocateFixed : Locate}
-        label={t('actions.showPosition')}
-        variant="floating"
-        size="large"
-        isDisabled={!camera.hasPosition}
-        onPress={camera.showPosition}
-      />
+      <Column gap="sm" style={[styles.controls, isShortScreen && styles.singleRow]}>
+        {hasHike && <ScanPlantButton />}
+        <IconButton
+          icon={camera.isTracking ? LocateFixed : Locate}
+          label={t('actions.showPosition')}
+          variant="floating"
+          size="large"
+          isDisabled={!camera.hasPosition}
+          onPress={camera.showPosition}
+        />
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
+  singleRow: { flexDirection: 'row' },
   // The bottom margin clears the logo of the native map.
   legend: { marginRight: 'auto', marginBottom: spacing.xl },
 });

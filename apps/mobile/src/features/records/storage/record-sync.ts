@@ -1,5 +1,5 @@
 import type { ApiClient } from '@hiking/api/client';
-import { hasErrorCode, isRetryableError } from '@hiking/api/errors';
+import { isRetryableError } from '@hiking/api/errors';
 import {
   deleteRecordEndpoint,
   listRecordChangesEndpoint,
@@ -10,11 +10,11 @@ import {
 import type { HikeRecord, RecordEdits } from '@hiking/domain/record';
 import { MINUTE_MS } from '@hiking/domain/time';
 import { TRACK_RULE_VERSION } from '@hiking/domain/track';
-import { createStore } from 'zustand/vanilla';
 import type { AccountDatabase } from '../../../database/account-database';
 import type { Transaction } from '../../../database/transaction';
 import type { NetworkMonitor } from '../../../platform/network-monitor';
 import type { Unsubscribe } from '../../../platform/subscription';
+import { createChangePuller, type ChangePuller } from '../../../sync/change-puller';
 import { coalesceRuns } from '../../../sync/coalesce-runs';
 import type { Outbox } from '../../../sync/outbox';
 import { isEntryOf } from '../../../sync/outbox-entry';
@@ -29,15 +29,8 @@ import type { RecordRepository } from './record-repository';
 import { recordsTable } from './tables';
 import type { TrackStore } from './track-store';
 
-const CURSOR_KEY = 'records.cursor';
-
 /** The server analyzes the whole track before it responds. */
 const ANALYSIS_REQUEST_OPTIONS = { timeoutMs: MINUTE_MS };
-
-export interface RecordSyncState {
-  /** The outcome of the latest pull since launch. */
-  pullStatus: 'pending' | 'succeeded' | 'failed';
-}
 
 export interface RecordSyncDependencies {
   api: ApiClient;
@@ -50,21 +43,28 @@ export interface RecordSyncDependencies {
 
 /** Sends the records' outbox entries, and pulls the server's changes and missing tracks. */
 export class RecordSync {
-  readonly store = createStore<RecordSyncState>(() => ({ pullStatus: 'pending' }));
+  readonly store: ChangePuller['store'];
 
   private readonly dependencies: RecordSyncDependencies;
-  private readonly requestPull = coalesceRuns(() => this.pullChanges());
+  private readonly puller: ChangePuller;
   private readonly requestMaintenance = coalesceRuns(() => this.maintainRecords());
   private isStarted = false;
 
   constructor(dependencies: RecordSyncDependencies) {
     this.dependencies = dependencies;
-    const { api, outbox } = dependencies;
-    outbox.registerHandler(uploadRecordOperation, (write) =>
-      this.pullAfter(this.uploadRecord(write)),
-    );
+    const { api, database, outbox } = dependencies;
+    this.puller = createChangePuller({
+      database,
+      cursorKey: 'records.cursor',
+      fetchPage: (cursor) => api.request(listRecordChangesEndpoint, { query: { cursor } }),
+      applyPage: (changes) => this.applyChanges(changes),
+    });
+    this.store = this.puller.store;
+
+    const { pullAfter } = this.puller;
+    outbox.registerHandler(uploadRecordOperation, (write) => pullAfter(this.uploadRecord(write)));
     outbox.registerHandler(updateRecordOperation, ({ recordId, edits }) =>
-      this.pullAfter(
+      pullAfter(
         api.request(
           updateRecordEndpoint,
           { params: { recordId }, body: edits },
@@ -73,7 +73,7 @@ export class RecordSync {
       ),
     );
     outbox.registerHandler(deleteRecordOperation, ({ recordId }) =>
-      this.pullAfter(api.request(deleteRecordEndpoint, { params: { recordId } })),
+      pullAfter(api.request(deleteRecordEndpoint, { params: { recordId } })),
     );
   }
 
@@ -85,13 +85,14 @@ export class RecordSync {
     });
     return () => {
       this.isStarted = false;
+      this.puller.stop();
       unsubscribe();
     };
   }
 
   /** Resolves after the pull, whose outcome is in `store`. Tracks are downloaded afterwards. */
   async synchronize(): Promise<void> {
-    await this.requestPull();
+    await this.puller.pullChanges();
     // After a failure, a screen still downloads its own track, and the next call tries again.
     this.requestMaintenance().catch(() => undefined);
   }
@@ -108,35 +109,6 @@ export class RecordSync {
     await api.request(saveRecordEndpoint, { params: { recordId }, body }, ANALYSIS_REQUEST_OPTIONS);
   }
 
-  /** The pull brings the server's figures or, after `gone`, the record's tombstone. */
-  private async pullAfter(request: Promise<void>): Promise<void> {
-    try {
-      await request;
-    } catch (error) {
-      if (!hasErrorCode(error, 'gone')) throw error;
-    }
-    void this.requestPull();
-  }
-
-  private async pullChanges(): Promise<void> {
-    const { api, database } = this.dependencies;
-    try {
-      let hasMore = true;
-      while (hasMore && this.isStarted) {
-        const cursor = (await database.localStorage.get<number>(CURSOR_KEY)) ?? 0;
-        const changes = await api.request(listRecordChangesEndpoint, { query: { cursor } });
-        if (!this.isStarted) return;
-        await this.applyChanges(changes);
-        await database.localStorage.set(CURSOR_KEY, changes.cursor);
-        hasMore = changes.hasMore;
-      }
-      this.store.setState({ pullStatus: 'succeeded' });
-    } catch {
-      this.store.setState({ pullStatus: 'failed' });
-    }
-  }
-
-  /** Idempotent, because a kill before the cursor is stored repeats the page. */
   private async applyChanges({ records, deletedRecordIds }: RecordChanges): Promise<void> {
     const { database, outbox, trackStore } = this.dependencies;
     await database.write(async (transaction) => {

@@ -10,6 +10,7 @@ import { Button, ErrorNotice, HeroScreen, IconButton, Row, Skeleton } from '../.
 import { ElevationChart } from '../../../ui/chart/ElevationChart';
 import { GallerySection } from '../../gallery/GallerySection';
 import { LocationNotice } from '../../permissions';
+import { HikePlantsRow } from '../../plants/collection/HikePlantsRow';
 import { StartRecordingButton } from '../../recording/StartRecordingButton';
 import { VideoCard } from '../../video/VideoCard';
 import { BackupFailureNotice } from '../BackupStatus';
@@ -87,6 +88,7 @@ function RecordSummary({ record }: { record: HikeRecord }) {
           height={CHART_HEIGHT}
         />
       )}
+      <HikePlantsRow recordId={record.id} />
       <GallerySection recordId={record.id} />
       <VideoCard record={record} />
       <DetailFigures record={record} />
