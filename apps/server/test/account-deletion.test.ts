@@ -37,6 +37,7 @@ const TABLES_WITHOUT_CASCADE = {
   kysely_migration: 'schema state',
   kysely_migration_lock: 'schema state',
   map_features: 'public data',
+  meetups: 'emptied or deleted by a hook',
   messages: 'emptied by a hook',
   mountains: 'public data',
   pois: 'public data',
