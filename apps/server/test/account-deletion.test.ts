@@ -49,7 +49,14 @@ const TABLES_WITHOUT_CASCADE = {
 };
 
 /** Add a column here only if it holds neither a user id nor a media id. */
-const UUID_COLUMNS_WITHOUT_FOREIGN_KEY = ['id', 'claim_id', 'content_id', 'record_id', 'use_id'];
+const UUID_COLUMNS_WITHOUT_FOREIGN_KEY = [
+  'id',
+  'claim_id',
+  'content_id',
+  'plant_id',
+  'record_id',
+  'use_id',
+];
 
 const test = serverTest.extend({
   server: ({ sharedServer }, use) => use(sharedServer),

@@ -29,8 +29,6 @@ export interface QuotaBalance {
   period: QuotaPeriod | null;
 }
 
-export type QuotaBalances = Record<QuotaFeature, QuotaBalance>;
-
 export const UNUSED_BALANCE: QuotaBalance = { count: 0, period: null };
 
 function getPeriodStart(feature: PeriodicFeature, timeMs: number, timeZone: string): string {

@@ -11,7 +11,7 @@ import type { SessionStore } from '../session/session-store';
 export const MEMBERSHIP_QUERY_KEY = ['membership'];
 
 /** `unconfirmed` means that the store has the payment and the server could not be reached. */
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | 'activated'
   | 'canceled'
   | 'pending'
