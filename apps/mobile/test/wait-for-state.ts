@@ -1,7 +1,7 @@
-/** Resolves once the state of a zustand `store` satisfies `predicate`. */
-export function waitForState(store, predicate): Promise<void> {
+/** Resolves with the first state of a zustand `store` that satisfies `predicate`. */
+export function waitForState(store, predicate) {
   return new Promise((resolve) => {
-    const checkState = (state) => predicate(state) && resolve();
+    const checkState = (state) => predicate(state) && resolve(state);
     store.subscribe(checkState);
     checkState(store.getState());
   });

@@ -1,6 +1,8 @@
 import { CATEGORY_BY_STORY_ID, findSentenceIndex } from '@hiking/domain/audiobook';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -33,6 +35,12 @@ export function AudiobookPlayerScreen({ navigation }: RootScreenProps<'Audiobook
   const windowHeight = useWindowDimensions().height;
   const { edition, narration, fraction } = usePlayerState();
   const problem = usePlaybackProblem();
+
+  // The mini-player of a screen that was opened above this one can close the story.
+  const isObsolete = useIsFocused() && edition === null;
+  useEffect(() => {
+    if (isObsolete) navigation.goBack();
+  }, [isObsolete, navigation]);
 
   if (edition === null) return null;
   const { storyId, language, title, transcript } = edition;

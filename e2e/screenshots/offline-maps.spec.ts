@@ -1,0 +1,40 @@
+import { openMountain } from '../support/catalog';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+
+const DOWNLOAD_TIMEOUT_MS = 300_000;
+
+test('offline maps', async ({ hiker }) => {
+  test.setTimeout(2 * DOWNLOAD_TIMEOUT_MS);
+  const { page } = hiker;
+  const t = (key) => hiker.t(`offlineMaps:${key}`);
+  const closeSheet = () => hiker.tapButton(hiker.t('common:actions.close'));
+  const downloadButton = page.getByRole('button', { name: t('actions.download') });
+
+  await hiker.openScreen('OfflineMaps');
+  await captureScreen(hiker, 'offline-maps-empty');
+
+  await openMountain(hiker, MOUNTAIN_NAME);
+  await hiker.tapButton(t('button.save'));
+  await captureScreen(hiker, 'offline-maps-offer');
+
+  await downloadButton.click();
+  await hiker.getText(/^[3-9]\d%$/).waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await hiker.setOnline(false);
+  await captureScreen(hiker, 'offline-maps-waiting');
+  await hiker.setOnline(true);
+  await hiker.getText(t('phases.saved')).last().waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await captureScreen(hiker, 'offline-maps-saved');
+  await closeSheet();
+
+  await page.evaluate(() => {
+    navigator.storage.estimate = async () => ({ quota: 60_000_000, usage: 0 });
+  });
+  await openMountain(hiker, 'Mont Blanc');
+  await hiker.tapButton(t('button.save'));
+  await downloadButton.click();
+  await captureScreen(hiker, 'offline-maps-storage-full');
+  await closeSheet();
+
+  await hiker.openScreen('OfflineMaps');
+  await captureScreen(hiker, 'offline-maps-list');
+});
