@@ -5,7 +5,6 @@ import { PasskeyOffer } from '../features/account/PasskeyOffer';
 import { MiniPlayer } from '../features/audiobooks/MiniPlayer';
 import { CrewAlertHost } from '../features/crew/CrewAlertHost';
 import { MeetupPushHandler } from '../features/meetups/MeetupPushHandler';
-import { MeetupPushHandler } from '../features/meetups/MeetupPushHandler';
 import { ExpiredSessionBar } from '../features/onboarding/ExpiredSessionBar';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { RecoveryDialog } from '../features/recording/RecoveryDialog';
