@@ -51,12 +51,16 @@ function createApproximateSampler(points: ScenePoint[], radiusM: number): Ground
       if (squared < minSquared) minSquared = squared;
     }
     const distanceM = Math.sqrt(minSquared) - Math.sqrt(softeningSquared);
-    const spurs = sampleRidgeNoise(eastM / flankWidthM / 1.5, northM / flankWidthM / 1.5) - 0.6;
+    const spurs = sampleRidgeNoise(eastM / flankWidthM / 1.5, northM / flankWidthM / 1.5) - 0.65;
     const hillsM =
-      floorM + 0.55 * reliefM * sampleRidgeNoise(eastM / radiusM / 2, northM / radiusM / 2) ** 2;
+      floorM + 0.85 * reliefM * sampleRidgeNoise(eastM / radiusM / 2, northM / radiusM / 2) ** 2;
     const elevationM =
       lerp(hillsM, weightedSumM / weightSum, Math.exp(-distanceM / flankWidthM)) +
-      0.2 * reliefM * spurs * smoothstep(0, 0.4 * flankWidthM, distanceM);
+      0.45 *
+        reliefM *
+        spurs *
+        smoothstep(0, 0.4 * flankWidthM, distanceM) *
+        Math.exp(-distanceM / radiusM);
     return Math.max(MIN_ELEVATION_M, elevationM);
   };
 }

@@ -56,6 +56,18 @@ function getCenter(points: readonly ScenePoint[]): ScenePoint {
   };
 }
 
+/** A long route needs a wide view to pass slowly, and a high one to show its top. */
+function getFollowDistanceM(points: readonly ScenePoint[]): number {
+  const center = getCenter(points);
+  return Math.max(
+    MIN_FOLLOW_DISTANCE_M,
+    ...points.map(
+      ({ eastM, northM }) => 1.3 * Math.hypot(eastM - center.eastM, northM - center.northM),
+    ),
+    ...points.map(({ elevationM }) => 4.5 * (elevationM - center.elevationM)),
+  );
+}
+
 function listKeyframeTimes({ durationSec }: FlightTiming): number[] {
   return Array.from(
     { length: KEYFRAME_COUNT },
@@ -98,12 +110,7 @@ function fitOverviewDistanceM(
 function planCurves(request: FlightRequest): FlightCurves {
   const { points, sampleGround, timing, viewport } = request;
   const center = getCenter(points);
-  const followDistanceM = Math.max(
-    MIN_FOLLOW_DISTANCE_M,
-    ...points.map(
-      ({ eastM, northM }) => 1.3 * Math.hypot(eastM - center.eastM, northM - center.northM),
-    ),
-  );
+  const followDistanceM = getFollowDistanceM(points);
   const stationHeadingsDeg = chooseHeadings(points, followDistanceM, sampleGround);
   const keyframes = listKeyframeTimes(timing).map((timeSec) => {
     const routeFraction = getRouteFraction(timing, timeSec);

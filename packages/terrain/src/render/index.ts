@@ -1,3 +1,4 @@
 export * from './frame';
 export * from './ray-caster';
 export * from './route-projection';
+export * from './upscale';

@@ -42,12 +42,16 @@ export async function loadPreview(
   ]);
   const route = createRoute(trail.polyline);
   const terrain = createTerrainModel(terrainData);
+  // Approximate terrain has no peak but the one that the trail climbs.
+  const climbedPeaks = trail.reachesSummit ? [mountain] : [];
   return {
     ...detail,
     profile: createTrailProfile(route),
     waysidePoints: findWaysidePoints(pois, route),
     terrain,
     isApproximate: terrainData.isApproximate,
-    peaks: listPeaks(catalog, mountain, terrain.landform),
+    peaks: terrainData.isApproximate
+      ? climbedPeaks
+      : listPeaks(catalog, mountain, terrain.landform),
   };
 }

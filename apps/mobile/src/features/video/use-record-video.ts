@@ -103,7 +103,8 @@ export function useShareVideo(props: ReadyVideoProps) {
 export function usePosterUri({ record, video }: ReadyVideoProps): string | null {
   const { fileSystem, serverUrl } = useServices();
   const path = useVideoStore(record).getPosterPath(video.videoId);
-  return useStoredImage(path, async () => {
+  const { data: uri } = useStoredImage(path, async () => {
     await fileSystem.downloadFile(serverUrl + video.posterUrl, path);
   });
+  return uri ?? null;
 }

@@ -33,7 +33,7 @@ function listArguments(
     ...['-framerate', String(frameRate), '-i', 'pipe:0'],
     ...['-vf', 'scale=out_color_matrix=bt709:flags=fast_bilinear,format=yuv420p'],
     ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-    ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '22', '-threads', '2'],
+    ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24', '-threads', '2'],
     ...['-movflags', '+faststart', '-f', 'mp4', outputPath],
   ];
 }

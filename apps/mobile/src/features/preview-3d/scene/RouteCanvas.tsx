@@ -5,7 +5,7 @@ import { themes } from '../../../ui';
 import type { FrameGeometry } from './frame-geometry';
 
 // The terrain is in daylight in both themes.
-const { route: ROUTE_COLOR, surface: CASING_COLOR, backdrop: SHADOW_COLOR } = themes.light.colors;
+const { route: ROUTE_COLOR, surface: CASING_COLOR } = themes.light.colors;
 
 /** The walked part of the trail, the marker, and dots for the part ahead. */
 export function RouteCanvas({
@@ -25,8 +25,8 @@ export function RouteCanvas({
   return (
     <Canvas style={{ position: 'absolute', width: size.width, height: size.height }}>
       <Group style="stroke" strokeCap="round" strokeJoin="round">
-        <Path path={aheadPath} color={SHADOW_COLOR} strokeWidth={6} />
-        <Path path={aheadPath} color={CASING_COLOR} strokeWidth={3.8} />
+        <Path path={aheadPath} color={CASING_COLOR} strokeWidth={5.6} />
+        <Path path={aheadPath} color={ROUTE_COLOR} strokeWidth={3.4} />
         <Path path={walkedPath} color={CASING_COLOR} strokeWidth={7.5} />
         <Path path={walkedPath} color={ROUTE_COLOR} strokeWidth={4.5} />
       </Group>

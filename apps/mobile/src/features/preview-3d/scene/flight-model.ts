@@ -10,8 +10,8 @@ import { sampleSceneElevation, type Landform } from '@hiking/terrain/scene';
 import type { TrailProfile } from '../trail-profile';
 import type { FlightModel } from './frame-geometry';
 
-/** Gives about 12 points between dots that lie across the view. */
-const DOT_SPACING_PER_DISTANCE = 0.026;
+/** Gives about 16 points between dots that lie across the view. */
+const DOT_SPACING_PER_DISTANCE = 0.034;
 
 interface FlightModelSource {
   landform: Landform;

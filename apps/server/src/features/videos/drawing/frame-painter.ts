@@ -1,5 +1,5 @@
 import { getFlightView, getRouteFraction, getViewDepths } from '@hiking/terrain/flight';
-import { createFrame, renderScene } from '@hiking/terrain/render';
+import { createFrame, doubleFrameSize, renderScene } from '@hiking/terrain/render';
 import { createCanvas, ImageData } from '@napi-rs/canvas';
 import { createClosingCard, createOpeningTitle } from './cards';
 import { createLiveFigures } from './live-figures';
@@ -8,12 +8,15 @@ import { createSummitBanner, createSummitMarker } from './summit';
 import { drawTrackLine } from './track-line';
 import { VIDEO_SIZE, type VideoPlan } from './video-plan';
 
+/** A texel covers two or more pixels of the video, so only the overlays need its full size. */
+const TERRAIN_SIZE = { width: VIDEO_SIZE.width / 2, height: VIDEO_SIZE.height / 2 };
 const RAY_STEP_COUNT = 420;
 const POSTER_QUALITY = 80;
 
 export class FramePainter {
   private readonly plan: VideoPlan;
-  private readonly frame = createFrame(VIDEO_SIZE);
+  private readonly frame = createFrame(TERRAIN_SIZE);
+  private readonly terrainImage = new ImageData(VIDEO_SIZE.width, VIDEO_SIZE.height);
   private readonly canvas = createCanvas(VIDEO_SIZE.width, VIDEO_SIZE.height);
   private readonly context = this.canvas.getContext('2d');
   private readonly panels: Panel[];
@@ -52,16 +55,13 @@ export class FramePainter {
   }
 
   private paintLandscape(timeSec: number, routeFraction: number): void {
-    const { context, frame, plan } = this;
+    const { context, frame, plan, terrainImage } = this;
     const view = getFlightView(plan.flight, timeSec);
     const { camera } = view;
     renderScene(frame, plan.scene, camera, { ...getViewDepths(view), stepCount: RAY_STEP_COUNT });
+    doubleFrameSize(frame, new Int32Array(terrainImage.data.buffer));
     context.reset();
-    context.putImageData(
-      new ImageData(new Uint8ClampedArray(frame.pixels.buffer), frame.width),
-      0,
-      0,
-    );
+    context.putImageData(terrainImage, 0, 0);
     drawTrackLine(context, plan, routeFraction, { camera, frame });
     this.drawSummitMarker?.(camera, timeSec);
   }

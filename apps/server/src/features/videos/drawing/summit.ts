@@ -65,7 +65,7 @@ function drawRings(context: SKRSContext2D, x: number, y: number, elapsedSec: num
   }
 }
 
-/** Returns a function that draws the summit's label from shortly before the arrival, and rings at it. */
+/** Returns a function that draws the summit's label, and rings at the arrival. */
 export function createSummitMarker(context: SKRSContext2D, summit: Summit) {
   const label = fitText(
     context,
@@ -83,8 +83,9 @@ export function createSummitMarker(context: SKRSContext2D, summit: Summit) {
     const labelY = y - STEM_HEIGHT - LABEL_HEIGHT;
     context.save();
     drawRings(context, x, y, elapsedSec);
+    // The label fades out at the sides, and at the top, where the title is.
     context.globalAlpha =
-      smoothstep(-4, -3.5, elapsedSec) * smoothstep(20, 60, Math.min(x, VIDEO_SIZE.width - x));
+      smoothstep(190, 230, labelY) * smoothstep(20, 60, Math.min(x, VIDEO_SIZE.width - x));
     fillRoundedRect(context, [x - 1.5, y - STEM_HEIGHT, 3, STEM_HEIGHT], 0, COLORS.overlay);
     fillRoundedRect(
       context,

@@ -1,13 +1,22 @@
-import { projectPoint, sampleLine, type Camera, type ScenePoint } from '@hiking/terrain/camera';
-import { projectVisibleParts, type Frame } from '@hiking/terrain/render';
+import {
+  projectPoint,
+  sampleLine,
+  type Camera,
+  type ImagePoint,
+  type ScenePoint,
+} from '@hiking/terrain/camera';
+import { isPointVisible, projectVisibleParts, type Frame } from '@hiking/terrain/render';
 import type { RouteStyle } from '@hiking/terrain/route';
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { COLOR_BY_STYLE, fillCircle, strokeLines } from '../../relief/draw-route';
 import { COLORS } from './text';
-import { getSampleAt, type VideoPlan } from './video-plan';
+import { getSampleAt, VIDEO_SIZE, type VideoPlan } from './video-plan';
 
-const LINE_WIDTH = 8;
-const CASING_WIDTH = 13;
+// Sizes are in pixels of the terrain frame.
+const LINE_WIDTH = 4;
+const CASING_WIDTH = 6.5;
+const DOT_RADIUS = 1.3;
+const SAMPLES_PER_DOT = 6;
 
 /** Returns the track up to `routeFraction` as lines of one style each. */
 function listWalkedRuns({ samples, points }: VideoPlan, routeFraction: number) {
@@ -26,6 +35,20 @@ function listWalkedRuns({ samples, points }: VideoPlan, routeFraction: number) {
   return runs;
 }
 
+/** Returns dots for the visible track ahead, and for the walked track that a ridge hides. */
+function listDots(
+  { samples, points }: VideoPlan,
+  routeFraction: number,
+  { camera, frame }: { camera: Camera; frame: Frame },
+): ImagePoint[] {
+  return points.flatMap((point, index) => {
+    if (index % SAMPLES_PER_DOT !== 0 || samples[index]!.style === null) return [];
+    const dot = projectPoint(point, camera, frame);
+    const isAhead = index > routeFraction * (points.length - 1);
+    return isPointVisible(frame, dot) === isAhead ? dot : [];
+  });
+}
+
 /** Draws the speed-colored line up to `routeFraction`, and the hiker's marker at its end. */
 export function drawTrackLine(
   context: SKRSContext2D,
@@ -37,18 +60,25 @@ export function drawTrackLine(
     style,
     parts: projectVisibleParts(frame, camera, line),
   }));
+  context.save();
+  context.scale(VIDEO_SIZE.width / frame.width, VIDEO_SIZE.height / frame.height);
+  for (const dot of listDots(plan, routeFraction, { camera, frame })) {
+    fillCircle(context, dot, DOT_RADIUS, COLORS.mutedWhite);
+  }
   strokeLines(
     context,
     runs.flatMap((run) => run.parts),
     COLORS.white,
     CASING_WIDTH,
   );
-  for (const { style, parts } of runs)
+  for (const { style, parts } of runs) {
     strokeLines(context, parts, COLOR_BY_STYLE[style], LINE_WIDTH);
-
-  if (getSampleAt(plan, routeFraction).style === null) return;
-  const marker = projectPoint(sampleLine(plan.points, routeFraction), camera, frame);
-  fillCircle(context, marker, 28, 'rgba(255, 255, 255, 0.3)');
-  fillCircle(context, marker, 15, COLORS.white);
-  fillCircle(context, marker, 10, COLORS.text);
+  }
+  if (getSampleAt(plan, routeFraction).style !== null) {
+    const marker = projectPoint(sampleLine(plan.points, routeFraction), camera, frame);
+    fillCircle(context, marker, 14, 'rgba(255, 255, 255, 0.3)');
+    fillCircle(context, marker, 7.5, COLORS.white);
+    fillCircle(context, marker, 5, COLORS.text);
+  }
+  context.restore();
 }

@@ -24,7 +24,7 @@ import { MESSAGES_BY_LANGUAGE, type VideoMessages } from './messages';
 export const VIDEO_SIZE = { width: 720, height: 1280 };
 export const SUMMIT_REST_SEC = 1.8;
 
-const VIEWPORT = { ...VIDEO_SIZE, topFraction: 0.28, bottomFraction: 0.66 };
+const VIEWPORT = { ...VIDEO_SIZE, topFraction: 0.33, bottomFraction: 0.65 };
 const TIMING: FlightTiming = { durationSec: VIDEO_DURATION_SEC, departureSec: 1.8, arrivalSec: 14 };
 
 export interface VideoSource {

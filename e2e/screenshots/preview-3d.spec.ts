@@ -1,0 +1,28 @@
+import { openTrail } from '../support/catalog';
+import { openPreview, scrubTo } from '../support/trail-preview';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+
+async function captureFlight(hiker, name) {
+  await openPreview(hiker);
+  await captureScreen(hiker, `${name}-start`);
+  await scrubTo(hiker, 0.6);
+  await captureScreen(hiker, `${name}-middle`);
+  await scrubTo(hiker, 1);
+  await captureScreen(hiker, `${name}-end`);
+  await hiker.tapButton(hiker.t('common:actions.close'));
+}
+
+test('3D preview', async ({ hiker }) => {
+  if (process.env.DATA_DIRECTORY) {
+    await openTrail(hiker, { mountainName: 'Coma Pedrosa' });
+    await captureFlight(hiker, 'preview-3d-andorra');
+    await hiker.tapButton(hiker.t('common:actions.back'));
+  }
+
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await captureScreen(hiker, 'preview-3d-button');
+  await captureFlight(hiker, 'preview-3d');
+
+  await hiker.setOnline(false);
+  await captureFlight(hiker, 'preview-3d-approximate');
+});
