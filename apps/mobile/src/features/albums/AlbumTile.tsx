@@ -13,7 +13,7 @@ export function useDescribeItem(): (item: AlbumItem) => string {
   const { t } = useTranslation('albums');
   const { userId } = useAccountRuntime();
   return (item) =>
-    item.userId === userId ? t('ownPhoto') : t('photoBy', { name: item.displayName });
+    item.userId === userId ? t('ownPhoto') : t('photoBy', { name: item.displayName ?? '' });
 }
 
 interface AlbumTileProps {

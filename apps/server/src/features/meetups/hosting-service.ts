@@ -24,7 +24,7 @@ import type { MeetupReader } from './meetup-reader';
 import * as repository from './meetup-repository';
 import type { MeetupFields, MeetupUserKey } from './tables';
 
-export const MEETUP_SAVE_LIMIT: AttemptLimit = {
+const MEETUP_SAVE_LIMIT: AttemptLimit = {
   name: 'meetupSaves',
   maxAttempts: 30,
   windowMs: HOUR_MS,

@@ -1,0 +1,153 @@
+import { readFile } from 'node:fs/promises';
+import { listAlbumPhotosEndpoint } from '@hiking/api/albums';
+import { listCrewsEndpoint } from '@hiking/api/crews';
+import { HOUR_MS } from '@hiking/domain/time';
+import sharp from 'sharp';
+import { createAccount } from './support/account';
+import { findTrail, openMountain, SAMPLE_MOUNTAIN_NAME } from './support/catalog';
+import { sendFromComposer } from './support/chat';
+import { expect, test } from './support/fixtures';
+import {
+  addParticipant,
+  createMeetup,
+  getFutureDate,
+  getFutureStart,
+  openField,
+} from './support/meetups';
+import { listPushes, tapLatestPush } from './support/pushes';
+
+const listPushBodies = async (phone) => (await listPushes(phone)).map(({ body }) => body);
+
+async function pickStartPart(phone, labelKey, value) {
+  await openField(phone, labelKey);
+  await phone.page.locator(`input[type=${labelKey}]`).fill(value);
+  await phone.tapButton('Done');
+}
+
+async function pickPhotos(phone, colors) {
+  const files = colors.map(async (background) => ({
+    name: `${background}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await sharp({ create: { width: 800, height: 600, channels: 3, background } })
+      .jpeg()
+      .toBuffer(),
+  }));
+  await phone.tapButton('Add photos');
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.tapButton('Choose from library');
+  await (await fileChooser).setFiles(await Promise.all(files));
+}
+
+async function openOwnMeetup(phone, overrides) {
+  const meetup = await createMeetup(phone.account, (await findTrail(phone)).trail, overrides);
+  await phone.openScreen('MeetupDetail', { meetupId: meetup.id });
+  return meetup;
+}
+
+test('two hikers create, join, discuss and photograph a meetup', async ({ createHiker }) => {
+  const host = await createHiker({ displayName: 'Hiker A' });
+  const guest = await createHiker({ displayName: 'Hiker B' });
+
+  await test.step('the host creates it', async () => {
+    await host.tapButton('Open menu');
+    await host.tapButton('Meetups');
+    await host.tapButton('New meetup');
+    await openField(host, 'mountain');
+    await host.page.getByRole('textbox', { name: 'Search mountains' }).fill(SAMPLE_MOUNTAIN_NAME);
+    await host.page.getByRole('button', { name: SAMPLE_MOUNTAIN_NAME }).first().click();
+    await pickStartPart(host, 'date', getFutureDate(1));
+    await pickStartPart(host, 'time', '07:30');
+    await host.page.getByLabel('Title (optional)').fill('Dawn patrol');
+    await host.tapButton('Create meetup');
+    await host.tapButton('I agree');
+    await expect(host.page.getByRole('heading', { name: 'Dawn patrol' })).toBeVisible();
+    await expect(host.getText(/, 07:30$/)).toBeVisible();
+  });
+
+  await test.step('the guest finds it on Mountain detail and asks to join', async () => {
+    await openMountain(guest);
+    await guest.getText('Dawn patrol').click();
+    await guest.tapButton('Ask to join');
+    await expect(guest.getButton('Withdraw request')).toBeVisible();
+    await guest.tapButton('Back');
+  });
+
+  await test.step('the host approves, and the push opens the meetup', async () => {
+    await host.tapButton('Approve');
+    await expect.poll(() => listPushBodies(guest)).toEqual([expect.stringContaining('You’re in!')]);
+    await tapLatestPush(guest);
+    await expect(guest.getText(/^Going$/)).toBeVisible();
+  });
+
+  await test.step('a comment arrives live', async () => {
+    await host.getText('Comments').click();
+    await guest.getText('Comments').click();
+    await sendFromComposer(guest, 'I can drive two people');
+    await guest.tapButton('I agree');
+    await expect(host.getText('I can drive two people')).toBeVisible();
+    await host.tapButton('Back');
+    await guest.tapButton('Back');
+  });
+
+  await test.step('photos appear live, and their owner deletes one', async () => {
+    await pickPhotos(guest, ['green', 'orange']);
+    await expect(host.getButton('Photo by Hiker B')).toHaveCount(2);
+    await guest.getButton('Your photo').first().click();
+    await guest.page.getByLabel('Photo viewer').getByLabel('More options').click();
+    await guest.tapButton('Delete photo');
+    await guest.tapButton('Delete');
+    await expect(host.getButton('Photo by Hiker B')).toHaveCount(1);
+  });
+});
+
+test('photos that were added offline upload after a restart', async ({ createPhone }) => {
+  const account = await createAccount();
+  const { id: meetupId } = await createMeetup(account, (await findTrail({ account })).trail);
+  const phone = await createPhone({ account });
+  await phone.openScreen('MeetupDetail', { meetupId });
+  await expect(phone.getText('Trailhead sign')).toBeVisible();
+  await phone.setOnline(false);
+  await pickPhotos(phone, ['green', 'orange', 'blue']);
+  await expect(phone.getText('3 photos will upload when you have a signal.')).toBeVisible();
+
+  await phone.relaunchApp();
+  await phone.openScreen('MeetupDetail', { meetupId });
+  await expect(phone.getText('3 photos will upload when you have a signal.')).toBeVisible();
+  await phone.setOnline(true);
+
+  const listPhotos = () =>
+    account.api.request(listAlbumPhotosEndpoint, { params: { threadId: meetupId } });
+  await expect.poll(async () => (await listPhotos()).photos).toHaveLength(3);
+});
+
+test('Start crew opens a crew that invites the approved hiker', async ({ hiker }) => {
+  const guest = await createAccount({ displayName: 'Hiker B' });
+  const meetup = await openOwnMeetup(hiker, { localStart: getFutureStart(HOUR_MS) });
+  await addParticipant(hiker.account, meetup, guest);
+
+  await hiker.tapButton('Start crew');
+
+  await expect(hiker.page.getByRole('tab', { name: 'Crew', selected: true })).toBeVisible();
+  await expect(hiker.getText(meetup.title)).toBeVisible();
+  const { invitingCrews } = await guest.api.request(listCrewsEndpoint, {});
+  expect(invitingCrews).toMatchObject([{ name: meetup.title }]);
+});
+
+test('the calendar file has the edited start', async ({ createPhone }) => {
+  const account = await createAccount();
+  const { id: meetupId } = await createMeetup(account, (await findTrail({ account })).trail);
+  const phone = await createPhone({ account });
+  await phone.openScreen('MeetupDetail', { meetupId });
+  await phone.tapButton('More options');
+  await phone.tapButton('Edit meetup');
+  await pickStartPart(phone, 'time', '06:15');
+  await phone.tapButton('Save changes');
+
+  await phone.tapButton('Share schedule');
+  const download = phone.page.waitForEvent('download');
+  await phone.getText('Send a calendar file').click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /DTSTART;TZID=[^:]+:\d{8}T061500/,
+  );
+});

@@ -1,0 +1,120 @@
+import { cancelMeetupEndpoint } from '@hiking/api/meetups';
+import { deleteAccountEndpoint } from '@hiking/api/users';
+import { HOUR_MS } from '@hiking/domain/time';
+import { createAccount } from '../support/account';
+import { findTrail, openMountain } from '../support/catalog';
+import {
+  addParticipant,
+  createMeetup,
+  getFutureDate,
+  getFutureStart,
+  openField,
+  sendJoinRequest,
+} from '../support/meetups';
+import { captureScreen, MOUNTAIN_NAME, test as screenshotTest } from './support/fixtures';
+
+const test = screenshotTest.extend({
+  /** Deleting the accounts keeps their meetups out of the next run, which reuses the database. */
+  async otherAccounts({ hiker }, use) {
+    const accounts = await Promise.all(
+      ['B', 'C', 'D'].map((letter) => createAccount({ displayName: `Hiker ${letter}` })),
+    );
+    await use(accounts);
+    for (const { api } of [hiker.account, ...accounts])
+      await api.request(deleteAccountEndpoint, {});
+  },
+});
+
+async function scrollDown({ page }, distance) {
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+async function selectTab({ page, t }, tabName) {
+  await page.getByRole('radio', { name: t(`meetups:list.tabs.${tabName}`), exact: true }).click();
+}
+
+async function captureForm(hiker, mountainId) {
+  const { t, page } = hiker;
+  await hiker.openScreen('NewMeetup', {});
+  await hiker.tapButton(t('meetups:form.create'));
+  await captureScreen(hiker, 'meetups-form-invalid');
+  await hiker.tapButton(t('common:actions.back'));
+
+  await hiker.openScreen('NewMeetup', { mountainId });
+  await captureScreen(hiker, 'meetups-form');
+  await openField(hiker, 'trail');
+  await page.getByRole('button', { name: '↑' }).first().click();
+  await openField(hiker, 'pin');
+  await captureScreen(hiker, 'meetups-form-pin');
+  await hiker.tapButton(t('meetups:form.confirmPin'));
+  await scrollDown(hiker, 2000);
+  await captureScreen(hiker, 'meetups-form-end');
+  await hiker.tapButton(t('common:actions.back'));
+  await hiker.tapButton(t('meetups:form.discard.confirm'));
+}
+
+async function captureMemory(hiker) {
+  const { t } = hiker;
+  await selectTab(hiker, 'past');
+  await hiker.getText('Sample: ridge walk').click();
+  await captureScreen(hiker, 'meetups-memory');
+  await scrollDown(hiker, 560);
+  await captureScreen(hiker, 'meetups-memory-album');
+  await hiker.tapButton(t('albums:seeAll', { photoCount: 4 }));
+  await captureScreen(hiker, 'meetups-album');
+}
+
+test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
+  const { t, account } = hiker;
+  const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  const content = {
+    title: t('meetups:form.namePlaceholder'),
+    description: t('meetups:form.descriptionPlaceholder'),
+    meetingPoint: t('meetups:form.meetingPointPlaceholder'),
+  };
+  const otherMeetup = await createMeetup(hikerB, trail, {
+    ...content,
+    localStart: `${getFutureDate(1)}T08:30`,
+  });
+  await addParticipant(hikerB, otherMeetup, hikerC);
+
+  await hiker.openScreen('Meetups');
+  await captureScreen(hiker, 'meetups-list');
+  await selectTab(hiker, 'mine');
+  await captureScreen(hiker, 'meetups-list-empty');
+  await captureForm(hiker, trail.mountainId);
+  await captureMemory(hiker);
+
+  await hiker.openScreen('MeetupDetail', { meetupId: otherMeetup.id });
+  await captureScreen(hiker, 'meetups-detail');
+  await hiker.tapButton(t('meetups:actions.join'));
+  await scrollDown(hiker, 2000);
+  await captureScreen(hiker, 'meetups-detail-requested');
+
+  const ownMeetup = await createMeetup(account, trail, {
+    ...content,
+    title: '',
+    localStart: getFutureStart(HOUR_MS),
+  });
+  await addParticipant(account, ownMeetup, hikerB);
+  for (const applicant of [hikerC, hikerD]) await sendJoinRequest(applicant, ownMeetup);
+  await openMountain(hiker, MOUNTAIN_NAME);
+  await hiker.getButton(t('meetups:mountain.create')).waitFor();
+  await hiker.page.getByRole('button', { name: '↑' }).first().waitFor();
+  await hiker.getButton(t('meetups:mountain.create')).scrollIntoViewIfNeeded();
+  await captureScreen(hiker, 'meetups-mountain-section');
+  await hiker.openScreen('MeetupDetail', { meetupId: ownMeetup.id });
+  await captureScreen(hiker, 'meetups-detail-host');
+
+  await hikerB.api.request(cancelMeetupEndpoint, { params: { meetupId: otherMeetup.id } });
+  await hiker.openScreen('MeetupDetail', { meetupId: otherMeetup.id });
+  await captureScreen(hiker, 'meetups-detail-canceled');
+
+  await hiker.openScreen('Meetups');
+  await selectTab(hiker, 'mine');
+  await captureScreen(hiker, 'meetups-list-mine');
+  await hiker.setOnline(false);
+  await selectTab(hiker, 'past');
+  await captureScreen(hiker, 'meetups-list-offline');
+});
