@@ -29,8 +29,9 @@ export const HAZARDS: Hazard[] = [
       ko: '삼키면 심한 중독을 일으킬 수 있어요. 아이와 반려동물이 가까이 가지 않게 해 주세요.',
       ja: '口にすると重い中毒を起こすおそれがあります。子どもやペットを近づけないでください。',
     },
-    genera: `Actaea Ageratina Apocynum Arum Catharanthus Corynocarpus Cucurbita Glottidium Illicium
-      Kalmia Laburnum Melia Menispermum Myoporum Phytolacca Pieris Podophyllum Sesbania Sophora`,
+    genera: `Actaea Ageratina Apocynum Arum Catharanthus Corynocarpus Cucurbita Glottidium
+      Illicium Kalmia Laburnum Melia Menispermum Myoporum Phytolacca Pieris Podophyllum Sesbania
+      Sophora`,
   },
   {
     level: 'toxic',
@@ -79,10 +80,10 @@ export const HAZARDS: Hazard[] = [
       ko: '삼키면 간이나 콩팥을 해칠 수 있는 성분이 들어 있어요.',
       ja: '口にすると肝臓や腎臓を傷めるおそれのある成分を含みます。',
     },
-    genera: `Aristolochia Arnoglossum Asarum Borago Brachyglottis Buglossoides Cynoglossum Delairea
-      Echium Erechtites Eupatorium Eutrochium Hackelia Heliotropium Hexastylis Jacobaea Larrea
-      Lithospermum Mertensia Myosotis Packera Petasites Pittocaulon Senecio Symphytum Teucrium
-      Tussilago Xanthium`,
+    genera: `Aristolochia Arnoglossum Asarum Borago Brachyglottis Buglossoides Cynoglossum
+      Delairea Echium Erechtites Eupatorium Eutrochium Hackelia Heliotropium Hexastylis Jacobaea
+      Larrea Lithospermum Mertensia Myosotis Packera Petasites Pittocaulon Senecio Symphytum
+      Teucrium Tussilago Xanthium`,
   },
   {
     level: 'toxic',
@@ -100,7 +101,7 @@ export const HAZARDS: Hazard[] = [
       ko: '씨나 잎, 덜 익은 열매를 씹으면 청산 성분이 나올 수 있어요.',
       ja: '種や葉、未熟な実をかむと青酸が生じることがあります。',
     },
-    genera: `Amelanchier Eriobotrya Heteromeles Linum Malus Nandina Prunus Pyrus Sambucus Sorghum`,
+    genera: 'Amelanchier Eriobotrya Heteromeles Linum Malus Nandina Prunus Pyrus Sambucus Sorghum',
   },
   {
     level: 'toxic',
@@ -109,10 +110,11 @@ export const HAZARDS: Hazard[] = [
       ko: '열매나 씨가 구토와 복통, 또는 더 심한 증상을 일으킬 수 있어요. 다른 부분도 해로울 수 있어요.',
       ja: '実や種は嘔吐や腹痛、さらに重い症状を起こすことがあります。ほかの部分も有害なおそれがあります。',
     },
-    genera: `Aesculus Albizia Baptisia Caesalpinia Calycanthus Celastrus Cocculus Cytisus Echinocystis
-      Erythrina Euonymus Frangula Genista Ginkgo Ilex Ipomoea Lathyrus Leucaena Ligustrum Lonicera
-      Lupinus Maianthemum Marah Mirabilis Paris Phoradendron Polygonatum Rhamnus Rivina Robinia
-      Sapindus Senna Solanum Spartium Styrax Symphoricarpos Ulex Ungnadia Viburnum Viscum Wisteria`,
+    genera: `Aesculus Albizia Baptisia Caesalpinia Calycanthus Celastrus Cocculus Cytisus
+      Echinocystis Erythrina Euonymus Frangula Genista Ginkgo Ilex Ipomoea Lathyrus Leucaena
+      Ligustrum Lonicera Lupinus Maianthemum Marah Mirabilis Paris Phoradendron Polygonatum
+      Rhamnus Rivina Robinia Sapindus Senna Solanum Spartium Styrax Symphoricarpos Ulex Ungnadia
+      Viburnum Viscum Wisteria`,
   },
   {
     level: 'toxic',
@@ -121,10 +123,10 @@ export const HAZARDS: Hazard[] = [
       ko: '먹으면 중독을 일으켜요.',
       ja: '口にすると中毒を起こします。',
     },
-    genera: `Amaryllis Aquilegia Capnoides Cephalanthus Cooperia Corydalis Dicentra Dryopteris Equisetum
-      Erysimum Eschscholzia Fritillaria Fumaria Galanthus Glaucium Huperzia Hydrangea Hydrastis
-      Lamprocapnos Lobelia Lophophora Lycopodium Lycoris Nuphar Nymphaea Othocallis Pachysandra
-      Pancratium Papaver Securigera Spigelia Tanacetum Tephrosia Thuja Vinca`,
+    genera: `Amaryllis Aquilegia Capnoides Cephalanthus Cooperia Corydalis Dicentra Dryopteris
+      Equisetum Erysimum Eschscholzia Fritillaria Fumaria Galanthus Glaucium Huperzia Hydrangea
+      Hydrastis Lamprocapnos Lobelia Lophophora Lycopodium Lycoris Nuphar Nymphaea Othocallis
+      Pachysandra Pancratium Papaver Securigera Spigelia Tanacetum Tephrosia Thuja Vinca`,
   },
   {
     level: 'toxic',
@@ -134,9 +136,9 @@ export const HAZARDS: Hazard[] = [
       ja: 'この属には、種類や部位によって口にすると中毒を起こすものがあります。',
     },
     genera: `Acacia Ambrosia Artemisia Baccharis Berteroa Brassica Buddleja Chaerophyllum
-      Chamaecyparis Chenopodium Dioscorea Disporum Fraxinus Gleditsia Hemerocallis Heracleum Juniperus
-      Melilotus Mentha Oenanthe Opuntia Oxalis Paeonia Paulownia Pedicularis Punica Salsola Sanicula
-      Sedum Sisymbrium Thalictrum Vicia`,
+      Chamaecyparis Chenopodium Dioscorea Disporum Fraxinus Gleditsia Hemerocallis Heracleum
+      Juniperus Melilotus Mentha Oenanthe Opuntia Oxalis Paeonia Paulownia Pedicularis Punica
+      Salsola Sanicula Sedum Sisymbrium Thalictrum Vicia`,
   },
   {
     level: 'caution',
@@ -145,8 +147,8 @@ export const HAZARDS: Hazard[] = [
       ko: '맹독성 식물과 헷갈리기 쉬워요.',
       ja: '猛毒の植物と間違えやすいので注意してください。',
     },
-    genera: `Aegopodium Allium Angelica Artemisia Camassia Chaerophyllum Cryptotaenia Daucus Foeniculum
-      Hosta Lomatium Oenanthe Osmorhiza Pastinaca Sphenosciadium Symphytum Torilis`,
+    genera: `Aegopodium Allium Angelica Artemisia Camassia Chaerophyllum Cryptotaenia Daucus
+      Foeniculum Hosta Lomatium Oenanthe Osmorhiza Pastinaca Sphenosciadium Symphytum Torilis`,
   },
   {
     level: 'caution',
@@ -155,7 +157,8 @@ export const HAZARDS: Hazard[] = [
       ko: '피부가 햇빛에 화상을 입거나 물집이 잡히게 할 수 있어요.',
       ja: '日光に当たった皮膚に、やけどのような炎症を起こすことがあります。',
     },
-    genera: `Aegopodium Angelica Daucus Eryngium Ficus Heracleum Hypericum Pastinaca Ptelea Tagetes`,
+    genera: `Aegopodium Angelica Daucus Eryngium Ficus Heracleum Hypericum Pastinaca Ptelea
+      Tagetes`,
   },
   {
     level: 'caution',
@@ -173,7 +176,7 @@ export const HAZARDS: Hazard[] = [
       ko: '즙이나 털, 꽃가루가 피부를 자극하거나 알레르기를 일으킬 수 있어요.',
       ja: '汁や毛、花粉が皮膚を刺激したり、アレルギーを起こしたりすることがあります。',
     },
-    genera: `Abies Achillea Allium Ambrosia Ampelopsis Aralia Arctium Asparagus Capsicum Campsis
+    genera: `Abies Achillea Allium Ambrosia Ampelopsis Aralia Arctium Asparagus Campsis Capsicum
       Chrysanthemum Cichorium Cissus Cupressus Cynara Cypripedium Ginkgo Helianthus Humulus Inula
       Juglans Lepidium Leucanthemum Lilium Mangifera Matricaria Parthenium Persicaria Phacelia
       Polygonum Primula Pueraria Raphanus Rhus Rumex Solidago Umbellularia Vitis`,
@@ -185,12 +188,13 @@ export const HAZARDS: Hazard[] = [
       ko: '이 속에는 종류나 부위에 따라 사람이나 동물이 먹으면 탈이 나는 식물이 있어요.',
       ja: 'この属には、種類や部位によって人や動物が口にすると体調を崩すものがあります。',
     },
-    genera: `Abutilon Acer Alisma Aloe Amorpha Anthoxanthum Arctostaphylos Atriplex Avena Avicennia
-      Berberis Calystegia Capparis Carnegiea Chamaecrista Convolvulus Cornus Crassula Cyperus
-      Dendrolycopodium Diphasiastrum Eichhornia Erigeron Eriogonum Fagus Fallopia Galium Glechoma
-      Gutierrezia Hordeum Hydrocotyle Impatiens Lactuca Larix Lavandula Lilium Lolium Lotus Ludwigia
-      Lycium Marrubium Menyanthes Myriophyllum Nasturtium Paspalum Penstemon Phalaris Picea Pinus
-      Pseudotsuga Quercus Rhinanthus Rosmarinus Rubus Rumex Sagittaria Salvia Saponaria Sicyos Sorbus
-      Spinulum Tribulus Trifolium Trillium Tropaeolum Vaccinium Valeriana Valerianella Zea`,
+    genera: `Abutilon Acer Alisma Aloe Amorpha Anthoxanthum Arctostaphylos Atriplex Avena
+      Avicennia Berberis Calystegia Capparis Carnegiea Chamaecrista Convolvulus Cornus Crassula
+      Cyperus Dendrolycopodium Diphasiastrum Eichhornia Erigeron Eriogonum Fagus Fallopia Galium
+      Glechoma Gutierrezia Hesperis Hordeum Hydrocotyle Impatiens Lactuca Larix Lavandula Lilium
+      Lolium Lotus Ludwigia Lycium Marrubium Menyanthes Myriophyllum Nasturtium Paspalum Penstemon
+      Phalaris Picea Pinus Pseudotsuga Quercus Rhinanthus Rosmarinus Rubus Rumex Sagittaria Salvia
+      Saponaria Sicyos Sorbus Spinulum Tribulus Trifolium Trillium Tropaeolum Vaccinium Valeriana
+      Valerianella Zea`,
   },
 ];

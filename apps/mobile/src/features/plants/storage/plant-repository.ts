@@ -84,7 +84,7 @@ export class PlantRepository {
     const { database, outbox } = this.dependencies;
     return database.write(async (transaction) => {
       const plant = await this.findPlant(plantId);
-      transaction.updateRow(plantsTable, plantId, edits);
+      transaction.updateRow<LocalPlant>(plantsTable, plantId, edits);
       if (plant !== null && isSynchronized(plant)) {
         await outbox.enqueue(transaction, updatePlantOperation, plantId, { plantId, edits });
       }

@@ -12,7 +12,7 @@ import { createChangePuller, type ChangePuller } from '../../../sync/change-pull
 import { isEntryOf } from '../../../sync/outbox-entry';
 import { deletePlantOperation, savePlantOperation, updatePlantOperation } from './plant-operations';
 import type { PlantRepository, PlantStorageDependencies } from './plant-repository';
-import { plantsTable } from './tables';
+import { plantsTable, type LocalPlant } from './tables';
 
 interface PlantSyncDependencies extends PlantStorageDependencies {
   api: ApiClient;
@@ -89,7 +89,7 @@ export class PlantSync {
     });
     for (const entry of entries) {
       if (isEntryOf(entry, updatePlantOperation)) {
-        transaction.updateRow(plantsTable, id, entry.payload.edits);
+        transaction.updateRow<LocalPlant>(plantsTable, id, entry.payload.edits);
       }
     }
   }

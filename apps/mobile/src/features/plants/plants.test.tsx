@@ -1,0 +1,343 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@hiking/api/errors';
+import { storePhotoEndpoint } from '@hiking/api/photos';
+import {
+  deletePlantEndpoint,
+  identifyPlantEndpoint,
+  listPlantChangesEndpoint,
+  savePlantEndpoint,
+  updatePlantEndpoint,
+} from '@hiking/api/plants';
+import { getQuotaStatusEndpoint } from '@hiking/api/quotas';
+import { LANGUAGES } from '@hiking/domain/locale';
+import { PLANT_DISCLAIMER } from '@hiking/domain/plant';
+import { getCurrentBalance, UNUSED_BALANCE } from '@hiking/domain/quota';
+import { buildPlantIdentification, buildPlantMatch } from '@hiking/domain/test/plant';
+import { act, screen } from '@testing-library/react-native';
+import { addCleanup } from '../../../test/cleanup';
+import { FakeApiServer } from '../../../test/fakes/api-server';
+import { renderSignedIn } from '../../../test/render-app';
+import { createTestServices } from '../../../test/test-services';
+import { storeSession } from '../../../test/test-session';
+import { pressButton } from '../../../test/user-actions';
+import { createAppRuntime } from '../../runtime/app-runtime';
+import { createPlantSearch } from './collection/search-plants';
+import { MatchDescription } from './detail/MatchDescription';
+
+const IDENTIFICATION = buildPlantIdentification('Acer palmatum');
+
+function setChanges(server, changes = {}) {
+  server.setHandler(listPlantChangesEndpoint, () => ({
+    plants: [],
+    deletedPlantIds: [],
+    cursor: 1,
+    hasMore: false,
+    ...changes,
+  }));
+}
+
+function buildServerPlant(id = randomUUID()) {
+  return {
+    ...IDENTIFICATION,
+    id,
+    recordId: null,
+    createdAt: 1,
+    customName: 'From the server',
+    note: '',
+    photoUrl: '/photo',
+  };
+}
+
+function createPlantTestServices() {
+  const server = new FakeApiServer();
+  setChanges(server);
+  server.setHandler(identifyPlantEndpoint, () => IDENTIFICATION);
+  server.setHandler(storePhotoEndpoint, () => ({
+    id: randomUUID(),
+    widthPx: 1,
+    heightPx: 1,
+    photoUrl: '',
+    thumbnailUrl: '',
+  }));
+  for (const endpoint of [savePlantEndpoint, updatePlantEndpoint, deletePlantEndpoint]) {
+    server.setHandler(endpoint, () => undefined);
+  }
+  return createTestServices({ server, fetch: server.fetch });
+}
+
+/** Starts the app's runtime without a screen. */
+async function launchPhone(services = createPlantTestServices()) {
+  await storeSession(services);
+  const runtime = await createAppRuntime(services);
+  addCleanup(runtime.stop);
+  const { outbox, plants, quotas } = runtime.accountStore.getState().account;
+  const { clock, fileSystem, server } = services;
+
+  const phone = {
+    ...plants,
+    server,
+    listBodies: (endpoint) => server.getRequests(endpoint).map(({ body }) => body),
+    refuseScans: (code) =>
+      server.setHandler(identifyPlantEndpoint, () => new ApiError(code, 'Refused')),
+    waitForPlant: (plantId, predicate) =>
+      new Promise((resolve, error) => {
+        const next = (plant) => plant !== null && predicate(plant) && resolve(plant);
+        addCleanup(plants.repository.observePlant(plantId)({ next, error }));
+      }),
+    async startScan({ recordId = null, byteCount = 4 } = {}) {
+      const path = `${fileSystem.cacheDirectory}/plant.jpg`;
+      await fileSystem.writeText(path, 'JPEG');
+      return plants.scanner.startScan({ path, byteCount, widthPx: 1, heightPx: 1 }, recordId);
+    },
+    scanPlant: async (options = {}) =>
+      phone.waitForPlant(await phone.startScan(options), ({ status }) => status !== 'identifying'),
+    async addPlant(options = {}) {
+      const { id } = await phone.scanPlant(options);
+      await plants.repository.saveDraft(id);
+      await outbox.flush();
+      return id;
+    },
+    setScanCount(count) {
+      const serverTime = clock.getTimeMs();
+      const plant = {
+        ...getCurrentBalance('plant', UNUSED_BALANCE, serverTime, 'Asia/Seoul'),
+        count,
+      };
+      server.setHandler(getQuotaStatusEndpoint, () => ({
+        entitlement: { isPremium: false, premiumUntil: null },
+        balances: { plant, preview3d: UNUSED_BALANCE, ar: UNUSED_BALANCE },
+        serverTime,
+      }));
+      return quotas.refreshStatus();
+    },
+    connect() {
+      server.isReachable = true;
+      return outbox.resume();
+    },
+    relaunch() {
+      runtime.stop();
+      return launchPhone(services);
+    },
+  };
+  await plants.synchronize();
+  return phone;
+}
+
+describe('a scan', () => {
+  test('stays a draft until it is saved', async () => {
+    const phone = await launchPhone();
+
+    const plant = await phone.scanPlant();
+    await phone.connect();
+
+    expect(plant).toMatchObject({ isDraft: true, identification: IDENTIFICATION });
+    expect(phone.listBodies(savePlantEndpoint)).toEqual([]);
+  });
+
+  test('is sent with its hike when it is saved', async () => {
+    const phone = await launchPhone();
+    const recordId = randomUUID();
+
+    await phone.addPlant({ recordId });
+
+    expect(phone.listBodies(savePlantEndpoint)).toMatchObject([{ ...IDENTIFICATION, recordId }]);
+  });
+
+  test.each([
+    ['plantNotIdentified', 'unidentified'],
+    ['plantModelUnavailable', 'unavailable'],
+    ['unsupportedMediaType', 'invalidPhoto'],
+    ['quotaExceeded', 'limitReached'],
+    ['internal', 'waiting'],
+    ['unauthorized', 'waiting'],
+  ])('turns error code %s into status %s', async (code, expectedStatus) => {
+    const phone = await launchPhone();
+    phone.refuseScans(code);
+
+    expect((await phone.scanPlant()).status).toBe(expectedStatus);
+  });
+
+  test('refuses an oversized photo before any upload', async () => {
+    const phone = await launchPhone();
+
+    await expect(phone.startScan({ byteCount: 40_000_000 })).rejects.toMatchObject({
+      code: 'payloadTooLarge',
+    });
+    expect(phone.listBodies(storePhotoEndpoint)).toEqual([]);
+  });
+
+  test('joins the collection when the app is killed on its result', async () => {
+    const phone = await launchPhone();
+    const { id } = await phone.scanPlant();
+
+    const relaunchedPhone = await phone.relaunch();
+
+    expect(await relaunchedPhone.waitForPlant(id, ({ isDraft }) => !isDraft)).toMatchObject({
+      status: 'identified',
+    });
+  });
+});
+
+describe('a photo taken offline', () => {
+  async function scanOffline() {
+    const phone = await launchPhone();
+    phone.server.isReachable = false;
+    return { phone, plantId: (await phone.scanPlant()).id };
+  }
+
+  test('is identified and backed up with its note after a relaunch', async () => {
+    const { phone, plantId } = await scanOffline();
+    await phone.repository.editPlant(plantId, { note: 'On the ridge' });
+
+    await (await phone.relaunch()).connect();
+
+    expect(phone.listBodies(savePlantEndpoint)).toMatchObject([
+      { species: 'Acer palmatum', note: 'On the ridge' },
+    ]);
+  });
+
+  test('waits at the free limit, and is identified when the limit resets', async () => {
+    const { phone, plantId } = await scanOffline();
+    phone.refuseScans('quotaExceeded');
+    await phone.connect();
+    await phone.setScanCount(3);
+    expect(await phone.repository.findPlant(plantId)).toMatchObject({
+      status: 'limitReached',
+      isDraft: false,
+    });
+
+    phone.server.setHandler(identifyPlantEndpoint, () => IDENTIFICATION);
+    await phone.setScanCount(0);
+
+    expect(await phone.waitForPlant(plantId, ({ identification }) => identification)).toMatchObject(
+      { status: 'identified' },
+    );
+  });
+
+  test('uses no scan when it is deleted first', async () => {
+    const { phone, plantId } = await scanOffline();
+
+    await phone.repository.deletePlant(plantId);
+    await phone.connect();
+
+    expect(phone.listBodies(identifyPlantEndpoint)).toEqual([]);
+  });
+});
+
+describe('a pull', () => {
+  test('restores the collection on a new phone', async () => {
+    const services = createPlantTestServices();
+    const plant = buildServerPlant();
+    setChanges(services.server, { plants: [plant] });
+
+    const phone = await launchPhone(services);
+
+    expect(await phone.repository.findPlant(plant.id)).toMatchObject({
+      customName: 'From the server',
+      identification: IDENTIFICATION,
+    });
+  });
+
+  test('keeps an unsent edit and adopts the other fields', async () => {
+    const phone = await launchPhone();
+    const plantId = await phone.addPlant();
+    phone.server.setHandler(updatePlantEndpoint, () => new ApiError('internal', 'Failed'));
+    await phone.repository.editPlant(plantId, { note: 'Unsent' });
+
+    setChanges(phone.server, { plants: [buildServerPlant(plantId)] });
+    await phone.synchronize();
+
+    expect(await phone.repository.findPlant(plantId)).toMatchObject({
+      customName: 'From the server',
+      note: 'Unsent',
+    });
+  });
+
+  test('does not restore a plant whose deletion is unsent', async () => {
+    const phone = await launchPhone();
+    const plantId = await phone.addPlant();
+    phone.server.setHandler(deletePlantEndpoint, () => new ApiError('internal', 'Failed'));
+    await phone.repository.deletePlant(plantId);
+
+    setChanges(phone.server, { plants: [buildServerPlant(plantId)] });
+    await phone.synchronize();
+
+    expect(await phone.repository.findPlant(plantId)).toBeNull();
+  });
+
+  test("applies another phone's deletion despite an unsent edit", async () => {
+    const phone = await launchPhone();
+    const plantId = await phone.addPlant();
+    phone.server.setHandler(updatePlantEndpoint, () => new ApiError('internal', 'Failed'));
+    await phone.repository.editPlant(plantId, { note: 'Unsent' });
+
+    setChanges(phone.server, { deletedPlantIds: [plantId] });
+    await phone.synchronize();
+
+    expect(await phone.repository.findPlant(plantId)).toBeNull();
+  });
+});
+
+describe('search', () => {
+  const maple = {
+    customName: 'Temple tree',
+    note: 'Beside the gate',
+    identification: IDENTIFICATION,
+  };
+  const searchPlants = createPlantSearch([
+    maple,
+    { customName: '', note: '', identification: null },
+  ]);
+
+  test.each(['MAPLE', 'palm', '단푸', 'もみじ', 'gate temple'])('finds a plant by %s', (query) => {
+    expect(searchPlants(query)).toEqual([maple]);
+  });
+
+  test('requires every word of the query', () => {
+    expect(searchPlants('maple river')).toEqual([]);
+  });
+});
+
+describe('a result', () => {
+  async function renderMatch(match) {
+    const services = createTestServices();
+    const { runtime } = await renderSignedIn(
+      <MatchDescription match={match} customName="" />,
+      services,
+    );
+    const setLanguage = (language) =>
+      act(() => runtime.preferences.updatePreferences({ language }));
+    return { services, setLanguage };
+  }
+
+  test.each(LANGUAGES)('shows and speaks the disclaimer in %s', async (language) => {
+    const { services, setLanguage } = await renderMatch(buildPlantMatch('Bellis perennis'));
+    await setLanguage(language);
+
+    await pressButton({ en: 'Read aloud', ko: '설명 듣기', ja: '説明を読み上げる' }[language]);
+
+    expect(screen.getByText(PLANT_DISCLAIMER[language])).toBeOnTheScreen();
+    expect(services.speechSynthesizer.utterances.at(-1).text).toContain(PLANT_DISCLAIMER[language]);
+  });
+
+  test('follows a language change without a connection', async () => {
+    const { setLanguage } = await renderMatch(IDENTIFICATION);
+
+    await setLanguage('ko');
+
+    expect(screen.getByRole('heading', { name: '단풍나무' })).toBeOnTheScreen();
+  });
+
+  test('warns of a toxic runner-up', async () => {
+    await renderMatch(buildPlantMatch('Bellis perennis', { runnerUpGenera: ['Aconitum'] }));
+
+    expect(screen.getByText('It could also be a toxic plant: Monkshood.')).toBeOnTheScreen();
+  });
+
+  test('does not call a sample a likely match', async () => {
+    await renderMatch(buildPlantMatch('Ranunculus acris', { isSample: true }));
+
+    expect(screen.getByText('Sample result')).toBeOnTheScreen();
+    expect(screen.queryByText('Likely match')).toBeNull();
+  });
+});
