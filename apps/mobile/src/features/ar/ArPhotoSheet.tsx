@@ -21,6 +21,8 @@ import { PeakLabel } from './PeakLabel';
 /** The longer side of an AR photo. */
 export const AR_PHOTO_LENGTH_PX = 1920;
 const PREVIEW_FRACTION_OF_VIEW = 0.56;
+/** A label whose summit is nearer than this to a side would be cut off. */
+const LABEL_MARGINS = { left: 36, right: 64 };
 const SCRIM = [0, 0, 0, 0, 0, 0, 0.55];
 
 /** The camera's image, and the state of the viewfinder when the shutter was pressed. */
@@ -42,16 +44,14 @@ function PhotoLabels({ shot, length }: { shot: ArShot; length: number }) {
   const { photo, orientation, peaks, viewSize } = shot;
   const viewLength = Math.max(viewSize.width, viewSize.height);
   const rollDeg = computePhotoRollDeg(orientation.rollDeg, photo.widthPx > photo.heightPx);
-  const { anchors, baselineY } = layOutLabels(
-    peaks,
-    { ...orientation, rollDeg },
-    scaleToLength(photo, viewLength),
-  );
+  const size = scaleToLength(photo, viewLength);
+  const { anchors, baselineY } = layOutLabels(peaks, { ...orientation, rollDeg }, size);
   const scale = length / viewLength;
 
   return peaks.map((peak) => {
     const anchor = anchors.find(({ id }) => id === peak.id);
     if (anchor === undefined) return null;
+    if (anchor.x < LABEL_MARGINS.left || anchor.x > size.width - LABEL_MARGINS.right) return null;
     const frame = {
       left: anchor.x * scale,
       top: baselineY * scale,

@@ -12,7 +12,7 @@ import { useServices } from '../../platform/services-context';
 import type { Alignment } from './use-alignment';
 
 /** iOS accepts the request for a compass that it lacks, so only a timeout detects that. */
-export const COMPASS_TIMEOUT_MS = 4 * SECOND_MS;
+const COMPASS_TIMEOUT_MS = 4 * SECOND_MS;
 /** Stands for the duration of a callback's first frame, which is unknown. */
 export const DEFAULT_FRAME_DURATION_MS = 16;
 

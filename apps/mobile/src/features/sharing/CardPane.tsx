@@ -15,7 +15,7 @@ export function CardPane(props: ImagePaneProps) {
   const { format } = settings;
   const { t } = useTranslation('sharing');
   const isOnline = useIsOnline();
-  const [design, setDesign] = useState<CardDesign>('relief');
+  const [design, setDesign] = useState<CardDesign>(isOnline ? 'relief' : 'poster');
   const { card, isLoading, lacksBackground } = useCardDesign(design, { hike, format });
   const { target, exportImage, isExporting, shareImage } = useImageExport(
     getRecordFileStem(hike.record),

@@ -13,8 +13,9 @@ import { ProofPane } from './ProofPane';
 import type { ProofDraft } from './ProofPreview';
 import { selectSharedTrack } from './shared-hike';
 import { SharePane } from './SharePane';
+import { VideoPane } from './VideoPane';
 
-const TABS = ['card', 'proof'] as const;
+const TABS = ['card', 'proof', 'video'] as const;
 const DEFAULT_SETTINGS: ImageSettings = { format: 'post', areEndsHidden: true };
 
 function ShareRecord({ record }: { record: HikeRecord }) {
@@ -31,6 +32,7 @@ function ShareRecord({ record }: { record: HikeRecord }) {
   );
 
   function renderPane() {
+    if (tab === 'video') return <VideoPane record={record} />;
     if (sharedTrack === undefined) {
       return (
         <SharePane>

@@ -63,7 +63,7 @@ export function CaptureFrame({ target, size, label, isLoading, children }: Captu
     >
       {measuredSize && (
         <View style={[styles.preview, { width: size.width * scale, height: size.height * scale }]}>
-          <View style={[styles.scaler, { transform: [{ scale }] }]}>
+          <View style={[styles.scaler, size, { transform: [{ scale }] }]}>
             <View
               ref={(view) => target.setView(view)}
               collapsable={false}

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Text } from '../../../ui';
+import { Row, Text } from '../../../ui';
 import { UNIT_PATTERN } from '../../../ui/content/Stat';
 import { toPoints } from './card-geometry';
 
@@ -30,20 +30,16 @@ export function CardText({ size, style, ...textProps }: CardTextProps) {
 
 /** A formatted value, such as "2 h 10 min", with its units at half size. */
 export function CardQuantity({ value, size, color }: CardTextProps & { value: string }) {
-  const unitStyle = { fontSize: toPoints(size / 2), letterSpacing: 0 };
   return (
-    <CardText size={size} color={color}>
-      {value.split(UNIT_PATTERN).map((part, partIndex) => (
-        <CardText
-          key={partIndex}
-          size={size}
-          color={color}
-          numberOfLines={undefined}
-          style={partIndex % 2 === 1 && unitStyle}
-        >
-          {part}
-        </CardText>
-      ))}
-    </CardText>
+    <Row align="baseline">
+      {value.split(UNIT_PATTERN).map(
+        (part, partIndex) =>
+          part !== '' && (
+            <CardText key={partIndex} size={partIndex % 2 === 0 ? size : size / 2} color={color}>
+              {part}
+            </CardText>
+          ),
+      )}
+    </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { Mountain } from '@hiking/domain/catalog';
+import type { RouteRun } from '@hiking/terrain/route';
 import { getTileBounds } from '@hiking/terrain/tiles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,8 @@ import { CardText } from './CardText';
 const PANEL_MARGIN = 12;
 const PIN_LENGTH = 14;
 const PIN_DOT_RADIUS = 4;
+/** How far a typical summit tag extends from the summit. */
+const TAG_REACH = { x: 130, y: 42 };
 
 interface MapFrame {
   camera: MapCamera;
@@ -36,14 +39,32 @@ function MapTile({ tile, camera, size }: MapFrame & { tile: CardTile }) {
   return <CaptureImage uri={tile.uri} style={[styles.tile, frame]} />;
 }
 
-function SummitPin({ summit, camera, size }: MapFrame & { summit: Mountain }) {
+/** Puts the summit's tag above or below it, on the side where it covers less of the route. */
+function SummitPin({
+  summit,
+  runs,
+  camera,
+  size,
+}: MapFrame & { summit: Mountain; runs: readonly RouteRun[] }) {
   const { x, y } = projectToView(summit, camera, size);
+  const nearbyPoints = runs
+    .flatMap((run) => run.positions.map((position) => projectToView(position, camera, size)))
+    .filter((point) => Math.abs(point.x - x) < TAG_REACH.x && Math.abs(point.y - y) < TAG_REACH.y);
+  const aboveCount = nearbyPoints.filter((point) => point.y < y - PIN_LENGTH).length;
+  const belowCount = nearbyPoints.filter((point) => point.y > y + PIN_LENGTH).length;
+  const isBelow = belowCount < aboveCount;
+  const tagPosition = isBelow
+    ? { top: toPoints(y + PIN_LENGTH - 1) }
+    : { bottom: toPoints(size.height - y + PIN_LENGTH - 1) };
+
   return (
     <>
-      <View style={[styles.pin, { left: toPoints(x), top: toPoints(y - PIN_LENGTH) }]} />
+      <View
+        style={[styles.pin, { left: toPoints(x), top: toPoints(isBelow ? y : y - PIN_LENGTH) }]}
+      />
       <View style={[styles.pinDot, { left: toPoints(x), top: toPoints(y) }]} />
-      {/* The spacers keep a tag of any width above the pin and inside the card. */}
-      <View style={[styles.tagRow, { bottom: toPoints(size.height - y + PIN_LENGTH - 1) }]}>
+      {/* The spacers keep a tag of any width on the pin and inside the card. */}
+      <View style={[styles.tagRow, tagPosition]}>
         <View style={{ flex: x }} />
         <SummitTag summit={summit} isInverted />
         <View style={{ flex: size.width - x }} />
@@ -70,7 +91,7 @@ export function MapCard({ hike, format, camera, tiles }: MapCardProps) {
             <MapTile key={tile.uri} tile={tile} camera={camera} size={size} />
           ))}
           <CardRoute runs={runs} size={size} camera={camera} />
-          {summit && <SummitPin summit={summit} camera={camera} size={size} />}
+          {summit && <SummitPin summit={summit} runs={runs} camera={camera} size={size} />}
         </>
       )}
       <View style={[styles.footer, { bottom: toPoints(VERTICAL_MARGINS[format] - 10) }]}>

@@ -11,7 +11,9 @@ import { CardQuantity, CardText } from './CardText';
 
 const FIGURES_HEIGHT = 62;
 const PROFILE_HEIGHTS = { post: 84, story: 130 };
-const ROUTE_SIZES = { post: { width: 124, height: 112 }, story: { width: 136, height: 168 } };
+const ROUTE_SIZES = { post: { width: 140, height: 116 }, story: { width: 140, height: 168 } };
+/** "12.4 km" fills the width of the card at the full size. */
+const MAX_LARGE_DISTANCE_LENGTH = 7;
 /** A smaller range is not stretched, so that a flat walk does not look like a mountain. */
 const MIN_ELEVATION_RANGE_M = 200;
 
@@ -39,6 +41,8 @@ export function PosterCard({ hike, format }: CardProps) {
   const { formatDistance } = useFormatter();
   const { record, runs, profile, summit } = hike;
   const { width, height } = CARD_SIZES[format];
+  const distance = formatDistance(record.distanceM);
+  const distanceSize = distance.length > MAX_LARGE_DISTANCE_LENGTH ? 80 : 100;
 
   return (
     <View style={styles.poster}>
@@ -48,7 +52,7 @@ export function PosterCard({ hike, format }: CardProps) {
       <CardContent format={format}>
         <View>
           <Dateline record={record} color="onAccent" />
-          <CardQuantity value={formatDistance(record.distanceM)} size={100} color="onAccent" />
+          <CardQuantity value={distance} size={distanceSize} color="onAccent" />
           <Row align="flex-start" style={styles.columns}>
             <View style={styles.heading}>
               <CardText size={22} color="onAccent" numberOfLines={3}>

@@ -8,8 +8,8 @@ import type { SharedHike } from '../shared-hike';
 import { CARD_SIZES, VERTICAL_MARGINS, type CardFormat } from './card-geometry';
 import { fitCardCamera } from './CardRoute';
 
-/** The height of the map card's panel with a two-line title, in card units. */
-const MAX_PANEL_HEIGHT = 160;
+/** Clears the panel with a two-line title, and a summit tag above or below the route. */
+const ROUTE_PADDING = { top: 28, right: 56, bottom: 174, left: 56 };
 /** Offline, a stored lower zoom level still makes a usable map. */
 const ZOOM_OFFSETS = [0, -1, -2];
 /** Exceeded only by a route that needs a zoom far below MIN_TILE_ZOOM. */
@@ -22,7 +22,11 @@ export interface CardTile extends Tile {
 /** Frames only what is drawn, so that the center of the map does not reveal a hidden end. */
 export function fitMapCamera({ runs, summit }: SharedHike, format: CardFormat): MapCamera | null {
   const margin = VERTICAL_MARGINS[format];
-  const padding = { top: margin + 36, right: 60, bottom: margin + MAX_PANEL_HEIGHT, left: 60 };
+  const padding = {
+    ...ROUTE_PADDING,
+    top: ROUTE_PADDING.top + margin,
+    bottom: ROUTE_PADDING.bottom + margin,
+  };
   const positions = [...runs.flatMap((run) => run.positions), ...(summit ? [summit] : [])];
   return fitCardCamera(positions, CARD_SIZES[format], padding);
 }

@@ -102,8 +102,8 @@ export function CardFigures({
   omitsDistance,
 }: CardFiguresProps) {
   const { t } = useTranslation('records');
-  const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  const { distanceM, elevGainM, maxAltM } = record;
+  const { formatDistance, formatDuration, formatElevation, formatSpeed } = useFormatter();
+  const { distanceM, elevGainM, maxAltM, movingSec } = record;
   const figures = [
     !omitsDistance && { label: t('figures.distance'), value: formatDistance(distanceM) },
     {
@@ -111,6 +111,10 @@ export function CardFigures({
       value: formatDuration(getWalkingDurationSec(record)),
     },
     maxAltM !== null && { label: t('figures.elevationGain'), value: formatElevation(elevGainM) },
+    movingSec > 0 && {
+      label: t('figures.averageSpeed'),
+      value: formatSpeed(distanceM / movingSec),
+    },
     maxAltM !== null && { label: t('figures.highestPoint'), value: formatElevation(maxAltM) },
   ].filter((figure) => figure !== false);
 

@@ -26,5 +26,8 @@ export const en = {
     savedHint: 'Saved with this hike.',
     share: 'Share photo',
   },
-  video: { share: 'Share video' },
+  video: {
+    title: 'Relive it in 3D',
+    message: 'A short video flies over the terrain as your route grows.',
+  },
 } as const;

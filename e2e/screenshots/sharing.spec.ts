@@ -1,0 +1,128 @@
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+import { offsetPosition } from '@hiking/domain/geo';
+import { getLocalizedName } from '@hiking/domain/locale';
+import { findTrail } from '../support/catalog';
+import { buildGpxFile, buildWalk, getRecordRow, importGpxFiles } from '../support/records';
+import {
+  chooseProofPhoto,
+  dragHorizontally,
+  faceMountain,
+  setOrientation,
+  shareImage,
+} from '../support/sharing';
+import { REPOSITORY_DIRECTORY } from '../support/stack';
+import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
+
+/** Keeps the shared file itself beside the screenshots. */
+async function captureSharedImage(phone, buttonKey, name) {
+  const directory = path.join(REPOSITORY_DIRECTORY, 'screenshots', test.info().project.name);
+  await copyFile(await shareImage(phone, phone.t(buttonKey)), path.join(directory, `${name}.jpg`));
+}
+
+async function captureArStates(hiker) {
+  await hiker.setPermission('camera', 'blocked');
+  await hiker.setPermission('location', 'blocked');
+  await hiker.openScreen('ArFinder');
+  await captureScreen(hiker, 'ar-camera-denied');
+  await hiker.setPermission('camera', 'granted');
+  await captureScreen(hiker, 'ar-location-denied');
+  await hiker.setPermission('location', 'granted');
+  await captureScreen(hiker, 'ar-no-fix');
+}
+
+/** Returns a JPEG of the camera's view. */
+async function captureArFinder(hiker, mountain) {
+  const { page, t } = hiker;
+  await faceMountain(hiker, { ...offsetPosition(mountain, -2600, 1700), altM: 420 }, mountain);
+  await page.getByTestId(`peak/${mountain.id}`).waitFor();
+  await captureScreen(hiker, 'ar-finder');
+  const cameraImageUrl = await page
+    .locator('canvas:visible')
+    .last()
+    .evaluate((canvas) => canvas.toDataURL('image/jpeg'));
+
+  await hiker.tapButton(t('ar:photo.capture'));
+  await hiker.getText(t('ar:photo.saved')).waitFor();
+  await captureScreen(hiker, 'ar-photo');
+  await captureSharedImage(hiker, 'ar:photo.share', 'ar-image');
+  await hiker.tapButton(t('common:actions.done'));
+  await hiker.tapButton(t('common:actions.dismiss'));
+  await setOrientation(hiker, { headingDeg: 66, pitchDeg: 4, compassErrorDeg: 4 });
+  await dragHorizontally(hiker, 50);
+  await captureScreen(hiker, 'ar-aligned');
+  await hiker.tapButton(t('ar:peakList'));
+  await captureScreen(hiker, 'ar-peak-list');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common:actions.close') })
+    .last()
+    .click();
+  await hiker.tapButton(t('common:actions.close'));
+
+  await setOrientation(hiker, { hasCompass: false });
+  await hiker.openScreen('ArFinder');
+  await hiker.getText(t('ar:status.noCompass.title')).waitFor();
+  await captureScreen(hiker, 'ar-no-compass');
+  await hiker.tapButton(t('common:actions.close'));
+  return Buffer.from(cameraImageUrl.split(',')[1], 'base64');
+}
+
+async function captureCards(hiker) {
+  for (const [format, label] of [
+    ['story', '9:16'],
+    ['post', '4:5'],
+  ]) {
+    await hiker.page.getByRole('radio', { name: label }).click();
+    for (const design of ['relief', 'map', 'poster']) {
+      await hiker.tapButton(hiker.t(`sharing:card.designs.${design}`));
+      await expect(hiker.page.locator('[aria-busy="true"]:visible')).toHaveCount(0, {
+        timeout: 60_000,
+      });
+      await captureScreen(hiker, `sharing-${design}-${format}`);
+      if (format === 'post')
+        await captureSharedImage(hiker, 'sharing:card.share', `sharing-image-${design}`);
+    }
+  }
+}
+
+async function captureProofPhoto(hiker, jpeg) {
+  const { page, t } = hiker;
+  await page.getByRole('radio', { name: t('sharing:tabs.proof') }).click();
+  await captureScreen(hiker, 'sharing-proof-empty');
+  await hiker.setOnline(false);
+  await chooseProofPhoto(hiker, jpeg);
+  await captureSharedImage(hiker, 'sharing:proof.share', 'sharing-image-proof');
+  await captureScreen(hiker, 'sharing-proof');
+
+  await page.getByRole('switch', { name: t('sharing:privacy.title') }).click();
+  await page.getByRole('radio', { name: t('sharing:tabs.card') }).click();
+  await hiker.tapButton(t('sharing:card.designs.relief'));
+  await captureScreen(hiker, 'sharing-offline');
+  await hiker.tapButton(t('common:actions.back'));
+  const thumbnail = page.getByRole('button', { name: t('gallery:photo', { number: 1 }) });
+  await thumbnail.scrollIntoViewIfNeeded();
+  await captureScreen(hiker, 'sharing-record-photos');
+  await thumbnail.click();
+  await captureScreen(hiker, 'sharing-photo-viewer');
+}
+
+test('sharing and the AR finder', async ({ hiker }) => {
+  test.slow();
+  const { trail, mountain } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  const name = getLocalizedName(mountain, hiker.account.user.lang);
+  const title = hiker.t('records:namedTitle.morning', { name });
+  await importGpxFiles(hiker, [
+    await buildGpxFile(title, buildWalk(trail.polyline, '2026-10-17T07:27+09:00')),
+  ]);
+
+  await captureArStates(hiker);
+  const jpeg = await captureArFinder(hiker, mountain);
+
+  await getRecordRow(hiker, title).click();
+  await hiker.tapButton(hiker.t('common:actions.share'));
+  await captureCards(hiker);
+  await hiker.page.getByRole('radio', { name: hiker.t('sharing:tabs.video') }).click();
+  await captureScreen(hiker, 'sharing-video');
+  await captureProofPhoto(hiker, jpeg);
+});
