@@ -51,14 +51,18 @@ export class RealtimeHub {
     this.channels.registerKind(kind, policy);
   }
 
-  /** Sends `event`, of less than 7 KB, to the subscribers on all instances. Call it after commit. */
+  /**
+   * Sends `event`, of less than 7 KB, to the subscribers on all instances. With `transaction`, it
+   * is sent on commit; PostgreSQL serializes such commits, so use that for rare events only.
+   */
   publishEvent<Event>(
     kind: ChannelKind<Event>,
     channelId: string,
     event: NoInfer<Event>,
+    transaction?: Database,
   ): Promise<void> {
     const channel = getChannelName(kind, channelId);
-    return this.eventBus.publish(channelEventTopic, { channel, event });
+    return this.eventBus.publish(channelEventTopic, { channel, event }, transaction);
   }
 
   /** When `transaction` commits, ends the subscriptions of `userId`, or else of every user. */
