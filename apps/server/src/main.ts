@@ -16,6 +16,9 @@ runCommand(async () => {
   const server = await startServer(application, dependencies);
 
   const logger = application.app.log;
+  if (!dependencies.plantIdentifier.isAvailable()) {
+    logger.warn('plant scans are unavailable, because the model or its label file does not exist');
+  }
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'shutting down after an uncaught error');
     else logger.info({ signal }, 'shutting down');

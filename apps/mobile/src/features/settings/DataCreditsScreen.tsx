@@ -21,6 +21,11 @@ const SOURCES = [
   { id: 'korea', name: '산림청 · 국립공원공단', url: 'https://www.data.go.kr/' },
   { id: 'japan', name: '国土地理院', url: 'https://www.gsi.go.jp/' },
   { id: 'weather', name: 'MET Norway', url: 'https://api.met.no/' },
+  {
+    id: 'plantModel',
+    name: 'Google AIY · iNaturalist',
+    url: 'https://www.kaggle.com/models/google/aiy/tfLite/vision-classifier-plants-v1/3',
+  },
   { id: 'font', name: 'Pretendard', url: 'https://github.com/orioncactus/pretendard' },
 ] as const;
 

@@ -31,6 +31,7 @@ export const en = {
         'Korean mountains and trails, from the Korea Forest Service and the Korea National Park Service',
       japan: 'Japanese summits, from the Geospatial Information Authority of Japan',
       weather: 'Weather forecasts · CC BY 4.0',
+      plantModel: 'Plant identification model · Apache 2.0',
       font: 'Typeface · SIL Open Font License 1.1',
     },
   },

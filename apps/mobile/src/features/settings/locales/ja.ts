@@ -33,6 +33,7 @@ export const ja: Translation<typeof en> = {
       korea: '韓国の山と登山道（韓国山林庁・国立公園公団）',
       japan: '日本の主な山岳',
       weather: '天気予報 · CC BY 4.0',
+      plantModel: '植物の判定モデル · Apache 2.0',
       font: 'フォント · SIL Open Font License 1.1',
     },
   },

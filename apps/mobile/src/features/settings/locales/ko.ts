@@ -33,6 +33,7 @@ export const ko: Translation<typeof en> = {
       korea: '한국의 산과 등산로',
       japan: '일본의 산 (일본 국토지리원)',
       weather: '날씨 예보 · CC BY 4.0',
+      plantModel: '식물 식별 모델 · Apache 2.0',
       font: '글꼴 · SIL Open Font License 1.1',
     },
   },
