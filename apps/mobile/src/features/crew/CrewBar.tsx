@@ -1,9 +1,10 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radio from 'lucide-react-native/icons/radio';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../navigation/use-open-tab';
 import { CompactBar } from '../../ui';
-import { useCrewState, useIsSharing, useMembers, useOwnSos } from './hooks';
+import { useCrewState, useIsSharing, useMembers, useOwnSos, useSharingProblem } from './hooks';
 import { useSosTitle } from './sos/SosStatusNotice';
 import { countNeedingAttention } from './state/member-views';
 
@@ -18,6 +19,7 @@ function ActiveCrewBar() {
   const members = useMembers();
   const ownSos = useOwnSos();
   const isSharing = useIsSharing();
+  const problem = useSharingProblem();
   const getSosTitle = useSosTitle();
   const openTab = useOpenTab();
   const openCrew = () => openTab('Crew');
@@ -32,6 +34,16 @@ function ActiveCrewBar() {
     );
   }
   if (!isSharing) return null;
+  if (problem === 'gpsOff' || problem === 'permissionDenied') {
+    return (
+      <CompactBar
+        icon={LocateOff}
+        tone="warning"
+        title={t('sharing.interrupted')}
+        onPress={openCrew}
+      />
+    );
+  }
   return (
     <CompactBar
       icon={Radio}

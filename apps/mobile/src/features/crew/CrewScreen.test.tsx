@@ -109,7 +109,15 @@ test('gives the time of the data while offline', async () => {
 
   await act(() => phone.setOnline(false));
 
-  expect(screen.getByText(/offline. Positions as of \d\d:\d\d/)).toBeOnTheScreen();
+  expect(screen.getByText(/Offline · as of \d\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('does not claim to be sharing while location is switched off', async () => {
+  const phone = await renderSharingCrew();
+
+  await act(async () => phone.services.locationProvider.emitError('providerDisabled'));
+
+  expect(screen.getByRole('button', { name: 'Location off' })).toBeOnTheScreen();
 });
 
 test('names the unavailable flags when there is no route', async () => {

@@ -50,6 +50,23 @@ describe('sharing', () => {
     );
   });
 
+  test('uploads at once over a socket that has connected', async () => {
+    const phone = await launchSharingPhone();
+    await phone.walkThrough([0]);
+    const socket = phone.services.sockets.latestSocket;
+    const command = new Promise((resolve) => {
+      const { sendText } = socket;
+      socket.sendText = (text) => {
+        sendText(text);
+        if (JSON.parse(text).type === 'command') resolve(JSON.parse(text).command);
+      };
+    });
+
+    socket.acceptConnection();
+
+    expect(await command).toMatchObject({ lat: 37.65, batteryPercent: 80 });
+  });
+
   test('holds the background task without a recording', async () => {
     const phone = await launchSharingPhone();
 
@@ -317,6 +334,20 @@ describe('receiving an SOS', () => {
     expect(phone.services.localNotifier.shownNotifications).toMatchObject([
       { title: 'SOS from Hiker B', body: '37.65360, 126.95000' },
     ]);
+  });
+
+  test('polls for an SOS from its location fixes while it has no socket', async () => {
+    const phone = await launchSharingPhone();
+    phone.alerts.push(phone.buildAlert());
+    const arrival = new Promise((resolve) => {
+      phone.account.crew.crewStore.store.subscribe(({ snapshot }) => {
+        if (snapshot.alerts.length > 0) resolve(snapshot.alerts);
+      });
+    });
+
+    await phone.walkThrough([0]);
+
+    expect(await arrival).toEqual(phone.alerts);
   });
 
   test('keeps an SOS that arrives while an older snapshot is in transit', async () => {

@@ -54,3 +54,14 @@ export function useForegroundFixes(isEnabled: boolean): void {
     if (fix !== null) sharer.addFix(fix);
   }, [fix, sharer]);
 }
+
+/** Returns why the crew gets no positions, or may stop getting them, although sharing is on. */
+export function useSharingProblem() {
+  const { errorCode, isForegroundOnly } = useStore(
+    useAccountRuntime().crew.sharer.locationWatch.store,
+  );
+  if (!useIsSharing()) return null;
+  if (errorCode === 'permissionDenied') return 'permissionDenied';
+  if (errorCode === 'providerDisabled') return 'gpsOff';
+  return isForegroundOnly ? 'foregroundOnly' : null;
+}

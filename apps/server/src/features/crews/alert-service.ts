@@ -3,7 +3,7 @@ import { ApiError } from '@hiking/api/errors';
 import type { AlertType, CrewAlert } from '@hiking/domain/crew';
 import { MINUTE_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
-import type { AttemptLimit } from '../attempts/attempt-limiter';
+import { createAttemptLimiter, type AttemptLimit } from '../attempts/attempt-limiter';
 import { enqueuePush } from '../push/push-queue';
 import * as repository from './alert-repository';
 import { checkActiveMember } from './crew-access';
@@ -17,16 +17,18 @@ export const ALERT_LIMIT: AttemptLimit = { name: 'alerts', maxAttempts: 20, wind
 
 type AlertKey = MemberKey & { alertId: string };
 
-/** Every method is idempotent, and publishes on a repeat too, in case the first call was cut off. */
+/** Every method is idempotent. */
 export class AlertService {
   constructor(private readonly dependencies: CrewDependencies) {}
 
   async sendAlert(key: AlertKey, report: AlertReport): Promise<CrewAlert> {
     const newAlert = this.buildAlert(key, report);
-    const { attemptLimiter } = this.dependencies;
-    await attemptLimiter.consumeAttempt(ALERT_LIMIT, `${key.userId}/${report.type}`);
+    const { clock } = this.dependencies;
 
     return this.changeAlert(key, async (transaction) => {
+      // One transaction for everything, so that an SOS waits for one connection and one commit.
+      const attemptLimiter = createAttemptLimiter({ database: transaction, clock });
+      await attemptLimiter.consumeAttempt(ALERT_LIMIT, `${key.userId}/${report.type}`);
       const alert = await repository.insertAlert(transaction, newAlert);
       if (alert === undefined) return getOwnAlert(transaction, key, report.type);
       await enqueueAlertPush(transaction, alert);
@@ -76,17 +78,22 @@ export class AlertService {
     };
   }
 
-  private async changeAlert(
+  private changeAlert(
     member: MemberKey,
     change: (transaction: Database) => Promise<CrewAlert>,
   ): Promise<CrewAlert> {
     const { database, realtime } = this.dependencies;
-    const alert = await database.transaction().execute(async (transaction) => {
+    return database.transaction().execute(async (transaction) => {
       checkActiveMember(await lockMember(transaction, member));
-      return change(transaction);
+      const alert = await change(transaction);
+      await realtime.publishEvent(
+        crewChannel,
+        member.crewId,
+        { type: 'alert', alert },
+        transaction,
+      );
+      return alert;
     });
-    await realtime.publishEvent(crewChannel, member.crewId, { type: 'alert', alert });
-    return alert;
   }
 }
 

@@ -29,8 +29,8 @@ export async function changeCrew(
     if (crew === undefined) throw createCrewNotFoundError();
     await change(transaction, crew);
     await updateCrew(transaction, crewId, { changedAt: clock.getTimeMs() });
+    await realtime.publishEvent(crewChannel, crewId, { type: 'changed' }, transaction);
   });
-  await realtime.publishEvent(crewChannel, crewId, { type: 'changed' });
 }
 
 export function changeCrewAsLeader(

@@ -2,40 +2,27 @@ import type { Crew } from '@hiking/api/crews';
 import { isStale } from '@hiking/domain/crew';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import Route from 'lucide-react-native/icons/route';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Column, Notice, Row, Text } from '../../../ui';
-import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
+import { Column, Notice } from '../../../ui';
+import { LocationNotice } from '../../permissions';
 import { NotificationsOffNotice } from '../../push';
-import { useCrewState, useServerTimeMs } from '../hooks';
+import { useCrewState, useServerTimeMs, useSharingProblem } from '../hooks';
 import type { MemberView } from '../state/member-views';
 import { listUnsentWithdrawals } from '../state/own-sos';
+import { CrewHeading } from './CrewHeading';
 import { MemberRow } from './MemberRow';
 import { usePinInvitation } from './PinButton';
-import { SharingChip } from './SharingChip';
 
-function CrewHeading({ crew }: { crew: Crew }) {
+function SharingProblemNotice() {
   const { t } = useTranslation('crew');
-  const { formatName } = useCatalogText();
-  return (
-    <Row gap="sm">
-      <Column flex={1}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {crew.name}
-        </Text>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {joinDetails([
-            t('memberCount', { count: crew.members.length }),
-            crew.route && formatName(crew.route),
-          ])}
-        </Text>
-      </Column>
-      <SharingChip />
-    </Row>
-  );
+  const problem = useSharingProblem();
+  if (problem === null || problem === 'permissionDenied') return <LocationNotice />;
+  return <Notice icon={LocateOff} tone="warning" message={t(`sharing.${problem}`)} />;
 }
 
 /** Says which flags cannot be given, because "OK" would otherwise promise too much. */
@@ -85,6 +72,7 @@ export function CrewSheetContent({ crew, members, onSelectMember }: CrewSheetCon
       {isWithdrawing && (
         <Notice icon={CloudOff} tone="warning" message={t('sos.withdrawalNotSent')} />
       )}
+      <SharingProblemNotice />
       <NotificationsOffNotice message={t('notificationsOff')} />
       {members.length === 1 && <InvitationNotice crew={crew} />}
       <UnavailableFlagsNotice crew={crew} />

@@ -1,11 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { Chip, Dialog, useOverlays } from '../../../ui';
-import { useCrewState, useIsSharing, useOwnSos } from '../hooks';
+import { useCrewState, useIsSharing, useOwnSos, useSharingProblem } from '../hooks';
+
+function useChipAppearance() {
+  const { t } = useTranslation('crew');
+  const problem = useSharingProblem();
+  if (!useIsSharing()) return { icon: EyeOff, label: t('sharing.off') };
+  if (problem === 'gpsOff' || problem === 'permissionDenied') {
+    return { icon: LocateOff, label: t('sharing.noLocation') };
+  }
+  return { icon: Radio, label: t('sharing.on'), isSelected: true };
+}
 
 /** Shows whether the position is shared and switches that. It asks once in each new crew. */
 export function SharingChip() {
@@ -15,6 +26,7 @@ export function SharingChip() {
   const { consent } = useCrewState();
   const isSharing = useIsSharing();
   const hasSos = useOwnSos() !== null;
+  const appearance = useChipAppearance();
   const isFocused = useIsFocused();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -36,12 +48,7 @@ export function SharingChip() {
 
   return (
     <>
-      <Chip
-        icon={isSharing ? Radio : EyeOff}
-        label={t(isSharing ? 'sharing.on' : 'sharing.off')}
-        isSelected={isSharing}
-        onPress={toggleSharing}
-      />
+      <Chip {...appearance} onPress={toggleSharing} />
       <Dialog
         isOpen={isAsking || (isFocused && consent === 'undecided')}
         title={t('sharing.consent.title')}

@@ -5,7 +5,7 @@ export const en = {
   attentionCount_other: '{{count}} need attention',
   menu: 'Crew options',
   showOverview: 'Show the whole crew',
-  offline: 'You’re offline. Positions as of {{time}}.',
+  offline: 'Offline · as of {{time}}',
   notificationsOff: 'Notifications are off, so you could miss an SOS.',
   start: {
     title: 'Hike together, stay together',
@@ -54,6 +54,8 @@ export const en = {
   sharing: {
     on: 'Sharing on',
     off: 'Sharing off',
+    noLocation: 'Location off',
+    interrupted: 'Your crew can’t see your position',
     bar: 'Sharing your position',
     notification: 'Sharing your position with the crew',
     duringSos: 'Your position is shared until you withdraw your SOS.',
@@ -205,6 +207,7 @@ export const en = {
     fixTime: 'Position at {{time}}',
     direction: '{{direction}} of you ({{degrees}}°)',
     pointNumber: 'National point number',
+    oldOrigin: 'Measured from where you were at {{time}}',
     koreaRescue: 'Korea’s rescue number is 119. Read this out to them.',
     koreaFootnote: 'Rescue in Korea: 119 · Point no. {{pointNumber}}',
   },

@@ -6,7 +6,7 @@ export const ko: Translation<typeof en> = {
   attentionCount_other: '{{count}}명 확인 필요',
   menu: '크루 메뉴',
   showOverview: '크루 전체 보기',
-  offline: '오프라인이에요. {{time}} 기준 위치예요.',
+  offline: '오프라인 · {{time}} 기준',
   notificationsOff: '알림이 꺼져 있어 SOS를 놓칠 수 있어요.',
   start: {
     title: '함께 오르고, 함께 내려와요',
@@ -55,6 +55,8 @@ export const ko: Translation<typeof en> = {
   sharing: {
     on: '위치 공유 중',
     off: '공유 꺼짐',
+    noLocation: '위치 꺼짐',
+    interrupted: '크루가 내 위치를 볼 수 없어요',
     bar: '크루에 위치 공유 중',
     notification: '크루에 내 위치를 공유하고 있어요',
     duringSos: 'SOS를 해제할 때까지 위치가 공유돼요.',
@@ -204,6 +206,7 @@ export const ko: Translation<typeof en> = {
     fixTime: '{{time}} 기준 위치',
     direction: '내 위치에서 {{direction}} ({{degrees}}°)',
     pointNumber: '국가지점번호',
+    oldOrigin: '{{time}}의 내 위치 기준',
     koreaRescue: '산악 구조 신고는 119예요. 이 국가지점번호를 알려 주세요.',
     koreaFootnote: '구조 신고 119 · 국가지점번호 {{pointNumber}}',
   },

@@ -1,3 +1,4 @@
+import { isStale } from '@hiking/domain/crew';
 import { computeBearingDeg, computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { getCompassPoint } from '@hiking/domain/rescue';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import { Card, Column, createThemedStyles, Icon, Quantity, radii, Row, Text } from '../../../ui';
-import { useCrewState } from '../hooks';
+import { useCrewState, useServerTimeMs } from '../hooks';
 
 const DIAL_SIZE = 64;
 
@@ -13,8 +14,9 @@ const DIAL_SIZE = 64;
 export function DirectionCard({ target }: { target: LatLon }) {
   const { t } = useTranslation('crew');
   const styles = useStyles();
-  const { formatDistance } = useFormatter();
-  const { ownFix } = useCrewState();
+  const { formatDistance, formatTime } = useFormatter();
+  const { ownFix, clockOffsetMs } = useCrewState();
+  const phoneTimeMs = useServerTimeMs() - clockOffsetMs;
 
   if (ownFix === null) return null;
   const bearingDeg = computeBearingDeg(ownFix, target);
@@ -43,6 +45,11 @@ export function DirectionCard({ target }: { target: LatLon }) {
               degrees: Math.round(bearingDeg) % 360,
             })}
           </Text>
+          {isStale(ownFix, phoneTimeMs) && (
+            <Text variant="label" color="warning">
+              {t('location.oldOrigin', { time: formatTime(ownFix.t) })}
+            </Text>
+          )}
         </Column>
       </Row>
     </Card>

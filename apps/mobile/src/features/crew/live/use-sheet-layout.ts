@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { MapSheetHandle } from '../../../ui';
+import { useMeasuredSize } from '../../map/use-measured-size';
+import { useIsShortScreen } from '../../recording/hike/use-is-short-screen';
+import type { MemberView } from '../state/member-views';
+
+const COLLAPSED_HEIGHT = 76;
+const RESTING_FRACTION = 0.5;
+const SHORT_SCREEN_RESTING_FRACTION = 0.37;
+const RESTING_SNAP_INDEX = 1;
+
+/** Sizes the member sheet, and lowers it when it would hide the sender of a new SOS. */
+export function useSheetLayout(members: readonly MemberView[]) {
+  const windowSize = useWindowDimensions();
+  const { measuredSize, onLayout } = useMeasuredSize();
+  const ref = useRef<MapSheetHandle>(null);
+  const [height, setHeight] = useState<number | null>(null);
+  const [isParentEmpty, setIsParentEmpty] = useState(false);
+  const fraction = useIsShortScreen() ? SHORT_SCREEN_RESTING_FRACTION : RESTING_FRACTION;
+  const restingHeight = Math.round((measuredSize ?? windowSize).height * fraction);
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, '100%'], [restingHeight]);
+
+  function revealMap(): void {
+    if (height !== null && height > restingHeight) ref.current?.snapToIndex(RESTING_SNAP_INDEX);
+  }
+
+  const sosCount = members.filter(({ sos }) => sos).length;
+  const handleSosChange = useEffectEvent(revealMap);
+  useEffect(() => handleSosChange(), [sosCount]);
+
+  return {
+    revealMap,
+    coveredHeight: Math.min(height ?? Infinity, restingHeight),
+    // The sheet loses its snap index in a parent without height, so it is then mounted again.
+    sheetKey: String(isParentEmpty),
+    sheetProps: { ref, snapPoints, initialIndex: RESTING_SNAP_INDEX, onHeightChange: setHeight },
+    onParentLayout(event: LayoutChangeEvent): void {
+      onLayout(event);
+      setIsParentEmpty(event.nativeEvent.layout.height === 0);
+      if (isParentEmpty) setHeight(null);
+    },
+  };
+}
