@@ -38,10 +38,12 @@ async function pickPhotos(phone, colors) {
   await (await fileChooser).setFiles(await Promise.all(files));
 }
 
-async function openOwnMeetup(phone, overrides) {
-  const meetup = await createMeetup(phone.account, (await findTrail(phone)).trail, overrides);
+async function openOwnMeetup(createPhone, overrides) {
+  const account = await createAccount();
+  const meetup = await createMeetup(account, (await findTrail({ account })).trail, overrides);
+  const phone = await createPhone({ account });
   await phone.openScreen('MeetupDetail', { meetupId: meetup.id });
-  return meetup;
+  return { account, meetup, phone };
 }
 
 test('two hikers create, join, discuss and photograph a meetup', async ({ createHiker }) => {
@@ -101,43 +103,39 @@ test('two hikers create, join, discuss and photograph a meetup', async ({ create
 });
 
 test('photos that were added offline upload after a restart', async ({ createPhone }) => {
-  const account = await createAccount();
-  const { id: meetupId } = await createMeetup(account, (await findTrail({ account })).trail);
-  const phone = await createPhone({ account });
-  await phone.openScreen('MeetupDetail', { meetupId });
+  const { account, meetup, phone } = await openOwnMeetup(createPhone);
   await expect(phone.getText('Trailhead sign')).toBeVisible();
   await phone.setOnline(false);
   await pickPhotos(phone, ['green', 'orange', 'blue']);
   await expect(phone.getText('3 photos will upload when you have a signal.')).toBeVisible();
 
   await phone.relaunchApp();
-  await phone.openScreen('MeetupDetail', { meetupId });
+  await phone.openScreen('MeetupDetail', { meetupId: meetup.id });
   await expect(phone.getText('3 photos will upload when you have a signal.')).toBeVisible();
   await phone.setOnline(true);
 
   const listPhotos = () =>
-    account.api.request(listAlbumPhotosEndpoint, { params: { threadId: meetupId } });
+    account.api.request(listAlbumPhotosEndpoint, { params: { threadId: meetup.id } });
   await expect.poll(async () => (await listPhotos()).photos).toHaveLength(3);
 });
 
-test('Start crew opens a crew that invites the approved hiker', async ({ hiker }) => {
+test('Start crew opens a crew that invites the approved hiker', async ({ createPhone }) => {
   const guest = await createAccount({ displayName: 'Hiker B' });
-  const meetup = await openOwnMeetup(hiker, { localStart: getFutureStart(HOUR_MS) });
-  await addParticipant(hiker.account, meetup, guest);
+  const { account, meetup, phone } = await openOwnMeetup(createPhone, {
+    localStart: getFutureStart(HOUR_MS),
+  });
+  await addParticipant(account, meetup, guest);
 
-  await hiker.tapButton('Start crew');
+  await phone.tapButton('Start crew');
 
-  await expect(hiker.page.getByRole('tab', { name: 'Crew', selected: true })).toBeVisible();
-  await expect(hiker.getText(meetup.title)).toBeVisible();
+  await expect(phone.page.getByRole('tab', { name: 'Crew', selected: true })).toBeVisible();
+  await expect(phone.getText(meetup.title)).toBeVisible();
   const { invitingCrews } = await guest.api.request(listCrewsEndpoint, {});
   expect(invitingCrews).toMatchObject([{ name: meetup.title }]);
 });
 
 test('the calendar file has the edited start', async ({ createPhone }) => {
-  const account = await createAccount();
-  const { id: meetupId } = await createMeetup(account, (await findTrail({ account })).trail);
-  const phone = await createPhone({ account });
-  await phone.openScreen('MeetupDetail', { meetupId });
+  const { phone } = await openOwnMeetup(createPhone);
   await phone.tapButton('More options');
   await phone.tapButton('Edit meetup');
   await pickStartPart(phone, 'time', '06:15');

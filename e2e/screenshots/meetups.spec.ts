@@ -69,7 +69,7 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   const { t, account } = hiker;
   const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
   const content = {
-    title: t('meetups:form.namePlaceholder'),
+    title: t('meetups:form.titlePlaceholder'),
     description: t('meetups:form.descriptionPlaceholder'),
     meetingPoint: t('meetups:form.meetingPointPlaceholder'),
   };
@@ -81,6 +81,10 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
 
   await hiker.openScreen('Meetups');
   await captureScreen(hiker, 'meetups-list');
+  await hiker.setPosition(trail.trailhead);
+  await selectTab(hiker, 'nearby');
+  await hiker.getText(content.title).first().waitFor();
+  await captureScreen(hiker, 'meetups-list-nearby');
   await selectTab(hiker, 'mine');
   await captureScreen(hiker, 'meetups-list-empty');
   await captureForm(hiker, trail.mountainId);

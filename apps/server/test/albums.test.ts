@@ -51,9 +51,9 @@ describe('adding', () => {
     const socket = await openTestSocket(server, host.sessionToken);
     await socket.subscribe(albumChannel, meetupId);
 
-    await participant.addPhoto();
+    const { id } = await participant.addPhoto();
 
-    expect(await socket.waitForEvent()).toBe('changed');
+    expect(await socket.waitForEvent()).toEqual({ addedPhotoId: id });
   });
 
   test('requires the content terms', async ({ host, createHiker }) => {

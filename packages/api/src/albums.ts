@@ -4,6 +4,8 @@ import { defineEndpoint } from './endpoint';
 import { signedPhotoSchema } from './photos';
 import { defineChannelKind } from './realtime';
 
+/** The phone stores an album in one row, and Android reads no row above 2 MB. */
+export const MAX_ALBUM_PHOTOS = 1000;
 export const MAX_ALBUM_PHOTOS_PER_USER = 100;
 
 const albumPhotoSchema = v.object({
@@ -15,8 +17,11 @@ const albumPhotoSchema = v.object({
 
 export type AlbumPhoto = v.InferOutput<typeof albumPhotoSchema>;
 
-/** An album has the id of its thread. An event tells subscribers to list the photos again. */
-export const albumChannel = defineChannelKind({ name: 'album', eventSchema: v.literal('changed') });
+/** An album has the id of its thread. `addedPhotoId` is null after a deletion. */
+export const albumChannel = defineChannelKind({
+  name: 'album',
+  eventSchema: v.object({ addedPhotoId: v.nullable(uuidSchema) }),
+});
 
 const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 const albumPhotoParamsSchema = v.object({ threadId: idSchema, photoId: idSchema });
@@ -37,7 +42,7 @@ export const getAlbumPhotoEndpoint = defineEndpoint({
   response: albumPhotoSchema,
 });
 
-/** Fails with `conflict` past MAX_ALBUM_PHOTOS_PER_USER. A repeat changes nothing. */
+/** Fails with `conflict` past either photo limit. A repeat changes nothing. */
 export const addAlbumPhotoEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/api/threads/:threadId/album/:photoId',

@@ -1,10 +1,11 @@
-import { MAX_ALBUM_PHOTOS_PER_USER } from '@hiking/api/albums';
+import { MAX_ALBUM_PHOTOS, MAX_ALBUM_PHOTOS_PER_USER } from '@hiking/api/albums';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { Button, useOverlays, type ButtonProps } from '../../ui';
 import { useContentTerms } from '../moderation';
 import { usePhotoChooser } from '../photos';
+import { PHOTO_LIMITS } from './album-items';
 import type { AlbumView } from './use-album';
 
 const MAX_SELECTION_COUNT = 30;
@@ -20,12 +21,14 @@ export function AddPhotosButton({
   const { showError, showToast } = useOverlays();
   const requestTermsAcceptance = useContentTerms();
   const choosePhotos = usePhotoChooser();
-  const remainingCount =
-    MAX_ALBUM_PHOTOS_PER_USER - album.items.filter((item) => item.userId === userId).length;
+  const ownCount = album.items.filter((item) => item.userId === userId).length;
+  const remainingCount = Math.min(
+    MAX_ALBUM_PHOTOS - album.items.length,
+    MAX_ALBUM_PHOTOS_PER_USER - ownCount,
+  );
 
   async function addPhotos(): Promise<void> {
-    if (remainingCount <= 0)
-      return showToast({ message: t('limit', { maxCount: MAX_ALBUM_PHOTOS_PER_USER }) });
+    if (remainingCount <= 0) return showToast({ message: t('limit', PHOTO_LIMITS) });
     if (!(await requestTermsAcceptance())) return;
     choosePhotos({
       maxCount: Math.min(remainingCount, MAX_SELECTION_COUNT),

@@ -1,4 +1,3 @@
-import { MAX_ALBUM_PHOTOS_PER_USER } from '@hiking/api/albums';
 import { ApiError } from '@hiking/api/errors';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { Notice, useDescribeError, useIsOnline, useOverlays } from '../../ui';
+import { PHOTO_LIMITS } from './album-items';
 import type { AlbumView } from './use-album';
 
 /** Renders nothing while the server has every photo. */
@@ -32,9 +32,7 @@ export function UploadNotice({ album, style }: { album: AlbumView; style?: Style
         tone="danger"
         style={style}
         title={t('failed', { count: rejectedEntries.length })}
-        message={
-          errorCode === 'conflict' ? t('limit', { maxCount: MAX_ALBUM_PHOTOS_PER_USER }) : message
-        }
+        message={errorCode === 'conflict' ? t('limit', PHOTO_LIMITS) : message}
         action={{ label: t('common:actions.retry'), onPress: retryUploads }}
       />
     );

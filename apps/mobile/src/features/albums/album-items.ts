@@ -1,6 +1,9 @@
-import type { AlbumPhoto } from '@hiking/api/albums';
+import { MAX_ALBUM_PHOTOS, MAX_ALBUM_PHOTOS_PER_USER, type AlbumPhoto } from '@hiking/api/albums';
 import { isEntryOf, type OutboxEntry, type OutboxOperation } from '../../sync/outbox-entry';
 import type { PhotoSource } from '../photos/photo-store';
+
+/** The placeholders of the `limit` message. */
+export const PHOTO_LIMITS = { maxCount: MAX_ALBUM_PHOTOS, maxOwnCount: MAX_ALBUM_PHOTOS_PER_USER };
 
 export interface AlbumPhotoKey {
   threadId: string;

@@ -1,6 +1,7 @@
 import {
   addAlbumPhotoEndpoint,
   deleteAlbumPhotoEndpoint,
+  getAlbumPhotoEndpoint,
   listAlbumPhotosEndpoint,
   type AlbumPhoto,
 } from '@hiking/api/albums';
@@ -50,6 +51,14 @@ export class AlbumStore {
     return refreshPhotos();
   }
 
+  /** Adds one photo to the stored album, which costs far less than `refreshAlbum`. */
+  pullPhoto(key: AlbumPhotoKey): Promise<void> {
+    return this.enqueueTask(async () => {
+      const photo = await this.dependencies.api.request(getAlbumPhotoEndpoint, { params: key });
+      await this.prependPhoto(key.threadId, photo);
+    });
+  }
+
   /** Queues every photo that it can, and then rejects with the first failure. */
   async addPhotos(threadId: string, pickedPhotos: readonly Photo[]): Promise<void> {
     const errors: unknown[] = [];
@@ -82,10 +91,7 @@ export class AlbumStore {
     await moderation.sendTermsAcceptance();
     await photos.uploadPhoto({ id: photoId, byteCount });
     const photo = await api.request(addAlbumPhotoEndpoint, { params: { threadId, photoId } });
-    await this.updatePhotos(threadId, (storedPhotos) => [
-      photo,
-      ...storedPhotos.filter(({ id }) => id !== photoId),
-    ]);
+    await this.enqueueTask(() => this.prependPhoto(threadId, photo));
     await photos.releasePhoto(photoId);
   }
 
@@ -95,9 +101,13 @@ export class AlbumStore {
       .catch((error: unknown) => {
         if (!hasErrorCode(error, 'notFound')) throw error;
       });
-    await this.updatePhotos(key.threadId, (storedPhotos) =>
-      storedPhotos.filter(({ id }) => id !== key.photoId),
-    );
+    await this.enqueueTask(async () => {
+      const storedPhotos = await this.readPhotos(key.threadId);
+      await this.storePhotos(
+        key.threadId,
+        storedPhotos.filter(({ id }) => id !== key.photoId),
+      );
+    });
   }
 
   private async pullPhotos(threadId: string): Promise<void> {
@@ -112,13 +122,10 @@ export class AlbumStore {
     }
   }
 
-  private updatePhotos(
-    threadId: string,
-    update: (storedPhotos: AlbumPhoto[]) => AlbumPhoto[],
-  ): Promise<void> {
-    return this.enqueueTask(async () =>
-      this.storePhotos(threadId, update(await this.readPhotos(threadId))),
-    );
+  private async prependPhoto(threadId: string, photo: AlbumPhoto): Promise<void> {
+    const storedPhotos = await this.readPhotos(threadId);
+    if (storedPhotos.some(({ id }) => id === photo.id)) return;
+    await this.storePhotos(threadId, [photo, ...storedPhotos]);
   }
 
   private async readPhotos(threadId: string): Promise<AlbumPhoto[]> {

@@ -17,11 +17,16 @@ export type AlbumView = ReturnType<typeof useAlbum>;
 export function useAlbum(threadId: string) {
   const { albums, api, database, outbox, userId } = useAccountRuntime();
   const blockedUserIds = useBlockedUserIds();
+  const queryKey = ['album', threadId];
   const { error, refetch } = useQuery({
-    queryKey: ['album', threadId],
+    queryKey,
     queryFn: () => albums.refreshAlbum(threadId).then(() => null),
   });
-  useChannelRefresh(albumChannel, threadId, refetch);
+  useChannelRefresh(albumChannel, threadId, {
+    queryKey,
+    applyEvent: ({ addedPhotoId: photoId }) =>
+      photoId === null ? albums.refreshAlbum(threadId) : albums.pullPhoto({ threadId, photoId }),
+  });
 
   const rowQuery = useMemo(
     () => database.observeRows(albumsTable, Q.where('id', threadId)),

@@ -125,7 +125,7 @@ describe('without a connection', () => {
     expect(services.shareSheet.sharedTexts[0].split('\n')).toEqual([
       'Autumn ridge',
       'When: 25 Oct 2026 (Sun) 07:30 · Europe/Zurich',
-      'Mountain: Test Mountain · 700\u00a0m',
+      'Mountain: Test Mountain · 700 m',
       'Meeting point: Station & kiosk',
       'Host: Hiker B',
       '',

@@ -36,8 +36,9 @@ function useStoredMeetups() {
 export function useMeetup(meetupId: string) {
   const { api, database } = useAccountRuntime();
   const storedMeetup = useStoredMeetups().find(({ id }) => id === meetupId);
+  const queryKey = getMeetupQueryKey(meetupId);
   const query = useQuery({
-    queryKey: getMeetupQueryKey(meetupId),
+    queryKey,
     refetchInterval: PHASE_REFRESH_INTERVAL_MS,
     async queryFn() {
       const meetup = await api.request(getMeetupEndpoint, { params: { meetupId } });
@@ -45,7 +46,7 @@ export function useMeetup(meetupId: string) {
       return meetup;
     },
   });
-  useChannelRefresh(meetupChannel, meetupId, query.refetch);
+  useChannelRefresh(meetupChannel, meetupId, { queryKey });
 
   const isUnavailable = hasErrorCode(query.error, 'notFound');
   return { query, isUnavailable, meetup: isUnavailable ? undefined : (query.data ?? storedMeetup) };

@@ -1,4 +1,9 @@
-import { albumChannel, MAX_ALBUM_PHOTOS_PER_USER, type AlbumPhoto } from '@hiking/api/albums';
+import {
+  albumChannel,
+  MAX_ALBUM_PHOTOS,
+  MAX_ALBUM_PHOTOS_PER_USER,
+  type AlbumPhoto,
+} from '@hiking/api/albums';
 import { ApiError } from '@hiking/api/errors';
 import type { Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
@@ -56,12 +61,13 @@ export class AlbumService {
 
     await database.transaction().execute(async (transaction) => {
       if (!(await lockThread(transaction, threadId))) throw createThreadNotFoundError(threadId);
-      const ownEntries = await listEntries(transaction, { threadId, userId });
+      const entries = await listEntries(transaction, { threadId });
+      const ownEntries = entries.filter((entry) => entry.userId === userId);
       if (ownEntries.some((entry) => entry.photoId === photoId)) return;
-      if (ownEntries.length >= MAX_ALBUM_PHOTOS_PER_USER) {
+      if (entries.length >= MAX_ALBUM_PHOTOS || ownEntries.length >= MAX_ALBUM_PHOTOS_PER_USER) {
         throw new ApiError(
           'conflict',
-          `The album has MAX_ALBUM_PHOTOS_PER_USER (${MAX_ALBUM_PHOTOS_PER_USER}) of the user's photos`,
+          `The album is at MAX_ALBUM_PHOTOS (${MAX_ALBUM_PHOTOS}) or MAX_ALBUM_PHOTOS_PER_USER (${MAX_ALBUM_PHOTOS_PER_USER})`,
         );
       }
       await photos.attachPhoto(transaction, userId, photoId);
@@ -69,7 +75,7 @@ export class AlbumService {
         throw new ApiError('invalidRequest', `Photo ${photoId} is in another album`);
       }
     });
-    await realtime.publishEvent(albumChannel, threadId, 'changed');
+    await realtime.publishEvent(albumChannel, threadId, { addedPhotoId: photoId });
     return this.getPhoto(key);
   }
 
@@ -97,7 +103,7 @@ export class AlbumService {
       .transaction()
       .execute((transaction) => photos.deletePhotos(transaction, photoIds));
     for (const threadId of new Set(entries.flatMap((entry) => entry.threadId ?? []))) {
-      await realtime.publishEvent(albumChannel, threadId, 'changed');
+      await realtime.publishEvent(albumChannel, threadId, { addedPhotoId: null });
     }
     return entries.length;
   }

@@ -17,7 +17,8 @@ export const en = {
   waiting_other: '{{count}} photos will upload when you have a signal.',
   failed_one: '{{count}} photo wasn’t uploaded',
   failed_other: '{{count}} photos weren’t uploaded',
-  limit: 'Each hiker can add up to {{maxCount}} photos. Delete some of yours to add more.',
+  limit:
+    'An album holds up to {{maxCount}} photos, and {{maxOwnCount}} from each hiker. Delete some to add more.',
   delete: {
     action: 'Delete photo',
     title: 'Delete this photo?',

@@ -16,7 +16,7 @@ export const ja: Translation<typeof en> = {
   waiting_other: '電波が戻ったら写真{{count}}枚をアップロードします。',
   failed_other: '写真{{count}}枚をアップロードできませんでした',
   limit:
-    '追加できるのは1人{{maxCount}}枚までです。さらに追加するには、自分の写真を削除してください。',
+    'アルバムの上限は合計{{maxCount}}枚、1人{{maxOwnCount}}枚です。さらに追加するには写真を削除してください。',
   delete: {
     action: '写真を削除',
     title: 'この写真を削除しますか？',

@@ -15,7 +15,8 @@ export const ko: Translation<typeof en> = {
   uploading_other: '사진 {{count}}장을 올리는 중…',
   waiting_other: '신호가 잡히면 사진 {{count}}장을 올릴게요.',
   failed_other: '사진 {{count}}장을 올리지 못했어요',
-  limit: '한 사람이 {{maxCount}}장까지 올릴 수 있어요. 더 올리려면 내 사진을 몇 장 삭제해 주세요.',
+  limit:
+    '앨범에는 모두 {{maxCount}}장, 한 사람당 {{maxOwnCount}}장까지 올릴 수 있어요. 더 올리려면 몇 장을 삭제해 주세요.',
   delete: {
     action: '사진 삭제',
     title: '이 사진을 삭제할까요?',

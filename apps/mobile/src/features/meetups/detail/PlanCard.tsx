@@ -23,6 +23,7 @@ function ForecastLine({ meetup: { date, mountain, timeZone } }: { meetup: Meetup
   return (
     <Text variant="label" color="textSecondary">
       {t(forecast.isSample ? 'detail.sampleForecast' : 'detail.forecast', {
+        sourceName: forecast.sourceName,
         condition: t(`weather:conditions.${day.condition}`),
         low: formatTemperature(day.minTemperatureC),
         high: formatTemperature(day.maxTemperatureC),

@@ -1,13 +1,8 @@
-import {
-  MAX_MEETING_POINT_LENGTH,
-  MAX_MEETUP_DESCRIPTION_LENGTH,
-  MAX_MEETUP_TITLE_LENGTH,
-} from '@hiking/api/meetups';
-import { useTranslation } from 'react-i18next';
-import { Divider, FormTextField } from '../../../ui';
+import { Divider } from '../../../ui';
 import { CapacityField } from './CapacityField';
 import { MountainField, PinField, TrailField } from './location-fields';
 import type { PickerName } from './location-pickers';
+import { MeetupTextField } from './MeetupTextField';
 import { StartFields } from './StartFields';
 import type { MeetupFormState } from './use-meetup-form';
 
@@ -17,8 +12,7 @@ interface MeetupFieldsProps {
 }
 
 export function MeetupFields({ form, onOpenPicker }: MeetupFieldsProps) {
-  const { t } = useTranslation('meetups');
-  const { control, mountain } = form;
+  const { mountain } = form;
 
   return (
     <>
@@ -26,33 +20,12 @@ export function MeetupFields({ form, onOpenPicker }: MeetupFieldsProps) {
       <StartFields form={form} />
       <CapacityField form={form} />
       <Divider />
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        invalidMessage={t('form.tooLong', { maxLength: MAX_MEETUP_TITLE_LENGTH })}
-        returnKeyType="done"
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        multiline
-        label={t('form.description')}
-        placeholder={t('form.descriptionPlaceholder')}
-        invalidMessage={t('form.tooLong', { maxLength: MAX_MEETUP_DESCRIPTION_LENGTH })}
-      />
+      <MeetupTextField form={form} name="title" />
+      <MeetupTextField form={form} name="description" />
       {mountain && mountain.trailCount > 0 && (
         <TrailField form={form} onPress={() => onOpenPicker('trail')} />
       )}
-      <FormTextField
-        control={control}
-        name="meetingPoint"
-        label={t('form.meetingPoint')}
-        placeholder={t('form.meetingPointPlaceholder')}
-        invalidMessage={t('form.tooLong', { maxLength: MAX_MEETING_POINT_LENGTH })}
-        returnKeyType="done"
-      />
+      <MeetupTextField form={form} name="meetingPoint" />
       {mountain && <PinField form={form} onPress={() => onOpenPicker('pin')} />}
     </>
   );

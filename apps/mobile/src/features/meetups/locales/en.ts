@@ -39,7 +39,7 @@ export const en = {
       },
       mine: {
         title: 'No plans yet',
-        message: 'Meetups that you host or ask to join show up here.',
+        message: 'Meetups you host or join appear here.',
       },
       past: {
         title: 'No memories yet',
@@ -56,8 +56,8 @@ export const en = {
     chooseMountain: 'Choose a mountain',
     searchMountains: 'Search mountains',
     missingMountain: 'Choose the mountain you’ll hike.',
-    name: 'Title (optional)',
-    namePlaceholder: 'Easy Saturday hike',
+    title: 'Title (optional)',
+    titlePlaceholder: 'Easy ridge walk',
     date: 'Date',
     time: 'Time',
     startProblems: {
@@ -97,7 +97,7 @@ export const en = {
     meetingPoint: 'Meeting point',
     directions: 'Get directions',
     sunset: 'Sunset {{time}}',
-    forecast: 'Summit forecast: {{condition}}, {{low}} to {{high}}',
+    forecast: 'Summit forecast from {{sourceName}}: {{condition}}, {{low}} to {{high}}',
     sampleForecast: 'Sample weather: {{condition}}, {{low}} to {{high}}',
     hikers: 'Hikers',
     host: 'Host',
