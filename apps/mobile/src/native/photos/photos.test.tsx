@@ -3,10 +3,12 @@ import { Skia } from '@shopify/react-native-skia';
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { captureRef } from 'react-native-view-shot';
 import sharp from 'sharp';
 import { FakePermissionService } from '../../../test/fakes';
 import { NativeCameraView } from './NativeCameraView';
 import { createNativePhotoPicker } from './photo-picker';
+import { nativeViewCapture } from './view-capture';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -19,6 +21,7 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const JPEG_ASSET = {
   uri: 'file:///tmp/a%20b.jpg',
@@ -145,3 +148,16 @@ describe('camera view', () => {
     await expect(camera.capturePhoto()).rejects.toMatchObject({ code: 'cameraUnavailable' });
   });
 });
+
+test.each(['/tmp/a b.jpg', 'file:///tmp/a%20b.jpg'])(
+  'a view capture at %s is read as a URI',
+  async (location) => {
+    await setSourceImage(createImage().jpeg());
+    captureRef.mockResolvedValue(location);
+
+    const photo = await nativeViewCapture.captureView({});
+
+    expect(Skia.Data.fromURI).toHaveBeenCalledWith('file:///tmp/a%20b.jpg');
+    expect(photo).toMatchObject({ widthPx: 40, heightPx: 20 });
+  },
+);
