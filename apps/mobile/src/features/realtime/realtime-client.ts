@@ -16,7 +16,7 @@ import {
 const INITIAL_BACKOFF_MS = SECOND_MS;
 export const MAX_BACKOFF_MS = 30 * SECOND_MS;
 
-export interface ChannelListener<Event> {
+interface ChannelListener<Event> {
   onEvent(event: Event): void;
   /** Called after each connection. Events before it were missed, so the listener must refetch. */
   onSubscribed(): void;

@@ -105,6 +105,7 @@ export class RealtimeConnection {
         return this.schedulePing();
       case 'commandResult': {
         const { commandId, error } = frame;
+        this.schedulePing();
         return this.settleCommand(
           commandId,
           error && new ApiError(error.code, error.message, error),

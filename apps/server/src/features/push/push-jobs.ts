@@ -18,6 +18,8 @@ export const recoverPushesJob = defineJob({
   cronSchedule: '* * * * *',
 });
 
+type PushAttempt = Awaited<ReturnType<typeof repository.recordAttempts>>[number];
+
 interface PushJobDependencies {
   database: Database;
   pushSender: PushSender;
@@ -29,31 +31,37 @@ export function createPushJobHandlers({
   pushSender,
   logger,
 }: PushJobDependencies): JobHandler[] {
-  async function attemptPush(pushId: string): Promise<'finished' | 'pending'> {
-    const push = await repository.recordAttempt(database, pushId);
-    const pushToken = push && (await repository.findToken(database, push.sessionId));
-    if (push !== undefined && pushToken !== undefined) {
-      try {
-        const result = await pushSender.sendPush({ ...pushToken, ...push.content });
-        if (result === 'invalidToken') await repository.deleteToken(database, pushToken.token);
-      } catch (error) {
-        const isLastAttempt = push.attemptCount >= MAX_PUSH_ATTEMPTS;
-        logger[isLastAttempt ? 'error' : 'warn'](
-          { err: error },
-          `push attempt ${push.attemptCount} failed`,
-        );
-        if (!isLastAttempt) return 'pending';
-      }
+  async function attemptPush({
+    provider,
+    token,
+    content,
+    attemptCount,
+  }: PushAttempt): Promise<'finished' | 'pending'> {
+    if (provider === null || token === null) return 'finished';
+    try {
+      const result = await pushSender.sendPush({ provider, token, ...content });
+      if (result === 'invalidToken') await repository.deleteToken(database, token);
+      return 'finished';
+    } catch (error) {
+      const isLastAttempt = attemptCount >= MAX_PUSH_ATTEMPTS;
+      logger[isLastAttempt ? 'error' : 'warn'](
+        { err: error },
+        `push attempt ${attemptCount} failed`,
+      );
+      return isLastAttempt ? 'finished' : 'pending';
     }
-    await repository.deletePendingPush(database, pushId);
-    return 'finished';
   }
 
   return [
     createJobHandler(sendPushesJob, async ({ pushIds }) => {
-      const states = await Promise.all(pushIds.map(attemptPush));
-      const pendingCount = states.filter((state) => state === 'pending').length;
-      if (pendingCount > 0) throw new Error(`${pendingCount} of ${pushIds.length} pushes failed`);
+      const attempts = await repository.recordAttempts(database, pushIds);
+      const states = await Promise.all(attempts.map(attemptPush));
+      const finishedIds = attempts
+        .filter((_, index) => states[index] === 'finished')
+        .map(({ id }) => id);
+      await repository.deletePendingPushes(database, finishedIds);
+      const pendingCount = attempts.length - finishedIds.length;
+      if (pendingCount > 0) throw new Error(`${pendingCount} of ${attempts.length} pushes failed`);
     }),
 
     createJobHandler(recoverPushesJob, async () => {

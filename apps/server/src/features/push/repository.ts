@@ -24,14 +24,6 @@ export async function deleteToken(database: Database, token: string): Promise<vo
   await database.deleteFrom('pushTokens').where('token', '=', token).execute();
 }
 
-export function findToken(database: Database, sessionId: string): Promise<PushToken | undefined> {
-  return database
-    .selectFrom('pushTokens')
-    .select(['provider', 'token'])
-    .where('sessionId', '=', sessionId)
-    .executeTakeFirst();
-}
-
 /** Returns each session of `userIds` that has a token, with its user's settings. */
 export function listRecipients(database: Database, userIds: readonly string[]) {
   return database
@@ -56,17 +48,28 @@ export async function insertPendingPushes(
   return rows.map(({ id }) => id);
 }
 
-export function recordAttempt(database: Database, pushId: string) {
+/** `provider` and `token` are null when the token was deleted or moved to another session. */
+export function recordAttempts(database: Database, pushIds: string[]) {
   return database
-    .updateTable('pendingPushes')
-    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1), updatedAt: sql`now()` }))
-    .where('id', '=', pushId)
-    .returning(['sessionId', 'content', 'attemptCount'])
-    .executeTakeFirst();
+    .with('attempts', (query) =>
+      query
+        .updateTable('pendingPushes')
+        .set((builder) => ({
+          attemptCount: builder('attemptCount', '+', 1),
+          updatedAt: sql`now()`,
+        }))
+        .where('id', 'in', pushIds)
+        .returningAll(),
+    )
+    .selectFrom('attempts')
+    .leftJoin('pushTokens', 'pushTokens.sessionId', 'attempts.sessionId')
+    .select(['id', 'content', 'attemptCount', 'provider', 'token'])
+    .execute();
 }
 
-export async function deletePendingPush(database: Database, pushId: string): Promise<void> {
-  await database.deleteFrom('pendingPushes').where('id', '=', pushId).execute();
+export async function deletePendingPushes(database: Database, pushIds: string[]): Promise<void> {
+  if (pushIds.length === 0) return;
+  await database.deleteFrom('pendingPushes').where('id', 'in', pushIds).execute();
 }
 
 /** Uses the time of the database, as job scheduling does. */
