@@ -1,6 +1,8 @@
 import { openMountain } from '../support/catalog';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
+/** The test downloads the whole map, so it needs a mountain with few trails. */
+const SMALL_MOUNTAIN_NAME = process.env.DATA_DIRECTORY ? 'Daedunsan' : MOUNTAIN_NAME;
 const DOWNLOAD_TIMEOUT_MS = 300_000;
 
 test('offline maps', async ({ hiker }) => {
@@ -13,7 +15,7 @@ test('offline maps', async ({ hiker }) => {
   await hiker.openScreen('OfflineMaps');
   await captureScreen(hiker, 'offline-maps-empty');
 
-  await openMountain(hiker, MOUNTAIN_NAME);
+  await openMountain(hiker, SMALL_MOUNTAIN_NAME);
   await hiker.tapButton(t('button.save'));
   await captureScreen(hiker, 'offline-maps-offer');
 
@@ -36,5 +38,6 @@ test('offline maps', async ({ hiker }) => {
   await closeSheet();
 
   await hiker.openScreen('OfflineMaps');
+  await hiker.getText('60.0 MB').waitFor();
   await captureScreen(hiker, 'offline-maps-list');
 });

@@ -11,6 +11,7 @@ const ROUTES_WITHOUT_MINI_PLAYER: RouteName[] = [
   'AudiobookPlayer',
   'HikeVideo',
   'Paywall',
+  'PlantCamera',
   'ShareRecord',
   'TrailPreview',
 ];

@@ -184,6 +184,20 @@ describe('relief images', () => {
     expect((await findImage()).props.source.uri).toContain(file.path);
   });
 
+  test('a stored image of another season is shown while offline', async () => {
+    const services = createTestServices();
+    const file = getMountainReliefFile(services, 'sample', { size: 'card', season: 'summer' });
+    await storeFile(services, file);
+    services.networkMonitor.setOnline(false);
+
+    await renderSignedIn(
+      <MountainReliefImage mountain={{ id: 'sample', ...CENTER }} size="card" season="winter" />,
+      services,
+    );
+
+    expect((await findImage()).props.source.uri).toContain(file.path);
+  });
+
   test('a route image is stored on the phone', async () => {
     const server = new FakeApiServer();
     server.setHandler(renderRouteReliefEndpoint, () => ({ jpegBase64: btoa('image') }));

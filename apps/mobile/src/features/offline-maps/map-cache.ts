@@ -85,16 +85,15 @@ async function listImageFiles(services: StorageServices, owners: readonly FileOw
   return { ownedFiles: files.filter(isOwned), cacheFiles: files.filter((file) => !isOwned(file)) };
 }
 
-async function listFiles(fileSystem: FileSystem, rootDirectories: string[]): Promise<FileEntry[]> {
-  const files: FileEntry[] = [];
-  const pendingDirectories = [...rootDirectories];
-  while (pendingDirectories.length > 0) {
-    for (const entry of await fileSystem.listDirectory(pendingDirectories.pop()!)) {
-      if (entry.isDirectory) pendingDirectories.push(entry.path);
-      else files.push(entry);
-    }
-  }
-  return files;
+async function listFiles(fileSystem: FileSystem, directories: string[]): Promise<FileEntry[]> {
+  if (directories.length === 0) return [];
+  const listings = await Promise.all(directories.map((path) => fileSystem.listDirectory(path)));
+  const entries = listings.flat();
+  const subdirectories = entries.filter((entry) => entry.isDirectory).map(({ path }) => path);
+  return [
+    ...entries.filter((entry) => !entry.isDirectory),
+    ...(await listFiles(fileSystem, subdirectories)),
+  ];
 }
 
 function sumByteCounts(files: readonly FileEntry[]): number {

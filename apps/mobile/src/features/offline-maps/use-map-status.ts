@@ -5,7 +5,7 @@ import type { DownloadProblem } from './download/map-downloader';
 
 export type DownloadPhase = 'downloading' | 'queued' | 'paused' | DownloadProblem;
 
-export interface DownloadStatus extends MapDownload {
+interface DownloadStatus extends MapDownload {
   phase: DownloadPhase;
 }
 

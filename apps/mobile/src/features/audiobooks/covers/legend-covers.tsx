@@ -43,7 +43,7 @@ export function FujiContestCover() {
   return (
     <>
       <CoverSky topColor="#F1E2C0" bottomColor="#FBF4E2" />
-      <Circle cx={104} cy={60} r={30} fill="#E2573B" />
+      <Circle cx={104} cy={60} r={30} fill="#F2AE00" />
       <Path
         d="M70 170L116 100L121 88L126 95L132 78L138 88L144 68L150 80L156 64L162 82L168 74L174 92L180 86L186 102L192 98L200 116V170Z"
         fill="#5C8878"

@@ -37,7 +37,7 @@ export function StoryCard({ item }: { item: LibraryItem }) {
   const { t } = useTranslation('audiobooks');
   const { formatDuration } = useFormatter();
   const { fraction, durationMin } = item;
-  const remaining = formatDuration(Math.ceil((1 - fraction) * durationMin) * 60);
+  const remaining = formatDuration(Math.max(1, Math.round((1 - fraction) * durationMin)) * 60);
   const progressTag =
     fraction === 1
       ? ({ tone: 'accent', icon: Check, label: t('finished') } as const)

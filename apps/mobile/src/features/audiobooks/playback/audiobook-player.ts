@@ -19,12 +19,12 @@ interface PlayerDependencies
   userId: string;
 }
 
-export interface OpenEdition extends Edition {
+interface OpenEdition extends Edition {
   title: string;
   transcript: Transcript;
 }
 
-export interface PlayerState {
+interface PlayerState {
   edition: OpenEdition | null;
   /** Null while the phone's voice reads. */
   narration: Audiobook | null;

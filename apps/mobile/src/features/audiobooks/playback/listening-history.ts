@@ -13,7 +13,7 @@ const historySchema = v.object({
   lastEditionKey: v.nullable(v.string()),
 });
 
-export type HistoryState = v.InferOutput<typeof historySchema>;
+type HistoryState = v.InferOutput<typeof historySchema>;
 
 /** One account's positions and speed. A failed write never interrupts a story. */
 export class ListeningHistory {

@@ -8,17 +8,21 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useFormatter } from '../../../i18n';
 import { createThemedStyles, radii, Row, sizes, spacing, Text } from '../../../ui';
 import { usePlayer } from '../use-audiobooks';
 
 const THUMB_SIZE = 16;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** "3:07" */
+function formatPosition(positionSec: number): string {
+  const wholeSec = Math.round(positionSec);
+  return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
+}
+
 /** A drag previews its position, and seeks when it ends. */
 export function SeekBar({ fraction, durationSec }: { fraction: number; durationSec: number }) {
   const { t } = useTranslation('audiobooks');
-  const { formatTimer } = useFormatter();
   const styles = useStyles();
   const player = usePlayer();
   const [width, setWidth] = useState(1);
@@ -37,9 +41,8 @@ export function SeekBar({ fraction, durationSec }: { fraction: number; durationS
     useTapGesture({ runOnJS: true, onActivate: (event) => player.seekTo(getTouchFraction(event)) }),
   );
   const shownFraction = dragFraction ?? fraction;
-  const [elapsed, total] = [shownFraction * durationSec, durationSec].map((sec) =>
-    formatTimer(sec),
-  );
+  const elapsed = formatPosition(shownFraction * durationSec);
+  const total = formatPosition(durationSec);
 
   return (
     <View>

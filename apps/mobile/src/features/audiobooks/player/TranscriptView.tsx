@@ -35,7 +35,7 @@ function useFollowingScroll(currentIndex: number) {
       draggedAtMs.current = clock.getTimeMs();
     },
     handleSentenceLayout(sentenceIndex: number, sentenceY: number) {
-      const y = sentenceY - spacing.md;
+      const y = sentenceY - spacing.sm;
       scrollOffsets.current[sentenceIndex] = y;
       if (sentenceIndex === currentIndex) scrollRef.current?.scrollTo({ y, animated: false });
     },

@@ -36,7 +36,7 @@ export const downloadSchema = v.object({
 });
 
 export type OfflineMountain = v.InferOutput<typeof mountainSchema>;
-export type MapContent = v.InferOutput<typeof contentSchema>;
+type MapContent = v.InferOutput<typeof contentSchema>;
 /** Exists only once every file of the mountain is on the phone. */
 export type SavedMap = v.InferOutput<typeof savedMapSchema>;
 /** An unfinished first download, or an unfinished update of a SavedMap. */

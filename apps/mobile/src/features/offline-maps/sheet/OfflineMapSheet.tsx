@@ -42,7 +42,7 @@ export function OfflineMapSheet({ mountain, onClose }: OfflineMapSheetProps) {
       {isNew ? (
         <Text color="textSecondary">{t('sheet.introduction')}</Text>
       ) : (
-        <StatusCard status={status} />
+        <StatusCard status={status} estimatedByteCount={estimatedByteCount} />
       )}
       {!hasElevation && (
         <Notice icon={TriangleAlert} tone="warning" message={t('sheet.noTerrain')} />
@@ -52,10 +52,18 @@ export function OfflineMapSheet({ mountain, onClose }: OfflineMapSheetProps) {
   );
 }
 
-function StatusCard({ status }: { status: MapStatus }) {
+interface StatusCardProps {
+  status: MapStatus;
+  estimatedByteCount: number | undefined;
+}
+
+function StatusCard({ status, estimatedByteCount = 0 }: StatusCardProps) {
   const { t } = useTranslation('offlineMaps');
   const { formatByteCount } = useFormatter();
   const { savedMap, download } = status;
+  const remainingByteCount = download?.content
+    ? estimateRemainingByteCount(download)
+    : estimatedByteCount;
 
   return (
     <Card>
@@ -69,9 +77,7 @@ function StatusCard({ status }: { status: MapStatus }) {
             <Text variant="label" color="textSecondary" isTabular>
               {t(`hints.${download.phase}`, {
                 size: formatByteCount(download.byteCount),
-                requiredSize: formatByteCount(
-                  RESERVED_BYTES + estimateRemainingByteCount(download),
-                ),
+                requiredSize: formatByteCount(RESERVED_BYTES + remainingByteCount),
               })}
             </Text>
           </>

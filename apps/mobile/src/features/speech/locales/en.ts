@@ -5,7 +5,7 @@ export const en = {
       en: 'This phone has no English voice',
       ja: 'This phone has no Japanese voice',
     },
-    installMessage: 'Install one once, and it reads aloud without a signal.',
+    installMessage: 'Once installed, it reads aloud without a signal.',
     settingsMessage: 'Add one in your phone’s settings, under Accessibility, then try again.',
     install: 'Install voice',
   },

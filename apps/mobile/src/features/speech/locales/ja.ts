@@ -10,7 +10,7 @@ export const ja: Translation<typeof en> = {
     },
     installMessage: '一度インストールすれば、圏外でも読み上げられます。',
     settingsMessage: '端末の設定の「アクセシビリティ」で音声を追加して、もう一度お試しください。',
-    install: '音声をインストール',
+    install: '音声を追加',
   },
   failed: {
     title: '読み上げられませんでした',
