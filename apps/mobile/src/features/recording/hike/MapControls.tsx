@@ -17,14 +17,12 @@ export function MapControls({ camera }: { camera: HikeCamera }) {
 
   return (
     <Row gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
-      {hasHike && !isShortScreen && (
-        <View style={styles.legend}>
-          <SpeedLegend />
-        </View>
+      {hasHike && (
+        <View style={styles.leading}>{isShortScreen ? <ScanPlantButton /> : <SpeedLegend />}</View>
       )}
       {hasHike && <HikeOptionsButton />}
-      <Column gap="sm" style={[styles.controls, isShortScreen && styles.singleRow]}>
-        {hasHike && <ScanPlantButton />}
+      <Column gap="sm" style={styles.controls}>
+        {hasHike && !isShortScreen && <ScanPlantButton />}
         <IconButton
           icon={camera.isTracking ? LocateFixed : Locate}
           label={t('actions.showPosition')}
@@ -40,7 +38,6 @@ export function MapControls({ camera }: { camera: HikeCamera }) {
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },
-  singleRow: { flexDirection: 'row' },
   // The bottom margin clears the logo of the native map.
-  legend: { marginRight: 'auto', marginBottom: spacing.xl },
+  leading: { marginRight: 'auto', marginBottom: spacing.xl },
 });
