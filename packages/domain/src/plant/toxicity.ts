@@ -25,7 +25,7 @@ const TITLES: Record<ToxicityLevel, LocalizedText> = {
   highlyToxic: { en: 'Highly toxic', ko: '강한 독성', ja: '強い毒性' },
   toxic: { en: 'Toxic', ko: '독성 있음', ja: '有毒' },
   caution: { en: 'Can be harmful', ko: '주의 필요', ja: '注意が必要' },
-  unknown: { en: 'Toxicity unknown', ko: '독성 여부 알 수 없음', ja: '毒性は不明' },
+  unknown: { en: 'Toxicity unknown', ko: '독성 여부 모름', ja: '毒性は不明' },
 };
 
 const UNKNOWN_MESSAGE: LocalizedText = {

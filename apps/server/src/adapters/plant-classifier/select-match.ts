@@ -2,9 +2,9 @@ import { getGenus, type PlantMatch } from '@hiking/domain/plant';
 import type { PlantLabel } from './labels';
 
 // docs/plants.md gives the accuracy that these thresholds were chosen for.
-export const MIN_SPECIES_PROBABILITY = 0.65;
+const MIN_SPECIES_PROBABILITY = 0.65;
 export const MIN_GENUS_PROBABILITY = 0.6;
-export const MIN_RUNNER_UP_PROBABILITY = 0.05;
+const MIN_RUNNER_UP_PROBABILITY = 0.05;
 
 interface Candidate {
   name: string;

@@ -130,7 +130,7 @@ export const TREES: Record<string, TaxonNote> = {
     },
   },
   Prunus: {
-    names: { en: 'Cherry or plum', ko: '벚나무속', ja: 'サクラ属' },
+    names: { en: 'Cherry or cherry laurel', ko: '벚나무속', ja: 'サクラ属' },
     features: {
       en: 'Trees and shrubs with five-petalled blossom and fruit with one stone.',
       ko: '꽃잎이 다섯 장이고 열매 속에 단단한 씨가 하나 들어 있어요.',

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import type { CameraViewHandle } from '../../../platform/camera-view';
@@ -88,12 +88,12 @@ export function Viewfinder({
   return (
     <View style={styles.screen}>
       <ScreenStatusBar content="light" />
-      <View style={StyleSheet.absoluteFill}>
+      <View style={styles.cameraImage}>
         {isFocused && <CameraView ref={cameraRef} isZoomEnabled onError={onCameraError} />}
-      </View>
-      <View style={styles.guide}>
-        <FrameCorners />
-        <OverlayPill label={t(isOnline ? 'camera.hint' : 'camera.offlineHint')} />
+        <View style={styles.guide}>
+          <FrameCorners />
+          <OverlayPill label={t(isOnline ? 'camera.hint' : 'camera.offlineHint')} />
+        </View>
       </View>
       <FloatingHeader leading={<CloseButton variant="floating" />} actions={<ScansLeftPill />} />
       <Row
@@ -116,9 +116,12 @@ export function Viewfinder({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: themes.dark.colors.background },
+  screen: { flex: 1, justifyContent: 'center', backgroundColor: themes.dark.colors.background },
+  // With the aspect ratio of the sensor, the user sees all of the photo that is classified.
+  cameraImage: { width: '100%', aspectRatio: 3 / 4, marginBottom: spacing.xxl },
   guide: {
-    flex: 1,
+    position: 'absolute',
+    inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,

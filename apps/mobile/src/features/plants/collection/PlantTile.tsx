@@ -30,7 +30,10 @@ function useTileTag(plant: LocalPlant) {
   }
   if (plant.identification.isSample)
     return { label: t('match.sample.label'), tone: 'warning' } as const;
-  const { level, title } = describeToxicity(plant.identification, language);
+  const { level, title, runnerUpWarning } = describeToxicity(plant.identification, language);
+  const isOnlyRunnerUpToxic =
+    runnerUpWarning !== null && (level === 'caution' || level === 'unknown');
+  if (isOnlyRunnerUpToxic) return { label: t('collection.mayBeToxic'), ...TOXICITY_STYLES.toxic };
   return { label: title, ...TOXICITY_STYLES[level] };
 }
 

@@ -8,7 +8,9 @@ import { useGetPlantTitle } from '../use-plant-title';
 import { MatchDescription } from './MatchDescription';
 import { ScanProgress, ScanStatus } from './ScanStatus';
 
-const HERO_FRACTION_OF_WINDOW = 0.35;
+/** The status bar, the footer and a typical result, so that the disclaimer needs no scrolling. */
+const RESERVED_HEIGHT = 550;
+const MIN_HERO_HEIGHT = 120;
 
 interface PlantLayoutProps {
   plant: LocalPlant;
@@ -59,7 +61,7 @@ export function PlantLayout({ plant, children, ...screenProps }: PlantLayoutProp
     <HeroScreen
       title={title}
       hero={<PlantPhoto plantId={plant.id} title={title} />}
-      heroHeight={Math.round(windowHeight * HERO_FRACTION_OF_WINDOW)}
+      heroHeight={Math.max(MIN_HERO_HEIGHT, windowHeight - RESERVED_HEIGHT)}
       {...screenProps}
     >
       <ScanResult plant={plant} />

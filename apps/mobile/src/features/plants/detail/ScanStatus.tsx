@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import Focus from 'lucide-react-native/icons/focus';
 import Sun from 'lucide-react-native/icons/sun';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   Card,
   Column,
   Icon,
+  Notice,
   radii,
   Row,
   Skeleton,
@@ -15,6 +17,7 @@ import {
   useAnnouncement,
   useTheme,
 } from '../../../ui';
+import { useQuota } from '../../quota/use-quota';
 import { SCAN_STATUS_ICONS } from '../status-styles';
 
 const PHOTO_TIPS = [
@@ -47,7 +50,9 @@ export function ScanProgress() {
 /** Says why a photo has no result, and what happens next. */
 export function ScanStatus({ status }: { status: keyof typeof SCAN_STATUS_ICONS }) {
   const { t } = useTranslation('plants');
+  const { isExhausted } = useQuota('plant');
   const title = t(`status.${status}.title`);
+  const cause = status === 'waiting' && isExhausted ? 'limitReached' : status;
   useAnnouncement(title);
 
   return (
@@ -59,7 +64,7 @@ export function ScanStatus({ status }: { status: keyof typeof SCAN_STATUS_ICONS 
             {title}
           </Text>
         </Row>
-        <Text color="textSecondary">{t(`status.${status}.message`)}</Text>
+        <Text color="textSecondary">{t(`status.${cause}.message`)}</Text>
       </Column>
       {status === 'unidentified' && (
         <Card variant="muted" style={styles.tips}>
@@ -73,6 +78,7 @@ export function ScanStatus({ status }: { status: keyof typeof SCAN_STATUS_ICONS 
           ))}
         </Card>
       )}
+      <Notice icon={TriangleAlert} tone="warning" message={t('unknownPlantWarning')} />
     </>
   );
 }

@@ -4,6 +4,7 @@ export const en = {
   saved: 'Saved to your collection',
   scansLeft_one: '{{count}} scan left today',
   scansLeft_other: '{{count}} scans left today',
+  unknownPlantWarning: 'Don’t eat or touch a plant or mushroom you don’t know.',
   actions: {
     scan: 'Scan a plant',
     scanAnother: 'Scan another',
@@ -85,6 +86,7 @@ export const en = {
     search: 'Search names and notes',
     count_one: '{{count}} plant',
     count_other: '{{count}} plants',
+    mayBeToxic: 'May be toxic',
     emptyTitle: 'What’s growing on your trail?',
     emptyMessage:
       'Take a photo of a flower or leaf to get a likely name and start your collection.',

@@ -6,6 +6,7 @@ export const ja: Translation<typeof en> = {
   identifying: '植物を調べています…',
   saved: '図鑑に保存しました',
   scansLeft_other: '今日はあと{{count}}回',
+  unknownPlantWarning: '知らない植物やキノコは、食べたり触ったりしないでください。',
   actions: {
     scan: '植物をスキャン',
     scanAnother: '続けて撮る',
@@ -85,6 +86,7 @@ export const ja: Translation<typeof en> = {
     title: 'マイ植物図鑑',
     search: '名前やメモで検索',
     count_other: '{{count}}件の植物',
+    mayBeToxic: '有毒の可能性',
     emptyTitle: '山道の草花を調べてみませんか？',
     emptyMessage: '花や葉を撮ると名前の候補がわかります。自分だけの図鑑を始めましょう。',
     noResultsTitle: '該当する植物がありません',

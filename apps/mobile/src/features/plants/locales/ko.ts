@@ -6,6 +6,7 @@ export const ko: Translation<typeof en> = {
   identifying: '어떤 식물인지 찾고 있어요…',
   saved: '도감에 저장했어요',
   scansLeft_other: '오늘 스캔 {{count}}회 남음',
+  unknownPlantWarning: '모르는 식물이나 버섯은 먹거나 만지지 마세요.',
   actions: {
     scan: '식물 스캔',
     scanAnother: '계속 찍기',
@@ -84,6 +85,7 @@ export const ko: Translation<typeof en> = {
     title: '내 식물도감',
     search: '이름이나 메모로 검색',
     count_other: '식물 {{count}}개',
+    mayBeToxic: '독성 의심',
     emptyTitle: '산길에 어떤 식물이 자라고 있을까요?',
     emptyMessage: '꽃이나 잎을 찍으면 이름을 추정해 드려요. 나만의 도감을 시작해 보세요.',
     noResultsTitle: '맞는 식물이 없어요',
