@@ -1,5 +1,6 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
+import { consumeUseEndpoint } from '@hiking/api/quotas';
 import { offsetPosition } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { findTrail } from '../support/catalog';
@@ -68,6 +69,20 @@ async function captureArFinder(hiker, mountain) {
   return Buffer.from(cameraImageUrl.split(',')[1], 'base64');
 }
 
+/** Expects one try to be used already. */
+async function captureArLimit(hiker) {
+  const { account, t } = hiker;
+  for (const useId of [crypto.randomUUID(), crypto.randomUUID()]) {
+    await account.api.request(consumeUseEndpoint, { body: { feature: 'ar', useId } });
+  }
+  await setOrientation(hiker, { hasCompass: true });
+  await hiker.openScreen('ArFinder');
+  await hiker.page.waitForFunction(() => window.navigationRef.getCurrentRoute().name === 'Paywall');
+  await hiker.tapButton(t('common:actions.close'));
+  await captureScreen(hiker, 'ar-limit');
+  await hiker.tapButton(t('common:actions.close'));
+}
+
 async function captureCards(hiker) {
   for (const [format, label] of [
     ['story', '9:16'],
@@ -118,6 +133,7 @@ test('sharing and the AR finder', async ({ hiker }) => {
 
   await captureArStates(hiker);
   const jpeg = await captureArFinder(hiker, mountain);
+  await captureArLimit(hiker);
 
   await getRecordRow(hiker, title).click();
   await hiker.tapButton(hiker.t('common:actions.share'));

@@ -63,12 +63,24 @@ test('corrects the magnetic heading by the declination', async () => {
   expect(Math.abs(transform[0].translateX - CENTER_X)).toBeLessThan(4);
 });
 
+test('tapping a label opens its mountain and turns the camera off', async () => {
+  await emitFix(await openFinder());
+
+  await fireEventAsync.press(await screen.findByLabelText(LABEL_PATTERN));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'MountainDetail',
+    params: { mountainId: MOUNTAIN.id },
+  });
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+});
+
 test('the last try is counted offline and keeps the labels', async () => {
   await emitFix(await openFinder({ usedTryCount: 2 }));
 
   await screen.findByText('0 of 3 free tries left');
 
-  expect(screen.getByLabelText(LABEL_PATTERN)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(LABEL_PATTERN)).toBeOnTheScreen();
 });
 
 test('counts no try without a fix', async () => {

@@ -15,11 +15,7 @@ export function VideoPane({ record }: { record: HikeRecord }) {
   if (video?.videoState !== 'ready') {
     return (
       <SharePane footer={<VideoCard record={record} />}>
-        <EmptyState
-          illustration={<TrailIllustration />}
-          title={t('video.title')}
-          message={t('video.message')}
-        />
+        <EmptyState illustration={<TrailIllustration />} title={t('video.title')} />
       </SharePane>
     );
   }

@@ -31,12 +31,12 @@ export function CardText({ size, style, ...textProps }: CardTextProps) {
 /** A formatted value, such as "2 h 10 min", with its units at half size. */
 export function CardQuantity({ value, size, color }: CardTextProps & { value: string }) {
   return (
-    <Row align="baseline">
+    <Row align="baseline" style={{ gap: toPoints(size / 10) }}>
       {value.split(UNIT_PATTERN).map(
         (part, partIndex) =>
           part !== '' && (
             <CardText key={partIndex} size={partIndex % 2 === 0 ? size : size / 2} color={color}>
-              {part}
+              {part.trim()}
             </CardText>
           ),
       )}

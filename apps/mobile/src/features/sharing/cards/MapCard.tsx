@@ -29,12 +29,12 @@ function MapTile({ tile, camera, size }: MapFrame & { tile: CardTile }) {
   const { north, west, south, east } = getTileBounds(tile);
   const topLeft = projectToView({ lat: north, lon: west }, camera, size);
   const bottomRight = projectToView({ lat: south, lon: east }, camera, size);
-  // Whole units are whole pixels, so adjacent tiles meet without a seam.
+  // Rounding outwards makes adjacent tiles overlap, which hides their seams.
   const frame = {
-    left: toPoints(Math.round(topLeft.x)),
-    top: toPoints(Math.round(topLeft.y)),
-    width: toPoints(Math.round(bottomRight.x) - Math.round(topLeft.x)),
-    height: toPoints(Math.round(bottomRight.y) - Math.round(topLeft.y)),
+    left: toPoints(Math.floor(topLeft.x)),
+    top: toPoints(Math.floor(topLeft.y)),
+    width: toPoints(Math.ceil(bottomRight.x) - Math.floor(topLeft.x)),
+    height: toPoints(Math.ceil(bottomRight.y) - Math.floor(topLeft.y)),
   };
   return <CaptureImage uri={tile.uri} style={[styles.tile, frame]} />;
 }

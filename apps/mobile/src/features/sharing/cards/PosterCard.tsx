@@ -55,7 +55,7 @@ export function PosterCard({ hike, format }: CardProps) {
           <CardQuantity value={distance} size={distanceSize} color="onAccent" />
           <Row align="flex-start" style={styles.columns}>
             <View style={styles.heading}>
-              <CardText size={22} color="onAccent" numberOfLines={3}>
+              <CardText size={20} color="onAccent" numberOfLines={3}>
                 {record.title}
               </CardText>
               {summit && <SummitTag summit={summit} isInverted />}

@@ -26,8 +26,5 @@ export const en = {
     savedHint: 'Saved with this hike.',
     share: 'Share photo',
   },
-  video: {
-    title: 'Relive it in 3D',
-    message: 'A short video flies over the terrain as your route grows.',
-  },
+  video: { title: 'Relive it in 3D' },
 } as const;

@@ -29,8 +29,5 @@ export const ja: Translation<typeof en> = {
     savedHint: 'この記録に保存しました。',
     share: '写真を共有',
   },
-  video: {
-    title: '山行を3Dで振り返る',
-    message: '歩いたルートに沿って地形の上を飛ぶ、短い動画です。',
-  },
+  video: { title: '山行を3Dで振り返る' },
 };

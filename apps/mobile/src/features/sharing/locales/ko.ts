@@ -29,8 +29,5 @@ export const ko: Translation<typeof en> = {
     savedHint: '이 산행 기록에 저장했어요.',
     share: '사진 공유',
   },
-  video: {
-    title: '3D로 다시 보는 산행',
-    message: '내가 걸은 길을 따라 지형 위를 날아가는 짧은 영상이에요.',
-  },
+  video: { title: '3D로 다시 보는 산행' },
 };
