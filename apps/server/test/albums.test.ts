@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { albumChannel, getAlbumPhotoEndpoint, MAX_ALBUM_PHOTOS_PER_USER } from '@hiking/api/albums';
 import { createCrewEndpoint, endCrewEndpoint, leaveCrewEndpoint } from '@hiking/api/crews';
 import { reportContentEndpoint } from '@hiking/api/moderation';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
+import { insertEntry } from '../src/features/albums/repository';
 import { listReports } from '../src/features/moderation/repository';
+import { insertPhoto } from '../src/features/photos/repository';
 import { test } from './support/meetup-fixtures';
 import { openTestSocket } from './support/test-socket';
 import { createImage, uploadPhoto } from './support/upload-photo';
@@ -15,6 +18,21 @@ const reportPhoto = ({ api }, { id }) =>
   api.request(reportContentEndpoint, {
     body: { contentType: 'albumPhoto', contentId: id, reason: 'other' },
   });
+
+/** Adds a photo without files, which is far faster than an upload. */
+async function insertAlbumRows({ database }, threadId, userId) {
+  const id = randomUUID();
+  await database
+    .insertInto('media')
+    .values({ id, userId, contentType: 'image/jpeg', byteCount: 1, createdAt: new Date(0) })
+    .execute();
+  await insertPhoto(
+    database,
+    { id, userId, originalMediaId: id, thumbnailMediaId: id, widthPx: 1, heightPx: 1 },
+    0,
+  );
+  await insertEntry(database, { threadId, photoId: id, userId }, 0);
+}
 
 describe('adding', () => {
   test("lists the participants' photos, newest first", async ({ host, participant }) => {
@@ -64,9 +82,12 @@ describe('adding', () => {
     await expect(hiker.addPhoto()).rejects.toMatchObject({ code: 'termsNotAccepted' });
   });
 
-  test('refuses a photo past the limit of a user', async ({ host }) => {
-    for (let photoCount = 0; photoCount < MAX_ALBUM_PHOTOS_PER_USER; photoCount++)
-      await host.addPhoto();
+  test('refuses a photo past the limit of a user', async ({ server, host, meetupId }) => {
+    await Promise.all(
+      Array.from({ length: MAX_ALBUM_PHOTOS_PER_USER }, () =>
+        insertAlbumRows(server, meetupId, host.user.id),
+      ),
+    );
 
     await expect(host.addPhoto()).rejects.toMatchObject({ code: 'conflict' });
   });

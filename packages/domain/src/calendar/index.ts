@@ -7,7 +7,7 @@ const PRODUCT_ID = '-//Hiking Map GPS//Meetups//EN';
 /** RFC 5545 allows 75 octets a line, and ical.js does not count the space of a continuation. */
 const FOLD_LENGTH_OCTETS = 74;
 
-export interface CalendarEvent {
+interface CalendarEvent {
   uid: string;
   /** A calendar replaces its copy of `uid` with one that has a higher revision. */
   revision: number;

@@ -14,7 +14,7 @@ const DEFAULT_START_TIME = '09:00';
 export const MEETUP_PHASES = ['upcoming', 'today', 'past', 'canceled'] as const;
 export type MeetupPhase = (typeof MEETUP_PHASES)[number];
 
-export type StartProblem = 'skipped' | 'past' | 'tooDistant';
+type StartProblem = 'skipped' | 'past' | 'tooDistant';
 
 interface MeetupSchedule {
   /** The start. */

@@ -1,5 +1,10 @@
 import { NEARBY_RADIUS_M, type MeetupQuery } from '@hiking/api/meetups';
-import { EARTH_RADIUS_M, getBoundsAround, type LatLon } from '@hiking/domain/geo';
+import {
+  EARTH_RADIUS_M,
+  getBoundsAround,
+  getMetersPerLonDegree,
+  type LatLon,
+} from '@hiking/domain/geo';
 import { sql } from 'kysely';
 import { toTimestamp } from '../../database/columns';
 import type { Database } from '../../database/database';
@@ -68,11 +73,16 @@ function selectScope(
   }
 }
 
-/** The latitude range serves the index; the spherical law of cosines decides. */
+/** The ranges, which wrap at the antimeridian, serve the index; the law of cosines decides. */
 function createNearbyCondition(center: LatLon) {
   const { south, north } = getBoundsAround(center, NEARBY_RADIUS_M);
+  const polewardLat = Math.min(Math.max(-south, north), 90);
+  const lonMarginDeg = Math.min(NEARBY_RADIUS_M / getMetersPerLonDegree(polewardLat), 180);
+  const west = center.lon - lonMarginDeg;
+  const east = center.lon + lonMarginDeg;
   return sql<boolean>`
     lat between ${south} and ${north}
+    and (lon between ${west} and ${east} or lon >= ${west + 360} or lon <= ${east - 360})
     and sind(lat) * sind(${center.lat}) + cosd(lat) * cosd(${center.lat}) * cosd(lon - ${center.lon})
       >= ${Math.cos(NEARBY_RADIUS_M / EARTH_RADIUS_M)}
   `;

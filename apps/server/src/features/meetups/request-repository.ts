@@ -2,7 +2,7 @@ import type { MeetupRequest } from '@hiking/api/meetups';
 import type { Database } from '../../database/database';
 import type { MeetupUserKey } from './tables';
 
-export type RequestRow = MeetupRequest & { meetupId: string };
+type RequestRow = MeetupRequest & { meetupId: string };
 
 /** Returns the requests in the order in which they were made. */
 export async function listRequests(

@@ -146,7 +146,7 @@ export const en = {
     withdraw: 'Withdraw request',
     startCrew: 'Start crew',
     openCrew: 'Open crew',
-    startCrewHint: 'Invites everyone who’s going to see each other on the map.',
+    startCrewHint: 'Invites the group to see each other on the map.',
     cancel: {
       label: 'Cancel meetup',
       title: 'Cancel this meetup?',

@@ -145,7 +145,7 @@ export const ja: Translation<typeof en> = {
     withdraw: '申し込みを取り消す',
     startCrew: 'クルーを開始',
     openCrew: 'クルーを開く',
-    startCrewHint: '参加者全員を招待し、地図でお互いの位置を確認できます。',
+    startCrewHint: '参加者を招待して、地図で位置を共有します。',
     cancel: {
       label: 'イベントを中止',
       title: 'イベントを中止しますか？',
