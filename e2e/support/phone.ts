@@ -138,6 +138,7 @@ export async function launchPhone(browser, options) {
     'keychain.session': {
       session: account ? { token: account.sessionToken, user: account.user } : null,
     },
+    'simulator.fontScale': { state: { fontScale: options.fontScale } },
     'simulator.permissions': { state: { ...(account && GRANTED_PERMISSIONS), ...permissions } },
   };
   const localStorage = Object.entries(storedValues).map(([name, value]) => ({

@@ -3,6 +3,7 @@ import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigation-ref';
 import { getAppRuntime } from '../src/runtime/app-runtime';
+import { applyFontScale } from './device/font-scale';
 import { Panel } from './panel/Panel';
 import { createPreviewServices } from './preview-services';
 import { createSimulator } from './simulator';
@@ -20,6 +21,7 @@ function setDocumentLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
+applyFontScale();
 setDocumentLanguage(runtime.i18n.language);
 runtime.i18n.on('languageChanged', setDocumentLanguage);
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { expect, test } from '../../support/fixtures';
 import { REPOSITORY_DIRECTORY } from '../../support/stack';
+import { listAccessibilityViolations } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const RENDER_DELAY_MS = 500;
@@ -19,7 +20,7 @@ async function expectIdle({ page, pendingRequests }) {
   expect(pendingRequests.size).toBe(0);
 }
 
-/** Waits for maps and images, then writes `screenshots/<variant>/<name>.png`. */
+/** Waits for maps and images, writes `screenshots/<variant>/<name>.png` and checks accessibility. */
 export async function captureScreen(phone, name) {
   // A response often starts further requests, so the screen must be idle twice in a row.
   await expect(async () => {
@@ -28,4 +29,5 @@ export async function captureScreen(phone, name) {
   }).toPass({ timeout: 60_000, intervals: [100] });
   const variantName = test.info().project.name;
   await phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
+  expect.soft(await listAccessibilityViolations(phone.page), name).toEqual([]);
 }

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permission-service';
+import { fontScaleStore } from '../device/font-scale';
 import type { Simulator } from '../simulator';
 import { CheckboxControl, SelectControl } from './controls';
 
@@ -46,6 +47,16 @@ export function DeviceSection({ simulator }: { simulator: Simulator }) {
         value={regionCode}
         options={['KR', 'JP', 'US', 'AD']}
         onChange={(value) => deviceInfo.store.setState({ regionCode: value })}
+      />
+      <SelectControl
+        label="Text size (relaunches)"
+        value={fontScaleStore.getState().fontScale}
+        options={[1, 1.3, 1.5, 2]}
+        unit="×"
+        onChange={(fontScale) => {
+          fontScaleStore.setState({ fontScale });
+          window.parent.location.reload();
+        }}
       />
       {PERMISSION_NAMES.map((name) => (
         <SelectControl
