@@ -13,7 +13,7 @@ import { FakeApiServer } from './fakes/api-server';
 import { createTestServices } from './test-services';
 import { buildUser, storeSession } from './test-session';
 
-export const OWN_ID = buildUser().id;
+const OWN_ID = buildUser().id;
 export const MEMBER_ID = '00000000-0000-4000-8000-00000000000b';
 const CREW_ID = '00000000-0000-4000-8000-0000000000c1';
 

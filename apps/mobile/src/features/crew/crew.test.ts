@@ -52,7 +52,7 @@ describe('sharing', () => {
 
   test('uploads at once over a socket that has connected', async () => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough([0]);
+    await phone.walkThrough([0], SECOND_MS);
     const socket = phone.services.sockets.latestSocket;
     const command = new Promise((resolve) => {
       const { sendText } = socket;

@@ -3,9 +3,18 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
 import { useMutation } from '@tanstack/react-query';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Button, createThemedStyles, IconButton, Row, spacing, useOverlays } from '../../../ui';
+import {
+  Button,
+  Column,
+  createThemedStyles,
+  IconButton,
+  Row,
+  spacing,
+  useOverlays,
+} from '../../../ui';
+import { useIsShortScreen } from '../../recording/hike/use-is-short-screen';
 
-function SharePositionButton() {
+function SharePositionButton({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation('crew');
   const styles = useStyles();
   const { alerts } = useAccountRuntime().crew;
@@ -20,32 +29,31 @@ function SharePositionButton() {
     onError: showError,
   });
 
-  return (
-    <Button
-      icon={MapPin}
-      label={t('positionAlert.send')}
-      variant="secondary"
-      size="small"
-      isLoading={isPending}
-      onPress={mutate}
-      style={styles.floatingButton}
-    />
-  );
+  const buttonProps = {
+    icon: MapPin,
+    label: t('positionAlert.send'),
+    isLoading: isPending,
+    onPress: mutate,
+  };
+  if (isCompact) return <IconButton {...buttonProps} variant="floating" />;
+  return <Button {...buttonProps} variant="secondary" size="small" style={styles.floatingButton} />;
 }
 
 export function MapControls({ onShowOverview }: { onShowOverview: () => void }) {
   const { t } = useTranslation('crew');
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
+  const Stack = isCompact ? Column : Row;
   return (
-    <Row gap="sm" justify="flex-end" style={styles.controls}>
-      <SharePositionButton />
+    <Stack gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
+      <SharePositionButton isCompact={isCompact} />
       <IconButton
         icon={Scan}
         label={t('showOverview')}
         variant="floating"
         onPress={onShowOverview}
       />
-    </Row>
+    </Stack>
   );
 }
 

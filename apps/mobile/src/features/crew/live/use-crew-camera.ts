@@ -16,6 +16,19 @@ const OVERVIEW_MARGIN_M = 100;
 const MEMBER_ZOOM = 15;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
 
+/** The share of the overview's height that is added below it, to clear the map controls. */
+const CONTROL_MARGIN_FRACTION = 0.2;
+
+function computeOverviewBounds(positions: readonly LatLon[]): Bounds | null {
+  const tightBounds = computeBounds(positions);
+  if (tightBounds === null) return null;
+  const bounds = expandBounds(tightBounds, OVERVIEW_MARGIN_M);
+  return {
+    ...bounds,
+    south: bounds.south - (bounds.north - bounds.south) * CONTROL_MARGIN_FRACTION,
+  };
+}
+
 /** Keeps the route and every member in view, or during an SOS its sender, until the user pans. */
 export function useCrewCamera(
   members: readonly MemberView[],
@@ -35,8 +48,7 @@ export function useCrewCamera(
     ...(senders.length > 0 ? senders : members).map(({ fix }) => fix),
     ...(senders.length > 0 ? [] : routePositions),
   ].filter((position) => position !== null);
-  const tightBounds = computeBounds(positions);
-  const bounds = tightBounds && expandBounds(tightBounds, OVERVIEW_MARGIN_M);
+  const bounds = computeOverviewBounds(positions);
 
   function showOverview(): void {
     isFollowingRef.current = true;

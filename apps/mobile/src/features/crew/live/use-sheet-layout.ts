@@ -7,7 +7,7 @@ import type { MemberView } from '../state/member-views';
 
 const COLLAPSED_HEIGHT = 76;
 const RESTING_FRACTION = 0.5;
-const SHORT_SCREEN_RESTING_FRACTION = 0.37;
+const SHORT_SCREEN_RESTING_FRACTION = 0.45;
 const RESTING_SNAP_INDEX = 1;
 
 /** Sizes the member sheet, and lowers it when it would hide the sender of a new SOS. */

@@ -17,6 +17,9 @@ import { PositionUploader } from './position-uploader';
 
 const FIX_INTERVAL_MS = 10 * SECOND_MS;
 
+/** A recording makes the receiver deliver a fix each second, and each one would redraw the crew. */
+const MIN_FIX_INTERVAL_MS = 4500;
+
 /** A fix that arrives slightly early must not postpone the upload by a whole fix interval. */
 const UPLOAD_TOLERANCE_MS = 500;
 
@@ -27,6 +30,7 @@ export class PositionSharer {
 
   private readonly uploader: PositionUploader;
   private fixSelector = new FixSelector();
+  private lastFixTimeMs = -Infinity;
   private lastUploadAt = -Infinity;
 
   constructor(
@@ -35,6 +39,8 @@ export class PositionSharer {
     const { outbox, realtime, sync } = dependencies;
     this.uploader = new PositionUploader(dependencies, () => this.isSharing);
     this.locationWatch = new BackgroundLocationWatch(dependencies, (fix) => {
+      if (Math.abs(fix.t - this.lastFixTimeMs) < MIN_FIX_INTERVAL_MS) return;
+      this.lastFixTimeMs = fix.t;
       this.addFix(fix);
       // Timers stop in the background, so fixes drive the periodic work.
       realtime.checkConnection();
