@@ -1,0 +1,44 @@
+import type { Ranking } from '@hiking/api/rankings';
+import { getPeriodKey, type RankingMetric, type RankingPeriod } from '@hiking/domain/mission';
+import type { Clock } from '@hiking/domain/time';
+import type { Database } from '../../database/database';
+import { getUser } from '../users/repository';
+import * as repository from './repository';
+import type { RankingKey } from './tables';
+
+export interface RankingDependencies {
+  database: Database;
+  clock: Clock;
+}
+
+async function readRanking(snapshot: Database, key: RankingKey, userId: string): Promise<Ranking> {
+  const leaders = await repository.listLeaders(snapshot, key);
+  const hiddenUserIds = await repository.listHiddenUserIds(snapshot, userId);
+  const own = await repository.findScore(snapshot, key, userId);
+  return {
+    // A hidden hiker keeps their position, so that every viewer sees the same numbers.
+    entries: leaders
+      .map((leader) => ({
+        ...leader,
+        position: leaders.findIndex(({ score }) => score === leader.score) + 1,
+      }))
+      .filter((leader) => !hiddenUserIds.has(leader.userId)),
+    hikerCount: await repository.countHigherScores(snapshot, key, 0),
+    own: own
+      ? { ...own, position: (await repository.countHigherScores(snapshot, key, own.score)) + 1 }
+      : null,
+  };
+}
+
+export async function getRanking(
+  { database, clock }: RankingDependencies,
+  userId: string,
+  { period, metric }: { period: RankingPeriod; metric: RankingMetric },
+): Promise<Ranking> {
+  const { timeZone } = await getUser(database, userId);
+  const periodKey = getPeriodKey(period, clock.getTimeMs(), timeZone);
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((snapshot) => readRanking(snapshot, { periodKey, metric }, userId));
+}
