@@ -19,6 +19,7 @@ import { startPreview } from './preview-process';
 import { createPushInbox } from './push-inbox';
 import { seedSampleMeetups, simulateSampleHosts } from './sample-meetups';
 import { createSamplePlantIdentifier } from './sample-plant-identifier';
+import { seedSampleRankings } from './sample-rankings';
 import { createSampleWeatherProvider } from './sample-weather-provider';
 import { startSmtpInbox } from './smtp-inbox';
 
@@ -71,6 +72,7 @@ runCommand(async () => {
   pushInbox.registerRoute(application.app);
   application.app.get('/dev/emails', { config: { isPublic: true } }, async () => inbox.emails);
   await seedSampleMeetups({ ...dependencies, services: application.services });
+  await seedSampleRankings(dependencies);
   simulateSampleHosts(application, database);
   const server = await startServer(application, dependencies);
   console.log(`API: ${server.url}`);

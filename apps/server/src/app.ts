@@ -17,10 +17,12 @@ import { registerPasskeyRoutes } from './features/passkeys/routes';
 import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerQuotaRoutes } from './features/quotas/routes';
 import { registerMessageRoutes } from './features/messages/routes';
+import { registerMissionRoutes } from './features/missions/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPlantRoutes } from './features/plants/routes';
 import { registerPushRoutes } from './features/push/routes';
+import { registerRankingRoutes } from './features/rankings/routes';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerRecordRoutes } from './features/records/routes';
 import { registerReliefRoutes } from './features/relief/routes';
@@ -77,6 +79,8 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerSharedRecordRoutes(app, services.sharedRecords);
   registerModerationRoutes(app, services.moderation);
   registerRecordRoutes(app, database, services.records);
+  registerMissionRoutes(app, database, services.missionUpdater);
+  registerRankingRoutes(app, dependencies);
   registerVideoRoutes(app, services.videos);
 
   return { app, services, routes };

@@ -29,6 +29,7 @@ export function createJobHandlers(services: Services): JobHandler[] {
     ...services.memberships.jobHandlers,
     services.crews.idleCrewsHandler,
     services.recordRecalculationHandler,
+    services.missionUpdater.jobHandler,
     services.messages.pushJobHandler,
     services.photos.createFileDeletionHandler(),
     ...services.pushJobHandlers,

@@ -14,6 +14,8 @@ import { PasskeyService } from './features/passkeys/service';
 import { MembershipService } from './features/purchases/service';
 import { QuotaService } from './features/quotas/service';
 import { MessageService } from './features/messages/service';
+import { createMissionUpdater } from './features/missions/mission-updater';
+import { requestMissionUpdate } from './features/missions/update-job';
 import { ModerationService } from './features/moderation/service';
 import { PhotoService } from './features/photos/service';
 import { PlantCollectionService } from './features/plants/collection-service';
@@ -78,6 +80,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     updateTrailPopularity,
     videos.service.handleRecordEvent,
     gallery.deleteRecordPhotos,
+    requestMissionUpdate,
   ];
   const records = new RecordService({ ...dependencies, mediaStore, recordListeners });
   const tiles = createTileService({ ...dependencies, elevationReader });
@@ -107,6 +110,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
     meetups,
     memberships: new MembershipService(dependencies),
     messages,
+    missionUpdater: createMissionUpdater({ ...dependencies, mediaStore }),
     moderation,
     passkeys: new PasskeyService({ ...dependencies, sessions }),
     photos,

@@ -41,6 +41,7 @@ const TABLES_WITHOUT_CASCADE = {
   messages: 'emptied by a hook',
   mountains: 'public data',
   pois: 'public data',
+  ranking_counts: 'totals, which a trigger maintains',
   sign_in_codes: 'deleted with the request',
   threads: 'only counters',
   trail_popularity: 'totals, which the job recounts',

@@ -18,6 +18,7 @@ import * as gallery from './migrations/0016-gallery';
 import * as plants from './migrations/0017-plants';
 import * as meetups from './migrations/0019-meetups';
 import * as albums from './migrations/0020-albums';
+import * as missions from './migrations/0021-missions';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0017-plants': plants,
   '0019-meetups': meetups,
   '0020-albums': albums,
+  '0021-missions': missions,
 };

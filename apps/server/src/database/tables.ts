@@ -8,6 +8,7 @@ import type { GalleryTables } from '../features/gallery/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MeetupTables } from '../features/meetups/tables';
 import type { MessageTables } from '../features/messages/tables';
+import type { MissionTables } from '../features/missions/tables';
 import type { ModerationTables } from '../features/moderation/tables';
 import type { PasskeyTables } from '../features/passkeys/tables';
 import type { PhotoTables } from '../features/photos/tables';
@@ -15,6 +16,7 @@ import type { PlantTables } from '../features/plants/tables';
 import type { PurchaseTables } from '../features/purchases/tables';
 import type { PushTables } from '../features/push/tables';
 import type { QuotaTables } from '../features/quotas/tables';
+import type { RankingTables } from '../features/rankings/tables';
 import type { RecordTables } from '../features/records/tables';
 import type { SharedRecordTables } from '../features/shared-records/tables';
 import type { UserTables } from '../features/users/tables';
@@ -31,6 +33,7 @@ export type Tables = AlbumTables &
   MediaTables &
   MeetupTables &
   MessageTables &
+  MissionTables &
   ModerationTables &
   PhotoTables &
   PlantTables &
@@ -38,6 +41,7 @@ export type Tables = AlbumTables &
   PasskeyTables &
   PurchaseTables &
   QuotaTables &
+  RankingTables &
   RecordTables &
   SharedRecordTables &
   UserTables &

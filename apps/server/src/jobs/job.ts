@@ -30,6 +30,8 @@ export interface JobHandler {
 export interface EnqueueOptions {
   /** Replaces a pending job of the same name and `jobKey`. */
   jobKey?: string;
+  /** With `jobKey`, keeps the time of the replaced job, so that repeats cannot postpone it. */
+  keepsRunTime?: boolean;
   delayMs?: number;
 }
 
@@ -52,7 +54,7 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { jobKey, delayMs = 0 }: EnqueueOptions = {},
+  { jobKey, keepsRunTime, delayMs = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
@@ -60,7 +62,8 @@ export async function enqueueJob<Payload>(
       payload => ${JSON.stringify(payload)}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond',
       max_attempts => ${job.maxAttempts},
-      job_key => ${jobKey === undefined ? null : `${job.name}:${jobKey}`}
+      job_key => ${jobKey === undefined ? null : `${job.name}:${jobKey}`},
+      job_key_mode => ${keepsRunTime ? 'preserve_run_at' : 'replace'}
     )
   `.execute(database);
 }
