@@ -1,6 +1,8 @@
 import { MAX_RELIEF_POSITION_COUNT, renderRouteReliefEndpoint } from '@hiking/api/terrain';
 import { getBoundsAround, offsetPosition } from '@hiking/domain/geo';
-import { buildMountain } from '@hiking/domain/test/catalog';
+import { buildMountain, buildTrail } from '@hiking/domain/test/catalog';
+import { buildPolyline } from '@hiking/domain/test/track-builder';
+import { getAreaKey, planFlightArea } from '@hiking/terrain/flight';
 import { decodeGrid, sampleElevation } from '@hiking/terrain/grid';
 import { buildGrid, buildHgtBytes, createCone } from '@hiking/terrain/test/grids';
 import { getTileBounds } from '@hiking/terrain/tiles';
@@ -14,6 +16,18 @@ import { createTestServer } from './support/test-server';
 const CELL_BOUNDS = { west: 127, south: 37, east: 128, north: 38 };
 const SUMMIT = { lat: 37.5, lon: 127.5 };
 const SUMMIT_TILE = { z: 14, x: 13994, y: 6348 };
+const CONE_TRAIL = buildTrail({
+  id: 'cone-trail',
+  mountainId: 'cone',
+  polyline: buildPolyline(
+    [
+      [0, -2000, 400],
+      [0, 0, 1000],
+    ],
+    SUMMIT,
+  ),
+});
+const UNCOVERED_TRAIL = buildTrail({ id: 'uncovered-trail', mountainId: 'no-elevation' });
 
 let server;
 
@@ -26,6 +40,7 @@ beforeAll(async () => {
       buildMountain({ id: 'cone', ...SUMMIT }),
       buildMountain({ id: 'no-elevation', lat: 10, lon: 10 }),
     ],
+    trails: [CONE_TRAIL, UNCOVERED_TRAIL],
   });
   return server.close;
 });
@@ -202,5 +217,38 @@ describe('elevation grid', () => {
 
   test.each([{ east: 126 }, { east: 140 }])('rejects bounds with %j', async (override) => {
     expect((await requestGrid({ ...CELL_BOUNDS, ...override })).statusCode).toBe(400);
+  });
+});
+
+describe('trail textures', () => {
+  function requestTexture({ id, polyline }) {
+    const areaKey = getAreaKey(planFlightArea(polyline));
+    return server.app.inject(`/api/trails/${id}/texture?season=summer&areaKey=${areaKey}`);
+  }
+
+  test('hold both layers and the sky', async () => {
+    const { rawPayload } = await requestTexture(CONE_TRAIL);
+
+    expect(await sharp(rawPayload).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 1280,
+      height: 1280 + 640 + 160,
+    });
+  });
+
+  test('have no content for an outdated version of the trail', async () => {
+    const polyline = buildPolyline(
+      [
+        [0, -4000, 100],
+        [0, 0, 1000],
+      ],
+      SUMMIT,
+    );
+
+    expect((await requestTexture({ ...CONE_TRAIL, polyline })).statusCode).toBe(204);
+  });
+
+  test('have no content without elevation', async () => {
+    expect((await requestTexture(UNCOVERED_TRAIL)).statusCode).toBe(204);
   });
 });

@@ -25,7 +25,7 @@ export interface FlightArea {
   sunAzimuthDeg: number;
 }
 
-export interface SceneDetail {
+interface SceneDetail {
   sideLengths: [inner: number, outer: number];
   skySize: TextureSize;
 }
@@ -63,9 +63,13 @@ export function planFlightArea(polyline: readonly PolylinePoint[]): FlightArea {
   };
 }
 
-/** Identifies an area in a URL or a file name. */
+/** Identifies an area and its atlas layout, so that an app never reads another version's texture. */
 export function getAreaKey({ origin, radiiM, sunAzimuthDeg }: FlightArea): string {
-  return [origin.lat.toFixed(3), origin.lon.toFixed(3), ...radiiM, sunAzimuthDeg].join('_');
+  const { sideLengths, skySize } = SERVER_DETAIL;
+  const layout = [...sideLengths, skySize.columnCount, skySize.rowCount];
+  return [origin.lat.toFixed(3), origin.lon.toFixed(3), ...radiiM, sunAzimuthDeg, ...layout].join(
+    '_',
+  );
 }
 
 /** Returns a grid for each of `area.radiiM`, or null where part of `polyline` has no elevation. */

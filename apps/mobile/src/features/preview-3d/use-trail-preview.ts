@@ -19,7 +19,8 @@ export function useTrailPreview(trailId: string) {
       const preview = await loadPreview(services, catalog, trailId);
       return !signal.aborted && (await consumeUse()) ? preview : null;
     },
-    staleTime: 'static',
+    // A failed query runs again on reconnection. A successful one must never count a second use.
+    staleTime: ({ state }) => (state.data === undefined ? 0 : 'static'),
     gcTime: 0,
     structuralSharing: false,
   });

@@ -1,4 +1,4 @@
-import { SERVER_DETAIL, PHONE_DETAIL, type SceneDetail } from '@hiking/terrain/flight';
+import { SERVER_DETAIL } from '@hiking/terrain/flight';
 import {
   createColorAtlas,
   createHeightAtlas,
@@ -43,33 +43,30 @@ function createImage({ columnCount: width, rowCount: height, colors }: Texture):
   return image;
 }
 
-function shadeTerrain({ source, textureBytes }: TerrainData): {
-  landform: Landform;
-  colorImage: SkImage;
-  detail: SceneDetail;
-} {
-  const serverImage =
+function shadeTerrain({ source, textureBytes }: TerrainData) {
+  const colorImage =
     textureBytes && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(textureBytes));
-  if (serverImage)
-    return { landform: createLandform(source), colorImage: serverImage, detail: SERVER_DETAIL };
+  if (colorImage) {
+    const { sideLengths, skySize } = SERVER_DETAIL;
+    const layerSizes = sideLengths.map((length) => ({ columnCount: length, rowCount: length }));
+    const colorRegions = listAtlasRegions([...layerSizes, skySize]);
+    return { landform: createLandform(source), colorImage, colorRegions, grainStrength: 0 };
+  }
   const scene = createScene(source);
   return {
     landform: scene,
     colorImage: createImage(createColorAtlas(scene)),
-    detail: PHONE_DETAIL,
+    colorRegions: listAtlasRegions([...scene.layers, scene.sky]),
+    grainStrength: PHONE_GRAIN_STRENGTH,
   };
 }
 
 export function createTerrainModel(data: TerrainData): TerrainModel {
   const effect = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
   if (!effect) throw new Error('TERRAIN_SHADER_SOURCE does not compile');
-  const { landform, colorImage, detail } = shadeTerrain(data);
+  const { landform, colorImage, colorRegions, grainStrength } = shadeTerrain(data);
   const heightAtlas = createHeightAtlas(landform);
   const heightRegions = listAtlasRegions(landform.layers);
-  const colorRegions = listAtlasRegions([
-    ...detail.sideLengths.map((sideLength) => ({ columnCount: sideLength, rowCount: sideLength })),
-    detail.skySize,
-  ]);
   const hazeColor = getHazeColor(data.source.season);
 
   const uniforms = {
@@ -83,7 +80,7 @@ export function createTerrainModel(data: TerrainData): TerrainModel {
     baseElevationM: landform.baseElevationM,
     heightM: landform.heightM,
     hazeColor: [0, 8, 16].map((shift) => ((hazeColor >> shift) & 0xff) / 0xff),
-    grainStrength: detail === PHONE_DETAIL ? PHONE_GRAIN_STRENGTH : 0,
+    grainStrength,
   };
   return { landform, effect, heightImage: createImage(heightAtlas), colorImage, uniforms };
 }

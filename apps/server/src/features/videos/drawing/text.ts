@@ -23,11 +23,12 @@ export const COLORS = {
 };
 
 for (const weight of FONT_WEIGHTS) {
-  const fontPath = `pretendard-jp/dist/public/static/PretendardJP-${weight}.otf`;
-  GlobalFonts.registerFromPath(
-    createRequire(import.meta.url).resolve(fontPath),
-    `Pretendard${weight}`,
+  const family = `Pretendard${weight}`;
+  const fontPath = createRequire(import.meta.url).resolve(
+    `pretendard-jp/dist/public/static/PretendardJP-${weight}.otf`,
   );
+  // The registry belongs to the process, and so outlives each worker thread.
+  if (!GlobalFonts.has(family)) GlobalFonts.registerFromPath(fontPath, family);
 }
 
 export interface TextStyle {

@@ -1,0 +1,367 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  deleteRecordEndpoint,
+  saveRecordEndpoint,
+  updateRecordEndpoint,
+} from '@hiking/api/records';
+import { deleteAccountEndpoint } from '@hiking/api/users';
+import { getVideoEndpoint, requestVideoEndpoint } from '@hiking/api/videos';
+import { computeDistanceM } from '@hiking/domain/geo';
+import { encodeTrackFile } from '@hiking/domain/record';
+import { buildMountain } from '@hiking/domain/test/catalog';
+import {
+  buildTrackPoints,
+  TRACK_ORIGIN,
+  TRACK_STARTED_AT,
+} from '@hiking/domain/test/track-builder';
+import { analyzeTrack } from '@hiking/domain/track';
+import { createCanvas } from '@napi-rs/canvas';
+import { describe, expect, onTestFinished } from 'vitest';
+import { drawText, fitText } from '../src/features/videos/drawing/text';
+import { encodeFrames } from '../src/features/videos/ffmpeg';
+import {
+  createRenderHandler,
+  HEARTBEAT_TIMEOUT_MS,
+  MAX_RENDER_ATTEMPTS,
+} from '../src/features/videos/render-job';
+import { claimNextVideo } from '../src/features/videos/repository';
+import { VIDEO_REQUEST_LIMIT } from '../src/features/videos/service';
+import { sampleVisibleTrack } from '../src/features/videos/track-samples';
+import { test as serverTest } from './support/fixtures';
+import { insertCatalog } from './support/insert-catalog';
+import { createTestServer } from './support/test-server';
+import { uploadMedia } from './support/upload-media';
+
+const ASCENT = { durationSec: 1500, speedMps: 1, climbM: 400 };
+const DESCENT = { durationSec: 1000, speedMps: 1.5, bearingDeg: 180, climbM: -400 };
+const POINTS = buildTrackPoints([ASCENT, DESCENT], { intervalSec: 5 });
+const FAKE_FILES = { mp4: Buffer.from('video'), poster: Buffer.from('poster') };
+
+async function uploadHike(server, input = {}) {
+  const { api, user } = await server.signIn({ lang: 'ko' });
+  const params = { recordId: await uploadMedia(server, api, await encodeTrackFile(POINTS)) };
+  const body = {
+    title: 'Ridge walk',
+    onFootRanges: [],
+    source: 'recorded',
+    trailId: null,
+    startedAt: TRACK_STARTED_AT,
+    endedAt: POINTS.at(-1).t,
+    timeZone: 'Asia/Seoul',
+    createdAt: TRACK_STARTED_AT,
+    ...input,
+  };
+  await api.request(saveRecordEndpoint, { params, body });
+  const mediaDirectory = join(
+    server.config.storageDirectory,
+    'media',
+    user.id.slice(0, 2),
+    user.id,
+  );
+  return {
+    api,
+    user,
+    params,
+    getVideo: () => api.request(getVideoEndpoint, { params }),
+    requestVideo: () => api.request(requestVideoEndpoint, { params }),
+    renameRecord: () => api.request(updateRecordEndpoint, { params, body: { title: 'New title' } }),
+    deleteRecord: () => api.request(deleteRecordEndpoint, { params }),
+    listFileNames: () => readdir(mediaDirectory).catch(() => []),
+  };
+}
+
+/** Runs the render job as another instance would, with `renderVideo` in place of the encoder. */
+function runRenderJob(
+  server,
+  renderVideo = async () => FAKE_FILES,
+  { signal } = new AbortController(),
+) {
+  const dependencies = { ...server, ...server.services, logger: server.app.log };
+  return createRenderHandler({ ...dependencies, renderer: { renderVideo } }).runJob({}, { signal });
+}
+
+/** Leaves the claim of a process that was killed while it rendered. */
+function abandonNextVideo({ database, clock }) {
+  const nowMs = clock.getTimeMs();
+  return claimNextVideo(database, { claimId: randomUUID(), nowMs, stalledBeforeMs: nowMs + 1 });
+}
+
+async function createRenderingServer(environment) {
+  const server = await createTestServer({ environment: { VIDEO_RENDERING: 'on', ...environment } });
+  onTestFinished(server.close);
+  return server;
+}
+
+const test = serverTest.extend({
+  /** The file's server, with an empty queue. */
+  async server({ sharedServer }, use) {
+    await sharedServer.database.deleteFrom('recordVideos').execute();
+    await use(sharedServer);
+  },
+  hike: async ({ server }, use) => use(await uploadHike(server)),
+});
+
+describe('queueing', () => {
+  test('a recorded hike stays queued on an instance that does not render', async ({
+    server,
+    hike,
+  }) => {
+    await server.runPendingJobs();
+
+    expect(await hike.getVideo()).toEqual({ videoState: 'queued' });
+  });
+
+  test('an imported hike is queued only on request', async ({ server }) => {
+    const hike = await uploadHike(server, { source: 'imported' });
+
+    expect(await hike.getVideo()).toEqual({ videoState: 'none' });
+    expect(await hike.requestVideo()).toEqual({ videoState: 'queued' });
+  });
+
+  test('concurrent requests both succeed', async ({ server }) => {
+    const hike = await uploadHike(server, { source: 'imported' });
+
+    const videos = await Promise.all([hike.requestVideo(), hike.requestVideo()]);
+
+    expect(videos).toEqual([{ videoState: 'queued' }, { videoState: 'queued' }]);
+  });
+
+  test('a request keeps a video that is up to date', async ({ server, hike }) => {
+    await runRenderJob(server);
+
+    expect(await hike.requestVideo()).toMatchObject({ videoState: 'ready', isOutdated: false });
+  });
+
+  test('a new title makes the video outdated', async ({ server, hike }) => {
+    await runRenderJob(server);
+
+    await hike.renameRecord();
+
+    expect(await hike.getVideo()).toMatchObject({ videoState: 'ready', isOutdated: true });
+  });
+
+  test('refuses requests past VIDEO_REQUEST_LIMIT', async ({ hike }) => {
+    await Promise.all(Array.from({ length: VIDEO_REQUEST_LIMIT.maxAttempts }, hike.requestVideo));
+
+    await expect(hike.requestVideo()).rejects.toMatchObject({ code: 'rateLimited' });
+  });
+
+  test.for([getVideoEndpoint, requestVideoEndpoint])(
+    '$method refuses the record of another user',
+    async (endpoint, { server, hike: { params } }) => {
+      const { api } = await server.signIn();
+
+      await expect(api.request(endpoint, { params })).rejects.toMatchObject({ code: 'notFound' });
+    },
+  );
+});
+
+describe('rendering', () => {
+  test('serves the video and the poster at signed URLs', async ({ server, hike }) => {
+    await runRenderJob(server);
+
+    const { videoUrl, posterUrl } = await hike.getVideo();
+    expect((await server.app.inject(videoUrl)).body).toBe('video');
+    expect((await server.app.inject(posterUrl)).body).toBe('poster');
+  });
+
+  test('a failed video can be requested again', async ({ server, hike }) => {
+    await runRenderJob(server, () => Promise.reject(new Error('Disk is full')));
+
+    expect(await hike.getVideo()).toEqual({ videoState: 'failed', failure: 'renderError' });
+    expect(await hike.requestVideo()).toEqual({ videoState: 'queued' });
+  });
+
+  test('skips a video with a recent heartbeat', async ({ server, hike }) => {
+    await abandonNextVideo(server);
+
+    await runRenderJob(server);
+
+    expect(await hike.getVideo()).toEqual({ videoState: 'queued' });
+  });
+
+  test('resumes the video of a killed process after HEARTBEAT_TIMEOUT_MS', async ({
+    server,
+    hike,
+  }) => {
+    await abandonNextVideo(server);
+    server.clock.advanceTime(HEARTBEAT_TIMEOUT_MS + 1);
+
+    await runRenderJob(server);
+
+    expect(await hike.getVideo()).toMatchObject({ videoState: 'ready' });
+  });
+
+  test('fails a video that was abandoned MAX_RENDER_ATTEMPTS times', async ({ server, hike }) => {
+    for (let count = 0; count < MAX_RENDER_ATTEMPTS; count++) await abandonNextVideo(server);
+    server.clock.advanceTime(HEARTBEAT_TIMEOUT_MS + 1);
+
+    await runRenderJob(server);
+
+    expect(await hike.getVideo()).toMatchObject({ videoState: 'failed' });
+  });
+
+  test('returns a video to the queue at shutdown', async ({ server, hike }) => {
+    await runRenderJob(server, () => Promise.reject(new Error('Aborted')), {
+      signal: AbortSignal.abort(),
+    });
+
+    await runRenderJob(server);
+
+    expect(await hike.getVideo()).toMatchObject({ videoState: 'ready' });
+  });
+});
+
+describe('file removal', () => {
+  test('follows the deletion of the record', async ({ server, hike }) => {
+    await runRenderJob(server);
+
+    await hike.deleteRecord();
+    await server.runPendingJobs();
+
+    expect(await hike.listFileNames()).toEqual([]);
+  });
+
+  test('follows a deletion during the rendering', async ({ server, hike }) => {
+    await runRenderJob(server, () => hike.deleteRecord().then(() => FAKE_FILES));
+
+    await server.runPendingJobs();
+
+    expect(await hike.listFileNames()).toEqual([]);
+  });
+
+  test('follows the deletion of the account', async ({ server, hike }) => {
+    await runRenderJob(server);
+
+    await hike.api.request(deleteAccountEndpoint);
+    await server.runPendingJobs();
+
+    expect(await hike.listFileNames()).toEqual([]);
+  });
+
+  test('leaves only the track when an outdated video is requested again', async ({
+    server,
+    hike,
+  }) => {
+    await runRenderJob(server);
+    await hike.renameRecord();
+
+    await hike.requestVideo();
+    await server.runPendingJobs();
+
+    expect(await hike.listFileNames()).toEqual([hike.params.recordId]);
+  });
+});
+
+describe('ffmpeg', () => {
+  test('encodes 18 s of H.264 at 720x1280', { timeout: 180_000 }, async () => {
+    const server = await createRenderingServer({ VIDEO_FRAME_RATE: '2' });
+    const { lat, lon } = buildTrackPoints([ASCENT]).at(-1);
+    await insertCatalog(server.database, { mountains: [buildMountain({ lat, lon })] });
+    const hike = await uploadHike(server, { title: `아침 산행 '; -i "x" %{n}` });
+
+    await server.runPendingJobs();
+
+    const { videoId } = await hike.getVideo();
+    const { filePath } = await server.services.mediaStore.getMedia(hike.user.id, videoId);
+    const probeOutput = execFileSync('ffprobe', [
+      '-v',
+      'error',
+      '-of',
+      'json',
+      '-show_streams',
+      filePath,
+    ]);
+    expect(JSON.parse(probeOutput).streams).toMatchObject([
+      { codec_name: 'h264', pix_fmt: 'yuv420p', width: 720, height: 1280, duration: '18.000000' },
+    ]);
+  });
+
+  test('is named in the startup log and in the video state when it is missing', async () => {
+    const server = await createRenderingServer({ FFMPEG_PATH: '/missing/ffmpeg' });
+    const startupLog = server.logLines.join('');
+    const hike = await uploadHike(server);
+
+    await server.runPendingJobs();
+
+    expect(startupLog).toContain('ffmpeg with libx264 was not found');
+    expect(await hike.getVideo()).toEqual({ videoState: 'failed', failure: 'encoderMissing' });
+  });
+
+  test('reports its own message when it cannot write the file', async () => {
+    const options = { ffmpegPath: 'ffmpeg', frameRate: 1, outputPath: '/missing/video.mp4' };
+
+    const encoding = encodeFrames([Buffer.alloc(16)], { width: 2, height: 2 }, options);
+
+    await expect(encoding).rejects.toThrow('No such file or directory');
+  });
+});
+
+describe('sampleVisibleTrack', () => {
+  const listDrawnSamples = (legs) =>
+    sampleVisibleTrack(analyzeTrack(buildTrackPoints(legs)).path).filter(
+      ({ style }) => style !== null,
+    );
+  const listDistancesM = (samples) =>
+    samples.map((sample) => computeDistanceM(sample, TRACK_ORIGIN));
+
+  test('draws nothing within 200 m of the start when the track passes it again', () => {
+    const samples = listDrawnSamples([ASCENT, DESCENT, DESCENT]);
+
+    expect(samples.length).toBeGreaterThan(400);
+    expect(Math.min(...listDistancesM(samples))).toBeGreaterThan(200);
+  });
+
+  test('leaves out a drive home', () => {
+    const samples = listDrawnSamples([ASCENT, { durationSec: 600, speedMps: 15 }]);
+
+    expect(Math.max(...listDistancesM(samples))).toBeCloseTo(1500, -2);
+  });
+
+  test('colors the samples by speed', () => {
+    const samples = listDrawnSamples([ASCENT, DESCENT]);
+
+    expect([samples[0].style, samples.at(-1).style]).toEqual(['medium', 'fast']);
+  });
+
+  test('returns no sample for a walk of 450 m', () => {
+    expect(listDrawnSamples([{ durationSec: 450, speedMps: 1 }])).toEqual([]);
+  });
+});
+
+describe('text', () => {
+  const STYLE = { size: 32, weight: 'Bold', color: '#000000' };
+
+  function renderCharacter(character) {
+    const canvas = createCanvas(40, 40);
+    drawText(canvas.getContext('2d'), character, 0, 32, STYLE);
+    return canvas.data().toString('base64');
+  }
+
+  test('has a distinct glyph for Hangul, kana and kanji', () => {
+    const characters = [...'북한あア登蓼', '\u{10fffd}'];
+
+    expect(new Set(characters.map(renderCharacter)).size).toBe(characters.length);
+  });
+
+  test('shortens a long title to the available width', () => {
+    const { text, width } = fitText(
+      createCanvas(1, 1).getContext('2d'),
+      '산'.repeat(120),
+      STYLE,
+      300,
+    );
+
+    expect(text).toMatch(/^산+…$/);
+    expect(width).toBeLessThanOrEqual(300);
+  });
+
+  test('removes emoji', () => {
+    expect(fitText(createCanvas(1, 1).getContext('2d'), 'Day 1 🏔️ 👍🏽 done', STYLE, 600).text).toBe(
+      'Day 1 done',
+    );
+  });
+});
