@@ -21,6 +21,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-community/*',
   '@react-native-documents/*',
   '@react-native-firebase/*',
+  '@sayem314/react-native-keep-awake',
   'react-native-background-actions',
   'react-native-camera-kit',
   'react-native-device-info',

@@ -26,6 +26,7 @@ export function createPreviewServices(simulator: Simulator): Services {
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => (await fetch(localityTableUrl)).json() as Promise<LocalityTable>,
     setSystemTheme: () => {},
+    keepScreenAwake: () => () => {},
     audioPlayer: new BrowserAudioPlayer(),
     backgroundTask: simulator.backgroundTask,
     deviceInfo: simulator.deviceInfo,

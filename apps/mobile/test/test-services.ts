@@ -51,6 +51,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     loadCatalogBundle: () => null,
     loadLocalityTable: async () => ({}),
     setSystemTheme: () => {},
+    keepScreenAwake: () => () => {},
     audioPlayer: new FakeAudioPlayer(),
     backgroundTask: new FakeBackgroundTask(),
     deviceInfo: new FakeDeviceInfo(),

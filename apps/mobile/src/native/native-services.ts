@@ -24,6 +24,7 @@ import { NativeCameraView } from './photos/NativeCameraView';
 import { createNativePhotoPicker } from './photos/photo-picker';
 import { nativeViewCapture } from './photos/view-capture';
 import { NativePurchaseService } from './purchase-service';
+import { keepScreenAwake } from './screen-wake';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeOrientationSensor } from './sensors/NativeOrientationSensor';
 import { createUuid } from './uuid';
@@ -51,6 +52,7 @@ export function createNativeServices({ loadGeoidGrid, ...buildInputs }: BuildInp
     createDatabaseAdapter: createNativeDatabaseAdapter,
     setSystemTheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    keepScreenAwake,
     audioPlayer: new NativeAudioPlayer(),
     backgroundTask,
     deviceInfo: nativeDeviceInfo,

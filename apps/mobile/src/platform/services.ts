@@ -44,6 +44,8 @@ export interface Services {
   loadLocalityTable: () => Promise<LocalityTable>;
   /** Sets the theme of the keyboard, pickers and other system UI inside the app. */
   setSystemTheme: (theme: 'system' | 'light' | 'dark') => void;
+  /** Prevents the automatic screen lock until the result is called. Calls do not nest. */
+  keepScreenAwake: () => () => void;
   audioPlayer: AudioPlayer;
   backgroundTask: BackgroundTask;
   deviceInfo: DeviceInfo;

@@ -59,6 +59,8 @@ async function startRunner(
     parsedCronItems: createCronItems(handlers),
     logger: createJobLogger(logger),
     noHandleSignals: true,
+    // The jobs that read their abort signal are too long to finish within a shutdown.
+    gracefulShutdownAbortTimeout: 0,
   });
   return {
     async stop() {
