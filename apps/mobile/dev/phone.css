@@ -55,3 +55,12 @@ textarea {
 html:lang(ko) {
   word-break: keep-all;
 }
+
+/* Equivalent of the native window background. */
+body {
+  background: #faf9f5;
+
+  @media (prefers-color-scheme: dark) {
+    background: #0f1512;
+  }
+}
