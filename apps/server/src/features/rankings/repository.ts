@@ -53,9 +53,10 @@ export function listLeaders(database: Database, key: RankingKey) {
   return database
     .selectFrom(leaders.as('leaders'))
     .innerJoin('users', 'users.id', 'leaders.userId')
-    .select(['userId', 'displayName', 'score'])
+    .leftJoin('contentAuthors', 'contentAuthors.userId', 'leaders.userId')
+    .select(['leaders.userId', 'displayName', 'score', 'isSuspended'])
     .orderBy('score', 'desc')
-    .orderBy('userId')
+    .orderBy('leaders.userId')
     .execute();
 }
 
@@ -89,4 +90,26 @@ export async function listHiddenUserIds(database: Database, userId: string): Pro
   return new Set(
     blocks.map((block) => (block.userId === userId ? block.blockedUserId : block.userId)),
   );
+}
+
+/** Returns undefined for a user who has not opted in. */
+export async function findRankedName(
+  database: Database,
+  userId: string,
+): Promise<string | undefined> {
+  const user = await database
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', userId)
+    .where('isRankingVisible', '=', true)
+    .executeTakeFirst();
+  return user?.displayName;
+}
+
+export async function hideFromRankings(database: Database, userId: string): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({ isRankingVisible: false })
+    .where('id', '=', userId)
+    .execute();
 }

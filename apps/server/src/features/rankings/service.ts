@@ -1,5 +1,6 @@
 import type { Ranking } from '@hiking/api/rankings';
 import { getPeriodKey, type RankingMetric, type RankingPeriod } from '@hiking/domain/mission';
+import { containsProhibitedText } from '@hiking/domain/moderation';
 import type { Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import { getUser } from '../users/repository';
@@ -22,7 +23,8 @@ async function readRanking(snapshot: Database, key: RankingKey, userId: string):
         ...leader,
         position: leaders.findIndex(({ score }) => score === leader.score) + 1,
       }))
-      .filter((leader) => !hiddenUserIds.has(leader.userId)),
+      .filter((leader) => !hiddenUserIds.has(leader.userId))
+      .filter((leader) => !leader.isSuspended && !containsProhibitedText(leader.displayName)),
     hikerCount: await repository.countHigherScores(snapshot, key, 0),
     own: own
       ? { ...own, position: (await repository.countHigherScores(snapshot, key, own.score)) + 1 }

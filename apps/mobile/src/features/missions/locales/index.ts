@@ -1,0 +1,3 @@
+export { en } from './en';
+export { ja } from './ja';
+export { ko } from './ko';

@@ -1,0 +1,20 @@
+export const en = {
+  title: 'Rankings',
+  summary: 'Monthly and all-time leaders',
+  period: 'Period',
+  periods: { thisMonth: 'This month', lastMonth: 'Last month', allTime: 'All time' },
+  metrics: { distance: 'Distance', elevGain: 'Elevation gain', summits: 'Summits' },
+  summitCount_one: '{{count}} summit',
+  summitCount_other: '{{count}} summits',
+  entry: 'No. {{position}}, {{name}}, {{score}}',
+  own: {
+    visible: 'You’re No. {{position}} of {{total}}',
+    hidden: 'You’d be No. {{position}}',
+    unranked: 'You’re not ranked yet',
+    shownAs: 'Shown as {{name}}',
+  },
+  optIn: { message: 'If you join, others see your name and totals.', action: 'Join the rankings' },
+  optOut: 'Leave the rankings',
+  rule: 'Only hikes recorded in this app count. Imported files and parts at vehicle speed are left out.',
+  empty: { title: 'No one is ranked here yet', action: 'Record a hike' },
+};
