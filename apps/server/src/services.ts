@@ -21,6 +21,7 @@ import { PhotoService } from './features/photos/service';
 import { PlantCollectionService } from './features/plants/collection-service';
 import { createPlantScanService } from './features/plants/scan-service';
 import { createPushJobHandlers } from './features/push/push-jobs';
+import { createRankingContentPolicy } from './features/rankings/content-policy';
 import { PostgresEventBus } from './features/realtime/postgres-event-bus';
 import { RealtimeHub } from './features/realtime/realtime-hub';
 import { createReliefService } from './features/relief/service';
@@ -47,6 +48,7 @@ export function createServices(dependencies: Dependencies & { logger: Logger }) 
   const eventBus = new PostgresEventBus(dependencies);
   const realtime = new RealtimeHub({ ...dependencies, eventBus, sessions });
   const moderation = new ModerationService({ ...dependencies, attemptLimiter });
+  moderation.registerContentType('rankingEntry', createRankingContentPolicy(dependencies.database));
   const messages = new MessageService({
     ...dependencies,
     attemptLimiter,

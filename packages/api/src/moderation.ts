@@ -5,7 +5,7 @@ import { defineEndpoint } from './endpoint';
 export const REPORT_REASONS = ['spam', 'harassment', 'sexual', 'dangerous', 'other'] as const;
 
 const reportSchema = v.object({
-  contentType: v.picklist(['message', 'meetup', 'albumPhoto']),
+  contentType: v.picklist(['message', 'meetup', 'albumPhoto', 'rankingEntry']),
   contentId: uuidSchema,
   reason: v.picklist(REPORT_REASONS),
 });

@@ -11,6 +11,7 @@ import * as gpx from '../features/gpx/locales';
 import * as map from '../features/map/locales';
 import * as meetups from '../features/meetups/locales';
 import * as messages from '../features/messages/locales';
+import * as missions from '../features/missions/locales';
 import * as moderation from '../features/moderation/locales';
 import * as mountain from '../features/mountain/locales';
 import * as offlineMaps from '../features/offline-maps/locales';
@@ -21,6 +22,7 @@ import * as photos from '../features/photos/locales';
 import * as plants from '../features/plants/locales';
 import * as preview3d from '../features/preview-3d/locales';
 import * as push from '../features/push/locales';
+import * as rankings from '../features/rankings/locales';
 import * as recording from '../features/recording/locales';
 import * as records from '../features/records/locales';
 import * as search from '../features/search/locales';
@@ -49,6 +51,7 @@ export const localesByNamespace = {
   map,
   meetups,
   messages,
+  missions,
   moderation,
   mountain,
   offlineMaps,
@@ -59,6 +62,7 @@ export const localesByNamespace = {
   plants,
   preview3d,
   push,
+  rankings,
   recording,
   records,
   search,

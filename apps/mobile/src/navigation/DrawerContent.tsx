@@ -1,5 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Download from 'lucide-react-native/icons/download';
 import Headphones from 'lucide-react-native/icons/headphones';
@@ -15,6 +16,7 @@ import { ListRow, spacing } from '../ui';
 /** Each entry opens a screen of the root stack. */
 const DRAWER_ENTRIES = [
   { routeName: 'Meetups', labelKey: 'navigation.meetups', icon: CalendarDays },
+  { routeName: 'Missions', labelKey: 'navigation.missions', icon: Award },
   { routeName: 'Audiobooks', labelKey: 'navigation.audiobooks', icon: Headphones },
   { routeName: 'ArFinder', labelKey: 'navigation.arFinder', icon: ScanSearch },
   { routeName: 'OfflineMaps', labelKey: 'navigation.offlineMaps', icon: Download },

@@ -20,6 +20,8 @@ import { EditMeetupScreen, NewMeetupScreen } from '../features/meetups/form/form
 import { MeetupsScreen } from '../features/meetups/list/MeetupsScreen';
 import { MeetingPointScreen } from '../features/meetups/map/MeetingPointScreen';
 import { MeetupCommentsScreen } from '../features/meetups/MeetupCommentsScreen';
+import { MissionDetailScreen } from '../features/missions/detail/MissionDetailScreen';
+import { MissionsScreen } from '../features/missions/overview/MissionsScreen';
 import { BlockedUsersScreen } from '../features/moderation/BlockedUsersScreen';
 import { TrailComparisonScreen } from '../features/mountain/comparison/TrailComparisonScreen';
 import { MountainDetailScreen } from '../features/mountain/MountainDetailScreen';
@@ -38,6 +40,7 @@ import { PlantEditScreen } from '../features/plants/detail/PlantEditScreen';
 import { PlantResultScreen } from '../features/plants/detail/PlantResultScreen';
 import { PaywallScreen } from '../features/premium/PaywallScreen';
 import { TrailPreviewScreen } from '../features/preview-3d/TrailPreviewScreen';
+import { RankingsScreen } from '../features/rankings/RankingsScreen';
 import { RecordMapScreen } from '../features/records/summary/RecordMapScreen';
 import { RecordSummaryScreen } from '../features/records/summary/RecordSummaryScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -91,6 +94,9 @@ const accountScreens = (
     <Stack.Screen name="MeetupComments" component={MeetupCommentsScreen} />
     <Stack.Screen name="MeetingPoint" component={MeetingPointScreen} />
     <Stack.Screen name="Album" component={AlbumScreen} />
+    <Stack.Screen name="Missions" component={MissionsScreen} />
+    <Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
+    <Stack.Screen name="Rankings" component={RankingsScreen} />
     <Stack.Screen name="Audiobooks" component={AudiobooksScreen} />
     <Stack.Screen
       name="AudiobookPlayer"

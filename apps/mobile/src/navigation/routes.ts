@@ -1,6 +1,7 @@
 import type { PoiType, SeasonTag } from '@hiking/domain/catalog';
 import type { MountainFilter } from '@hiking/domain/filter';
 import type { LatLon } from '@hiking/domain/geo';
+import type { MissionSeries, MissionTier } from '@hiking/domain/mission';
 import type { QuotaFeature } from '@hiking/domain/quota';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -54,6 +55,9 @@ export type RootStackParamList = {
   MeetupComments: { meetupId: string };
   MeetingPoint: { meetupId: string };
   Album: { threadId: string };
+  Missions: undefined;
+  MissionDetail: { series: MissionSeries; tier?: MissionTier };
+  Rankings: undefined;
   PlantCamera: undefined;
   PlantResult: { plantId: string };
   PlantDetail: { plantId: string };

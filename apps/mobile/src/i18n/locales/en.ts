@@ -30,6 +30,7 @@ export const en = {
     audiobooks: 'Audiobooks',
     meetups: 'Meetups',
     plants: 'Plants',
+    missions: 'Missions',
     offlineMaps: 'Offline maps',
     premium: 'Premium',
     settings: 'Settings',

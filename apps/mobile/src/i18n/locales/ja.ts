@@ -33,6 +33,7 @@ export const ja: Translation<typeof en> = {
     audiobooks: 'オーディオブック',
     meetups: 'イベント',
     plants: '植物',
+    missions: 'ミッション',
     offlineMaps: 'オフライン地図',
     premium: 'プレミアム',
     settings: '設定',

@@ -33,6 +33,7 @@ export const ko: Translation<typeof en> = {
     audiobooks: '오디오북',
     meetups: '모임',
     plants: '식물',
+    missions: '미션',
     offlineMaps: '오프라인 지도',
     premium: '프리미엄',
     settings: '설정',

@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useFormatter } from '../../../i18n';
 import { useServices } from '../../../platform/services-context';
-import { useAppRuntime } from '../../../runtime/runtime-context';
 import {
   Column,
   createThemedStyles,
@@ -19,26 +18,20 @@ import {
   Text,
   useAnnouncement,
 } from '../../../ui';
+import { useTop100Count } from '../../missions/use-top100-count';
 import { useHikes } from '../../records/use-hikes';
 import { useRecorderState } from '../use-recorder';
 
 const INITIAL_SCALE = 0.7;
 const SPRING_CONFIG = { duration: 500, dampingRatio: 0.5 };
 
-/** Counts the distinct Top 100 summits of the saved hikes and the one in progress. */
-function useTop100Count(): number {
-  const { catalog } = useAppRuntime();
-  const savedIds = useHikes().flatMap((hike) => hike.summitIds);
-  const summitIds = new Set([...savedIds, ...useRecorderState().track.summitIds]);
-  return [...summitIds].filter((id) => catalog.getMountain(id)?.tags.includes('top100')).length;
-}
-
 export function SummitBanner({ summit, onDismiss }: { summit: Mountain; onDismiss: () => void }) {
   const { t } = useTranslation(['recording', 'common']);
   const { language, formatElevation } = useFormatter();
   const { haptics } = useServices();
   const styles = useStyles();
-  const top100Count = useTop100Count();
+  const savedSummitIds = useHikes().flatMap((hike) => hike.summitIds);
+  const top100Count = useTop100Count([...savedSummitIds, ...useRecorderState().track.summitIds]);
   const scale = useSharedValue(INITIAL_SCALE);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { Button, ErrorNotice, HeroScreen, IconButton, Row, Skeleton } from '../../../ui';
 import { ElevationChart } from '../../../ui/chart/ElevationChart';
 import { GallerySection } from '../../gallery/GallerySection';
+import { BadgeCelebration } from '../../missions/BadgeCelebration';
 import { LocationNotice } from '../../permissions';
 import { HikePlantsRow } from '../../plants/collection/HikePlantsRow';
 import { StartRecordingButton } from '../../recording/StartRecordingButton';
@@ -78,6 +79,7 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
+      <BadgeCelebration recordId={record.id} />
       <SummitCard record={record} />
       {isPending && <Skeleton height={CHART_HEIGHT} />}
       {error && <ErrorNotice error={error} onRetry={refetch} />}

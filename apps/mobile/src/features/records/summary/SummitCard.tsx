@@ -6,7 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import { Card, Chip, Column, ProgressBar, Row, Text } from '../../../ui';
-import { useCatalogState } from '../../catalog/hooks';
+import { useTop100Count } from '../../missions/use-top100-count';
 import { useHikes } from '../use-hikes';
 import { SummitBadge } from './SummitBadge';
 import { useRecordSummits } from './use-record-summits';
@@ -15,14 +15,11 @@ const TOP_100_COUNT = 100;
 
 /** Counts the hikes up to and including `record`, so that an old summary keeps its own figures. */
 function useSummitProgress(record: HikeRecord, summit: Mountain) {
-  const { mountains } = useCatalogState();
   const earlierHikes = useHikes().filter((hike) => (hike.startedAt ?? 0) < (record.startedAt ?? 0));
   const summitIds = [...earlierHikes, record].flatMap((hike) => hike.summitIds);
   return {
     ascentCount: summitIds.filter((summitId) => summitId === summit.id).length,
-    top100Count: [...new Set(summitIds)].filter((summitId) =>
-      mountains?.findById(summitId)?.tags.includes('top100'),
-    ).length,
+    top100Count: useTop100Count(summitIds),
   };
 }
 
