@@ -50,7 +50,7 @@ async function startApiServer(environment, isSample) {
 }
 
 /** Starts the API server and a production build of the preview, and sets E2E_BASE_URL. */
-export async function startStack({ databaseUrl, storageDirectory, isSample }) {
+export async function startStack({ databaseUrl, storageDirectory, isSample, serverEnvironment }) {
   // The API server needs the preview's origin before the preview can start, so its port is held.
   const portReservation = createServer().listen(0, 'localhost');
   await once(portReservation, 'listening');
@@ -64,7 +64,8 @@ export async function startStack({ databaseUrl, storageDirectory, isSample }) {
     STORAGE_DIRECTORY: storageDirectory,
     PUBLIC_URL: baseUrl,
     // Otherwise each recorded hike would occupy a core.
-    VIDEO_RENDERING: process.env.E2E_VIDEO_RENDERING ?? 'off',
+    VIDEO_RENDERING: 'off',
+    ...serverEnvironment,
   };
   const [apiServer] = await Promise.all([startApiServer(environment, isSample), build(viteConfig)]);
 

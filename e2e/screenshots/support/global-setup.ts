@@ -7,6 +7,7 @@ export default function setUpScreenshots() {
   const name = isSample ? 'screenshots_sample' : 'screenshots';
   return startStack({
     isSample,
+    serverEnvironment: { VIDEO_RENDERING: 'on', VIDEO_FRAME_RATE: '1' },
     databaseUrl: getSiblingDatabaseUrl(name),
     storageDirectory: path.join(REPOSITORY_DIRECTORY, 'storage', name),
   });

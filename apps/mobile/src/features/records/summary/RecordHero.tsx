@@ -26,7 +26,7 @@ export function RecordHero({
       runs={track?.runs ?? NO_RUNS}
       startedAt={record.startedAt}
     >
-      <Row canWrap gap="sm" justify="flex-end" style={styles.buttons}>
+      <Row canWrap gap="sm" justify="space-between" style={styles.buttons}>
         <VideoHeroButton record={record} />
         {track?.bounds && (
           <HeroButton
@@ -43,6 +43,7 @@ export function RecordHero({
 const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
+    flexDirection: 'row-reverse',
     left: spacing.lg,
     right: spacing.lg,
     bottom: radii.sheet + spacing.md,
