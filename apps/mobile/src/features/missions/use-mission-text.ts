@@ -12,7 +12,8 @@ export function useMissionText() {
   }
 
   function formatValue({ series }: MissionStatus, value: number): string {
-    return series === 'distance' ? formatDistance(value) : formatNumber(value);
+    if (series !== 'distance') return formatNumber(value);
+    return value === 0 ? formatLongDistance(0, 0) : formatDistance(value);
   }
 
   return {

@@ -9,6 +9,9 @@ export interface MeasuredRecord extends OutdatedRecord {
   hikeJson: string | null;
 }
 
+/** Removing a mark is the only edit that lowers a hike's figures. */
+const hasRemovedOnFootMark = sql<boolean>`(records.on_foot_ranges @> hikes.on_foot_ranges) is false`;
+
 /** Returns the records that have no hike of `version`, or that changed after it was measured. */
 export function listOutdatedRecords(database: Database, userId: string, version: string) {
   return database
@@ -18,7 +21,7 @@ export function listOutdatedRecords(database: Database, userId: string, version:
     )
     .select(['id', 'records.changeNumber', 'records.onFootRanges', 'source', 'receivedAt'])
     .select(['startedAt', 'endedAt', 'timeZone', 'summitIds', 'rankedSummitIds', 'rankedElevGainM'])
-    .select(sql<boolean>`(hikes.on_foot_ranges <> records.on_foot_ranges) is true`.as('isEdited'))
+    .select(hasRemovedOnFootMark.as('isEdited'))
     .where('records.userId', '=', userId)
     .where((builder) =>
       builder.or([

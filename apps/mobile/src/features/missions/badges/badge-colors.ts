@@ -18,5 +18,5 @@ export const TIER_COLORS: Record<MissionTier, BadgeColors> = {
 
 export const LOCKED_COLORS: Record<'light' | 'dark', BadgeColors> = {
   light: { field: '#E9E8E0', shade: '#DCDBD2', ink: '#A9AFA6', highlight: '#F8F7F2' },
-  dark: { field: '#35423B', shade: '#2D3933', ink: '#1C2520', highlight: '#66756C' },
+  dark: { field: '#46544C', shade: '#3A4740', ink: '#232D28', highlight: '#808E85' },
 };

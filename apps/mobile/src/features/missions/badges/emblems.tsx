@@ -59,7 +59,7 @@ function Top100Scene({ field, ink, highlight }: BadgeColors) {
 
 const PINE_PATH = 'M0-30l5 9H3l5 8.5H5.2L10.5-4H1.3v5h-2.6v-5h-9.2l5.3-8.5H-8l5-8.5h-2Z';
 
-function ForestScene({ field, ink, highlight }: BadgeColors) {
+function ForestScene({ ink, highlight }: BadgeColors) {
   return (
     <>
       <Circle cx={43.5} cy={22} r={3.2} fill={highlight} />
@@ -68,30 +68,28 @@ function ForestScene({ field, ink, highlight }: BadgeColors) {
         <Path d={PINE_PATH} transform="translate(47.5 47) scale(0.66)" />
       </G>
       <Path d={PINE_PATH} transform="translate(32 45) scale(1.06)" fill={ink} />
-      <Path
-        d="m31.3 18.5-1.7 3M30.3 26.5l-2.6 4M28.5 35.3 26.2 38.6"
-        stroke={field}
-        strokeWidth={1.1}
-      />
       <Path d="M7 48.5q25-7 50 0v1.75L32 64.5 7 50.25Z" fill={ink} />
       <Path d="M40 46.5c-15 1.5-21 6-14.5 13l6.5 3.8 5-2.9c-10-6-7-10.5 5-13.7Z" fill={highlight} />
     </>
   );
 }
 
+/** The globe rises behind a range, in the place of the sun. */
 function GlobeScene({ field, ink, highlight }: BadgeColors) {
+  const ridgePath = 'M7 50.25 18 38.5l8 8 6.5-4 4.5 3 9-10 11 13.5v1.25L32 64.5Z';
   return (
     <>
-      <Path d="m14 24 1 2.5 2.5 1-2.5 1-1 2.5-1-2.5-2.5-1 2.5-1Z" fill={highlight} />
-      <Circle cx={50} cy={27} r={1.5} fill={highlight} />
-      <Path d="m32 29 7-9 7 12Z" fill={ink} fillOpacity={0.5} />
-      <Path d="M18.5 32 29.5 13.5 40 30Z" fill={ink} />
-      <Path d="m29.5 16-3.3 5.5 2.1-.8 1.3 1.9 1.3-1.9 2.1.8Z" fill={highlight} />
-      <Circle cx={32} cy={42.5} r={16.5} fill={ink} stroke={field} strokeWidth={1.4} />
-      <G fill="none" stroke={field} strokeWidth={1.3}>
-        <Ellipse cx={32} cy={42.5} rx={8} ry={16.5} />
-        <Path d="M32 26v33M15.5 42.5h33M19 32.5q13 5 26 0M19 52.5q13-5 26 0" />
+      <G fill="none" stroke={ink} strokeWidth={1.2}>
+        <Circle cx={32} cy={31} r={14.5} fill={highlight} strokeWidth={1.7} />
+        <Ellipse cx={32} cy={31} rx={7} ry={14.5} />
+        <Path d="M32 16.5v29M17.5 31h29M20.5 22.3q11.5 4.4 23 0M20.5 39.7q11.5-4.4 23 0" />
       </G>
+      <Path d={ridgePath} fill={field} stroke={field} strokeWidth={1.5} />
+      <Path d={ridgePath} fill={ink} />
+      <Path
+        d="m18 41-3.6 3.9 2.2-.6 1.4 1.8 1.4-1.8 2.4.5ZM46 38l-4.2 4.7 2.6-.8 1.6 2.2 1.4-2.2 2.4.8Z"
+        fill={highlight}
+      />
     </>
   );
 }

@@ -59,7 +59,7 @@ export const en = {
   },
   empty: {
     title: 'Nothing counted yet',
-    message: 'Record a hike, or import past ones from GPX files.',
+    message: 'Record a hike, or import your past ones.',
     action: 'Find a mountain',
   },
 };

@@ -1,6 +1,7 @@
 import type { MissionOverview } from '@hiking/api/missions';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, ProgressBar, Row, Text } from '../../../ui';
+import { SummitBadge } from '../../records/summary/SummitBadge';
 import { MissionBadge } from '../badges/MissionBadge';
 import { isEarned } from '../series';
 
@@ -25,6 +26,7 @@ export function BadgeShelf({ overview: { missions } }: { overview: MissionOvervi
               {t(earnedMissions.length === 0 ? 'noBadges' : 'badgesEarned')}
             </Text>
           </Column>
+          {earnedMissions.length === 0 && <SummitBadge size={56} />}
           {earnedMissions.slice(-MAX_BADGE_COUNT).map((mission) => (
             <MissionBadge key={mission.id} mission={mission} size={56} />
           ))}
