@@ -1,18 +1,19 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import closeWithGrace from 'close-with-grace';
 import { createProductionAdapters } from '../src/adapters/production-adapters';
 import { buildApp } from '../src/app';
 import { withProgressBar } from '../src/cli/progress-bar';
 import { runCommand } from '../src/cli/run-command';
-import { loadConfig, loadEnvironment } from '../src/config';
+import { loadConfig, loadEnvironment, type Config } from '../src/config';
 import type { Database } from '../src/database/database';
 import { openDatabase } from '../src/database/open-database';
+import type { Adapters } from '../src/dependencies';
 import { importCatalog, isCatalogCurrent } from '../src/features/catalog-import/import-catalog';
 import { loadSources } from '../src/features/data-download/sources';
-import { startServer } from '../src/server';
+import type { PushSender } from '../src/features/push/push-sender';
+import { registerShutdown, startServer } from '../src/server';
 import { prepareCatalogDirectory, prepareSampleDirectory } from './catalog-directory';
-import { DEV_ENVIRONMENT } from './dev-environment';
+import { addDevDefaults } from './dev-environment';
 import { createFakeStoreGateway } from './fake-store-gateway';
 import { createDatabaseIfMissing } from './postgres-admin';
 import { startPreview } from './preview-process';
@@ -28,7 +29,7 @@ const SHUTDOWN_TIMEOUT_MS = 5000;
 
 const OPTIONS = {
   sample: { type: 'boolean' },
-  'live-weather': { type: 'boolean' },
+  'live-weather': { type: 'boolean', default: false },
   'no-preview': { type: 'boolean' },
 } as const;
 
@@ -40,12 +41,31 @@ async function importCatalogIfChanged(database: Database, directory: string): Pr
   console.log(`Imported ${mountainCount} mountains and ${trailCount} trails.`);
 }
 
+/** Replaces the adapters that would need a store account, a model file or the internet. */
+function createDevAdapters(
+  config: Config,
+  { hasLiveWeather, inboxPushSender }: { hasLiveWeather: boolean; inboxPushSender: PushSender },
+): Adapters {
+  const adapters = createProductionAdapters(config);
+  const fakeStoreGateway = createFakeStoreGateway();
+  adapters.storeGateways = { apple: fakeStoreGateway, google: fakeStoreGateway };
+  if (!hasLiveWeather) adapters.weatherProvider = createSampleWeatherProvider(adapters.clock);
+  if (!adapters.plantIdentifier.isAvailable()) {
+    console.log('The plant model is not installed, so every scan gives the same sample result.');
+    adapters.plantIdentifier = createSamplePlantIdentifier();
+  }
+  if (config.fcmServiceAccountFile === undefined && config.apnsKeyFile === undefined) {
+    adapters.pushSender = inboxPushSender;
+  }
+  return adapters;
+}
+
 runCommand(async () => {
   const { values: options } = parseArgs({ options: OPTIONS });
   process.chdir(REPOSITORY_DIRECTORY);
   const environment = loadEnvironment();
   const inbox = await startSmtpInbox();
-  const config = loadConfig({ ...DEV_ENVIRONMENT, ...environment, SMTP_URL: inbox.url });
+  const config = loadConfig({ ...addDevDefaults(environment), SMTP_URL: inbox.url });
 
   await createDatabaseIfMissing(config.databaseUrl);
   const database = await openDatabase(config.databaseUrl, config.databasePoolSize);
@@ -54,20 +74,12 @@ runCommand(async () => {
     : await prepareCatalogDirectory(config, loadSources(environment));
   await importCatalogIfChanged(database, catalogDirectory);
 
-  const dependencies = { config, database, ...createProductionAdapters(config) };
-  const fakeStoreGateway = createFakeStoreGateway();
-  dependencies.storeGateways = { apple: fakeStoreGateway, google: fakeStoreGateway };
-  if (!options['live-weather']) {
-    dependencies.weatherProvider = createSampleWeatherProvider(dependencies.clock);
-  }
-  if (!dependencies.plantIdentifier.isAvailable()) {
-    console.log('The plant model is not installed, so every scan gives the same sample result.');
-    dependencies.plantIdentifier = createSamplePlantIdentifier();
-  }
   const pushInbox = createPushInbox();
-  if (config.fcmServiceAccountFile === undefined && config.apnsKeyFile === undefined) {
-    dependencies.pushSender = pushInbox.pushSender;
-  }
+  const adapters = createDevAdapters(config, {
+    hasLiveWeather: options['live-weather'],
+    inboxPushSender: pushInbox.pushSender,
+  });
+  const dependencies = { config, database, ...adapters };
   const application = await buildApp(dependencies);
   pushInbox.registerRoute(application.app);
   application.app.get('/dev/emails', { config: { isPublic: true } }, async () => inbox.emails);
@@ -78,9 +90,9 @@ runCommand(async () => {
   console.log(`API: ${server.url}`);
 
   const preview = options['no-preview'] ? null : startPreview(server.url);
-  const shutdown = closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
-    if (err) console.error(err);
-    await Promise.all([preview?.stop(), server.stop(), inbox.close()]);
+  registerShutdown(() => Promise.all([preview?.stop(), server.stop(), inbox.close()]), {
+    logger: application.app.log,
+    timeoutMs: SHUTDOWN_TIMEOUT_MS,
   });
-  preview?.onFailure(shutdown.close);
+  await preview?.waitForExit();
 });

@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { UsageError } from '../src/usage-error';
 
 const CONFIG_PATH = 'apps/mobile/dev/vite.config.mts';
 
-export interface PreviewProcess {
-  /** Calls `listener` if Vite exits with an error, such as a port in use. */
-  onFailure(listener: () => void): void;
+interface PreviewProcess {
+  /** Rejects if Vite exits with an error. */
+  waitForExit(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -21,10 +22,13 @@ export function startPreview(apiUrl: string): PreviewProcess {
   const exited = once(child, 'exit');
 
   return {
-    onFailure(listener) {
-      child.on('exit', (exitCode) => {
-        if (exitCode === 1) listener();
-      });
+    async waitForExit() {
+      const [exitCode] = await exited;
+      if (exitCode === 1) {
+        throw new UsageError(
+          'The preview failed. If its port is in use, set PREVIEW_PORT in .env.',
+        );
+      }
     },
 
     async stop() {

@@ -12,7 +12,11 @@ const directorySchema = v.pipe(
   v.string(),
   v.transform((path) => resolve(path)),
 );
-const integerSchema = v.pipe(v.string(), v.digits('must be an integer'), v.toNumber());
+const fileSchema = v.pipe(
+  v.string(),
+  v.check((path) => existsSync(path), 'must be the path of an existing file'),
+);
+const positiveIntegerSchema = createIntegerSchema(1, Number.MAX_SAFE_INTEGER);
 const secretSchema = v.pipe(
   v.string(),
   v.minLength(MIN_SECRET_KEY_LENGTH, `must have at least ${MIN_SECRET_KEY_LENGTH} characters`),
@@ -32,6 +36,20 @@ function createUrlSchema(pattern: RegExp, message: string) {
   return v.pipe(v.string(), v.url(message), v.regex(pattern, message));
 }
 
+function createIntegerSchema(minValue: number, maxValue: number) {
+  return v.pipe(
+    v.string(),
+    v.digits('must be an integer'),
+    v.toNumber(),
+    v.minValue(minValue, `must be at least ${minValue}`),
+    v.maxValue(maxValue, `must be at most ${maxValue}`),
+  );
+}
+
+function createOptionSchema<const Options extends string[]>(options: Options) {
+  return v.picklist(options, `must be one of ${options.join(', ')}`);
+}
+
 // Each key is read from the environment variable of the same name in upper snake case.
 const baseConfigSchema = v.object({
   databaseUrl: v.optional(databaseUrlSchema, DEFAULT_DATABASE_URL),
@@ -43,58 +61,63 @@ const baseConfigSchema = v.object({
 
 const configSchema = v.object({
   ...baseConfigSchema.entries,
+
+  // Required
   databaseUrl: databaseUrlSchema,
-  databasePoolSize: v.optional(integerSchema, '10'),
-  host: v.optional(v.string(), '127.0.0.1'),
-  port: v.optional(integerSchema, '3000'),
   publicUrl: httpUrlSchema,
-  trustProxy: v.optional(v.string()),
-  logLevel: v.optional(
-    v.picklist(
-      ['silent', 'error', 'warn', 'info', 'debug'],
-      'must be silent, error, warn, info or debug',
-    ),
-    'info',
-  ),
   secretKey: secretSchema,
   smtpUrl: createUrlSchema(/^smtps?:\/\//, 'must be an smtp(s):// URL'),
   mailFrom: v.string(),
+
+  // Process and limits
+  host: v.optional(v.string(), '127.0.0.1'),
+  port: v.optional(createIntegerSchema(0, 65_535), '3000'),
+  trustProxy: v.optional(v.string()),
+  logLevel: v.optional(createOptionSchema(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
+  databasePoolSize: v.optional(positiveIntegerSchema, '10'),
+  maxRequestsPerMinute: v.optional(positiveIntegerSchema, '1200'),
+  maxAddressAttemptsPerHour: v.optional(positiveIntegerSchema, '200'),
+
+  // Weather
   metNorwayUrl: v.optional(
     httpUrlSchema,
     'https://api.met.no/weatherapi/locationforecast/2.0/complete',
   ),
-  fcmServiceAccountFile: v.optional(v.string()),
+
+  // Videos
+  videoRendering: v.optional(createOptionSchema(['on', 'off']), 'on'),
+  videoFrameRate: v.optional(createIntegerSchema(1, 60), '30'),
+  ffmpegPath: v.optional(v.string(), 'ffmpeg'),
+
+  // App identity, for passkeys and APNs
+  androidCertificateFingerprints: v.optional(fingerprintListSchema, ''),
+  appleTeamId: v.optional(v.string()),
+
+  // Push notifications
+  fcmServiceAccountFile: v.optional(fileSchema),
   fcmUrl: v.optional(httpUrlSchema, 'https://fcm.googleapis.com'),
-  apnsKeyFile: v.optional(v.string()),
+  apnsKeyFile: v.optional(fileSchema),
   apnsKeyId: v.optional(v.string()),
   apnsUrl: v.optional(httpUrlSchema, 'https://api.push.apple.com'),
+
+  // App Store
+  appleRootCertificateFile: v.optional(fileSchema),
+  appStoreAppId: v.optional(positiveIntegerSchema),
+  appStoreIssuerId: v.optional(v.string()),
+  appStoreKeyId: v.optional(v.string()),
+  appStoreKeyFile: v.optional(fileSchema),
+  appStoreUrl: v.optional(httpUrlSchema, 'https://api.storekit.apple.com'),
+  appStoreSandboxUrl: v.optional(httpUrlSchema, 'https://api.storekit-sandbox.apple.com'),
+
+  // Google Play
+  googlePlayServiceAccountFile: v.optional(fileSchema),
+  googlePlayNotificationSecret: v.optional(secretSchema),
+  googlePlayUrl: v.optional(httpUrlSchema, 'https://androidpublisher.googleapis.com'),
+
+  // Legal pages
   operatorContact: v.optional(v.string()),
   termsUrl: v.optional(httpUrlSchema),
   privacyUrl: v.optional(httpUrlSchema),
-  androidCertificateFingerprints: v.optional(fingerprintListSchema, ''),
-  appleTeamId: v.optional(v.string()),
-  appleRootCertificateFile: v.optional(v.string()),
-  appStoreAppId: v.optional(integerSchema),
-  appStoreIssuerId: v.optional(v.string()),
-  appStoreKeyId: v.optional(v.string()),
-  appStoreKeyFile: v.optional(v.string()),
-  appStoreUrl: v.optional(httpUrlSchema, 'https://api.storekit.apple.com'),
-  appStoreSandboxUrl: v.optional(httpUrlSchema, 'https://api.storekit-sandbox.apple.com'),
-  googlePlayServiceAccountFile: v.optional(v.string()),
-  googlePlayNotificationSecret: v.optional(secretSchema),
-  googlePlayUrl: v.optional(httpUrlSchema, 'https://androidpublisher.googleapis.com'),
-  videoRendering: v.optional(v.picklist(['on', 'off'], 'must be on or off'), 'on'),
-  videoFrameRate: v.optional(
-    v.pipe(
-      integerSchema,
-      v.minValue(1, 'must be at least 1'),
-      v.maxValue(60, 'must be at most 60'),
-    ),
-    '30',
-  ),
-  ffmpegPath: v.optional(v.string(), 'ffmpeg'),
-  maxRequestsPerMinute: v.optional(integerSchema, '1200'),
-  maxAddressAttemptsPerHour: v.optional(integerSchema, '200'),
 });
 
 /** The settings that the command-line tools share with the server. None is required. */

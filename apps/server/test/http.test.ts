@@ -10,6 +10,7 @@ import { openDatabase } from '../src/database/open-database';
 import { registerAuthentication } from '../src/http/authentication';
 import { createHttpServer } from '../src/http/http-server';
 import { registerEndpoint } from '../src/http/register-endpoint';
+import { startServer } from '../src/server';
 import { test } from './support/fixtures';
 import { createTestServer, TEST_ENVIRONMENT } from './support/test-server';
 
@@ -46,6 +47,26 @@ describe('configuration', () => {
     expect(() => loadConfig({ ...ENVIRONMENT, SECRET_KEY: 'abc123' })).toThrow(
       /:\n {2}SECRET_KEY must have at least 32 characters$/,
     );
+  });
+
+  test.for([
+    ['APNS_KEY_FILE', 'missing.p8', 'must be the path of an existing file'],
+    ['DATABASE_POOL_SIZE', '0', 'must be at least 1'],
+    ['PORT', '70000', 'must be at most 65535'],
+  ])('refuses %s=%s', ([name, value, expectedReason]) => {
+    expect(() => loadConfig({ ...ENVIRONMENT, [name]: value })).toThrow(
+      `${name} ${expectedReason}`,
+    );
+  });
+
+  test('names PORT when the port is in use', async () => {
+    const [first, second] = [await createEchoServer(), await createEchoServer()];
+    const { port } = new URL(await first.app.listen({ host: '127.0.0.1', port: 0 }));
+    onTestFinished(() => first.app.close());
+
+    const config = loadConfig({ ...ENVIRONMENT, PORT: port });
+
+    await expect(startServer(second, { config })).rejects.toThrow('Set another PORT');
   });
 });
 

@@ -13,8 +13,12 @@ export interface Endpoint {
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;
-  /** Omitted when the endpoint responds with 204. */
+  /** Without this or `fileResponse`, the endpoint responds with 204. */
   response?: v.GenericSchema;
+  /** Documents a request body that is not JSON. */
+  fileBody?: { contentTypes: readonly string[] };
+  /** Documents a response that is not JSON. With `isOptional`, the status can also be 204. */
+  fileResponse?: { contentTypes: readonly string[]; isOptional?: true };
 }
 
 type InputKey = 'params' | 'query' | 'body';

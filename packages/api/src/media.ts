@@ -57,6 +57,7 @@ export const uploadContentEndpoint = defineEndpoint({
   summary: 'Upload raw bytes to a signed upload path',
   isPublic: true,
   query: signedQuerySchema,
+  fileBody: { contentTypes: Object.keys(MAX_UPLOAD_BYTES_BY_CONTENT_TYPE) },
 });
 
 export const downloadContentEndpoint = defineEndpoint({
@@ -65,4 +66,5 @@ export const downloadContentEndpoint = defineEndpoint({
   summary: 'Download raw bytes from a signed download path',
   isPublic: true,
   query: signedQuerySchema,
+  fileResponse: { contentTypes: [...Object.keys(MAX_UPLOAD_BYTES_BY_CONTENT_TYPE), 'video/mp4'] },
 });

@@ -16,6 +16,7 @@ import * as accountSettings from './migrations/0014-account-settings';
 import * as videos from './migrations/0015-videos';
 import * as gallery from './migrations/0016-gallery';
 import * as plants from './migrations/0017-plants';
+import * as jobs from './migrations/0018-jobs';
 import * as meetups from './migrations/0019-meetups';
 import * as albums from './migrations/0020-albums';
 import * as missions from './migrations/0021-missions';
@@ -39,6 +40,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0015-videos': videos,
   '0016-gallery': gallery,
   '0017-plants': plants,
+  '0018-jobs': jobs,
   '0019-meetups': meetups,
   '0020-albums': albums,
   '0021-missions': missions,

@@ -4,6 +4,15 @@ import { UsageError } from '../usage-error';
 import { createDatabase, pingDatabase, type Database } from './database';
 import { MIGRATIONS } from './migration-list';
 
+const DATABASE_URL_EXAMPLE = 'DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE';
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+function getConnectionAdvice(errorCode: string | undefined): string {
+  if (errorCode === 'ECONNREFUSED') return `Start PostgreSQL, or set ${DATABASE_URL_EXAMPLE}`;
+  if (errorCode === UNKNOWN_DATABASE_CODE) return `Run createdb, or set ${DATABASE_URL_EXAMPLE}`;
+  return `Check the user, password and host, and set ${DATABASE_URL_EXAMPLE}`;
+}
+
 /** Throws a UsageError that says what to set when PostgreSQL refuses the connection. */
 export async function checkConnection(database: Database, databaseUrl: string): Promise<void> {
   try {
@@ -12,7 +21,7 @@ export async function checkConnection(database: Database, databaseUrl: string): 
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new UsageError(
       `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}: ${message || code}\n` +
-        'Start PostgreSQL, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE in .env.',
+        `${getConnectionAdvice(code)} in .env.`,
       { cause },
     );
   }

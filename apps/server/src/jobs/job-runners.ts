@@ -5,27 +5,49 @@ import {
   type Task,
   type TaskList,
 } from 'graphile-worker';
-import { createPool } from '../database/database';
+import type { BaseConfig } from '../config';
+import { createPool, type Database } from '../database/database';
 import type { Logger } from '../http/logging';
 import type { JobHandler, JobRunnerName } from './job';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './job-recovery';
 
 const CONCURRENCY_BY_RUNNER: Record<JobRunnerName, number> = { urgent: 16, standard: 4, slow: 1 };
 // One connection listens for new jobs; the others only lock and complete them.
 const RUNNER_POOL_SIZE = 4;
 
-export interface JobRunners {
+interface JobRunnerDependencies {
+  config: BaseConfig;
+  database: Database;
+  logger: Logger;
+}
+
+interface JobRunners {
   /** Waits for the running jobs. */
   stop(): Promise<void>;
 }
 
-function createTask({ runJob }: JobHandler): Task {
+function createTask({ database, logger }: JobRunnerDependencies, { runJob }: JobHandler): Task {
   return async (payload, { job, abortSignal }) => {
-    await runJob(payload, { isLastAttempt: job.attempts >= job.max_attempts, signal: abortSignal });
+    const heartbeatTimer = setInterval(() => {
+      recordHeartbeat(database, job.locked_by!).catch((error: unknown) =>
+        logger.warn({ err: error }, 'job heartbeat failed'),
+      );
+    }, HEARTBEAT_INTERVAL_MS);
+    try {
+      await runJob(payload, { signal: abortSignal });
+    } finally {
+      clearInterval(heartbeatTimer);
+    }
   };
 }
 
-export function createTaskList(handlers: JobHandler[]): TaskList {
-  return Object.fromEntries(handlers.map((handler) => [handler.job.name, createTask(handler)]));
+export function createTaskList(
+  dependencies: JobRunnerDependencies,
+  handlers: JobHandler[],
+): TaskList {
+  return Object.fromEntries(
+    handlers.map((handler) => [handler.job.name, createTask(dependencies, handler)]),
+  );
 }
 
 export function createJobLogger(logger: Logger): JobLogger {
@@ -45,19 +67,18 @@ function createCronItems(handlers: JobHandler[]) {
 }
 
 async function startRunner(
-  databaseUrl: string,
+  dependencies: JobRunnerDependencies,
   runnerName: JobRunnerName,
   allHandlers: JobHandler[],
-  logger: Logger,
 ): Promise<JobRunners> {
   const handlers = allHandlers.filter(({ job }) => job.runner === runnerName);
-  const pgPool = createPool(databaseUrl, { max: RUNNER_POOL_SIZE });
+  const pgPool = createPool(dependencies.config.databaseUrl, { max: RUNNER_POOL_SIZE });
   const runner = await run({
     pgPool,
     concurrency: CONCURRENCY_BY_RUNNER[runnerName],
-    taskList: createTaskList(handlers),
+    taskList: createTaskList(dependencies, handlers),
     parsedCronItems: createCronItems(handlers),
-    logger: createJobLogger(logger),
+    logger: createJobLogger(dependencies.logger),
     noHandleSignals: true,
     // The jobs that read their abort signal are too long to finish within a shutdown.
     gracefulShutdownAbortTimeout: 0,
@@ -71,16 +92,23 @@ async function startRunner(
 }
 
 export async function startJobRunners(
-  databaseUrl: string,
+  dependencies: JobRunnerDependencies,
   handlers: JobHandler[],
-  logger: Logger,
 ): Promise<JobRunners> {
+  const { database, logger } = dependencies;
   const runnerNames = [...new Set(handlers.map(({ job }) => job.runner))];
   const runners = await Promise.all(
-    runnerNames.map((runnerName) => startRunner(databaseUrl, runnerName, handlers, logger)),
+    runnerNames.map((runnerName) => startRunner(dependencies, runnerName, handlers)),
   );
+  const recoveryTimer = setInterval(() => {
+    unlockAbandonedJobs(database).catch((error: unknown) =>
+      logger.warn({ err: error }, 'job recovery failed'),
+    );
+  }, HEARTBEAT_INTERVAL_MS);
+
   return {
     async stop() {
+      clearInterval(recoveryTimer);
       await Promise.all(runners.map((runner) => runner.stop()));
     },
   };

@@ -16,8 +16,7 @@ export interface Job<Payload = unknown> {
   cronSchedule?: string;
 }
 
-export interface JobContext {
-  isLastAttempt: boolean;
+interface JobContext {
   /** Aborted when the server is shutting down. */
   signal: AbortSignal;
 }
@@ -27,7 +26,7 @@ export interface JobHandler {
   runJob(payload: unknown, context: JobContext): Promise<unknown>;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** Replaces a pending job of the same name and `jobKey`. */
   jobKey?: string;
   /** With `jobKey`, keeps the time of the replaced job, so that repeats cannot postpone it. */

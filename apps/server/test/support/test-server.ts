@@ -97,7 +97,8 @@ export async function createTestServer({ environment = {}, ...adapters } = {}) {
       return { user, sessionToken, api: createClient(sessionToken) };
     },
 
-    runPendingJobs: () => runPendingJobs(databaseUrl, createJobHandlers(services), app.log),
+    runPendingJobs: () =>
+      runPendingJobs({ app, config, database }, createJobHandlers(services, database)),
 
     async close() {
       app.server.closeAllConnections();
