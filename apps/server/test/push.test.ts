@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { signOutEndpoint } from '@hiking/api/auth';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { recoverPushesJob } from '../src/features/push/push-jobs';
+import { deleteExpiredPushesJob } from '../src/features/push/push-jobs';
 import { enqueuePush } from '../src/features/push/push-queue';
 import { enqueueJob } from '../src/jobs/job';
 import { test } from './support/fixtures';
@@ -93,18 +93,15 @@ test('retries 3 times, and only for the phone that failed', async ({ sharedServe
   expect([countAttempts(server, failing), countAttempts(server, working)]).toEqual([4, 1]);
 });
 
-test('recovers a push whose job is locked by a killed instance', async ({
-  sharedServer: server,
-}) => {
-  const recipient = await createRecipient(server);
-  await enqueueTestPush(server, [recipient]);
+test('deletes a push that has had no attempt for a day', async ({ sharedServer: server }) => {
+  await enqueueTestPush(server, [await createRecipient(server)]);
   await sql`
-    update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed-worker';
-    update pending_pushes set updated_at = now() - interval '1 minute';
+    select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs));
+    update pending_pushes set updated_at = now() - interval '25 hours';
   `.execute(server.database);
 
-  await enqueueJob(server.database, recoverPushesJob, {});
+  await enqueueJob(server.database, deleteExpiredPushesJob, {});
   await server.runPendingJobs();
 
-  expect(server.pushSender.listPushes(recipient.token)).toHaveLength(1);
+  expect(await server.database.selectFrom('pendingPushes').selectAll().execute()).toEqual([]);
 });

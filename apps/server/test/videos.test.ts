@@ -22,12 +22,8 @@ import { createCanvas } from '@napi-rs/canvas';
 import { describe, expect, onTestFinished } from 'vitest';
 import { drawText, fitText } from '../src/features/videos/drawing/text';
 import { encodeFrames } from '../src/features/videos/ffmpeg';
-import {
-  createRenderHandler,
-  HEARTBEAT_TIMEOUT_MS,
-  MAX_RENDER_ATTEMPTS,
-} from '../src/features/videos/render-job';
-import { claimNextVideo } from '../src/features/videos/repository';
+import { createRenderHandler, MAX_RENDER_ATTEMPTS } from '../src/features/videos/render-job';
+import { claimVideo } from '../src/features/videos/repository';
 import { VIDEO_REQUEST_LIMIT } from '../src/features/videos/service';
 import { sampleVisibleTrack } from '../src/features/videos/track-samples';
 import { test as serverTest } from './support/fixtures';
@@ -73,20 +69,26 @@ async function uploadHike(server, input = {}) {
   };
 }
 
+/** Each test has one video. */
+function getStoredVideo({ database }) {
+  return database.selectFrom('recordVideos').selectAll().executeTakeFirstOrThrow();
+}
+
 /** Runs the render job as another instance would, with `renderVideo` in place of the encoder. */
-function runRenderJob(
+async function runRenderJob(
   server,
   renderVideo = async () => FAKE_FILES,
   { signal } = new AbortController(),
 ) {
   const dependencies = { ...server, ...server.services, logger: server.app.log };
-  return createRenderHandler({ ...dependencies, renderer: { renderVideo } }).runJob({}, { signal });
+  const handler = createRenderHandler({ ...dependencies, renderer: { renderVideo } });
+  const { recordId } = await getStoredVideo(server);
+  await handler.runJob({ recordId }, { signal });
 }
 
 /** Leaves the claim of a process that was killed while it rendered. */
-function abandonNextVideo({ database, clock }) {
-  const nowMs = clock.getTimeMs();
-  return claimNextVideo(database, { claimId: randomUUID(), nowMs, stalledBeforeMs: nowMs + 1 });
+function abandonVideo({ database }, { params }) {
+  return claimVideo(database, params.recordId, randomUUID());
 }
 
 async function createRenderingServer(environment) {
@@ -175,20 +177,8 @@ describe('rendering', () => {
     expect(await hike.requestVideo()).toEqual({ videoState: 'queued' });
   });
 
-  test('skips a video with a recent heartbeat', async ({ server, hike }) => {
-    await abandonNextVideo(server);
-
-    await runRenderJob(server);
-
-    expect(await hike.getVideo()).toEqual({ videoState: 'queued' });
-  });
-
-  test('resumes the video of a killed process after HEARTBEAT_TIMEOUT_MS', async ({
-    server,
-    hike,
-  }) => {
-    await abandonNextVideo(server);
-    server.clock.advanceTime(HEARTBEAT_TIMEOUT_MS + 1);
+  test('renders the video of a killed process again', async ({ server, hike }) => {
+    await abandonVideo(server, hike);
 
     await runRenderJob(server);
 
@@ -196,8 +186,7 @@ describe('rendering', () => {
   });
 
   test('fails a video that was abandoned MAX_RENDER_ATTEMPTS times', async ({ server, hike }) => {
-    for (let count = 0; count < MAX_RENDER_ATTEMPTS; count++) await abandonNextVideo(server);
-    server.clock.advanceTime(HEARTBEAT_TIMEOUT_MS + 1);
+    for (let count = 0; count < MAX_RENDER_ATTEMPTS; count++) await abandonVideo(server, hike);
 
     await runRenderJob(server);
 

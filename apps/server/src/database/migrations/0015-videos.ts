@@ -11,7 +11,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       requested_at timestamptz not null,
       attempt_count integer not null,
       claim_id uuid unique,
-      heartbeat_at timestamptz,
       video_id uuid references media on delete cascade,
       poster_id uuid references media on delete cascade,
       content_hash text

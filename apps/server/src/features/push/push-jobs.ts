@@ -1,21 +1,21 @@
 import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
-import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../../jobs/job';
+import { createJobHandler, defineJob, type JobHandler } from '../../jobs/job';
 import { MAX_PUSH_ATTEMPTS, sendPushesJob } from './push-queue';
 import type { PushSender } from './push-sender';
 import * as repository from './repository';
 
-/** Exceeds the request timeouts plus the longest backoff, which is 20 s. */
-const STALLED_PUSH_IDLE_SEC = 45;
+/** Both providers discard a push that they could not deliver within this time. */
+const PUSH_TTL_SEC = 24 * 60 * 60;
 
-/** The jobs of a killed instance stay locked for 4 hours, so their pushes need a new job. */
-export const recoverPushesJob = defineJob({
-  name: 'recoverPushes',
-  runner: 'urgent',
+/** A push stays pending when the last attempt of its job is interrupted. */
+export const deleteExpiredPushesJob = defineJob({
+  name: 'deleteExpiredPushes',
+  runner: 'standard',
   maxAttempts: 1,
   payloadSchema: v.object({}),
-  cronSchedule: '* * * * *',
+  cronSchedule: '23 * * * *',
 });
 
 type PushAttempt = Awaited<ReturnType<typeof repository.recordAttempts>>[number];
@@ -64,10 +64,8 @@ export function createPushJobHandlers({
       if (pendingCount > 0) throw new Error(`${pendingCount} of ${attempts.length} pushes failed`);
     }),
 
-    createJobHandler(recoverPushesJob, async () => {
-      for (const pushId of await repository.listIdlePushIds(database, STALLED_PUSH_IDLE_SEC)) {
-        await enqueueJob(database, sendPushesJob, { pushIds: [pushId] }, { jobKey: pushId });
-      }
-    }),
+    createJobHandler(deleteExpiredPushesJob, () =>
+      repository.deleteIdlePushes(database, PUSH_TTL_SEC),
+    ),
   ];
 }

@@ -73,11 +73,9 @@ export async function deletePendingPushes(database: Database, pushIds: string[])
 }
 
 /** Uses the time of the database, as job scheduling does. */
-export async function listIdlePushIds(database: Database, minIdleSec: number): Promise<string[]> {
-  const rows = await database
-    .selectFrom('pendingPushes')
-    .select('id')
+export async function deleteIdlePushes(database: Database, minIdleSec: number): Promise<void> {
+  await database
+    .deleteFrom('pendingPushes')
     .where('updatedAt', '<', sql<number>`now() - ${minIdleSec} * interval '1 second'`)
     .execute();
-  return rows.map(({ id }) => id);
 }

@@ -1,16 +1,12 @@
 import * as v from 'valibot';
 import { defineJob } from '../../jobs/job';
 
-/**
- * `record_videos` is the queue, and each run of this job renders its oldest entry. The jobs of a
- * killed instance stay locked for 4 hours, so the schedule is what resumes their videos.
- */
-export const renderNextVideoJob = defineJob({
-  name: 'renderNextVideo',
+/** A rendering error fails the video, not the job, so only an interruption leads to a retry. */
+export const renderVideoJob = defineJob({
+  name: 'renderVideo',
   runner: 'slow',
-  maxAttempts: 1,
-  payloadSchema: v.object({}),
-  cronSchedule: '* * * * *',
+  maxAttempts: 10,
+  payloadSchema: v.object({ recordId: v.string() }),
 });
 
 export const deleteVideoFilesJob = defineJob({

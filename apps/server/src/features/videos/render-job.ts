@@ -1,26 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { getTrackOptions } from '@hiking/domain/record';
-import { MINUTE_MS, SECOND_MS, type Clock } from '@hiking/domain/time';
+import { MINUTE_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
 import type { MediaStore } from '../media/media-store';
 import { findRecord } from '../records/repository';
 import { getUser } from '../users/repository';
-import { deleteVideoFilesJob, renderNextVideoJob } from './jobs';
+import { deleteVideoFilesJob, renderVideoJob } from './jobs';
 import * as repository from './repository';
 import type { StoredVideo } from './tables';
 import { getVideoContent, hashVideoContent } from './video-content';
 import { VideoError, type VideoRenderer } from './video-renderer';
 
-const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
-export const HEARTBEAT_TIMEOUT_MS = 45 * SECOND_MS;
 const RENDER_TIMEOUT_MS = 10 * MINUTE_MS;
 /** A video that kills its process is not started again forever. */
 export const MAX_RENDER_ATTEMPTS = 3;
 
 export interface RenderJobDependencies {
-  clock: Clock;
   database: Database;
   logger: Logger;
   mediaStore: MediaStore;
@@ -62,20 +59,13 @@ async function renderClaimedVideo(
 }
 
 export function createRenderHandler(dependencies: RenderJobDependencies): JobHandler {
-  const { clock, database, logger } = dependencies;
+  const { database, logger } = dependencies;
 
-  return createJobHandler(renderNextVideoJob, async (_payload, { signal: shutdownSignal }) => {
+  return createJobHandler(renderVideoJob, async ({ recordId }, { signal: shutdownSignal }) => {
     const claimId = randomUUID();
-    const nowMs = clock.getTimeMs();
-    const stalledBeforeMs = nowMs - HEARTBEAT_TIMEOUT_MS;
-    const video = await repository.claimNextVideo(database, { claimId, nowMs, stalledBeforeMs });
+    const video = await repository.claimVideo(database, recordId, claimId);
     if (video === undefined) return;
 
-    const heartbeatTimer = setInterval(() => {
-      repository
-        .recordHeartbeat(database, claimId, clock.getTimeMs())
-        .catch((error: unknown) => logger.warn({ err: error }, 'video heartbeat failed'));
-    }, HEARTBEAT_INTERVAL_MS);
     const timeout = new AbortController();
     const timeoutTimer = setTimeout(() => timeout.abort(), RENDER_TIMEOUT_MS);
     try {
@@ -88,16 +78,15 @@ export function createRenderHandler(dependencies: RenderJobDependencies): JobHan
       if (shutdownSignal.aborted) {
         const attemptCount = video.attemptCount - 1;
         await repository.releaseClaim(database, claimId, { videoState: 'queued', attemptCount });
-        await enqueueJob(database, renderNextVideoJob, {});
+        await enqueueJob(database, renderVideoJob, { recordId });
         return;
       }
       const failure = error instanceof VideoError ? error.failure : 'renderError';
       if (failure !== 'trackTooShort') {
-        logger.error({ err: error, recordId: video.recordId }, 'video rendering failed');
+        logger.error({ err: error, recordId }, 'video rendering failed');
       }
       await repository.releaseClaim(database, claimId, { videoState: 'failed', failure });
     } finally {
-      clearInterval(heartbeatTimer);
       clearTimeout(timeoutTimer);
     }
   });

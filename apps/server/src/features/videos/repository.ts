@@ -57,44 +57,19 @@ export function deleteVideo(
     .executeTakeFirst();
 }
 
-/** Claims the oldest queued video that has had no heartbeat since `stalledBeforeMs`. */
-export function claimNextVideo(
+/** Replaces the claim of an interrupted attempt. Returns undefined unless the video is queued. */
+export function claimVideo(
   database: Database,
-  { claimId, nowMs, stalledBeforeMs }: { claimId: string; nowMs: number; stalledBeforeMs: number },
+  recordId: string,
+  claimId: string,
 ): Promise<StoredVideo | undefined> {
-  const nextRecordId = database
-    .selectFrom('recordVideos')
-    .select('recordId')
-    .where('videoState', '=', 'queued')
-    .where((builder) =>
-      builder('heartbeatAt', 'is', null).or('heartbeatAt', '<', toTimestamp(stalledBeforeMs)),
-    )
-    .orderBy('requestedAt')
-    .limit(1)
-    .forUpdate()
-    .skipLocked();
   return database
     .updateTable('recordVideos')
-    .set((builder) => ({
-      claimId,
-      heartbeatAt: toTimestamp(nowMs),
-      attemptCount: builder('attemptCount', '+', 1),
-    }))
-    .where('recordId', '=', nextRecordId)
+    .set((builder) => ({ claimId, attemptCount: builder('attemptCount', '+', 1) }))
+    .where('recordId', '=', recordId)
+    .where('videoState', '=', 'queued')
     .returningAll()
     .executeTakeFirst();
-}
-
-export async function recordHeartbeat(
-  database: Database,
-  claimId: string,
-  nowMs: number,
-): Promise<void> {
-  await database
-    .updateTable('recordVideos')
-    .set({ heartbeatAt: toTimestamp(nowMs) })
-    .where('claimId', '=', claimId)
-    .execute();
 }
 
 /** Returns false when the video was deleted, or claimed again, during the rendering. */
@@ -105,7 +80,7 @@ export async function releaseClaim(
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('recordVideos')
-    .set({ ...outcome, claimId: null, heartbeatAt: null })
+    .set({ ...outcome, claimId: null })
     .where('claimId', '=', claimId)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;

@@ -9,7 +9,7 @@ import type { MediaStore } from '../media/media-store';
 import type { RecordListener } from '../records/record-events';
 import { findRecord } from '../records/repository';
 import { getUser } from '../users/repository';
-import { deleteVideoFilesJob, renderNextVideoJob } from './jobs';
+import { deleteVideoFilesJob, renderVideoJob } from './jobs';
 import * as repository from './repository';
 import { getVideoContent, hashVideoContent } from './video-content';
 
@@ -95,7 +95,7 @@ export class VideoService {
   private async queueVideo(transaction: Database, userId: string, recordId: string): Promise<void> {
     const requestedAt = this.dependencies.clock.getTimeMs();
     await repository.insertQueuedVideo(transaction, { recordId, userId, requestedAt });
-    await enqueueJob(transaction, renderNextVideoJob, {});
+    await enqueueJob(transaction, renderVideoJob, { recordId });
   }
 
   private async deleteVideo(transaction: Database, recordId: string): Promise<void> {

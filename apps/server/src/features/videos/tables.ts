@@ -7,9 +7,8 @@ export interface StoredVideo {
   failure: VideoFailure | null;
   requestedAt: number;
   attemptCount: number;
-  /** Set while an instance renders the video, which it confirms by updating `heartbeatAt`. */
+  /** Identifies the latest attempt, which alone may store its outcome. */
   claimId: string | null;
-  heartbeatAt: number | null;
   /** The last three are set in the state `ready`. */
   videoId: string | null;
   posterId: string | null;
