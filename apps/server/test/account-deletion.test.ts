@@ -17,6 +17,7 @@ import {
   listColumns,
   listForeignKeys,
   listTableNames,
+  listUnindexedForeignKeys,
 } from './support/database-schema';
 import { test as serverTest } from './support/fixtures';
 import { MESSAGE_TEXT, populateAccount, saveRecord, SHARED_FIX } from './support/populate-account';
@@ -34,6 +35,7 @@ const TABLES_WITHOUT_CASCADE = {
   elevation_chunks: 'public data',
   forecast_cache: 'public data',
   forest_trails: 'public data',
+  job_heartbeats: 'job queue state',
   kysely_migration: 'schema state',
   kysely_migration_lock: 'schema state',
   map_features: 'public data',
@@ -93,6 +95,10 @@ describe('schema', () => {
     );
 
     expect(blockingKeys).toEqual([]);
+  });
+
+  test('has an index on every foreign key that a deletion follows', async ({ server }) => {
+    expect(await listUnindexedForeignKeys(server.database)).toEqual([]);
   });
 
   test('has a foreign key on every column that may refer to a user or a file', async ({

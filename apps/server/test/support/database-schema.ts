@@ -26,6 +26,21 @@ export async function listForeignKeys(database) {
   return rows;
 }
 
+/** Returns the cascading and nullifying foreign keys whose first column starts no usable index. */
+export async function listUnindexedForeignKeys(database) {
+  const { rows } = await sql`
+    select conname as name
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+    where contype = 'f' and confdeltype in ('c', 'n') and connamespace = 'public'::regnamespace
+      and not exists (
+        select from pg_index
+        where indrelid = conrelid and indkey[0] = attnum
+          and (indpred is null or pg_get_expr(indpred, indrelid) = format('(%I IS NOT NULL)', attname))
+      )
+  `.execute(database);
+  return rows.map(({ name }) => name);
+}
+
 /** Returns the names of the tables that have `text` in any column. */
 export async function findTablesContaining(database, text) {
   const queries = (await listTableNames(database)).map(

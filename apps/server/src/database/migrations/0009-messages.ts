@@ -72,5 +72,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       unique (content_type, content_id, reporter_id)
     );
+    create index on reports (reporter_id);
+    create index on reports (author_id);
+    create index on reports (photo_id) where photo_id is not null;
   `.execute(database);
 }

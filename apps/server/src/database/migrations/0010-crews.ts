@@ -55,6 +55,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (crew_id, user_id),
       foreign key (crew_id, user_id) references crew_members on delete cascade
     );
+    create index on crew_positions (user_id);
 
     create table alerts (
       id uuid primary key,
@@ -71,12 +72,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       foreign key (crew_id, from_user_id) references crew_members on delete cascade
     );
     create index on alerts (crew_id, from_user_id);
+    create index on alerts (from_user_id);
 
     create table alert_receipts (
       alert_id uuid not null references alerts on delete cascade,
       user_id uuid not null references users on delete cascade,
       primary key (alert_id, user_id)
     );
+    create index on alert_receipts (user_id);
 
     create table shared_records (
       thread_id uuid not null references threads on delete cascade,
