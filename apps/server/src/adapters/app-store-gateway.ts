@@ -58,6 +58,7 @@ async function decodeSubscription(
     accountId: transaction.appAccountToken ?? null,
     entitledUntil: entitledUntilByStatus[status] ?? null,
     isAutoRenewing: renewal.autoRenewStatus === AutoRenewStatus.ON,
+    isTestPurchase: transaction.environment !== Environment.PRODUCTION,
   };
 }
 

@@ -29,6 +29,7 @@ const purchaseTokenSchema = v.pipe(v.string(), v.regex(/^[\w-][\w.-]{0,1999}$/))
 const subscriptionSchema = v.object({
   subscriptionState: v.string(),
   acknowledgementState: v.optional(v.string()),
+  testPurchase: v.nullish(v.object({})),
   externalAccountIdentifiers: v.optional(
     v.object({ obfuscatedExternalAccountId: v.optional(v.string()) }),
   ),
@@ -105,6 +106,7 @@ class GooglePlayGateway implements StoreGateway {
       accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
       entitledUntil: isEntitled && item.expiryTime ? Date.parse(item.expiryTime) : null,
       isAutoRenewing: item.autoRenewingPlan?.autoRenewEnabled ?? false,
+      isTestPurchase: Boolean(subscription.testPurchase),
       acknowledgePurchase: needsAcknowledgement ? () => this.acknowledgePurchase(token) : undefined,
     };
   }

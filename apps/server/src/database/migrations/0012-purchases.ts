@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on purchases (user_id);
     create index on purchases (expires_at);
+    alter table users add first_test_purchase_at timestamptz;
     create index on users (premium_until) where is_premium;
   `.execute(database);
 }

@@ -67,6 +67,24 @@ export function listDuePurchases(database: Database, nowMs: number): Promise<Pur
     .execute();
 }
 
+/** Returns the time of the first test purchase of `userId`, which is `nowMs` if it had none. */
+export async function recordTestPurchase(
+  database: Database,
+  userId: string,
+  nowMs: number,
+): Promise<number> {
+  const { firstTestPurchaseAt } = await database
+    .updateTable('users')
+    .set(({ fn }) => ({
+      firstTestPurchaseAt: fn.coalesce('firstTestPurchaseAt', toTimestamp(nowMs)),
+    }))
+    .where('id', '=', userId)
+    .returning('firstTestPurchaseAt')
+    .$narrowType<{ firstTestPurchaseAt: number }>()
+    .executeTakeFirstOrThrow();
+  return firstTestPurchaseAt;
+}
+
 /** Derives `isPremium` and `premiumUntil` of `userId` from that user's purchases. */
 export async function updateEntitlement(
   transaction: Database,

@@ -2,7 +2,7 @@ import { uuidSchema } from '@hiking/api/common';
 import { ApiError } from '@hiking/api/errors';
 import type { Membership, StoreName } from '@hiking/api/purchases';
 import { isPremiumAt } from '@hiking/domain/quota';
-import type { Clock } from '@hiking/domain/time';
+import { DAY_MS, type Clock } from '@hiking/domain/time';
 import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
@@ -17,6 +17,9 @@ import type {
   StoreSubscription,
 } from './store-gateway';
 import type { PurchaseKey } from './tables';
+
+/** App Review buys in the sandbox against the production server, as every TestFlight user can. */
+export const TEST_PREMIUM_DURATION_MS = 7 * DAY_MS;
 
 interface PurchaseDependencies {
   database: Database;
@@ -33,6 +36,18 @@ async function findBuyerId(
   const accountId = subscription?.accountId?.toLowerCase();
   if (!v.is(uuidSchema, accountId)) return undefined;
   return (await isActiveUser(database, accountId)) ? accountId : undefined;
+}
+
+/** Limits all test purchases of `userId` to TEST_PREMIUM_DURATION_MS from the first one. */
+async function limitEntitlement(
+  transaction: Database,
+  userId: string,
+  { entitledUntil, isTestPurchase }: StoreSubscription,
+  nowMs: number,
+): Promise<number | null> {
+  if (entitledUntil === null || !isTestPurchase) return entitledUntil;
+  const firstTestPurchaseAt = await repository.recordTestPurchase(transaction, userId, nowMs);
+  return Math.min(entitledUntil, firstTestPurchaseAt + TEST_PREMIUM_DURATION_MS);
 }
 
 export class MembershipService {
@@ -84,8 +99,9 @@ export class MembershipService {
 
   private getGateway(store: StoreName): StoreGateway {
     const gateway = this.dependencies.storeGateways[store];
-    if (gateway === undefined)
+    if (gateway === undefined) {
       throw new ApiError('unavailable', `store ${store} is not configured`);
+    }
     return gateway;
   }
 
@@ -120,8 +136,10 @@ export class MembershipService {
       if (storedPurchase && storedPurchase.checkedAt > checkedAt) return storedPurchase.userId;
       const userId =
         (await findBuyerId(transaction, subscription)) ?? storedPurchase?.userId ?? submitterId;
-      const entitledUntil = subscription?.entitledUntil ?? null;
-      if (userId === undefined || (entitledUntil === null && !storedPurchase)) return userId;
+      if (userId === undefined) return undefined;
+      const entitledUntil =
+        subscription && (await limitEntitlement(transaction, userId, subscription, checkedAt));
+      if (entitledUntil === null && !storedPurchase) return userId;
 
       const endedAt = Math.min(checkedAt, storedPurchase?.expiresAt ?? checkedAt);
       await repository.upsertPurchase(transaction, {

@@ -7,6 +7,8 @@ export interface StoreSubscription {
   /** Null when it gives no access: unpaid, on hold, paused, expired or refunded. */
   entitledUntil: number | null;
   isAutoRenewing: boolean;
+  /** True when no money was charged: in Apple's sandbox, or for a Play license tester. */
+  isTestPurchase?: boolean;
   /** Present until the purchase is acknowledged. Google Play refunds it after 3 days without. */
   acknowledgePurchase?: () => Promise<void>;
 }

@@ -11,6 +11,7 @@ export interface UserTables {
     timeZone: string;
     isPremium: Generated<boolean>;
     premiumUntil: number | null;
+    firstTestPurchaseAt: number | null;
     isRankingVisible: Generated<boolean>;
     arTriesUsed: Generated<number>;
     createdAt: number;
