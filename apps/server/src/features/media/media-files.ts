@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+
+/** Makes a rename into `path` survive a power failure. Windows cannot flush a directory. */
+async function flushDirectory(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const directory = await open(path);
+  await directory.sync().finally(() => directory.close());
+}
 
 /** The layout of media under STORAGE_DIRECTORY. Every id is a validated UUID. */
 export function createMediaFiles(storageDirectory: string) {
@@ -37,6 +44,7 @@ export function createMediaFiles(storageDirectory: string) {
       const filePath = getFilePath(userId, mediaId);
       await mkdir(dirname(filePath), { recursive: true });
       await rename(temporaryPath, filePath);
+      await flushDirectory(dirname(filePath));
     },
 
     deleteFile(userId: string, mediaId: string): Promise<void> {

@@ -44,8 +44,7 @@ async function listReferringColumns(database: Database) {
     join pg_attribute on attrelid = conrelid and attnum = conkey[1]
     where contype = 'f' and confrelid = 'media'::regclass
   `.execute(database);
-  // A track has the id of its record, with no foreign key.
-  return [...rows, { tableName: 'records', columnName: 'id' }];
+  return rows;
 }
 
 /** Deletes at most `maxCount` rows that nothing refers to, and returns them. */
