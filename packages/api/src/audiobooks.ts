@@ -29,4 +29,5 @@ export const getAudiobookAudioEndpoint = defineEndpoint({
   summary: 'Get a narration file, or a byte range of it',
   isPublic: true,
   params: v.object({ fileName: v.string() }),
+  fileResponse: { contentTypes: ['audio/*'] },
 });

@@ -36,6 +36,7 @@ export const getTileEndpoint = defineEndpoint({
     }),
     v.check(({ z, x, y }) => Math.max(x, y) < 2 ** z, 'x and y must be less than 2^z'),
   ),
+  fileResponse: { contentTypes: ['image/jpeg', 'image/png'] },
 });
 
 export const getMountainReliefEndpoint = defineEndpoint({
@@ -45,6 +46,7 @@ export const getMountainReliefEndpoint = defineEndpoint({
   isPublic: true,
   params: v.object({ mountainId: catalogIdSchema }),
   query: v.object({ size: v.picklist(RELIEF_SIZES), season: v.picklist(SEASONS) }),
+  fileResponse: { contentTypes: ['image/jpeg'], isOptional: true },
 });
 
 export const getElevationGridEndpoint = defineEndpoint({
@@ -60,6 +62,7 @@ export const getElevationGridEndpoint = defineEndpoint({
       `east - west and north - south must be above 0 and at most ${MAX_GRID_SPAN_DEG}`,
     ),
   ),
+  fileResponse: { contentTypes: ['application/octet-stream'], isOptional: true },
 });
 
 const routeRunSchema = v.object({

@@ -14,4 +14,5 @@ export const getTrailTextureEndpoint = defineEndpoint({
   isPublic: true,
   params: v.object({ trailId: catalogIdSchema }),
   query: v.object({ season: v.picklist(SEASONS), areaKey: v.pipe(v.string(), v.maxLength(80)) }),
+  fileResponse: { contentTypes: ['image/jpeg'], isOptional: true },
 });
