@@ -1,18 +1,19 @@
-import { SaxesParser, type SaxesTagPlain } from 'saxes';
+import { SaxesParser } from 'saxes';
 import type { TrackPoint } from '../track';
 import { GpxError } from './gpx-error';
+import { readPlainElement, type XmlTag } from './plain-element';
 import { PLAIN_POINT_PATTERN } from './plain-point-pattern';
 import { parseDecimal, parseTime } from './values';
 
-export const MAX_ELEMENT_DEPTH = 64;
+const MAX_ELEMENT_DEPTH = 64;
 
 const SEGMENT_PATH = '/gpx/trk/trkseg';
 const POINT_PATH = `${SEGMENT_PATH}/trkpt`;
 const ELEVATION_PATH = `${POINT_PATH}/ele`;
 const TIME_PATH = `${POINT_PATH}/time`;
 
-/** The end of a tag after which a track point can start. */
-const POINT_BOUNDARY_PATTERN = /<trkseg>|<\/trkpt>|\/>/g;
+/** The end of a tag after which a point can start: `trkseg`, `trkpt`, `rtept`, `wpt` or an empty one. */
+const POINT_BOUNDARY_PATTERN = /(?:trkseg|pt|\/)\s*>/g;
 
 export interface GpxContent {
   /** The name of the first named track. */
@@ -24,8 +25,8 @@ export interface GpxContent {
 }
 
 /**
- * Reads GPX 1.0 and 1.1 text in chunks. saxes parses and checks everything, except that runs of
- * track points that match PLAIN_POINT_PATTERN, and are therefore well-formed, bypass it.
+ * Reads GPX 1.0 and 1.1 text in chunks. Whole elements that a regular expression proves well-formed
+ * bypass saxes, which parses the remaining text and reports every syntax error.
  */
 export class GpxReader {
   private readonly content: GpxContent = {
@@ -47,8 +48,14 @@ export class GpxReader {
   private lastTagEndOffset = -1;
 
   constructor() {
-    this.parser.on('opentag', (tag) => this.openElement(tag));
-    this.parser.on('closetag', (tag) => this.closeElement(tag));
+    this.parser.on('opentag', (tag) => {
+      this.lastTagEndOffset = this.parser.position;
+      this.openElement(tag);
+    });
+    this.parser.on('closetag', (tag) => {
+      this.lastTagEndOffset = this.parser.position;
+      this.closeElement(tag);
+    });
     this.parser.on('text', (text) => (this.elementText += text));
     this.parser.on('cdata', (text) => (this.elementText += text));
     this.parser.on('error', ({ message }) => {
@@ -64,7 +71,7 @@ export class GpxReader {
     const text = this.parsedLength === 0 ? chunk.trimStart() : chunk;
     let offset = 0;
     while (offset < text.length) {
-      if (this.isBetweenPoints()) offset = this.readPlainPoints(text, offset);
+      if (this.isBetweenElements()) offset = this.readPlainElements(text, offset);
       offset = this.parseToPointBoundary(text, offset);
     }
   }
@@ -74,13 +81,30 @@ export class GpxReader {
     return this.content;
   }
 
-  /** False inside a comment, a CDATA section or a partly read tag. */
-  private isBetweenPoints(): boolean {
-    return this.lastTagEndOffset === this.parsedLength && this.getOpenPath() === SEGMENT_PATH;
+  /** False outside the root, and inside a comment, a CDATA section or a partly read tag. */
+  private isBetweenElements(): boolean {
+    return this.lastTagEndOffset === this.parsedLength && this.openPaths.length > 0;
   }
 
   private getOpenPath(): string {
     return this.openPaths[this.openPaths.length - 1] ?? '';
+  }
+
+  /** Returns the offset of the first text that needs saxes. */
+  private readPlainElements(text: string, startOffset: number): number {
+    const isInSegment = this.getOpenPath() === SEGMENT_PATH;
+    let offset = startOffset;
+    while (true) {
+      if (isInSegment) offset = this.readPlainPoints(text, offset);
+      const element = readPlainElement(text, offset);
+      if (element === null) return offset;
+      for (const token of element.tokens) {
+        this.elementText += token.text;
+        if (token.startTag) this.openElement(token.startTag);
+        if (token.endTag) this.closeElement(token.endTag);
+      }
+      offset = element.endOffset;
+    }
   }
 
   private readPlainPoints(text: string, startOffset: number): number {
@@ -107,7 +131,7 @@ export class GpxReader {
     return endOffset;
   }
 
-  private openElement({ name }: SaxesTagPlain): void {
+  private openElement({ name }: XmlTag): void {
     const path = `${this.getOpenPath()}/${name.slice(name.indexOf(':') + 1)}`;
     if (!this.hasRootElement && path !== '/gpx') {
       throw new GpxError('notGpx', `Root element is <${name}>, expected <gpx>`);
@@ -120,12 +144,10 @@ export class GpxReader {
     }
     this.hasRootElement = true;
     this.elementText = '';
-    this.lastTagEndOffset = this.parser.position;
   }
 
-  private closeElement({ attributes }: SaxesTagPlain): void {
+  private closeElement({ attributes }: XmlTag): void {
     const { content, elementText, pointTexts } = this;
-    this.lastTagEndOffset = this.parser.position;
     switch (this.openPaths.pop()) {
       case ELEVATION_PATH:
         pointTexts.ele = elementText;

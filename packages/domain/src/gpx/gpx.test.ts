@@ -117,36 +117,6 @@ describe('parseGpx', () => {
     expect(fractions.length).toBeGreaterThan(5);
   });
 
-  test('gives the same result whether or not a point bypasses the XML parser', async () => {
-    const fragments = [
-      '<ele>1</ele>',
-      '<ele> </ele>',
-      '<time>2026-01-01T00:00:00Z</time>',
-      '<g:ele>7</g:ele>',
-      '<a>',
-      '</a>',
-      '<b>2;é</b>',
-      '<b><![CDATA[x]]></b>',
-      '<b>]]></b>',
-      '<b>\u0001</b>',
-      '<ele/>',
-      '<a><ele>9</ele></a>',
-      '\n',
-      '&',
-      '</trkpt>',
-      '<trkpt lat="3" lon="4">',
-    ];
-    const readResult = (content) => parsePoints(content).catch((error) => error.code);
-
-    await fc.assert(
-      fc.asyncProperty(fc.array(fc.constantFrom(...fragments), { maxLength: 5 }), async (parts) => {
-        const content = `<trkpt lat="1" lon="2">${parts.join('')}</trkpt>`;
-        expect(await readResult(content)).toEqual(await readResult(content.replaceAll('"', "'")));
-      }),
-      { ...PROPERTY_OPTIONS, numRuns: 2000 },
-    );
-  });
-
   test('rejects an oversized file without reading it', async () => {
     const file = {
       name: 'a.gpx',
@@ -175,6 +145,47 @@ describe('parseGpx', () => {
   ])('rejects %s', async (_description, content, expectedCode) => {
     await expect(parseContent(content)).rejects.toMatchObject({ code: expectedCode });
   });
+});
+
+describe('the XML parser bypass', () => {
+  const WELL_FORMED_FRAGMENTS = [
+    ...['<ele>1</ele>', '<ele> </ele>', '<ele/>', '<g.1:ele>7</g.1:ele>', '<ele>1<!--2-->3</ele>'],
+    ...['<ele><![CDATA[4]]>5</ele>', '<ele>&#54;</ele>', '<a><ele>9</ele></a>', '<ele\n>8</ele >'],
+    ...['<time>2026-01-01T00:00:00Z</time>', '<b>2;é🏔&lt;</b>', `<b c="1" d = '>'/>`, '\r\n'],
+    '</trkpt><trkpt lon="4" lat="3">',
+    '</trkpt></trkseg><name>a &amp;lt; <![CDATA[&lt;]]></name><trkseg><trkpt lat="5" lon="6">',
+  ];
+  const MALFORMED_FRAGMENTS = [
+    ...['<a>', '</a>', '&', '&b;', '<b>]]></b>', '<b>\u0001</b>', '<!-- -- -->', '<!--a--->'],
+    ...['<b c="1" c="2"/>', '<b c="1"d="2"/>', '<b c="<"/>', '<b c/>', '<b/ >', '<1/>', '</trkpt>'],
+  ];
+  const fragmentArbitrary = fc.oneof(
+    { arbitrary: fc.constantFrom(...WELL_FORMED_FRAGMENTS), weight: 4 },
+    fc.constantFrom(...MALFORMED_FRAGMENTS),
+  );
+  const readResult = (content) => parseContent(content).catch((error) => error.code);
+
+  /** No element that contains a processing instruction, or follows one, can bypass saxes. */
+  const preventBypass = (content) => content.replace(/<\/?(?:trk|name|ele|time)/g, '<?pi?>$&');
+
+  test('gives the same result as the XML parser', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(fragmentArbitrary, { maxLength: 5 }), async (fragments) => {
+        const content = buildGpx(`<trkpt lat="1" lon="2">${fragments.join('')}</trkpt>`, '');
+        expect(await readResult(content)).toEqual(await readResult(preventBypass(content)));
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 2000 },
+    );
+  });
+
+  test.each(['<a/>', '<a><b/></a> ', '&amp;', '<!--a-b-->', ' '])(
+    'rejects an unclosed point with 50,000 repetitions of %j without excessive backtracking',
+    async (fragment) => {
+      const content = buildGpx(`<trkpt lat="1" lon="2">${fragment.repeat(50_000)}`);
+
+      expect(await readResult(content)).toBe('malformed');
+    },
+  );
 });
 
 describe('writeGpx', () => {
