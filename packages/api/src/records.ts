@@ -1,11 +1,11 @@
 import { MAX_TITLE_LENGTH, RECORD_SOURCES, type HikeRecord } from '@hiking/domain/record';
-import { isTimeZone } from '@hiking/domain/time-zone';
 import * as v from 'valibot';
 import { catalogIdSchema } from './catalog';
 import { createTextSchema, timeMsSchema, urlNumberSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 const MAX_ON_FOOT_RANGE_COUNT = 1000;
+const MAX_TIME_ZONE_LENGTH = 64;
 
 const recordParamsSchema = v.object({ recordId: v.pipe(uuidSchema, v.toLowerCase()) });
 
@@ -28,7 +28,8 @@ const recordInputSchema = v.object({
   trailId: v.nullable(catalogIdSchema),
   startedAt: v.nullable(timeMsSchema),
   endedAt: v.nullable(timeMsSchema),
-  timeZone: v.pipe(v.string(), v.check(isTimeZone)),
+  // Any name is accepted, because the phone may know a zone that the server does not.
+  timeZone: createTextSchema(1, MAX_TIME_ZONE_LENGTH),
   createdAt: timeMsSchema,
 });
 
@@ -38,7 +39,6 @@ export const hikeRecordSchema: v.GenericSchema<HikeRecord> = v.object({
   ...recordInputSchema.entries,
   id: uuidSchema,
   state: v.literal('finished'),
-  timeZone: v.string(),
   startDate: v.nullable(v.string()),
   distanceM: finiteSchema,
   excludedDistanceM: finiteSchema,

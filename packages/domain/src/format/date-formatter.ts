@@ -1,4 +1,5 @@
 import type { Language, UnitSystem } from '../locale';
+import { resolveTimeZone } from '../time-zone';
 
 const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en-GB', ko: 'ko-KR', ja: 'ja-JP' };
 
@@ -19,7 +20,7 @@ export function createDateFormatter(language: Language, units: UnitSystem) {
 
       const format =
         formatsByTimeZone.get(timeZone) ??
-        new Intl.DateTimeFormat(locale, { ...options, timeZone });
+        new Intl.DateTimeFormat(locale, { ...options, timeZone: resolveTimeZone(timeZone) });
       formatsByTimeZone.set(timeZone, format);
       return format.format(timeMs);
     };

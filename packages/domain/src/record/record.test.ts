@@ -134,6 +134,12 @@ describe('summarizeTrack', () => {
     });
   });
 
+  test('rounds a fractional endedAt', () => {
+    const context = { ...IMPORT_CONTEXT, source: 'recorded', startedAt: 1000, endedAt: 8999.7 };
+
+    expect(summarizeTrack(analyzeTrack([]), context, []).endedAt).toBe(9000);
+  });
+
   test('keeps the times of a recording without fixes', () => {
     const context = { ...IMPORT_CONTEXT, source: 'recorded', startedAt: 1000, endedAt: 9000 };
 

@@ -14,6 +14,11 @@ export function getTrackOptions({ source, startedAt, onFootRanges }: TrackContex
     : { onFootRanges };
 }
 
+/** The time of a fix has a fractional part on iOS, and the API accepts only integers. */
+function roundTime(timeMs: number | null = null): number | null {
+  return timeMs === null ? null : Math.round(timeMs);
+}
+
 /**
  * A recording keeps the times at which it was started and stopped; an import takes them from its
  * points. `context.timeZone` applies only to a track without an accepted point.
@@ -26,11 +31,11 @@ export function summarizeTrack(
   const [start] = analysis.path;
   const timeZone = start === undefined ? context.timeZone : getTimeZone(start);
   const timeRange = context.source === 'recorded' ? context : analysis.timeRange;
-  const startedAt = timeRange?.startedAt ?? null;
+  const startedAt = roundTime(timeRange?.startedAt);
   return {
     ...analysis.stats,
     startedAt,
-    endedAt: timeRange?.endedAt ?? null,
+    endedAt: roundTime(timeRange?.endedAt),
     timeZone,
     startDate: startedAt === null ? null : getLocalDate(startedAt, timeZone),
     summitIds:

@@ -4,13 +4,18 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 
 const DEGREES_PER_HOUR = 15;
 
-const FORMER_NAME_BY_TIME_ZONE: Record<string, string> = {
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Kathmandu': 'Asia/Katmandu',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-};
+/** Recently renamed or added zones, each with an older zone that has the same current rules. */
+const SUBSTITUTE_BY_TIME_ZONE = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Qostanay', 'Asia/Aqtobe'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
 
 /** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
 export interface LocalDateParts {
@@ -38,8 +43,9 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter = formatterByTimeZone.get(timeZone) ?? createFormatter(timeZone);
-  formatterByTimeZone.set(timeZone, formatter);
+  const knownZone = resolveTimeZone(timeZone);
+  const formatter = formatterByTimeZone.get(knownZone) ?? createFormatter(knownZone);
+  formatterByTimeZone.set(knownZone, formatter);
   return formatter;
 }
 
@@ -55,15 +61,22 @@ export function isTimeZone(timeZone: string): boolean {
 }
 
 /**
- * Returns the IANA time zone at a position, offline. The table is read on call, not on import. An
- * old phone that lacks the zone gets its former name, else the nautical zone of the longitude.
+ * Returns `timeZone` if this runtime knows it, else its substitute, else `fallbackZone`, else UTC.
+ * A stored zone may come from a phone or a server with a newer time zone database.
+ */
+export function resolveTimeZone(timeZone: string, fallbackZone = 'UTC'): string {
+  const substitute = SUBSTITUTE_BY_TIME_ZONE.get(timeZone) ?? fallbackZone;
+  return [timeZone, substitute, fallbackZone].find(isTimeZone) ?? 'UTC';
+}
+
+/**
+ * Returns the IANA time zone at a position, offline. The table is read on call, not on import. A
+ * runtime that lacks the zone and its substitute gets the nautical zone of the longitude.
  */
 export function getTimeZone({ lat, lon }: LatLon): string {
-  const timeZone = lookUpTimeZone(lat, lon);
-  const formerName = FORMER_NAME_BY_TIME_ZONE[timeZone] ?? timeZone;
   const hoursWest = -Math.round(lon / DEGREES_PER_HOUR);
   const nauticalZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-  return [timeZone, formerName, nauticalZone].find(isTimeZone) ?? 'UTC';
+  return resolveTimeZone(lookUpTimeZone(lat, lon), nauticalZone);
 }
 
 /** Returns the offset of `timeZone` at `timeMs`, positive east of UTC. */

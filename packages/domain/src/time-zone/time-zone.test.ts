@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createFormatter } from '../format';
 import {
   getLocalDate,
   getLocalDateParts,
@@ -21,8 +22,15 @@ test.for([
   ['Asia/Kathmandu', '2026-01-01T00:00:30Z', 345],
   ['America/Denver', '2026-01-01T00:00:00Z', -420],
   ['America/Denver', '2026-07-01T00:00:00Z', -360],
+  ['Asia/Nowhere', '2026-07-01T00:00:00Z', 0],
 ])('getUtcOffsetMin of %s at %s is %i', ([timeZone, time, expectedOffsetMin]) => {
   expect(getUtcOffsetMin(Date.parse(time), timeZone)).toBe(expectedOffsetMin);
+});
+
+test('a time in an unknown zone is formatted in UTC', () => {
+  const { formatTime } = createFormatter({ language: 'ja', units: 'metric' });
+
+  expect(formatTime(Date.parse('2026-07-01T03:04Z'), 'Asia/Nowhere')).toBe('03:04');
 });
 
 test('getLocalDateParts returns hour 0 of the new year at local midnight', () => {
