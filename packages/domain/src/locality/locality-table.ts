@@ -1,7 +1,13 @@
-import { computeDistanceM, getBoundsAround, wrapDegrees, type LatLon } from '../geo';
+import {
+  computeDistanceM,
+  getBoundsAround,
+  METERS_PER_DEGREE,
+  wrapDegrees,
+  type LatLon,
+} from '../geo';
 import type { NamedEntity } from '../locale';
 
-export const MAX_LOCALITY_DISTANCE_M = 25_000;
+const MAX_LOCALITY_DISTANCE_M = 25_000;
 
 const UNITS_PER_DEGREE = 1000;
 const RADIX = 36;
@@ -14,7 +20,7 @@ export interface Locality extends LatLon, NamedEntity {
 /**
  * Localities by one-degree cell, so that a lookup decodes only the cells near it. A cell has one
  * line per locality: its offsets from the cell's south-west corner (two base-36 digits each), its
- * country code, its name and, after a tab, its Korean name where one is known.
+ * country code, its name and, after tabs, its Korean and Japanese names where they are known.
  */
 export type LocalityTable = Record<string, string>;
 
@@ -28,20 +34,21 @@ function encodeOffset(degrees: number): string {
     .padStart(2, '0');
 }
 
-function decodePosition(line: string, south: number, west: number): LatLon {
-  return {
-    lat: south + parseInt(line.slice(0, 2), RADIX) / UNITS_PER_DEGREE,
-    lon: wrapDegrees(west + parseInt(line.slice(2, 4), RADIX) / UNITS_PER_DEGREE),
-  };
+function decodeLat(line: string, south: number): number {
+  return south + parseInt(line.slice(0, 2), RADIX) / UNITS_PER_DEGREE;
+}
+
+function decodeLon(line: string, west: number): number {
+  return wrapDegrees(west + parseInt(line.slice(2, 4), RADIX) / UNITS_PER_DEGREE);
 }
 
 function decodeLocality(line: string, position: LatLon): Locality {
-  const [name = '', ko] = line.slice(6).split('\t');
+  const [name = '', ko, ja] = line.slice(6).split('\t');
   return {
     ...position,
     countryCode: line.slice(4, 6),
     name,
-    names: ko === undefined ? {} : { ko },
+    names: { ko: ko || undefined, ja },
   };
 }
 
@@ -49,7 +56,7 @@ export function encodeLocalityTable(localities: readonly Locality[]): LocalityTa
   const table: LocalityTable = {};
   for (const { lat, lon, countryCode, name, names } of localities) {
     const key = getCellKey(Math.floor(lat), Math.floor(lon));
-    const nameText = names.ko === undefined ? name : `${name}\t${names.ko}`;
+    const nameText = [name, names.ko, names.ja].join('\t').trimEnd();
     const line = encodeOffset(lat) + encodeOffset(lon) + countryCode + nameText;
     table[key] = table[key] === undefined ? line : `${table[key]}\n${line}`;
   }
@@ -68,7 +75,9 @@ export function findNearestLocality(table: LocalityTable, position: LatLon): Loc
   for (let south = Math.floor(bounds.south); south <= bounds.north; south++) {
     for (let west = firstWest; west <= lastWest; west++) {
       for (const line of table[getCellKey(south, west)]?.split('\n') ?? []) {
-        const candidate = decodePosition(line, south, west);
+        const lat = decodeLat(line, south);
+        if (Math.abs(lat - position.lat) * METERS_PER_DEGREE > nearestDistanceM) continue;
+        const candidate = { lat, lon: decodeLon(line, west) };
         const distanceM = computeDistanceM(position, candidate);
         if (distanceM > nearestDistanceM) continue;
         nearest = decodeLocality(line, candidate);

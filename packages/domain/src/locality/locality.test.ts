@@ -7,8 +7,8 @@ function buildLocality(position) {
   return { name: 'Goyang', names: { ko: '고양' }, countryCode: 'KR', ...position };
 }
 
-test('returns the names and country code of the locality', () => {
-  const locality = buildLocality({ lat: 37.5, lon: 126.75 });
+test.each([{}, { ko: '고양' }, { ja: '高陽' }])('returns a locality with the names %j', (names) => {
+  const locality = { ...buildLocality({ lat: 37.5, lon: 126.75 }), names };
 
   expect(findNearestLocality(encodeLocalityTable([locality]), { lat: 37.6, lon: 126.8 })).toEqual(
     locality,
