@@ -11,9 +11,12 @@ const notesTable = defineTable('notes', {
 
 const note = { id: 'a', bodyText: "it's; --", tags: ['x'], rating: null };
 
-async function openDatabaseWithNote() {
+function createAdapter() {
   const schema = appSchema({ version: 1, tables: [notesTable.schema] });
-  const adapter = createSqliteAdapterFactory()({ databaseName: 'notes', schema });
+  return createSqliteAdapterFactory()({ databaseName: 'notes', schema });
+}
+
+async function openDatabaseWithNote(adapter = createAdapter()) {
   const database = new AccountDatabase(
     new Database({ adapter, modelClasses: [notesTable.modelClass] }),
   );
@@ -68,4 +71,20 @@ test('an observer receives a changed field', async () => {
   await database.write((transaction) => transaction.updateRow(notesTable, 'a', { rating: 5 }));
 
   expect(results).toEqual([[note], [{ ...note, rating: 5 }]]);
+});
+
+test('an observer receives the error of a failed query', async () => {
+  const adapter = createAdapter();
+  const database = await openDatabaseWithNote(adapter);
+  await new Promise((resolve) =>
+    adapter.unsafeExecute({ sqls: [['drop table notes', []]] }, resolve),
+  );
+
+  const firstResult = new Promise((next, error) =>
+    database.observeRows(notesTable)({ next, error }),
+  );
+
+  await expect(firstResult).rejects.toMatchObject({
+    message: expect.stringContaining('no such table'),
+  });
 });

@@ -33,17 +33,30 @@ export class AccountDatabase {
     return models.map((model) => this.getRow(table, model));
   }
 
+  /**
+   * Reads many rows without WatermelonDB's record cache, which its Android driver searches linearly
+   * for each row. The rows have no stable identity, and `table` must have no boolean field.
+   */
+  async fetchUncachedRows<Row extends BaseRow>(
+    table: Table<Row>,
+    ...clauses: Q.Clause[]
+  ): Promise<Row[]> {
+    const rawRecords = await this.database.get(table.schema.name).query(clauses).unsafeFetchRaw();
+    return rawRecords.map(table.toRow);
+  }
+
   /** A query with only `where` clauses is updated in memory; any other is run again. */
   observeRows<Row extends BaseRow>(table: Table<Row>, ...clauses: Q.Clause[]): LiveQuery<Row[]> {
     return ({ next, error }) => {
-      const subscription = this.database
-        .get(table.schema.name)
-        .query(clauses)
-        .observeWithColumns(Object.keys(table.schema.columns))
-        .subscribe({
-          next: (models) => next(models.map((model) => this.getRow(table, model))),
-          error,
-        });
+      const query = this.database.get(table.schema.name).query(clauses);
+      const subscription = query.observeWithColumns(Object.keys(table.schema.columns)).subscribe({
+        next: (models) => next(models.map((model) => this.getRow(table, model))),
+        error,
+      });
+      // WatermelonDB only logs the failure of an observed query, so this one detects it.
+      query.fetchCount().catch((cause: unknown) => {
+        if (!subscription.closed) error(cause);
+      });
       return () => subscription.unsubscribe();
     };
   }
@@ -69,7 +82,7 @@ export class AccountDatabase {
   }
 
   private getRow<Row extends BaseRow>(table: Table<Row>, model: Model): Row {
-    const row = (this.rowsByModel.get(model) as Row | undefined) ?? table.toRow(model);
+    const row = (this.rowsByModel.get(model) as Row | undefined) ?? table.toRow({ ...model._raw });
     this.rowsByModel.set(model, row);
     return row;
   }

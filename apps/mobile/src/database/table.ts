@@ -20,7 +20,7 @@ export interface Table<Row extends BaseRow> {
   modelClass: typeof Model;
   where(fieldName: FieldName<Row>, condition: Q.Value | Q.Comparison): Q.Clause;
   sortBy(fieldName: FieldName<Row>, order?: Q.SortOrder): Q.Clause;
-  toRow(model: Model): Row;
+  toRow(columnValues: Record<string, unknown>): Row;
   /** Returns the values of `fields`, without `id`, keyed by column name. */
   toColumnValues(fields: Partial<Row>): Record<string, Q.Value>;
 }
@@ -52,10 +52,10 @@ export function defineTable<Row extends BaseRow>(
     where: (fieldName, condition) => Q.where(toColumnName(fieldName), condition),
     sortBy: (fieldName, order = Q.asc) => Q.sortBy(toColumnName(fieldName), order),
 
-    toRow(model) {
-      const row: Record<string, unknown> = { id: model.id };
+    toRow(columnValues) {
+      const row: Record<string, unknown> = { id: columnValues.id };
       for (const { name, isJson, column } of fields) {
-        const value = model._getRaw(column.name);
+        const value = columnValues[column.name];
         row[name] = isJson && typeof value === 'string' ? JSON.parse(value) : value;
       }
       return row as Row;

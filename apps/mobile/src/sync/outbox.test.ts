@@ -3,6 +3,7 @@ import { addCleanup } from '../../test/cleanup';
 import { createTestServices } from '../../test/test-services';
 import { openAccountDatabase } from '../database/open-account-database';
 import { Outbox } from './outbox';
+import { outboxTable } from './outbox-entry';
 import { MAX_BACKOFF_MS } from './queue-schedule';
 
 const sos = { name: 'sos', queue: 'sos' };
@@ -77,6 +78,16 @@ test('keeps entries and their order across a restart', async () => {
   await outbox.flush();
 
   expect(accepted).toEqual(['first', 'second', 'third']);
+});
+
+test('keeps an entry whose response arrives after stop', async () => {
+  const { database, outbox, enqueue, responses } = startOutbox();
+  responses.set('hello', () => outbox.stop());
+
+  await enqueue(message, 'hello');
+  await outbox.flush();
+
+  expect(await database.fetchRows(outboxTable)).toMatchObject([{ payload: 'hello' }]);
 });
 
 test('sends the SOS, the latest position, data and media in that order after a reconnection', async () => {

@@ -141,6 +141,15 @@ export class Outbox {
     await this.resume();
   }
 
+  /** Retries the rejected entries that satisfy `isIncluded`, since the cause may have passed. */
+  async retryRejectedEntries(isIncluded: (entry: OutboxEntry) => boolean): Promise<void> {
+    await this.initialLoad;
+    const entries = this.store
+      .getState()
+      .entries.filter((entry) => entry.state === 'rejected' && isIncluded(entry));
+    if (entries.length > 0) await this.retryEntries(entries.map((entry) => entry.id));
+  }
+
   discardEntry(entryId: string): Promise<void> {
     return this.dependencies.database.write((transaction) =>
       transaction.deleteRow(outboxTable, entryId),
@@ -227,11 +236,19 @@ export class Outbox {
     } catch (error) {
       if (isRetryableError(error) || hasErrorCode(error, 'unauthorized')) throw error;
       const errorCode = error instanceof ApiError ? error.code : null;
-      return this.dependencies.database.write((transaction) =>
+      return this.storeOutcome((transaction) =>
         transaction.updateRow(outboxTable, entry.id, { state: 'rejected', errorCode }),
       );
     }
-    return this.discardEntry(entry.id);
+    return this.storeOutcome((transaction) => transaction.deleteRow(outboxTable, entry.id));
+  }
+
+  /**
+   * After `stop`, the entry is left to the account's next outbox. That one has its own database
+   * connection, so it would not observe a deletion and would send the entry indefinitely.
+   */
+  private async storeOutcome(changeEntry: (transaction: Transaction) => void): Promise<void> {
+    if (this.isStarted) await this.dependencies.database.write(changeEntry);
   }
 
   private postponeEntry(entry: OutboxEntry, schedule: QueueSchedule, error: unknown): void {

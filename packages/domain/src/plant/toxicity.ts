@@ -46,9 +46,11 @@ const PUNCTUATION = {
   ja: { sentenceSeparator: '', listSeparator: '、', period: '。' },
 };
 
+const GENERA_BY_HAZARD = new Map(HAZARDS.map((hazard) => [hazard, hazard.genera.split(/\s+/)]));
+
 /** Returns the most severe hazard first. */
 function listHazards(genus: string): Hazard[] {
-  return HAZARDS.filter(({ genera }) => genera.split(/\s+/).includes(genus));
+  return HAZARDS.filter((hazard) => GENERA_BY_HAZARD.get(hazard)!.includes(genus));
 }
 
 function describeRunnersUp(genera: string[], language: Language): string | null {

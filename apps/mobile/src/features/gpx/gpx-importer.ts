@@ -5,6 +5,7 @@ import {
   type HikeRecord,
   type SliceListener,
   type TrackContext,
+  type TrackSummary,
 } from '@hiking/domain/record';
 import { createStore } from 'zustand/vanilla';
 import type { PickedDocument } from '../../platform/document-picker';
@@ -18,7 +19,11 @@ import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
 /** The measured share of a file's work that is complete at the start and end of each stage. */
 const FRACTIONS_BY_STAGE = { parsing: [0, 0.1], analysis: [0.1, 0.7], saving: [0.7, 1] } as const;
 
-export type ImportFailure = GpxErrorCode | 'unreadable' | 'notSaved';
+/** The name that an app gives every track, such as Yamareco's `track`, or only a date or number. */
+const PLACEHOLDER_TITLE_PATTERN =
+  /^(?:track|active log|untitled(?: path| track)?)?(?:[\s_:./-]|\d[TZ]?)*(?:gpx)?$/i;
+
+type ImportFailure = GpxErrorCode | 'unreadable' | 'notSaved';
 
 export type ImportResult =
   | { fileName: string; outcome: 'hike' | 'route' | 'duplicate'; record: HikeRecord }
@@ -39,6 +44,7 @@ export interface GpxImporterDependencies extends Pick<
 > {
   catalog: Catalog;
   recordRepository: RecordRepository;
+  createDefaultTitle: (summary: TrackSummary) => Promise<string>;
 }
 
 /** Imports GPX files one at a time. A file that fails creates nothing and stops no other file. */
@@ -115,23 +121,29 @@ export class GpxImporter {
       timeZone,
       onFootRanges: [],
     };
+    const summary = await computeTrackSummary(
+      points,
+      context,
+      catalog,
+      this.createSliceListener('analysis'),
+    );
     const record: HikeRecord = {
       ...context,
-      ...(await computeTrackSummary(
-        points,
-        context,
-        catalog,
-        this.createSliceListener('analysis'),
-      )),
+      ...summary,
       id: createUuid(),
       state: 'finished',
       trailId: null,
-      title,
+      title: await this.chooseTitle(title, summary),
       trackHash,
       createdAt: clock.getTimeMs(),
     };
     await recordRepository.saveRecord(record, points, this.createSliceListener('saving'));
     return { fileName, outcome: isRoute(record) ? 'route' : 'hike', record };
+  }
+
+  private async chooseTitle(fileTitle: string, summary: TrackSummary): Promise<string> {
+    const needsDefaultTitle = !isRoute(summary) && PLACEHOLDER_TITLE_PATTERN.test(fileTitle);
+    return needsDefaultTitle ? this.dependencies.createDefaultTitle(summary) : fileTitle;
   }
 
   private createSliceListener(stage: keyof typeof FRACTIONS_BY_STAGE): SliceListener {

@@ -37,6 +37,16 @@ describe('import', () => {
     ]);
   });
 
+  test.each([
+    ['track', 'Test Mountain morning hike'],
+    ['2013-07-06T14:59:00Z', 'Test Mountain morning hike'],
+    ['Track to the lake', 'Track to the lake'],
+  ])('gives a hike named %j the title %j', async (trackName, expectedTitle) => {
+    const { importTrack } = await launchRecordPhone();
+
+    expect((await importTrack(SUMMIT_POINTS, trackName)).title).toBe(expectedTitle);
+  });
+
   test('gives each of 300 files a result, and a rerun adds nothing', async () => {
     const { importFiles, recordRepository } = await launchRecordPhone();
     const buildDayFile = (_value, dayIndex) =>

@@ -1,4 +1,4 @@
-import { NetworkError } from '@hiking/api/errors';
+import { isRetryableError } from '@hiking/api/errors';
 import type { HikeRecord } from '@hiking/domain/record';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function useGpxExport() {
     try {
       await activeExport;
     } catch (error) {
-      const message = t(error instanceof NetworkError ? 'export.trackMissing' : 'export.notSaved');
+      const message = t(isRetryableError(error) ? 'export.trackMissing' : 'export.notSaved');
       showToast({ tone: 'danger', title: t('export.failed'), message });
     }
     setIsExporting(false);

@@ -2,6 +2,7 @@ import type { ApiClient } from '@hiking/api/client';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { QuotaTracker } from '../quota/quota-tracker';
+import { isPlantEntry } from './storage/plant-operations';
 import { PlantRepository, type PlantStorageDependencies } from './storage/plant-repository';
 import { PlantScanner } from './storage/plant-scanner';
 import { PlantSync } from './storage/plant-sync';
@@ -31,6 +32,8 @@ export function createPlantServices({ services, ...account }: PlantServicesOptio
       }),
     ];
     void synchronize();
+    // After a failure, the entries stay rejected and the collection offers Retry.
+    account.outbox.retryRejectedEntries(isPlantEntry).catch(() => undefined);
     return () => stopFunctions.forEach((stop) => stop());
   }
 

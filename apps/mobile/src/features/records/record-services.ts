@@ -1,4 +1,5 @@
 import type { ApiClient } from '@hiking/api/client';
+import type { TrackSummary } from '@hiking/domain/record';
 import type { i18n as I18n } from 'i18next';
 import type { AccountDatabase } from '../../database/account-database';
 import type { Services } from '../../platform/services';
@@ -8,6 +9,8 @@ import type { Catalog } from '../catalog/catalog';
 import { GpxExporter } from '../gpx/gpx-exporter';
 import { GpxImporter } from '../gpx/gpx-importer';
 import { createDefaultTitle } from './default-title';
+import { PointRepository } from './storage/point-repository';
+import { isRecordEntry } from './storage/record-operations';
 import { RecordRepository } from './storage/record-repository';
 import { RecordSync } from './storage/record-sync';
 import { RecordingRepository } from './storage/recording-repository';
@@ -23,34 +26,29 @@ interface RecordServicesOptions {
   i18n: I18n;
 }
 
-export interface RecordServices {
-  recordRepository: RecordRepository;
-  recordingRepository: RecordingRepository;
-  trackStore: TrackStore;
-  sync: RecordSync;
-  gpxImporter: GpxImporter;
-  gpxExporter: GpxExporter;
-  start(): Unsubscribe;
-}
-
 /** Builds the record objects of one account, and registers their handlers with `outbox`. */
-export function createRecordServices({
-  userId,
-  services,
-  ...account
-}: RecordServicesOptions): RecordServices {
+export function createRecordServices({ userId, services, ...account }: RecordServicesOptions) {
   const trackStore = new TrackStore(userId, { ...services, ...account });
   const recordRepository = new RecordRepository({ ...account, trackStore });
-  const dependencies = { ...services, ...account, trackStore, recordRepository };
-  const recordingRepository = new RecordingRepository({
-    ...dependencies,
-    createDefaultTitle: (summary) => createDefaultTitle(summary, dependencies),
-  });
+  const pointRepository = new PointRepository({ ...services, ...account, trackStore });
+  const dependencies = {
+    ...services,
+    ...account,
+    trackStore,
+    recordRepository,
+    pointRepository,
+    createDefaultTitle: (summary: TrackSummary) =>
+      createDefaultTitle(summary, { ...services, ...account }),
+  };
+  const recordingRepository = new RecordingRepository(dependencies);
   const sync = new RecordSync(dependencies);
   const gpxImporter = new GpxImporter(dependencies);
 
   function start(): Unsubscribe {
-    void recordingRepository.deleteObsoletePoints();
+    // Each upload repeats a failed recovery, and shows its error as a backup state.
+    pointRepository.recoverTracks().catch(() => undefined);
+    // After a failure, the entries stay rejected and their records offer Retry.
+    account.outbox.retryRejectedEntries(isRecordEntry).catch(() => undefined);
     const stopSync = sync.start();
     return () => {
       stopSync();
@@ -59,6 +57,7 @@ export function createRecordServices({
   }
 
   return {
+    pointRepository,
     recordRepository,
     recordingRepository,
     trackStore,

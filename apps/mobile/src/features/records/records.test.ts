@@ -73,14 +73,43 @@ describe('recording', () => {
     });
   });
 
-  test('finishing moves every point from rows to the track file', async () => {
+  test('finishing writes every point to the track file', async () => {
     const phone = await launchRecordPhone();
 
     const record = await recordHike(phone);
-    await phone.recordingRepository.deleteObsoletePoints();
 
     expect(await phone.trackStore.loadTrack(record.id)).toEqual(SUMMIT_POINTS);
-    expect(await phone.database.fetchRows(trackPointsTable)).toEqual([]);
+  });
+
+  test('deletes the point rows after the backup', async () => {
+    const { database } = await launchWithBackedUpHike();
+
+    expect(await database.fetchRows(trackPointsTable)).toEqual([]);
+  });
+
+  test('deletes the point rows of an intact track file at the next launch', async () => {
+    const firstPhone = await launchRecordPhone();
+    await recordHike(firstPhone);
+
+    const { database, pointRepository } = await relaunchPhone(firstPhone);
+    await pointRepository.recoverTracks();
+
+    expect(await database.fetchRows(trackPointsTable)).toEqual([]);
+  });
+
+  test('restores a track file that a power loss left empty', async () => {
+    const firstPhone = await launchRecordPhone();
+    const { fileSystem } = firstPhone.services;
+    jest
+      .spyOn(fileSystem, 'writeBytes')
+      .mockImplementationOnce((path) => fileSystem.writeBytes(path, new Uint8Array()));
+    const record = await recordHike(firstPhone);
+    expect(await firstPhone.trackStore.hasReadableTrack(record.id)).toBe(false);
+
+    const { outbox, trackStore } = await relaunchPhone(firstPhone);
+    await outbox.flush();
+
+    expect(await trackStore.loadTrack(record.id)).toEqual(SUMMIT_POINTS);
   });
 
   test('keeps the unfinished record and its points when the track file cannot be written', async () => {
@@ -92,7 +121,7 @@ describe('recording', () => {
     await expect(recordingRepository.finishRecording(recordId, TRACK_STARTED_AT)).rejects.toThrow(
       'ENOSPC',
     );
-    await recordingRepository.deleteObsoletePoints();
+    await (await relaunchPhone(phone)).pointRepository.recoverTracks();
 
     expect(await recordingRepository.findUnfinishedRecord()).toMatchObject({ id: recordId });
     expect(await recordingRepository.getPoints(recordId)).toEqual(SUMMIT_POINTS);
@@ -198,6 +227,43 @@ describe('sync', () => {
     await phone.connect();
 
     expect(getBackupState(phone.outbox.store.getState(), record.id)).toBe(expectedState);
+  });
+
+  test('retries a rejected backup at the next launch', async () => {
+    const firstPhone = await launchRecordPhone();
+    const { server } = firstPhone;
+    server.setHandler(saveRecordEndpoint, () => new ApiError('invalidRequest', 'refused'));
+    const record = await recordHike(firstPhone);
+    await firstPhone.connect();
+    const nextRequest = new Promise((resolve) => server.setHandler(saveRecordEndpoint, resolve));
+
+    await relaunchPhone(firstPhone);
+
+    expect(await nextRequest).toMatchObject({ body: { title: record.title } });
+  });
+
+  test('a new title replaces a rejected one', async () => {
+    const { record, recordRepository, outbox, server } = await launchWithBackedUpHike();
+    server.setHandler(updateRecordEndpoint, () => new ApiError('invalidRequest', 'refused'));
+    await recordRepository.renameRecord(record.id, 'First');
+    await outbox.flush();
+
+    await recordRepository.renameRecord(record.id, 'Second');
+
+    expect(await outbox.getEntries(record.id)).toMatchObject([
+      { payload: { edits: { title: 'Second' } } },
+    ]);
+  });
+
+  test('does not save a repeated import before the deletion of its first record', async () => {
+    const { connect, importTrack, recordRepository, server } = await launchRecordPhone();
+    server.setHandler(deleteRecordEndpoint, () => new ApiError('unavailable', 'server down'));
+    await recordRepository.deleteRecord((await importTrack()).id);
+    await importTrack();
+
+    await connect();
+
+    expect(server.getRequests(saveRecordEndpoint)).toEqual([]);
   });
 
   test('sends a rename with the upload that precedes it', async () => {

@@ -6,30 +6,28 @@ import { useFormatter } from '../../i18n';
 import { useServices } from '../../platform/services-context';
 import { getLocalityLabel } from './locality-label';
 
-/** Returns undefined while the table loads. */
-export function useLocalityTable(): LocalityTable | undefined {
+/** Returns undefined while the table loads. It has 3 MB, so it loads only once `isEnabled`. */
+export function useLocalityTable({ isEnabled = true } = {}): LocalityTable | undefined {
   const { loadLocalityTable } = useServices();
   return useQuery({
     queryKey: ['localityTable'],
     queryFn: () => loadLocalityTable(),
+    enabled: isEnabled,
     staleTime: Infinity,
     structuralSharing: false,
   }).data;
 }
 
-/** Returns no labels while the table loads, and for a record without positions. */
-export function useLocalityLabels({ outline }: HikeRecord): {
-  startLabel?: string;
-  endLabel?: string;
-} {
+/** Returns undefined while the table loads, and for a record without positions. */
+export function useLocalityLabel(
+  { outline }: HikeRecord,
+  endpoint: 'start' | 'end',
+): string | undefined {
   const table = useLocalityTable();
   const { language } = useFormatter();
 
   return useMemo(() => {
-    const positions = decodeOutline(outline);
-    const [startLabel, endLabel] = [positions[0], positions.at(-1)].map(
-      (position) => table && position && getLocalityLabel(table, position, language),
-    );
-    return { startLabel, endLabel };
-  }, [table, outline, language]);
+    const position = decodeOutline(outline).at(endpoint === 'start' ? 0 : -1);
+    return table && position && getLocalityLabel(table, position, language);
+  }, [table, outline, endpoint, language]);
 }

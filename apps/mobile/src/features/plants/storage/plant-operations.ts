@@ -1,5 +1,5 @@
 import type { PlantEdits } from '@hiking/domain/plant';
-import type { OutboxOperation } from '../../../sync/outbox-entry';
+import type { OutboxEntry, OutboxOperation } from '../../../sync/outbox-entry';
 
 // Every operation uses one queue, with `plantId` as its subject, so no write overtakes the upload.
 
@@ -26,3 +26,7 @@ export const deletePlantOperation: OutboxOperation<{ plantId: string }> = {
   name: 'plants.delete',
   queue: 'media',
 };
+
+export function isPlantEntry(entry: OutboxEntry): boolean {
+  return entry.operationName.startsWith('plants.');
+}

@@ -30,10 +30,7 @@ function useRefresh() {
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
-    const rejectedEntries = outbox.store
-      .getState()
-      .entries.filter((entry) => isRecordEntry(entry) && entry.state === 'rejected');
-    outbox.retryEntries(rejectedEntries.map((entry) => entry.id)).catch(showError);
+    Promise.all([outbox.resume(), outbox.retryRejectedEntries(isRecordEntry)]).catch(showError);
     await records.sync.synchronize();
     setIsRefreshing(false);
   }

@@ -21,7 +21,7 @@ import {
 import { joinDetails } from '../../catalog/use-catalog-text';
 import { RouteThumbnail } from '../../map/RouteThumbnail';
 import { BackupStatus } from '../BackupStatus';
-import { useLocalityLabels } from '../use-locality-labels';
+import { useLocalityLabel } from '../use-locality-labels';
 import { useRecordActions } from '../use-record-actions';
 
 const THUMBNAIL_SIZE = 80;
@@ -51,7 +51,7 @@ export const RecordRow = memo(function RecordRow({ record }: { record: HikeRecor
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatDuration, formatElevation } = useFormatter();
   const { showRecordMenu } = useRecordActions(record);
-  const { startLabel } = useLocalityLabels(record);
+  const startLabel = useLocalityLabel(record, 'start');
   const { id, title, startedAt, timeZone, distanceM, elevGainM } = record;
 
   const date = startedAt === null ? undefined : formatDate(startedAt, timeZone);

@@ -57,6 +57,7 @@ export const en = {
     deleted: 'This record was deleted',
     imported: 'Imported',
     route: 'Route to follow',
+    details: 'Details',
     start: 'Start',
     finish: 'Finish',
   },

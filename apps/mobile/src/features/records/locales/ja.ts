@@ -58,6 +58,7 @@ export const ja: Translation<typeof en> = {
     deleted: 'この記録は削除されました',
     imported: '読み込んだ記録',
     route: 'ルート',
+    details: '詳細データ',
     start: 'スタート',
     finish: 'ゴール',
   },

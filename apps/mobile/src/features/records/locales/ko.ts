@@ -58,6 +58,7 @@ export const ko: Translation<typeof en> = {
     deleted: '삭제된 기록이에요',
     imported: '가져온 기록',
     route: '따라갈 경로',
+    details: '상세 기록',
     start: '출발',
     finish: '도착',
   },

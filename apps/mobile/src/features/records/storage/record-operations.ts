@@ -15,6 +15,7 @@ export const uploadRecordOperation: OutboxOperation<RecordWrite> = {
 export const updateRecordOperation: OutboxOperation<RecordWrite> = {
   name: 'records.update',
   queue: 'data',
+  isReplacing: true,
 };
 export const deleteRecordOperation: OutboxOperation<RecordWrite> = {
   name: 'records.delete',
@@ -23,4 +24,11 @@ export const deleteRecordOperation: OutboxOperation<RecordWrite> = {
 
 export function isRecordEntry(entry: OutboxEntry): entry is OutboxEntry<RecordWrite> {
   return entry.operationName.startsWith('records.');
+}
+
+/** Returns the edits that `entries` carry. A later entry overrides an earlier one. */
+export function mergeUnsentEdits(entries: readonly OutboxEntry[]): Partial<RecordEdits> {
+  return entries
+    .filter(isRecordEntry)
+    .reduce((edits, entry) => ({ ...edits, ...entry.payload.edits }), {});
 }

@@ -12,6 +12,7 @@ import { isEntryOf } from '../../../sync/outbox-entry';
 import type { Catalog } from '../../catalog/catalog';
 import {
   deleteRecordOperation,
+  mergeUnsentEdits,
   updateRecordOperation,
   uploadRecordOperation,
 } from './record-operations';
@@ -142,11 +143,11 @@ export class RecordRepository {
 
       // The data queue would overtake an unsent upload, so the upload carries the edits instead.
       const entries = await outbox.getEntries(recordId);
-      const upload = entries.find((entry) => isEntryOf(entry, uploadRecordOperation));
-      const operation = upload === undefined ? updateRecordOperation : uploadRecordOperation;
+      const hasUnsentUpload = entries.some((entry) => isEntryOf(entry, uploadRecordOperation));
+      const operation = hasUnsentUpload ? uploadRecordOperation : updateRecordOperation;
       await outbox.enqueue(transaction, operation, recordId, {
         recordId,
-        edits: { ...upload?.payload.edits, ...edits },
+        edits: { ...mergeUnsentEdits(entries), ...edits },
       });
     });
   }

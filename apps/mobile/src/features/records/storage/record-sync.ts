@@ -7,7 +7,7 @@ import {
   updateRecordEndpoint,
   type RecordChanges,
 } from '@hiking/api/records';
-import type { HikeRecord, RecordEdits } from '@hiking/domain/record';
+import type { HikeRecord } from '@hiking/domain/record';
 import { MINUTE_MS } from '@hiking/domain/time';
 import { TRACK_RULE_VERSION } from '@hiking/domain/track';
 import type { AccountDatabase } from '../../../database/account-database';
@@ -20,11 +20,12 @@ import type { Outbox } from '../../../sync/outbox';
 import { isEntryOf } from '../../../sync/outbox-entry';
 import {
   deleteRecordOperation,
-  isRecordEntry,
+  mergeUnsentEdits,
   updateRecordOperation,
   uploadRecordOperation,
   type RecordWrite,
 } from './record-operations';
+import type { PointRepository } from './point-repository';
 import type { RecordRepository } from './record-repository';
 import { recordsTable } from './tables';
 import type { TrackStore } from './track-store';
@@ -32,11 +33,16 @@ import type { TrackStore } from './track-store';
 /** The server analyzes the whole track before it responds. */
 const ANALYSIS_REQUEST_OPTIONS = { timeoutMs: MINUTE_MS };
 
+function getSortTime(record: HikeRecord): number {
+  return record.startedAt ?? record.createdAt;
+}
+
 export interface RecordSyncDependencies {
   api: ApiClient;
   database: AccountDatabase;
   outbox: Outbox;
   networkMonitor: NetworkMonitor;
+  pointRepository: PointRepository;
   recordRepository: RecordRepository;
   trackStore: TrackStore;
 }
@@ -98,8 +104,11 @@ export class RecordSync {
   }
 
   private async uploadRecord({ recordId }: RecordWrite): Promise<void> {
-    const { api, recordRepository, trackStore } = this.dependencies;
+    const { api, pointRepository, recordRepository, trackStore } = this.dependencies;
+    // The server keeps the first content that it receives, so a damaged file must not be sent.
+    await pointRepository.recoverTracks();
     await trackStore.uploadTrack(recordId);
+    await this.sendPendingDeletions();
     const record = await recordRepository.findRecord(recordId);
     // A deletion that overtook the upload found no track on the server, so it is repeated.
     if (record === null) return api.request(deleteRecordEndpoint, { params: { recordId } });
@@ -107,6 +116,21 @@ export class RecordSync {
       record;
     const body = { title, onFootRanges, source, trailId, startedAt, endedAt, timeZone, createdAt };
     await api.request(saveRecordEndpoint, { params: { recordId }, body }, ANALYSIS_REQUEST_OPTIONS);
+    await pointRepository.deletePoints(recordId);
+  }
+
+  /**
+   * The server discards an import that duplicates another record. If an upload overtook the
+   * deletion of that record, as it can while the data queue backs off, neither would remain.
+   */
+  private async sendPendingDeletions(): Promise<void> {
+    const { api, outbox } = this.dependencies;
+    for (const entry of outbox.store.getState().entries) {
+      if (entry.state === 'pending' && isEntryOf(entry, deleteRecordOperation)) {
+        await api.request(deleteRecordEndpoint, { params: { recordId: entry.payload.recordId } });
+        await outbox.discardEntry(entry.id);
+      }
+    }
   }
 
   private async applyChanges({ records, deletedRecordIds }: RecordChanges): Promise<void> {
@@ -123,34 +147,44 @@ export class RecordSync {
 
   /** Unsent local writes win. Sending one changes the record again, so a later pull brings it. */
   private async mergeRecord(transaction: Transaction, record: HikeRecord): Promise<void> {
-    const entries = (await this.dependencies.outbox.getEntries(record.id)).filter(isRecordEntry);
+    const entries = await this.dependencies.outbox.getEntries(record.id);
     if (entries.some((entry) => isEntryOf(entry, deleteRecordOperation))) return;
 
-    const { title, onFootRanges } = entries.reduce<RecordEdits>(
-      (edits, entry) => ({ ...edits, ...entry.payload.edits }),
-      record,
-    );
+    const { title, onFootRanges } = { ...record, ...mergeUnsentEdits(entries) };
     const hasCurrentFigures = JSON.stringify(onFootRanges) === JSON.stringify(record.onFootRanges);
     if (hasCurrentFigures) transaction.upsertRow(recordsTable, { ...record, title });
   }
 
-  /** Downloads missing tracks and applies a new rule version. The next pull retries a failure. */
+  /**
+   * Downloads missing tracks and applies a new rule version, newest record first. The next pull
+   * retries a failure.
+   */
   private async maintainRecords(): Promise<void> {
     const { recordRepository, trackStore } = this.dependencies;
     const storedRecordIds = await trackStore.listStoredRecordIds();
     let isServerReachable = this.store.getState().pullStatus === 'succeeded';
 
-    for (const record of await recordRepository.listRecords()) {
+    const records = await recordRepository.listRecords();
+    records.sort((first, second) => getSortTime(second) - getSortTime(first));
+    for (const record of records) {
       if (!this.isStarted) return;
       const hasTrack = storedRecordIds.has(record.id);
       if (!hasTrack && !isServerReachable) continue;
       try {
-        if (!hasTrack) await trackStore.downloadMissingTrack(record.id);
+        if (!hasTrack) await this.downloadTrack(record.id);
         if (record.ruleVersion < TRACK_RULE_VERSION)
           await recordRepository.recalculateRecord(record);
       } catch (error) {
         if (isRetryableError(error)) isServerReachable = false;
       }
     }
+  }
+
+  private async downloadTrack(recordId: string): Promise<void> {
+    const { recordRepository, trackStore } = this.dependencies;
+    await trackStore.downloadMissingTrack(recordId);
+    // A restore takes minutes, in which the user may have deleted the record.
+    if ((await recordRepository.findRecord(recordId)) === null)
+      await trackStore.removeTrack(recordId);
   }
 }

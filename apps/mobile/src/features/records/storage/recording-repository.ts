@@ -11,12 +11,10 @@ import { Q } from '@nozbe/watermelondb';
 import type { AccountDatabase } from '../../../database/account-database';
 import type { Services } from '../../../platform/services';
 import type { Catalog } from '../../catalog/catalog';
+import type { PointRepository } from './point-repository';
 import type { RecordRepository } from './record-repository';
-import { recordsTable, trackPointsTable } from './tables';
+import { recordsTable } from './tables';
 import { computeTrackSummary } from './track-summarizer';
-
-/** WatermelonDB rebuilds every index for a batch of 1,000 or more operations. */
-const DELETION_BATCH_SIZE = 500;
 
 export interface UnfinishedRecord {
   id: string;
@@ -31,14 +29,14 @@ export interface RecordingRepositoryDependencies extends Pick<
 > {
   database: AccountDatabase;
   catalog: Catalog;
+  pointRepository: PointRepository;
   recordRepository: RecordRepository;
   createDefaultTitle: (summary: TrackSummary) => Promise<string>;
 }
 
-/** The record in progress and its fixes, each of which is a row. */
+/** The recorder's storage: the record in progress and its fixes. */
 export class RecordingRepository {
   private readonly dependencies: RecordingRepositoryDependencies;
-  private readonly nextPointIndexByRecordId = new Map<string, number>();
 
   constructor(dependencies: RecordingRepositoryDependencies) {
     this.dependencies = dependencies;
@@ -91,36 +89,12 @@ export class RecordingRepository {
 
   /** Stores all of `points` or, when it rejects, none. */
   appendPoints(recordId: string, points: readonly TrackPoint[]): Promise<void> {
-    const { database, createUuid } = this.dependencies;
-    return database.write(async (transaction) => {
-      const firstIndex = await this.getNextPointIndex(recordId);
-      points.forEach((point, offset) => {
-        transaction.insertRow(trackPointsTable, {
-          ...point,
-          id: createUuid(),
-          recordId,
-          pointIndex: firstIndex + offset,
-        });
-      });
-      this.nextPointIndexByRecordId.set(recordId, firstIndex + points.length);
-    });
+    return this.dependencies.pointRepository.appendPoints(recordId, points);
   }
 
   /** Returns the points in the order in which they were appended. */
-  async getPoints(recordId: string): Promise<TrackPoint[]> {
-    const rows = await this.dependencies.database.fetchRows(
-      trackPointsTable,
-      trackPointsTable.where('recordId', recordId),
-      trackPointsTable.sortBy('pointIndex'),
-    );
-    return rows.map(({ t, lat, lon, altM, accM, segmentIndex }) => ({
-      t,
-      lat,
-      lon,
-      altM,
-      accM,
-      segmentIndex,
-    }));
+  getPoints(recordId: string): Promise<TrackPoint[]> {
+    return this.dependencies.pointRepository.getPoints(recordId);
   }
 
   setState(recordId: string, state: UnfinishedRecord['state']): Promise<void> {
@@ -145,7 +119,6 @@ export class RecordingRepository {
       { ...record, ...summary, state: 'finished', title, trackHash },
       points,
     );
-    void this.deleteObsoletePoints();
   }
 
   /** Deletes an unfinished record, of which the server knows nothing. */
@@ -153,47 +126,12 @@ export class RecordingRepository {
     await this.dependencies.database.write((transaction) =>
       transaction.deleteRow(recordsTable, recordId),
     );
-    await this.deleteObsoletePoints();
-  }
-
-  /** Deletes the rows of finished and discarded records, in batches that let other writes through. */
-  async deleteObsoletePoints(): Promise<void> {
-    try {
-      while ((await this.deleteObsoletePointBatch()) === DELETION_BATCH_SIZE);
-    } catch {
-      // The remaining rows are unreachable, and the next launch deletes them.
-    }
-  }
-
-  private deleteObsoletePointBatch(): Promise<number> {
-    const { database } = this.dependencies;
-    return database.write(async (transaction) => {
-      const unfinishedRecord = await this.findUnfinishedRecord();
-      const rows = await database.fetchRows(
-        trackPointsTable,
-        trackPointsTable.where('recordId', Q.notEq(unfinishedRecord?.id ?? null)),
-        Q.take(DELETION_BATCH_SIZE),
-      );
-      for (const row of rows) transaction.deleteRow(trackPointsTable, row.id);
-      return rows.length;
-    });
+    await this.dependencies.pointRepository.deletePoints(recordId);
   }
 
   private updateRecord(recordId: string, fields: Partial<HikeRecord>): Promise<void> {
     return this.dependencies.database.write((transaction) =>
       transaction.updateRow(recordsTable, recordId, fields),
     );
-  }
-
-  private async getNextPointIndex(recordId: string): Promise<number> {
-    const cachedIndex = this.nextPointIndexByRecordId.get(recordId);
-    if (cachedIndex !== undefined) return cachedIndex;
-    const [lastRow] = await this.dependencies.database.fetchRows(
-      trackPointsTable,
-      trackPointsTable.where('recordId', recordId),
-      trackPointsTable.sortBy('pointIndex', Q.desc),
-      Q.take(1),
-    );
-    return lastRow === undefined ? 0 : lastRow.pointIndex + 1;
   }
 }

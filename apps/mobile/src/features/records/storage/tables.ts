@@ -34,7 +34,7 @@ interface TrackPointRow extends TrackPoint {
   pointIndex: number;
 }
 
-/** The fixes of the unfinished record. Finishing moves them into a track file. */
+/** The fixes of the unfinished record, and of a finished one until its track file is durable. */
 export const trackPointsTable = defineTable<TrackPointRow>('track_points', {
   recordId: { type: 'string', isIndexed: true },
   pointIndex: { type: 'number' },

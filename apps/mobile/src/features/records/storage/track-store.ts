@@ -38,11 +38,22 @@ export class TrackStore {
     await this.dependencies.fileSystem.writeBytes(this.getPath(recordId), bytes);
   }
 
-  /** Downloads the track first when this phone does not have it. */
+  /** Downloads the track first when this phone's file is missing or damaged. */
   async loadTrack(recordId: string): Promise<TrackPoint[]> {
     await this.downloadMissingTrack(recordId);
-    const bytes = await this.dependencies.fileSystem.readBytes(this.getPath(recordId));
-    return decodeTrackFile(bytes, { onSlice: yieldToEventLoop });
+    try {
+      return await this.readTrack(recordId);
+    } catch {
+      await downloadMedia(this.dependencies, recordId, this.getPath(recordId));
+      return this.readTrack(recordId);
+    }
+  }
+
+  hasReadableTrack(recordId: string): Promise<boolean> {
+    return this.readTrack(recordId).then(
+      () => true,
+      () => false,
+    );
   }
 
   /** Also removes the relief images, which show the track. */
@@ -74,6 +85,11 @@ export class TrackStore {
       this.downloadUnlessStored(recordId).finally(() => this.downloadsByRecordId.delete(recordId));
     this.downloadsByRecordId.set(recordId, download);
     return download;
+  }
+
+  private async readTrack(recordId: string): Promise<TrackPoint[]> {
+    const bytes = await this.dependencies.fileSystem.readBytes(this.getPath(recordId));
+    return decodeTrackFile(bytes, { onSlice: yieldToEventLoop });
   }
 
   private async downloadUnlessStored(recordId: string): Promise<void> {

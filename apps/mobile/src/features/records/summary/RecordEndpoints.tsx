@@ -4,12 +4,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import { Column, Icon, Row, Text } from '../../../ui';
-import { useLocalityLabels } from '../use-locality-labels';
+import { useLocalityLabel } from '../use-locality-labels';
 
 export function RecordEndpoints({ record }: { record: HikeRecord }) {
   const { t } = useTranslation('records');
   const { formatDateTime } = useFormatter();
-  const { startLabel, endLabel } = useLocalityLabels(record);
+  const startLabel = useLocalityLabel(record, 'start');
+  const endLabel = useLocalityLabel(record, 'end');
   const endpoints = [
     { icon: CircleDot, label: t('summary.start'), locality: startLabel, timeMs: record.startedAt },
     { icon: MapPin, label: t('summary.finish'), locality: endLabel, timeMs: record.endedAt },

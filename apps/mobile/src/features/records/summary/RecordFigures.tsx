@@ -2,7 +2,7 @@ import { getWalkingDurationSec, isRoute, type HikeRecord } from '@hiking/domain/
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { Card, Divider, Row, spacing, Stat, StatRow } from '../../../ui';
+import { Card, Column, Divider, Row, SectionHeader, spacing, Stat, StatRow } from '../../../ui';
 import { RecordEndpoints } from './RecordEndpoints';
 
 const MISSING_VALUE = '–';
@@ -41,21 +41,24 @@ export function DetailFigures({ record }: { record: HikeRecord }) {
   ].filter((figure) => figure !== false);
 
   return (
-    <Card style={styles.card}>
-      <RecordEndpoints record={record} />
-      {figures.length > 0 && (
-        <>
-          <Divider />
-          <Row canWrap align="flex-start" style={styles.grid}>
-            {figures.map((figure) => (
-              <View key={figure.label} style={styles.cell}>
-                <Stat size="small" {...figure} />
-              </View>
-            ))}
-          </Row>
-        </>
-      )}
-    </Card>
+    <Column gap="sm">
+      <SectionHeader title={t('summary.details')} />
+      <Card style={styles.card}>
+        <RecordEndpoints record={record} />
+        {figures.length > 0 && (
+          <>
+            <Divider />
+            <Row canWrap align="flex-start" style={styles.grid}>
+              {figures.map((figure) => (
+                <View key={figure.label} style={styles.cell}>
+                  <Stat size="small" {...figure} />
+                </View>
+              ))}
+            </Row>
+          </>
+        )}
+      </Card>
+    </Column>
   );
 }
 

@@ -8,7 +8,7 @@ import { useFormatter } from '../../../i18n';
 import { Column, IconButton, Row, spacing, Tag, Text } from '../../../ui';
 import { joinDetails } from '../../catalog/use-catalog-text';
 import { BackupStatus } from '../BackupStatus';
-import { useLocalityLabels } from '../use-locality-labels';
+import { useLocalityLabel } from '../use-locality-labels';
 
 /** A longer title would take three lines at the full size. */
 const MAX_LARGE_TITLE_LENGTH = 32;
@@ -16,7 +16,7 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 export function RecordHeading({ record, onRename }: { record: HikeRecord; onRename: () => void }) {
   const { t } = useTranslation('records');
   const { formatFullDate } = useFormatter();
-  const { startLabel } = useLocalityLabels(record);
+  const startLabel = useLocalityLabel(record, 'start');
   const { id, title, source, startedAt, timeZone } = record;
   const details = joinDetails([
     startedAt !== null && formatFullDate(startedAt, timeZone),

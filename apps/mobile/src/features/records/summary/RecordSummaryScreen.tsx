@@ -79,7 +79,6 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
-      <BadgeCelebration recordId={record.id} />
       <SummitCard record={record} />
       {isPending && <Skeleton height={CHART_HEIGHT} />}
       {error && <ErrorNotice error={error} onRetry={refetch} />}
@@ -91,8 +90,9 @@ function RecordSummary({ record }: { record: HikeRecord }) {
         />
       )}
       <HikePlantsRow recordId={record.id} />
-      <GallerySection recordId={record.id} />
+      <BadgeCelebration recordId={record.id} />
       <VideoCard record={record} />
+      <GallerySection recordId={record.id} />
       <DetailFigures record={record} />
       <ExcludedParts
         record={record}
