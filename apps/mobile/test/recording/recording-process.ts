@@ -5,6 +5,7 @@ import { offsetPosition } from '@hiking/domain/geo';
 import { TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import { openAccountDatabase } from '../../src/database/open-account-database';
 import { Recorder } from '../../src/features/recording/recorder/recorder';
+import { PointRepository } from '../../src/features/records/storage/point-repository';
 import { RecordingRepository } from '../../src/features/records/storage/recording-repository';
 import { FakeClock } from '../fakes/clock';
 import { FakeDeviceInfo } from '../fakes/device-info';
@@ -15,8 +16,10 @@ const STDOUT_DESCRIPTOR = 1;
 async function recordUntilKilled(databaseDirectory, userId) {
   const clock = new FakeClock();
   const catalog = { findSummitsNear: () => [], waitUntilLoaded: async () => {} };
+  const database = openAccountDatabase(userId, createSqliteAdapterFactory(databaseDirectory));
   const recordingRepository = new RecordingRepository({
-    database: openAccountDatabase(userId, createSqliteAdapterFactory(databaseDirectory)),
+    database,
+    pointRepository: new PointRepository({ database, createUuid: randomUUID }),
     createUuid: randomUUID,
     deviceInfo: new FakeDeviceInfo(),
   });

@@ -12,9 +12,9 @@ import { joinDetails, useCatalogText } from './use-catalog-text';
 export function useMountainCaption(mountain: Mountain): string {
   const { t } = useTranslation('catalog');
   const { formatName } = useCatalogText();
-  const localityTable = useLocalityTable();
   const { name, summitName, lat, lon } = mountain;
   const isFeatured = mountain.tags.includes('featured');
+  const localityTable = useLocalityTable({ isEnabled: !isFeatured });
   const locality = useMemo(
     () => (localityTable && !isFeatured ? findNearestLocality(localityTable, { lat, lon }) : null),
     [localityTable, isFeatured, lat, lon],
