@@ -1,7 +1,7 @@
-import { Path, Text as SvgText } from 'react-native-svg';
+import { G, Path, Text as SvgText } from 'react-native-svg';
 import { fonts, useTheme } from '../../../ui';
 import { PEAK_NAME_FONT_SIZE, truncatePeakName } from '../peak-label';
-import { Disc, MarkerCanvas } from './Disc';
+import { Disc, MARKER_SIZE, MarkerCanvas } from './Disc';
 
 export const LABELED_PEAK_HEIGHT = 72;
 
@@ -45,7 +45,7 @@ interface PeakArtworkProps {
   width: number;
   height: number;
   isFeatured: boolean;
-  label: { name: string; elevation: string } | null;
+  label: { name: string; elevation: string; isAbove: boolean } | null;
 }
 
 export function PeakArtwork({ width, height, isFeatured, label }: PeakArtworkProps) {
@@ -53,33 +53,38 @@ export function PeakArtwork({ width, height, isFeatured, label }: PeakArtworkPro
   const { radius, trianglePath } = isFeatured ? FEATURED_PEAK_SHAPE : PEAK_SHAPE;
   const color = isFeatured ? colors.accent : colors.brand;
   const symbolColor = isFeatured ? colors.brand : colors.onBrand;
+  const discY = label?.isAbove ? height - MARKER_SIZE : 0;
+  const nameBaselineY = label?.isAbove ? -radius - 18 : radius + 14;
 
   return (
     <MarkerCanvas width={width} height={height}>
-      <Disc radius={radius} color={color} ringColor={symbolColor} ringWidth={radius / 6} />
-      <Path
-        d={trianglePath}
-        fill={symbolColor}
-        stroke={symbolColor}
-        strokeWidth={1.2}
-        strokeLinejoin="round"
-      />
-      {label && (
-        <>
-          <HaloText
-            text={label.elevation}
-            baselineY={radius + 27}
-            fontSize={11}
-            color={colors.textSecondary}
-          />
-          <HaloText
-            text={truncatePeakName(label.name)}
-            baselineY={radius + 14}
-            fontSize={PEAK_NAME_FONT_SIZE}
-            color={colors.text}
-          />
-        </>
-      )}
+      <G transform={`translate(0 ${discY})`}>
+        {' '}
+        <Disc radius={radius} color={color} ringColor={symbolColor} ringWidth={radius / 6} />
+        <Path
+          d={trianglePath}
+          fill={symbolColor}
+          stroke={symbolColor}
+          strokeWidth={1.2}
+          strokeLinejoin="round"
+        />
+        {label && (
+          <>
+            <HaloText
+              text={label.elevation}
+              baselineY={nameBaselineY + 13}
+              fontSize={11}
+              color={colors.textSecondary}
+            />
+            <HaloText
+              text={truncatePeakName(label.name)}
+              baselineY={nameBaselineY}
+              fontSize={PEAK_NAME_FONT_SIZE}
+              color={colors.text}
+            />
+          </>
+        )}
+      </G>{' '}
     </MarkerCanvas>
   );
 }

@@ -30,6 +30,7 @@ interface PeakMarkerOptions extends MarkerOptions {
   elevationM: number;
   isFeatured?: boolean;
   hasLabel?: boolean;
+  isLabelAbove?: boolean;
 }
 
 /** Markers of catalog entries. */
@@ -40,16 +41,24 @@ export function createPlaceMarkerFactory(
 ) {
   return {
     createPeakMarker(options: PeakMarkerOptions): MapMarker {
-      const { name, elevationM, isFeatured = false, hasLabel = true, ...marker } = options;
+      const {
+        name,
+        elevationM,
+        isFeatured = false,
+        hasLabel = true,
+        isLabelAbove = false,
+        ...marker
+      } = options;
       const elevation = formatter.formatElevation(elevationM);
-      const label = hasLabel ? { name, elevation } : null;
+      const label = hasLabel ? { name, elevation, isAbove: isLabelAbove } : null;
       const width = hasLabel ? estimatePeakLabelWidth(name) : MARKER_SIZE;
       const height = hasLabel ? LABELED_PEAK_HEIGHT : MARKER_SIZE;
+      const discOffset = MARKER_SIZE / 2 / height;
       return {
         ...marker,
         width,
         height,
-        anchor: { x: 0.5, y: MARKER_SIZE / 2 / height },
+        anchor: { x: 0.5, y: isLabelAbove ? 1 - discOffset : discOffset },
         content: (
           <PeakArtwork width={width} height={height} isFeatured={isFeatured} label={label} />
         ),
