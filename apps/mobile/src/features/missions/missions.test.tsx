@@ -8,6 +8,7 @@ import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { pressButton } from '../../../test/user-actions';
+import { getAccountDirectory } from '../../database/account-directory';
 import { Button } from '../../ui';
 import { BadgeCelebration } from './BadgeCelebration';
 import { listForestItems, listMountainItems } from './detail/detail-items';
@@ -36,13 +37,16 @@ function SummaryScreen({ navigation }) {
 
 async function renderScreen(component, server) {
   const services = createTestServices({ fetch: server.fetch });
-  await renderSignedIn(
+  const { account } = await renderSignedIn(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Test" component={component} />
     </Stack.Navigator>,
     services,
   );
-  return services;
+  return {
+    ...services,
+    accountDirectory: getAccountDirectory(services.fileSystem, account.userId),
+  };
 }
 
 /** Responds with each of `overviews` in turn, and then repeats the last. */
@@ -66,11 +70,12 @@ test('shows a badge that the server awards after the summary has opened', async 
 });
 
 test('plays the haptic only the first time that a badge is shown', async () => {
-  const { haptics } = await renderScreen(
+  const { haptics, fileSystem, accountDirectory } = await renderScreen(
     SummaryScreen,
     createServer(buildOverview({ earnedId: 'summit-green' })),
   );
-  await waitFor(() => expect(haptics.playedFeedback).toContain('success'));
+  const filePath = `${accountDirectory}/celebrated-badges.json`;
+  await waitFor(async () => expect(await fileSystem.readText(filePath)).toContain(recordId));
 
   await pressButton('Reopen');
   await screen.findByText('Badge earned');

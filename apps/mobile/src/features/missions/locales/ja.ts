@@ -7,7 +7,7 @@ export const ja: Translation<typeof en> = {
   offline: 'オフラインです。最後に取得した進捗を表示しています。',
   unsentRecords: '最近の変更はバックアップ後に反映されます。',
   badgesEarned: '獲得したバッジ',
-  noBadges: 'どの山でも、登頂すると最初のバッジがもらえます。',
+  noBadges: '登頂して最初のバッジを獲得しましょう。',
   badgeEarned: 'バッジ獲得',
   earnedOn: '{{date}}に獲得',
   locked: '未獲得',

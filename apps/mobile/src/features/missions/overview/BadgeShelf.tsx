@@ -17,7 +17,7 @@ export function BadgeShelf({ overview: { missions } }: { overview: MissionOvervi
   return (
     <Card variant="brand">
       <Column gap="md">
-        <Row gap="xxs">
+        <Row gap="sm">
           <Column flex={1}>
             <Text variant="numeral" color="onBrand">
               {`${earnedMissions.length} / ${missions.length}`}
@@ -28,7 +28,7 @@ export function BadgeShelf({ overview: { missions } }: { overview: MissionOvervi
           </Column>
           {earnedMissions.length === 0 && <SummitBadge size={56} />}
           {earnedMissions.slice(-MAX_BADGE_COUNT).map((mission) => (
-            <MissionBadge key={mission.id} mission={mission} size={56} />
+            <MissionBadge key={mission.id} mission={mission} size={52} />
           ))}
         </Row>
         <ProgressBar
