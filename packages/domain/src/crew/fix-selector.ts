@@ -3,6 +3,14 @@ import { isValidPosition, MAX_TRACK_ACCURACY_M } from '../track/point-validation
 import { STALE_AGE_MS, type CrewFix } from './crew';
 import { isStale } from './status';
 
+const UNUSED_TRACK_FIELDS = {
+  index: 0,
+  altM: null,
+  hasAltitudeNoise: false,
+  speedMps: 0,
+  partStartedAt: null,
+};
+
 /** Chooses the fixes that are reliable enough to show to a crew. */
 export class FixSelector {
   private jumpFilter = new JumpFilter();
@@ -20,8 +28,11 @@ export class FixSelector {
 
     const isFirstOfSeries = intervalMs < 0 || intervalMs > STALE_AGE_MS;
     if (isFirstOfSeries) this.jumpFilter = new JumpFilter();
-    const trackFix = { ...fix, index: 0, altM: null, speedMps: 0, partStartedAt: null };
-    const confirmedFix = this.jumpFilter.push(trackFix).at(-1);
+    const confirmedFixes: CrewFix[] = [];
+    this.jumpFilter.push({ ...fix, ...UNUSED_TRACK_FIELDS }, (output) =>
+      confirmedFixes.push(output),
+    );
+    const confirmedFix = confirmedFixes.at(-1);
     if (isFirstOfSeries) return isStale(fix, nowMs) ? null : toUnconfirmedFix(fix, nowMs);
     if (confirmedFix === undefined) return null;
 

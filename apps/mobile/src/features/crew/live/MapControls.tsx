@@ -12,7 +12,7 @@ import {
   spacing,
   useOverlays,
 } from '../../../ui';
-import { useIsShortScreen } from '../../recording/hike/use-is-short-screen';
+import { useIsShortScreen } from './use-is-short-screen';
 
 function SharePositionButton({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation('crew');

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type { MapSheetHandle } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
-import { useIsShortScreen } from '../../recording/hike/use-is-short-screen';
+import { useIsShortScreen } from './use-is-short-screen';
 import type { MemberView } from '../state/member-views';
 
 const COLLAPSED_HEIGHT = 76;
