@@ -38,6 +38,7 @@ export { BackButton, CloseButton, MenuButton } from './layout/NavigationButtons'
 export { Screen } from './layout/Screen';
 export { ScreenStatusBar } from './layout/ScreenStatusBar';
 export { Column, Row } from './layout/Stack';
+export { useHasLargeText } from './layout/use-has-large-text';
 export type { SheetAction } from './overlays/ActionSheet';
 export { Dialog } from './overlays/Dialog';
 export { ModalSheet } from './overlays/ModalSheet';

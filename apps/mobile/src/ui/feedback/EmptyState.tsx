@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { spacing } from '../theme';
 
 interface EmptyStateProps {
@@ -20,9 +21,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  // With large text, the illustration would move the actions out of view.
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.container}>
-      {illustration}
+      {!hasLargeText && illustration}
       <View style={styles.textColumn}>
         <Text role="heading" variant={illustration ? 'heading' : 'rowTitle'} align="center">
           {title}
