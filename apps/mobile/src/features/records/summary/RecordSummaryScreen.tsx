@@ -79,6 +79,8 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
+      {/* Its animation plays once, so it must be visible without scrolling. */}
+      <BadgeCelebration recordId={record.id} />
       <SummitCard record={record} />
       {isPending && <Skeleton height={CHART_HEIGHT} />}
       {error && <ErrorNotice error={error} onRetry={refetch} />}
@@ -90,7 +92,6 @@ function RecordSummary({ record }: { record: HikeRecord }) {
         />
       )}
       <HikePlantsRow recordId={record.id} />
-      <BadgeCelebration recordId={record.id} />
       <VideoCard record={record} />
       <GallerySection recordId={record.id} />
       <DetailFigures record={record} />
