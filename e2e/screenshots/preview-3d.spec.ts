@@ -26,3 +26,13 @@ test('3D preview', async ({ hiker }) => {
   await hiker.setOnline(false);
   await captureFlight(hiker, 'preview-3d-approximate');
 });
+
+test('3D preview that the phone shades', async ({ hiker }) => {
+  await hiker.page.route('**/texture?*', (route) => route.abort());
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await openPreview(hiker);
+  await scrubTo(hiker, 1);
+  await hiker.tapButton(hiker.t('preview3d:controls.play'));
+  await hiker.getButton(hiker.t('preview3d:controls.replay')).waitFor();
+  await captureScreen(hiker, 'preview-3d-phone-shaded');
+});

@@ -1,6 +1,7 @@
 import { VIDEO_DURATION_SEC } from '@hiking/api/videos';
 import type { HikeRecord } from '@hiking/domain/record';
 import { useNavigation } from '@react-navigation/native';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -33,11 +34,14 @@ export function PosterButton(props: ReadyVideoProps) {
   );
 }
 
-/** Renders nothing until the video is ready. */
+/** Renders nothing unless the video is queued or ready. */
 export function VideoHeroButton({ record }: { record: HikeRecord }) {
   const { t } = useTranslation('video');
   const { video } = useRecordVideo(record);
   const openVideo = useOpenVideo(record.id);
+  if (video?.videoState === 'queued') {
+    return <HeroButton icon={Clapperboard} label={t('inProgress')} onPress={openVideo} />;
+  }
   if (video?.videoState !== 'ready') return null;
   return (
     <HeroButton

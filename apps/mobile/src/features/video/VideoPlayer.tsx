@@ -32,7 +32,7 @@ export function VideoPlayer(props: ReadyVideoProps) {
   return (
     <View style={styles.container} onLayout={onLayout}>
       <View style={[styles.frame, { width }]}>
-        {posterUri && (
+        {posterUri && !uri && (
           <Image aria-hidden source={{ uri: posterUri }} style={StyleSheet.absoluteFill} />
         )}
         {uri ? (

@@ -8,11 +8,12 @@ import type { ImageSize } from '@hiking/terrain/camera';
 export const MISSING_ENCODER_MESSAGE =
   'ffmpeg with libx264 was not found, so hike videos fail. Install it, set FFMPEG_PATH, or set VIDEO_RENDERING=off';
 
-export interface EncoderOptions {
+interface EncoderOptions {
   ffmpegPath: string;
   frameRate: number;
   /** Absolute. An existing file is replaced. */
   outputPath: string;
+  signal?: AbortSignal;
 }
 
 export function isEncoderAvailable(ffmpegPath: string): Promise<boolean> {
@@ -40,12 +41,14 @@ function listArguments(
 
 /** Writes RGBA `frames` as an H.264 MP4. It reads the next frame only when ffmpeg can accept it. */
 export async function encodeFrames(
-  frames: Iterable<Uint8Array>,
+  frames: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   size: ImageSize,
   options: EncoderOptions,
 ): Promise<void> {
   const child = spawn(options.ffmpegPath, listArguments(size, options), {
     stdio: ['pipe', 'ignore', 'pipe'],
+    signal: options.signal,
+    killSignal: 'SIGKILL',
   });
   const [[exitCode], errorOutput, [input]] = await Promise.all([
     once(child, 'close'),

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import type { VideoFailure } from '@hiking/api/videos';
+import { VIDEO_DURATION_SEC, type VideoFailure } from '@hiking/api/videos';
 import type { Clock } from '@hiking/domain/time';
 import { planFlightArea } from '@hiking/terrain/flight';
 import { getSeason } from '@hiking/terrain/season';
@@ -11,10 +11,10 @@ import { listMountainsByIds } from '../catalog/repository';
 import type { ElevationReader } from '../elevation/elevation-reader';
 import { createMediaFiles } from '../media/media-files';
 import { loadFlightGrids } from '../relief/load-grids';
-import type { VideoSource } from './drawing/video-plan';
-import { isEncoderAvailable, MISSING_ENCODER_MESSAGE } from './ffmpeg';
+import { VIDEO_SIZE, type VideoSource } from './drawing/video-plan';
+import { encodeFrames, isEncoderAvailable, MISSING_ENCODER_MESSAGE } from './ffmpeg';
+import { createFramePool } from './frame-pool';
 import type { VideoContent } from './video-content';
-import type { EncodingTask } from './video-encoding.worker';
 import { toSamplePolyline, type TrackSample } from './track-samples';
 import type { SamplingTask } from './track-sampling.worker';
 
@@ -46,16 +46,11 @@ export interface RendererDependencies {
   elevationReader: ElevationReader;
 }
 
-/** Reads the database on this thread, and decodes, draws and encodes on worker threads. */
+/** Decodes and draws on worker threads. This thread only reads the database and feeds ffmpeg. */
 export function createVideoRenderer(dependencies: RendererDependencies): VideoRenderer {
-  const { ffmpegPath, storageDirectory, videoFrameRate: frameRate } = dependencies.config;
-  const mediaFiles = createMediaFiles(storageDirectory);
+  const { config } = dependencies;
   const samplingPool = createWorkerPool<SamplingTask, TrackSample[]>(
     new URL('./track-sampling.worker', import.meta.url),
-    { maxThreadCount: 1 },
-  );
-  const encodingPool = createWorkerPool<EncodingTask, Uint8Array>(
-    new URL('./video-encoding.worker', import.meta.url),
     { maxThreadCount: 1 },
   );
 
@@ -65,24 +60,36 @@ export function createVideoRenderer(dependencies: RendererDependencies): VideoRe
       if (samples.length === 0) {
         throw new VideoError('trackTooShort', 'The track has no step outside its hidden ends');
       }
-      if (!(await isEncoderAvailable(ffmpegPath))) {
+      if (!(await isEncoderAvailable(config.ffmpegPath))) {
         throw new VideoError('encoderMissing', MISSING_ENCODER_MESSAGE);
       }
-      const source = await loadVideoSource(dependencies, samples, content);
-      let files: VideoFiles | undefined;
-      // An MP4 that starts with its index can only be written to a seekable file.
-      await mediaFiles.withTemporaryFile(Readable.from([]), async (outputPath) => {
-        const task = { source, encoder: { ffmpegPath, frameRate, outputPath } };
-        const poster = await encodingPool.runTask(task, { signal });
-        files = { mp4: await readFile(outputPath), poster };
-      });
-      return files!;
+      return encodeVideo(config, await loadVideoSource(dependencies, samples, content), signal);
     },
-
-    async close() {
-      await Promise.all([samplingPool.close(), encodingPool.close()]);
-    },
+    close: () => samplingPool.close(),
   };
+}
+
+async function encodeVideo(
+  { ffmpegPath, storageDirectory, videoFrameRate: frameRate }: Config,
+  source: VideoSource,
+  signal: AbortSignal,
+): Promise<VideoFiles> {
+  const framePool = createFramePool(source);
+  let mp4: Uint8Array | undefined;
+  try {
+    // An MP4 that starts with its index can only be written to a seekable file.
+    await createMediaFiles(storageDirectory).withTemporaryFile(
+      Readable.from([]),
+      async (outputPath) => {
+        const frames = framePool.paintFrames(VIDEO_DURATION_SEC * frameRate, frameRate);
+        await encodeFrames(frames, VIDEO_SIZE, { ffmpegPath, frameRate, outputPath, signal });
+        mp4 = await readFile(outputPath);
+      },
+    );
+    return { mp4: mp4!, poster: await framePool.paintPoster() };
+  } finally {
+    await framePool.close();
+  }
 }
 
 async function loadVideoSource(

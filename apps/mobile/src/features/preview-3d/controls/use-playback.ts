@@ -10,16 +10,18 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { useServices } from '../../../platform/services-context';
 import { useIsForeground } from '../../location/foreground';
 import { useTimeSelector } from './use-time-selector';
 
 const SPEEDS = [1, 2, 4, 0.5];
 
 export type Playback = ReturnType<typeof usePlayback>;
-export type PlaybackStatus = 'playing' | 'paused' | 'ended';
+type PlaybackStatus = 'playing' | 'paused' | 'ended';
 
 /** Advances `timeSec` on the UI thread. With reduced motion, the flight waits for a tap on Play. */
 export function usePlayback(durationSec: number) {
+  const { keepScreenAwake } = useServices();
   const timeSec = useSharedValue(0);
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const [isScrubbing, setIsScrubbing] = useState(false);
@@ -49,6 +51,11 @@ export function usePlayback(durationSec: number) {
     });
     return () => cancelAnimation(timeSec);
   }, [durationSec, isRunning, seekCount, speed, timeSec]);
+
+  useEffect(
+    () => (isRunning && !hasEnded ? keepScreenAwake() : undefined),
+    [hasEnded, isRunning, keepScreenAwake],
+  );
 
   function seekTo(targetSec: number) {
     timeSec.set(targetSec);

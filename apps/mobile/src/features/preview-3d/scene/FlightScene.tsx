@@ -18,6 +18,7 @@ import { TerrainCanvas } from './TerrainCanvas';
 
 /** The playback panel with its margins, at the default text size. */
 const PANEL_HEIGHT = 204;
+const APPROXIMATE_TAG_HEIGHT = 32;
 
 interface FlightSceneProps {
   preview: TrailPreview;
@@ -53,11 +54,12 @@ export const FlightScene = memo(function FlightScene({
   const peaks = usePeakLabels(preview);
   const { terrain, profile } = preview;
   const { width, height } = size;
+  const footerHeight = bottom + PANEL_HEIGHT + (preview.isApproximate ? APPROXIMATE_TAG_HEIGHT : 0);
 
   const model = useMemo(() => {
     const minLabelY = top + sizes.header;
     const topFraction = (minLabelY + LABEL_HEIGHT + LABEL_STEM_HEIGHT + spacing.lg) / height;
-    const bottomFraction = 1 - (bottom + PANEL_HEIGHT) / height;
+    const bottomFraction = 1 - footerHeight / height;
     // In a split screen, the header and the panel can cover every row.
     const viewport = {
       width,
@@ -73,7 +75,7 @@ export const FlightScene = memo(function FlightScene({
       viewport,
       minLabelY,
     });
-  }, [terrain, profile, peaks, timing, width, height, top, bottom]);
+  }, [terrain, profile, peaks, timing, width, height, top, footerHeight]);
   const frame = useDerivedValue(() => computeFrameGeometry(model, timeSec.get()));
 
   return (

@@ -1,6 +1,7 @@
 export const en = {
   title: '3D video',
   titleWithDuration: '3D video · {{duration}}',
+  inProgress: 'Making video…',
   actions: { create: 'Make video', update: 'Update', play: 'Play the video', share: 'Share video' },
   states: {
     awaitingBackup: 'Available once this hike is backed up.',

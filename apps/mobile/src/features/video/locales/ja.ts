@@ -4,6 +4,7 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   title: '3D動画',
   titleWithDuration: '3D動画 · {{duration}}',
+  inProgress: '動画を作成中…',
   actions: { create: '動画を作成', update: '作り直す', play: '動画を再生', share: '動画を共有' },
   states: {
     awaitingBackup: '記録がバックアップされると作成できます。',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const ko: Translation<typeof en> = {
   title: '3D 영상',
   titleWithDuration: '3D 영상 · {{duration}}',
+  inProgress: '영상 만드는 중…',
   actions: { create: '영상 만들기', update: '새로 만들기', play: '영상 재생', share: '영상 공유' },
   states: {
     awaitingBackup: '기록이 백업되면 영상을 만들 수 있어요.',

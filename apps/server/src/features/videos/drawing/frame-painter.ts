@@ -35,11 +35,6 @@ export class FramePainter {
     ];
   }
 
-  *generateFrames(frameRate: number): Generator<Uint8Array> {
-    const frameCount = Math.round(this.plan.flight.timing.durationSec * frameRate);
-    for (let index = 0; index < frameCount; index++) yield this.paintFrame(index / frameRate);
-  }
-
   /** Returns RGBA bytes. */
   paintFrame(timeSec: number): Uint8Array {
     const routeFraction = getRouteFraction(this.plan.flight.timing, timeSec);
