@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useOverlays } from '../../ui';
 import { ContentRules } from './ContentRules';
@@ -12,7 +11,6 @@ export function useContentTerms(): () => Promise<boolean> {
 
   return async () => {
     if (await moderation.hasAcceptedTerms()) return true;
-    Keyboard.dismiss();
     const isAccepted = await requestConfirmation({
       title: t('terms.title'),
       content: <ContentRules />,

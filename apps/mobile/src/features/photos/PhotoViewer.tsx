@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { spacing, ThemeContext, themes } from '../../ui';
@@ -39,7 +39,6 @@ export function PhotoViewer<Item extends PhotoSource>({
   const index = foundIndex >= 0 ? foundIndex : Math.min(selection.index, photos.length - 1);
   const photo = photos[index];
 
-  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (photo === undefined) onClose();
   }, [photo, onClose]);

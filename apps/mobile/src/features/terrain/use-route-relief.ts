@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   MAX_RELIEF_POSITION_COUNT,
   renderRouteReliefEndpoint,
@@ -5,7 +6,6 @@ import {
 } from '@hiking/api/terrain';
 import { simplifyRuns, type RouteRun } from '@hiking/terrain/route';
 import type { Season } from '@hiking/terrain/season';
-import { toByteArray } from 'base64-js';
 import { useServices } from '../../platform/services-context';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { getRouteReliefDirectory, replaceFile } from '../map/map-storage';
@@ -39,6 +39,6 @@ export function useRouteRelief({ recordId, runs, season, format }: RouteReliefOp
       { timeoutMs: REQUEST_TIMEOUT_MS },
     );
     if (jpegBase64 === null) return;
-    await replaceFile(services, path, toByteArray(jpegBase64));
+    await replaceFile(services, path, fromBase64(jpegBase64));
   });
 }

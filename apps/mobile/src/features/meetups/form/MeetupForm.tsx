@@ -3,7 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Column, FieldError, Notice, Screen, useOverlays } from '../../../ui';
 import { PICKER_PAGES, type PickerName } from './location-pickers';
 import { MeetupFields } from './MeetupFields';
@@ -12,16 +12,14 @@ import { useMeetupForm, type MeetupFormOptions } from './use-meetup-form';
 function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation('meetups');
   const { requestConfirmation } = useOverlays();
-  return () => {
-    Keyboard.dismiss();
-    return requestConfirmation({
+  return () =>
+    requestConfirmation({
       title: t('form.discard.title'),
       message: t('form.discard.message'),
       confirmLabel: t('form.discard.confirm'),
       cancelLabel: t('form.discard.cancel'),
       isDestructive: true,
     });
-  };
 }
 
 /** A picker covers the form instead of replacing it, and going back closes the picker first. */

@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../../platform/services-context';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { useDescribeError, useOverlays, type SheetAction } from '../../../ui';
@@ -67,7 +66,6 @@ export function useMessageActions(): (item: ThreadItem) => void {
       icon: Copy,
       onPress: () => shareSheet.shareText(text).catch(showError),
     };
-    Keyboard.dismiss();
     haptics.playFeedback('selection');
     showActionSheet({
       title: text || t('photo'),
