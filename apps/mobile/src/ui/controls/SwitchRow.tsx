@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { ListRow, type ListRowProps } from '../content/ListRow';
 import { useTheme } from '../theme';
 
@@ -10,6 +10,10 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  // Android's thumb is wider than its track, so the thumb has the color and the track a tint of it.
+  const isAndroid = Platform.OS === 'android';
+  const activeTrackColor = isAndroid ? `${colors.success}66` : colors.success;
+
   return (
     <ListRow
       {...rowProps}
@@ -19,8 +23,10 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          thumbColor={colors.onBrand}
-          trackColor={{ false: colors.borderStrong, true: colors.success }}
+          thumbColor={isAndroid && value ? colors.success : colors.onBrand}
+          trackColor={{ false: colors.fieldBorder, true: activeTrackColor }}
+          // On iOS, `trackColor.false` colors only the outline.
+          ios_backgroundColor={colors.fieldBorder}
         />
       }
     />

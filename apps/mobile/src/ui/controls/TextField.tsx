@@ -35,6 +35,8 @@ export function TextField({
         cursorColor={colors.primary}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}
+        // iOS scrolls a form to the cursor of a multiline field only if the field cannot scroll.
+        scrollEnabled={!inputProps.multiline}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

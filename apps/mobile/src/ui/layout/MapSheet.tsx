@@ -11,6 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { SheetHandle } from './SheetHandle';
 
+/** Without a vertical threshold, the sheet takes the drags of a horizontal list on Android. */
+const DRAG_THRESHOLD_Y: [number, number] = [-8, 8];
+
 export type MapSheetHandle = BottomSheet;
 
 interface MapSheetProps {
@@ -79,6 +82,7 @@ export function MapSheet({
         snapPoints={snapPoints}
         enableDynamicSizing={fitsContent}
         topInset={topInset}
+        activeOffsetY={DRAG_THRESHOLD_Y}
         animatedPosition={sheetTop}
         handleComponent={AccessibleHandle}
         backgroundComponent={SheetBackground}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
 import { ActionBar } from './ActionBar';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { BackButton } from './NavigationButtons';
 
 interface ScreenProps {
@@ -37,10 +38,8 @@ export function Screen({
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
-    // The keyboard covers the bottom inset, so the offset removes it from the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <KeyboardInsetView
+      allowedOverlap={insets.bottom}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <View style={styles.header}>
@@ -79,7 +78,7 @@ export function Screen({
         <View style={styles.fixedContent}>{children}</View>
       )}
       {footer && <ActionBar>{footer}</ActionBar>}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -1,14 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardInsetView } from '../layout/KeyboardInsetView';
 import { createThemedStyles, spacing, TRANSITION_DURATION_MS } from '../theme';
 import { Portal } from './Portal';
 
@@ -29,6 +23,9 @@ export function ModalLayer({ children, label, justify, onClose }: ModalLayerProp
     onClose();
     return true;
   });
+
+  // Otherwise a field behind the layer keeps the focus. This runs before `children` mount.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // The newest listener runs first, so subscribing once keeps stacked layers in order.
   useEffect(() => {
@@ -58,12 +55,11 @@ export function ModalLayer({ children, label, justify, onClose }: ModalLayerProp
             style={styles.backdrop}
           />
         </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
+        <KeyboardInsetView
           style={[styles.content, { justifyContent: justify, paddingTop: insets.top + spacing.sm }]}
         >
           {children}
-        </KeyboardAvoidingView>
+        </KeyboardInsetView>
       </View>
     </Portal>
   );

@@ -1,11 +1,12 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import * as v from 'valibot';
 import { FakeNetworkMonitor } from '../../../test/fakes';
 import { enterText, pressButton } from '../../../test/user-actions';
 import { createI18n } from '../../i18n/create-i18n';
 import { ServicesContext } from '../../platform/services-context';
+import { KeyboardInsetView } from '../layout/KeyboardInsetView';
 import { OverlayProvider, useOverlays } from './OverlayProvider';
 
 const i18n = createI18n('en');
@@ -94,4 +95,41 @@ test('the Android back button does not discard edited text', async () => {
   pressAndroidBack();
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sunrise hike');
+});
+
+test('a dialog dismisses the keyboard when it opens', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  renderOverlay(({ requestConfirmation }) => requestConfirmation(confirmation));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+describe('KeyboardInsetView', () => {
+  function emitKeyboardEvent(eventName, screenY) {
+    act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY } }));
+  }
+
+  function renderInsetView() {
+    render(<KeyboardInsetView testID="inset" allowedOverlap={20} />);
+    const view = screen.getByTestId('inset');
+    fireEvent(view, 'layout', { nativeEvent: { layout: { y: 0, height: 800 } } });
+    return view;
+  }
+
+  test('removes its padding when the keyboard closes', () => {
+    const view = renderInsetView();
+    emitKeyboardEvent('keyboardDidShow', 500);
+    expect(view).toHaveStyle({ paddingBottom: 280 });
+
+    emitKeyboardEvent('keyboardDidHide', 800);
+
+    expect(view).toHaveStyle({ paddingBottom: 0 });
+  });
+
+  test('pads for a keyboard that opened before it mounted', () => {
+    jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce({ screenY: 500 });
+
+    expect(renderInsetView()).toHaveStyle({ paddingBottom: 280 });
+  });
 });
