@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Platform } from 'react-native';
 import type { FileEntry, FileSystem } from '../../platform/file-system';
 import { createUuid } from '../uuid';
@@ -10,20 +11,16 @@ export const nativeFileSystem: FileSystem = {
   documentDirectory: fs.DocumentDirectoryPath,
   cacheDirectory: fs.CachesDirectoryPath,
   exists: (path) => fs.exists(path),
-  readBytes: async (path) => toByteArray(await fs.readFile(path, 'base64')),
-  readText: (path) => fs.readFile(path, 'utf8'),
-  async writeBytes(path, bytes) {
-    await createParentDirectory(path);
-    await fs.writeFile(path, fromByteArray(bytes), 'base64');
-  },
+  readBytes: async (path) => fromBase64(await fs.readFile(path, 'base64')),
+  writeBytes,
   async appendBytes(path, bytes) {
     await createParentDirectory(path);
-    await fs.appendFile(path, fromByteArray(bytes), 'base64');
+    await fs.appendFile(path, toBase64(bytes), 'base64');
   },
-  async writeText(path, text) {
-    await createParentDirectory(path);
-    await fs.writeFile(path, text, 'utf8');
-  },
+  // react-native-fs converts UTF-8 in JavaScript, which takes seconds for the mountain index.
+  // Both calls below convert it natively.
+  readText: async (path) => (await fetch(toFileUri(path))).text(),
+  writeText: (path, text) => writeBytes(path, utf8fromStringLoose(text)),
   async copyFile(sourcePath, destinationPath) {
     await prepareDestination(sourcePath, destinationPath);
     await fs.copyFile(sourcePath, destinationPath);
@@ -53,6 +50,11 @@ export async function getFileByteCount(path: string): Promise<number> {
 
 function createParentDirectory(path: string): Promise<void> {
   return fs.mkdir(path.slice(0, path.lastIndexOf('/')));
+}
+
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await createParentDirectory(path);
+  await fs.writeFile(path, toBase64(bytes), 'base64');
 }
 
 async function prepareDestination(sourcePath: string, destinationPath: string): Promise<void> {

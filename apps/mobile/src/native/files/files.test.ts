@@ -51,6 +51,19 @@ describe('file system', () => {
     expect(fs.writeFile).toHaveBeenCalledWith('/documents/a/b.bin', 'AP8Q', 'base64');
   });
 
+  test('writes text as UTF-8', async () => {
+    await fileSystem.writeText('/documents/a.txt', '산');
+
+    expect(fs.writeFile).toHaveBeenCalledWith('/documents/a.txt', '7IKw', 'base64');
+  });
+
+  test('reads text through a file URI', async () => {
+    const fetchFile = jest.spyOn(global, 'fetch').mockResolvedValueOnce(new Response('산'));
+
+    expect(await fileSystem.readText('/documents/a b.txt')).toBe('산');
+    expect(fetchFile).toHaveBeenCalledWith('file:///documents/a%20b.txt');
+  });
+
   test('removes an existing destination before a move on iOS', async () => {
     setPlatform('ios');
 

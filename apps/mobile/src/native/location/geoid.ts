@@ -1,5 +1,5 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { LatLon } from '@hiking/domain/geo';
-import { fromByteArray, toByteArray } from 'base64-js';
 
 /**
  * Geoid heights in whole meters on the 15-minute grid of EGM96: one base64 string per parallel,
@@ -20,14 +20,14 @@ export function encodeGeoidGrid(getHeightM: (lat: number, lon: number) => number
     const samples = Uint8Array.from({ length: COLUMN_COUNT }, (_sample, columnIndex) =>
       Math.round(getHeightM(lat, columnIndex / SAMPLES_PER_DEGREE - 180) + HEIGHT_OFFSET_M),
     );
-    return fromByteArray(samples);
+    return toBase64(samples);
   });
 }
 
 /** Returns the height of mean sea level above the WGS84 ellipsoid. */
 export function getGeoidHeightM(grid: GeoidGrid, { lat, lon }: LatLon): number {
   const sample = interpolateAt((90 - lat) * SAMPLES_PER_DEGREE, (rowIndex) => {
-    const samples = toByteArray(grid[Math.min(rowIndex, ROW_COUNT - 1)]!);
+    const samples = fromBase64(grid[Math.min(rowIndex, ROW_COUNT - 1)]!);
     return interpolateAt(
       (lon + 180) * SAMPLES_PER_DEGREE,
       (columnIndex) => samples[columnIndex % COLUMN_COUNT]!,
