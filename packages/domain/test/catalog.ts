@@ -4,6 +4,7 @@ import {
   estimateDurationMin,
   type Mountain,
   type Poi,
+  type RegionTable,
   type Trail,
 } from '../src/catalog';
 import { offsetPosition, toLatLon, type PolylinePoint } from '../src/geo';
@@ -70,6 +71,7 @@ export function buildPoi(overrides: Partial<Poi> = {}): Poi {
 interface IndexOptions {
   trails?: Trail[];
   aliasesByMountainId?: Record<string, string[]>;
+  regions?: RegionTable;
   version?: string;
 }
 
@@ -87,7 +89,7 @@ export function buildEncodedMountainIndex(mountains: Mountain[], options: IndexO
     aliases: aliasesByMountainId[mountain.id] ?? [],
     trails: trails.filter((trail) => trail.mountainId === mountain.id),
   }));
-  return encodeMountainIndex(info, entries);
+  return encodeMountainIndex(info, entries, options.regions);
 }
 
 export function buildMountainIndex(mountains: Mountain[], options: IndexOptions = {}) {

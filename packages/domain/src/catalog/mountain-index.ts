@@ -2,6 +2,7 @@ import type { Bounds } from '../geo';
 import { LANGUAGES, type LocalizedNames, type NamedEntity } from '../locale';
 import type { CatalogInfo } from './catalog';
 import { MOUNTAIN_TAGS, type Mountain, type MountainTag } from './mountain';
+import { EMPTY_REGION_TABLE, type RegionTable } from './region';
 import { estimateDurationMin, type TrailFigures } from './trail';
 
 const MOUNTAIN_INDEX_FORMAT_VERSION = 1;
@@ -36,6 +37,7 @@ export interface EncodedMountainIndex extends MountainColumns {
   formatVersion: typeof MOUNTAIN_INDEX_FORMAT_VERSION;
   idText: string;
   countryCodeText: string;
+  regions?: RegionTable;
 }
 
 export interface MountainIndex extends MountainColumns {
@@ -43,6 +45,7 @@ export interface MountainIndex extends MountainColumns {
   ids: string[];
   nameLines: string[];
   countryCodes: string[];
+  regions: RegionTable;
 }
 
 export interface MountainIndexEntry {
@@ -72,6 +75,7 @@ function encodeNameLine({ mountain, aliases }: MountainIndexEntry): string {
 export function encodeMountainIndex(
   info: CatalogInfo,
   entries: readonly MountainIndexEntry[],
+  regions?: RegionTable,
 ): EncodedMountainIndex {
   const rows = [...entries].sort((first, second) => second.mountain.fame - first.mountain.fame);
   const mountains = rows.map((row) => row.mountain);
@@ -86,6 +90,7 @@ export function encodeMountainIndex(
   return {
     formatVersion: MOUNTAIN_INDEX_FORMAT_VERSION,
     info,
+    regions,
     idText: mountains.map((mountain) => mountain.id).join(ROW_SEPARATOR),
     nameText: rows.map(encodeNameLine).join(ROW_SEPARATOR),
     countryCodeText: mountains.map((mountain) => mountain.countryCode).join(ROW_SEPARATOR),
@@ -117,6 +122,7 @@ export function decodeMountainIndex(encodedIndex: EncodedMountainIndex): Mountai
   return {
     ...columns,
     rowCount,
+    regions: columns.regions ?? EMPTY_REGION_TABLE,
     ids: idText.split(ROW_SEPARATOR, rowCount),
     nameLines: columns.nameText.split(ROW_SEPARATOR, rowCount),
     countryCodes: countryCodeText.split(ROW_SEPARATOR, rowCount),

@@ -1,2 +1,3 @@
 export { toSearchWords } from './normalize';
+export * from './region-search';
 export * from './search-index';

@@ -1,7 +1,8 @@
 import { assemble, disassemble } from 'es-hangul';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { SearchIndex } from './index';
+import { buildMountain, buildMountainIndex } from '../../test/catalog';
+import { createRegionSearch, SearchIndex } from './index';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 const SEOUL = { lat: 37.57, lon: 126.98 };
@@ -149,5 +150,26 @@ describe('ranking', () => {
 
   test('returns at most maxCount items', () => {
     expect(findNames(fillers, 'f', { maxCount: 7 })).toHaveLength(7);
+  });
+});
+
+describe('createRegionSearch', () => {
+  const korea = { name: 'KR', names: { en: 'South Korea', ja: '韓国' }, aliases: ['한국'] };
+  const seoul = { name: '서울', names: { ja: 'ソウル' }, aliases: [] };
+  const mountains = ['KR', 'AD', 'KR', 'KR'].map((countryCode, rowIndex) =>
+    buildMountain({ id: `row-${rowIndex}`, countryCode }),
+  );
+  const regions = { countryByCode: { KR: korea }, provinceByMountainId: { 'row-3': seoul } };
+  const findRowIndexes = createRegionSearch(buildMountainIndex(mountains, { regions }));
+
+  test.each([
+    ['south korea', [0, 2]],
+    ['韓国', [0, 2]],
+    ['한국', [0, 2]],
+    ['そうる', [3]],
+    ['south', []],
+    ['', []],
+  ])('returns for "%s" the rows %j', (query, expectedRowIndexes) => {
+    expect(findRowIndexes(query, 2)).toEqual(expectedRowIndexes);
   });
 });

@@ -1,5 +1,6 @@
 import {
   findMountainById,
+  findRegion,
   getMountainAt,
   listMountainsByTag,
   NAME_SEPARATOR,
@@ -7,11 +8,12 @@ import {
   type Mountain,
   type MountainIndex,
   type MountainTag,
+  type Region,
 } from '@hiking/domain/catalog';
 import { computeClusters, Quadtree, type Cluster } from '@hiking/domain/cluster';
 import { createRowPredicate, type MountainFilter } from '@hiking/domain/filter';
 import type { Bounds, LatLon } from '@hiking/domain/geo';
-import { SearchIndex, type SearchOptions } from '@hiking/domain/search';
+import { createRegionSearch, SearchIndex, type SearchOptions } from '@hiking/domain/search';
 import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
 
 /** Each slice takes about one frame on an interpreter. */
@@ -21,6 +23,9 @@ const SEARCH_SLICE_ROW_COUNT = 1000;
 interface MountainRow extends LatLon {
   rowIndex: number;
 }
+
+/** Returns row indexes, best match first. */
+type RowSearch = (query: string, options: SearchOptions) => number[];
 
 /** Passes `items` to `processSlice` in slices, and lets the app handle input between them. */
 async function processInSlices<Item>(
@@ -40,7 +45,7 @@ export class MountainLookup {
   private readonly index: MountainIndex;
   private readonly rows: MountainRow[] = [];
   private readonly quadtree = new Quadtree<MountainRow>();
-  private searchIndexPromise: Promise<SearchIndex<MountainRow>> | null = null;
+  private rowSearchPromise: Promise<RowSearch> | null = null;
 
   private constructor(index: MountainIndex) {
     this.index = index;
@@ -82,6 +87,10 @@ export class MountainLookup {
     return listMountainsByTag(this.index, tag);
   }
 
+  findRegion(mountain: Mountain): Region | null {
+    return findRegion(this.index.regions, mountain);
+  }
+
   /** Returns the most famous mountain that has trails, in `countryCode` if there is one. */
   findMostFamousWithTrails(countryCode: string): Mountain | null {
     const { countryCodes, trailOffsets } = this.index;
@@ -111,18 +120,24 @@ export class MountainLookup {
     }));
   }
 
-  /** The first call builds the search index. */
+  /** Lists the mountains of a region that `query` names first. The first call builds the index. */
   async searchByName(query: string, options: SearchOptions): Promise<Mountain[]> {
-    this.searchIndexPromise ??= this.buildSearchIndex();
-    return (await this.searchIndexPromise).findItems(query, options).map(this.toMountain);
+    const findRowIndexes = await (this.rowSearchPromise ??= this.buildRowSearch());
+    return findRowIndexes(query, options).map((rowIndex) => getMountainAt(this.index, rowIndex));
   }
 
-  private async buildSearchIndex(): Promise<SearchIndex<MountainRow>> {
+  private async buildRowSearch(): Promise<RowSearch> {
     const searchIndex = new SearchIndex<MountainRow>(({ rowIndex }) =>
       this.index.nameLines[rowIndex]!.split(NAME_SEPARATOR).filter(Boolean),
     );
     await processInSlices(this.rows, SEARCH_SLICE_ROW_COUNT, (rows) => searchIndex.addItems(rows));
-    return searchIndex;
+    const findRegionRowIndexes = createRegionSearch(this.index);
+    return (query, options) => [
+      ...new Set([
+        ...findRegionRowIndexes(query, options.maxCount),
+        ...searchIndex.findItems(query, options).map(({ rowIndex }) => rowIndex),
+      ]),
+    ];
   }
 
   private readonly toMountain = (row: MountainRow): Mountain =>

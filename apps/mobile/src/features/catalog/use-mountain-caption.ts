@@ -3,16 +3,18 @@ import { findNearestLocality } from '@hiking/domain/locality';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalityTable } from '../records/use-locality-labels';
+import { useCatalogState } from './hooks';
 import { joinDetails, useCatalogText } from './use-catalog-text';
 
 /**
- * Returns the local name, the summit's name and, for a lesser-known mountain, the nearest
- * locality, which tells namesakes apart: "국사봉 · Near Naju".
+ * Returns the local name and the location: "북한산 · Seoul". A lesser-known mountain also gets the
+ * nearest locality, which distinguishes namesakes: "국사봉 · Near Naju · South Korea".
  */
 export function useMountainCaption(mountain: Mountain): string {
   const { t } = useTranslation('catalog');
   const { formatName } = useCatalogText();
-  const { name, summitName, lat, lon } = mountain;
+  const { name, lat, lon } = mountain;
+  const region = useCatalogState().mountains?.findRegion(mountain);
   const isFeatured = mountain.tags.includes('featured');
   const localityTable = useLocalityTable({ isEnabled: !isFeatured });
   const locality = useMemo(
@@ -22,7 +24,7 @@ export function useMountainCaption(mountain: Mountain): string {
 
   return joinDetails([
     formatName(mountain) !== name && name,
-    summitName && t('summit', { name: formatName(summitName) }),
     locality && t('nearLocality', { name: formatName(locality) }),
+    region && formatName(region),
   ]);
 }

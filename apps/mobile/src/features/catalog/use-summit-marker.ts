@@ -5,7 +5,7 @@ import { useMapArtwork } from '../map/use-map-artwork';
 import { useCatalogText } from './use-catalog-text';
 
 /** Returns a marker that is labeled with the summit's own name, if it has one. */
-export function useSummitMarker(mountain: Mountain): MapMarker {
+export function useSummitMarker(mountain: Mountain, { isLabelAbove = false } = {}): MapMarker {
   const artwork = useMapArtwork();
   const name = useCatalogText().formatName(mountain.summitName ?? mountain);
   return useMemo(
@@ -15,7 +15,8 @@ export function useSummitMarker(mountain: Mountain): MapMarker {
         position: mountain,
         name,
         elevationM: mountain.summitElevM,
+        isLabelAbove,
       }),
-    [artwork, mountain, name],
+    [artwork, mountain, name, isLabelAbove],
   );
 }

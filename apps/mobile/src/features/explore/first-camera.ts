@@ -10,8 +10,9 @@ export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 36.3, lon: 127.8 }, z
 const DAY_TRIP_RADIUS_M = 25_000;
 
 /**
- * Centers the most famous mountain that has trails: near the user, or else in the device's region,
- * or else anywhere. A catalog without trails gets the overview.
+ * Centers the most famous mountain near the user, preferring one with trails. Without one, centers
+ * the most famous mountain with trails in the device's region, or else anywhere. A catalog without
+ * trails gets the overview.
  */
 export function chooseFirstCamera(
   mountains: MountainLookup,
@@ -21,9 +22,9 @@ export function chooseFirstCamera(
   const nearbyMountains = userPosition
     ? mountains.findInRadius(userPosition, DAY_TRIP_RADIUS_M)
     : [];
-  const [nearbyMountain] = nearbyMountains
-    .filter(({ trailCount }) => trailCount > 0)
-    .sort((first, second) => second.fame - first.fame);
+  nearbyMountains.sort((first, second) => second.fame - first.fame);
+  const nearbyMountain =
+    nearbyMountains.find(({ trailCount }) => trailCount > 0) ?? nearbyMountains[0];
   const mountain = nearbyMountain ?? mountains.findMostFamousWithTrails(regionCode);
   return mountain
     ? { center: { lat: mountain.lat, lon: mountain.lon }, zoom: MOUNTAIN_ZOOM }

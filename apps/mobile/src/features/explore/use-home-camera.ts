@@ -1,9 +1,11 @@
+import { MAX_CELL_SIZE_PX } from '@hiking/domain/cluster';
 import type { LatLon } from '@hiking/domain/geo';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { MapCamera, MapViewport } from '../../platform/map-view';
 import { useServices } from '../../platform/services-context';
 import { useCatalogState } from '../catalog/hooks';
 import { translateCamera } from '../map/camera-math';
+import { MARKER_SIZE } from '../map/markers/Disc';
 import type { TopoMapHandle } from '../map/TopoMap';
 import { chooseFirstCamera, OVERVIEW_CAMERA } from './first-camera';
 import { useSavedCamera } from './use-saved-camera';
@@ -13,9 +15,10 @@ interface HomeCameraOptions {
   padding: { top: number; bottom: number };
 }
 
-/** Keeps markers out from under the status bar and the search bar. */
-function cropTop(viewport: MapViewport, height: number): MapViewport {
+/** Keeps markers, including those of the clustering margin, below the header. */
+function cropTop(viewport: MapViewport, headerHeight: number): MapViewport {
   const { bounds, center, zoom } = viewport;
+  const height = headerHeight + MARKER_SIZE / 2 + MAX_CELL_SIZE_PX;
   const northEdge = translateCamera({ center: { ...center, lat: bounds.north }, zoom }, 0, height);
   return { ...viewport, bounds: { ...bounds, north: northEdge.center.lat } };
 }

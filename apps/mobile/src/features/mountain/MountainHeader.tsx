@@ -7,16 +7,16 @@ import { useFormatter } from '../../i18n';
 import { Column, Notice, Quantity, Row, Text } from '../../ui';
 import { ForestTrailTag, SeasonalTag, Top100Tag } from '../catalog/CatalogTags';
 import { useCurrentMonth } from '../catalog/seasons';
-import { useCatalogText } from '../catalog/use-catalog-text';
+import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
 import { useMountainCaption } from '../catalog/use-mountain-caption';
 
 export function MountainHeader({ mountain }: { mountain: Mountain }) {
-  const { t } = useTranslation('mountain');
+  const { t } = useTranslation(['mountain', 'catalog']);
   const { formatElevation } = useFormatter();
   const { formatName } = useCatalogText();
   const caption = useMountainCaption(mountain);
   const [seasonTag] = listSeasonTags(mountain, useCurrentMonth());
-  const { tags } = mountain;
+  const { tags, summitName } = mountain;
 
   return (
     <Column gap="sm">
@@ -28,7 +28,10 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
       </Row>
       <Row canWrap justify="space-between" gap="sm">
         <Text variant="label" color="textSecondary">
-          {caption}
+          {joinDetails([
+            caption,
+            summitName && t('catalog:summit', { name: formatName(summitName) }),
+          ])}
         </Text>
         <Row canWrap gap="sm" style={styles.tags}>
           {tags.includes('top100') && <Top100Tag />}

@@ -40,7 +40,24 @@ const MOUNTAIN_CELL_SIZE_DEG = 0.02;
 /** Trails are built one cell of this size at a time, which bounds the size of the path graph. */
 const BUILD_CELL_SIZE_DEG = 0.3;
 
-async function readPeaks(files: SourceFiles, onProgress: ProgressListener) {
+async function importElevation(
+  transaction: Database,
+  files: SourceFiles,
+  onProgress: ProgressListener,
+) {
+  const totalCount = files.elevationPaths.length;
+  await importElevationTiles(transaction, files.elevationDirectory, (fraction) => {
+    const completedCount = Math.round(fraction * totalCount);
+    onProgress({ stage: 'Reading elevation', completedCount, totalCount });
+  });
+}
+
+async function readMountains(
+  files: SourceFiles,
+  publishedIds: ReadonlySet<string>,
+  elevationReader: ElevationReader,
+  onProgress: ProgressListener,
+) {
   const peakLists = [listFeaturedPeaks()];
   for (const filePath of trackProgress('Reading peak lists', files.peakPaths, onProgress)) {
     peakLists.push(await readSourceFile(filePath, readPeakList));
@@ -49,7 +66,8 @@ async function readPeaks(files: SourceFiles, onProgress: ProgressListener) {
   for (const filePath of trackProgress('Reading OSM peaks', files.osmPaths, onProgress)) {
     outlines.push(await readSourceFile(filePath, readOsmOutline));
   }
-  return { outlines, peaks: [...outlines.map((outline) => outline.peaks), ...peakLists].flat() };
+  const peaks = [...outlines.map((outline) => outline.peaks), ...peakLists].flat();
+  return { outlines, mountains: await mergePeaks(peaks, publishedIds, elevationReader) };
 }
 
 async function importTrails(
@@ -93,18 +111,17 @@ export async function importCatalog(
 
   return database.transaction().execute(async (transaction) => {
     await lockCatalog(transaction);
-    const { peaks, outlines } = await readPeaks(files, onProgress);
-    await importElevationTiles(transaction, files.elevationDirectory, (fraction) => {
-      const totalCount = files.elevationPaths.length;
-      onProgress({
-        stage: 'Reading elevation',
-        completedCount: Math.round(fraction * totalCount),
-        totalCount,
-      });
-    });
+    // Elevation buffers trigger full garbage collections, which are cheap while the heap is small.
+    await importElevation(transaction, files, onProgress);
 
     const elevationReader = createElevationReader(transaction);
-    const mountains = await mergePeaks(peaks, await retireCatalog(transaction), elevationReader);
+    const publishedIds = await retireCatalog(transaction);
+    const { mountains, outlines } = await readMountains(
+      files,
+      publishedIds,
+      elevationReader,
+      onProgress,
+    );
     const mountainGrid = new SpatialGrid(MOUNTAIN_CELL_SIZE_DEG, mountains);
     const sources = { outlines, trailPaths: files.trailPaths };
     const staged = await stageSources(transaction, sources, mountainGrid, onProgress);

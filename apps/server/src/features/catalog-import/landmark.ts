@@ -8,7 +8,6 @@ export type LandmarkKind =
   | Exclude<PoiType, 'transit'>
   | 'station'
   | 'busStop'
-  | 'hut'
   | 'temple'
   | 'settlement'
   | 'pass'

@@ -1,28 +1,52 @@
 import type { CatalogInfo, Mountain, Poi } from '@hiking/domain/catalog';
 import type { NamedEntity } from '@hiking/domain/locale';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { formatBox } from '../catalog/map-feature-repository';
 import { listSearchTerms } from '../catalog/search-terms';
+import type { CatalogTables } from '../catalog/tables';
 import type { ImportedMapFeature } from './osm/osm-content';
 import type { ImportedTrail } from './trails/name-trails';
 
-/** Keeps a statement far below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
+const INSERT_BATCH_SIZE = 5000;
 
-async function insertInBatches<Row>(
-  rows: readonly Row[],
-  buildQuery: (batch: Row[]) => { execute(): Promise<unknown> },
+/**
+ * Sends each batch as one JSON parameter, which costs far less than a parameter for each value.
+ * `onConflict` applies to a row whose `id` is already stored.
+ */
+async function insertRows(
+  database: Database,
+  tableName: keyof CatalogTables,
+  rows: readonly object[],
+  onConflict: 'fail' | 'skip' | 'replace' = 'fail',
 ): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await buildQuery(rows.slice(offset, offset + INSERT_BATCH_SIZE)).execute();
-  }
-}
+  if (rows.length === 0) return;
+  const table = sql.table(tableName);
+  const columnByField = new Map(
+    Object.keys(rows[0]!).map((field) => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()]),
+  );
+  const assignments = [...columnByField.values()].map(
+    (column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`,
+  );
+  const conflictClause = {
+    fail: sql``,
+    skip: sql`on conflict (id) do nothing`,
+    replace: sql`on conflict (id) do update set ${sql.join(assignments)}`,
+  }[onConflict];
 
-/** Returns the `do update set` values that replace every column of `row`. */
-function buildUpsertValues<Row extends object>(row: Row) {
-  const entries = Object.keys(row).map((column) => [column, sql.ref(`excluded.${column}`)]);
-  return Object.fromEntries(entries) as { [Column in keyof Row]: RawBuilder<Row[Column]> };
+  function renameFields(row: object): Record<string, unknown> {
+    const record: Record<string, unknown> = {};
+    columnByField.forEach((column, field) => (record[column] = row[field as keyof object]));
+    return record;
+  }
+
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    const json = JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE).map(renameFields));
+    await sql`
+      insert into ${table} select * from json_populate_recordset(null::${table}, ${json})
+      ${conflictClause}
+    `.execute(database);
+  }
 }
 
 /** Waits for any other import. The lock is held until `transaction` ends and blocks no reader. */
@@ -55,60 +79,32 @@ export async function retireCatalog(transaction: Database): Promise<Set<string>>
 }
 
 export function upsertMountains(database: Database, mountains: readonly Mountain[]): Promise<void> {
-  const rows = mountains.map((mountain) => ({
-    ...mountain,
-    names: JSON.stringify(mountain.names),
-    summitName: JSON.stringify(mountain.summitName),
-    isRetired: false,
-  }));
-  return insertInBatches(rows, (batch) =>
-    database
-      .insertInto('mountains')
-      .values(batch)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(buildUpsertValues(batch[0]!))),
-  );
+  const rows = mountains.map((mountain) => ({ isRetired: false, ...mountain }));
+  return insertRows(database, 'mountains', rows, 'replace');
 }
 
 export async function upsertTrails(
   database: Database,
   trails: readonly ImportedTrail[],
 ): Promise<void> {
-  const rows = trails.map((trail) => ({
-    ...trail,
-    names: JSON.stringify(trail.names),
-    trailhead: JSON.stringify(trail.trailhead),
-    previewPolyline: JSON.stringify(trail.previewPolyline),
-    polyline: JSON.stringify(trail.polyline),
-    isRetired: false,
-  }));
-  await insertInBatches(rows, (batch) =>
-    database
-      .insertInto('trails')
-      .values(batch)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(buildUpsertValues(batch[0]!))),
-  );
+  const rows = trails.map((trail) => ({ isRetired: false, ...trail }));
+  await insertRows(database, 'trails', rows, 'replace');
 
   const termRows = trails.flatMap((trail) =>
     listSearchTerms(trail).map((term) => ({ term, trailId: trail.id })),
   );
-  await insertInBatches(termRows, (batch) => database.insertInto('trailSearchTerms').values(batch));
+  await insertRows(database, 'trailSearchTerms', termRows);
 }
 
 export function insertPois(database: Database, pois: readonly Poi[]): Promise<void> {
-  const rows = pois.map((poi) => ({ ...poi, names: JSON.stringify(poi.names) }));
-  return insertInBatches(rows, (batch) => database.insertInto('pois').values(batch));
+  return insertRows(database, 'pois', pois);
 }
 
 export function insertForestTrails(
   database: Database,
   forestTrails: readonly (NamedEntity & { id: string })[],
 ): Promise<void> {
-  const rows = forestTrails.map(({ id, name, names }) => ({
-    id,
-    name,
-    names: JSON.stringify(names),
-  }));
-  return insertInBatches(rows, (batch) => database.insertInto('forestTrails').values(batch));
+  return insertRows(database, 'forestTrails', forestTrails);
 }
 
 /** Neighboring extracts overlap, so a feature that is already stored is skipped. */
@@ -116,17 +112,8 @@ export function insertMapFeatures(
   database: Database,
   features: readonly ImportedMapFeature[],
 ): Promise<void> {
-  const rows = features.map((feature) => ({
-    ...feature,
-    bounds: formatBox(feature.bounds),
-    lines: JSON.stringify(feature.lines),
-  }));
-  return insertInBatches(rows, (batch) =>
-    database
-      .insertInto('mapFeatures')
-      .values(batch)
-      .onConflict((conflict) => conflict.doNothing()),
-  );
+  const rows = features.map((feature) => ({ ...feature, bounds: formatBox(feature.bounds) }));
+  return insertRows(database, 'mapFeatures', rows, 'skip');
 }
 
 export async function insertCatalogState(

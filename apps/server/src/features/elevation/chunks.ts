@@ -2,10 +2,11 @@ import { promisify } from 'node:util';
 import { constants, deflateRaw, inflateRaw } from 'node:zlib';
 import type { Bounds } from '@hiking/domain/geo';
 import {
-  copyGridOverlap,
   createGrid,
   decodeGrid,
   encodeGrid,
+  toGridColumn,
+  toGridRow,
   type ElevationGrid,
 } from '@hiking/terrain/grid';
 import { clamp } from '@hiking/terrain/math';
@@ -57,7 +58,12 @@ export function listChunks(cell: ElevationCell, resolution: number, bounds: Boun
 export function encodeChunk(cellGrid: ElevationGrid, chunk: Chunk): Promise<Buffer> {
   const sideLength = Math.min(chunk.resolution, MAX_CHUNK_INTERVAL_COUNT) + 1;
   const grid = createGrid(chunk.bounds, sideLength, sideLength);
-  copyGridOverlap(cellGrid, grid);
+  const firstColumn = Math.round(toGridColumn(cellGrid, chunk.bounds.west));
+  const firstRow = Math.round(toGridRow(cellGrid, chunk.bounds.north));
+  for (let row = 0; row < sideLength; row++) {
+    const start = (firstRow + row) * cellGrid.columnCount + firstColumn;
+    grid.elevations.set(cellGrid.elevations.subarray(start, start + sideLength), row * sideLength);
+  }
   return promisify(deflateRaw)(encodeGrid(grid), { strategy: constants.Z_RLE });
 }
 

@@ -1,5 +1,5 @@
 import { POI_TYPES, type MountainDetail, type Poi, type PoiType } from '@hiking/domain/catalog';
-import { computeBounds, computeDistanceM, type LatLon } from '@hiking/domain/geo';
+import { computeBounds, computeDistanceM, getBoundsAround, type LatLon } from '@hiking/domain/geo';
 import { sortByDistance } from '@hiking/domain/suggestion';
 import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -16,6 +16,7 @@ import {
   Notice,
   Row,
   SectionHeader,
+  Text,
   type MapSheetHandle,
 } from '../../../ui';
 import { useMountainDetail } from '../../catalog/hooks';
@@ -30,6 +31,7 @@ import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hoo
 import { usePoiMarkers } from './use-poi-markers';
 
 const POINT_ZOOM = 16;
+const SUMMIT_AREA_RADIUS_M = 3000;
 
 export function MountainPointsScreen({ route }: RootScreenProps<'MountainPoints'>) {
   const query = useMountainDetail(route.params.mountainId);
@@ -58,7 +60,13 @@ function MountainPoints({
       ),
     [detail.pois, selectedType, mountain],
   );
-  const bounds = useMemo(() => computeBounds([mountain, ...pois])!, [mountain, pois]);
+  const bounds = useMemo(
+    () =>
+      pois.length > 0
+        ? computeBounds([mountain, ...pois])!
+        : getBoundsAround(mountain, SUMMIT_AREA_RADIUS_M),
+    [mountain, pois],
+  );
   useEffect(() => mapRef.current?.fitBounds(bounds), [bounds]);
   const { markers, onViewportChange } = usePoiMarkers(mountain, pois);
   const { visibleRows, showMore } = usePagedRows(pois);
@@ -75,12 +83,16 @@ function MountainPoints({
     >
       <Column gap="sm">
         <SectionHeader title={t('points.title')} detail={formatName(mountain)} />
-        <TypeChips
-          pois={detail.pois}
-          firstType={initialType}
-          selectedType={selectedType}
-          onSelect={setSelectedType}
-        />
+        {detail.pois.length === 0 ? (
+          <Text color="textSecondary">{t('points.none')}</Text>
+        ) : (
+          <TypeChips
+            pois={detail.pois}
+            firstType={initialType}
+            selectedType={selectedType}
+            onSelect={setSelectedType}
+          />
+        )}
         {selectedType === 'spring' && (
           <Notice icon={TriangleAlert} tone="warning" message={t('points.springWarning')} />
         )}

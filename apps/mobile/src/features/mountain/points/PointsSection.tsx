@@ -32,7 +32,16 @@ export function PointsSection({ detail: { mountain, pois } }: { detail: Mountain
     <Column gap="md">
       <SectionHeader title={t('points.title')} />
       {pois.length === 0 ? (
-        <Text color="textSecondary">{t('points.none')}</Text>
+        <>
+          <Text color="textSecondary">{t('points.none')}</Text>
+          <Button
+            size="small"
+            variant="secondary"
+            icon={MapIcon}
+            label={t('points.viewMap')}
+            onPress={() => openMap()}
+          />
+        </>
       ) : (
         <Row canWrap gap="sm" align="stretch">
           {POI_TYPES.map((type) => (

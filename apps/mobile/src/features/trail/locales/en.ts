@@ -9,7 +9,7 @@ export const en = {
   fromStart: '{{distance}} from the start',
   sources: {
     routed:
-      'This route was calculated from OpenStreetMap paths. Follow the signs on site, and check for closures.',
+      'This route was calculated from mapped paths. Follow the signs on site, and check for closures.',
     relation:
       'This route comes from OpenStreetMap. Follow the signs on site, and check for closures.',
     course:

@@ -10,8 +10,7 @@ export const ja: Translation<typeof en> = {
   alongTheWay: 'コース上のスポット',
   fromStart: 'スタートから{{distance}}',
   sources: {
-    routed:
-      'OpenStreetMapの登山道から計算したコースです。現地の標識に従い、通行止めを確認してください。',
+    routed: '地図上の登山道から計算したコースです。現地の標識に従い、通行止めを確認してください。',
     relation: 'OpenStreetMapに登録されたコースです。現地の標識に従い、通行止めを確認してください。',
     course:
       '公共データのコースで、非公式の道や通行止めの区間を含む場合があります。現地の標識に従ってください。',

@@ -10,8 +10,7 @@ export const ko: Translation<typeof en> = {
   alongTheWay: '코스에서 만나는 곳',
   fromStart: '출발점에서 {{distance}}',
   sources: {
-    routed:
-      'OpenStreetMap의 등산로로 계산한 코스예요. 현장 이정표를 따르고 통제 여부를 확인하세요.',
+    routed: '지도에 등록된 등산로로 계산한 코스예요. 현장 이정표를 따르고 통제 여부를 확인하세요.',
     relation: 'OpenStreetMap에 등록된 코스예요. 현장 이정표를 따르고 통제 여부를 확인하세요.',
     course:
       '공공데이터의 코스로, 비법정 탐방로나 통제 구간이 있을 수 있어요. 현장 이정표를 따르세요.',

@@ -1,14 +1,25 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { latSchema, lonSchema } from '@hiking/api/common';
 import * as v from 'valibot';
 import { parseSourceRecord } from '../source-files';
 
 const MAX_GEOJSON_BYTES = 256 * 1024 * 1024;
 
+/** One check instead of a schema for each coordinate, because a file has a million positions. */
+function isPosition(value: unknown): boolean {
+  if (!Array.isArray(value)) return false;
+  const [lon, lat] = value as unknown[];
+  return (
+    typeof lon === 'number' &&
+    typeof lat === 'number' &&
+    Math.abs(lon) <= 180 &&
+    Math.abs(lat) <= 90
+  );
+}
+
 /** The third coordinate, a GPS elevation, is too noisy for elevation gain and is discarded. */
 const positionSchema = v.pipe(
-  v.tuple([lonSchema, latSchema]),
+  v.custom<[number, number]>(isPosition, 'Expected [longitude, latitude] in degrees'),
   v.transform(([lon, lat]) => ({ lat, lon })),
 );
 

@@ -1,4 +1,4 @@
-import { computeDistanceM, getBoundsAround, type LatLon } from '@hiking/domain/geo';
+import { computeDistanceM, getBoundsAround, isInBounds, type LatLon } from '@hiking/domain/geo';
 
 export interface Neighbor<Item> {
   item: Item;
@@ -24,13 +24,15 @@ export class SpatialGrid<Item extends LatLon> {
 
   /** Returns the items within `radiusM` of `center`, nearest first. */
   listNeighbors(center: LatLon, radiusM: number): Neighbor<Item>[] {
-    const { west, south, east, north } = getBoundsAround(center, radiusM);
+    const bounds = getBoundsAround(center, radiusM);
+    const { west, south, east, north } = bounds;
     const firstColumn = this.getCellIndex(Math.max(west, -180));
     const lastColumn = this.getCellIndex(Math.min(east, 180));
     const neighbors: Neighbor<Item>[] = [];
     for (let row = this.getCellIndex(south); row <= this.getCellIndex(north); row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
         for (const item of this.itemsByCellKey.get(this.getCellKey(row, column)) ?? []) {
+          if (!isInBounds(item, bounds)) continue;
           const distanceM = computeDistanceM(center, item);
           if (distanceM <= radiusM) neighbors.push({ item, distanceM });
         }
@@ -45,7 +47,11 @@ export class SpatialGrid<Item extends LatLon> {
 
   /** Returns each item within `radiusM` of any of `positions` once, in order of first match. */
   listItemsAlong(positions: readonly LatLon[], radiusM: number): Item[] {
-    return [...new Set(positions.flatMap((position) => this.listNearbyItems(position, radiusM)))];
+    const items = new Set<Item>();
+    for (const position of positions) {
+      for (const { item } of this.listNeighbors(position, radiusM)) items.add(item);
+    }
+    return [...items];
   }
 
   listAllItems(): Item[] {

@@ -14,7 +14,8 @@ interface PeakGroup extends LatLon {
 }
 
 interface MatchRule {
-  name: 'equal' | 'prefix' | 'any';
+  /** `identical` compares the main names as written; `equal` compares every name by its key. */
+  name: 'identical' | 'equal' | 'prefix' | 'any';
   maxDistanceM: number;
   maxElevDifferenceM: number;
   /** False when two records of one source are assumed to be two mountains. */
@@ -25,6 +26,7 @@ interface MatchRule {
 const MATCH_RULES: MatchRule[] = [
   { name: 'equal', maxDistanceM: 600, maxElevDifferenceM: Infinity, allowsSameSource: true },
   { name: 'any', maxDistanceM: 60, maxElevDifferenceM: Infinity, allowsSameSource: true },
+  { name: 'identical', maxDistanceM: 1500, maxElevDifferenceM: Infinity, allowsSameSource: true },
   { name: 'equal', maxDistanceM: 1500, maxElevDifferenceM: Infinity, allowsSameSource: false },
   { name: 'equal', maxDistanceM: 4000, maxElevDifferenceM: 60, allowsSameSource: false },
   { name: 'equal', maxDistanceM: 2000, maxElevDifferenceM: 5, allowsSameSource: true },
@@ -66,6 +68,7 @@ function matchesRule(
   if (elevDifferenceM > rule.maxElevDifferenceM) return false;
 
   if (rule.name === 'any') return true;
+  if (rule.name === 'identical') return group.peaks.some(({ name }) => name === peak.name);
   if (rule.name === 'equal') return nameKeys.some((key) => group.nameKeys.includes(key));
   return nameKeys.some((key) => group.nameKeys.some((groupKey) => isPrefixPair(key, groupKey)));
 }

@@ -5,43 +5,34 @@ import {
   type TrailSummary,
 } from '@hiking/domain/catalog';
 import { groupItems } from '../group-items';
+import { KANA_BY_MOUNTAIN_ID } from './featured-korea-kana';
 import type { MergedMountain } from './merge-peaks';
+import { createRegionTable } from './regions';
 
 const FAME_PER_TRAIL = 2;
 const MAX_TRAIL_FAME = 8;
-const DISTANCE_STEP_M = 100;
-const GAIN_STEP_M = 10;
 
 export type IndexedTrail = Pick<
   TrailSummary,
   'mountainId' | 'forestTrailId' | 'distanceM' | 'elevGainM'
 >;
 
-/** Filters need only coarse figures, which compress far better when rounded and sorted. */
-function listFilterFigures(trails: IndexedTrail[]): MountainIndexEntry['trails'] {
-  return trails
-    .map(({ distanceM, elevGainM }) => ({
-      distanceM: Math.round(distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M,
-      elevGainM: elevGainM === null ? null : Math.round(elevGainM / GAIN_STEP_M) * GAIN_STEP_M,
-    }))
-    .sort((first, second) => first.distanceM - second.distanceM);
-}
-
 function createIndexEntry(
   { aliases, ...mountain }: MergedMountain,
   trails: IndexedTrail[],
 ): MountainIndexEntry {
   const { tags, fame } = mountain;
+  const kana = KANA_BY_MOUNTAIN_ID[mountain.id];
   const trailFame = Math.min(MAX_TRAIL_FAME, trails.length * FAME_PER_TRAIL);
   return {
     mountain: {
+      trailCount: trails.length,
       ...mountain,
       tags: trails.some((trail) => trail.forestTrailId) ? [...tags, 'forestTrail'] : tags,
       fame: tags.includes('featured') ? fame : fame + trailFame,
-      trailCount: trails.length,
     },
-    aliases,
-    trails: listFilterFigures(trails),
+    aliases: kana ? [...aliases, kana] : aliases,
+    trails,
   };
 }
 
@@ -61,13 +52,15 @@ export function createMountainIndex(
   entries: readonly MountainIndexEntry[],
   poiCount: number,
 ): EncodedMountainIndex {
-  const countryCodes = entries.map(({ mountain }) => mountain.countryCode).filter(Boolean);
+  const countryCodes = [...new Set(entries.map(({ mountain }) => mountain.countryCode))].filter(
+    Boolean,
+  );
   const info = {
     version,
     mountainCount: entries.length,
     trailCount: entries.reduce((count, { trails }) => count + trails.length, 0),
     poiCount,
-    countryCount: new Set(countryCodes).size,
+    countryCount: countryCodes.length,
   };
-  return encodeMountainIndex(info, entries);
+  return encodeMountainIndex(info, entries, createRegionTable(countryCodes));
 }

@@ -9,7 +9,7 @@ import { listAllNames } from '../names/localize-name';
 import { groupPeaks } from './group-peaks';
 import type { Peak, PeakSource } from './peak';
 
-const EXACT_POSITION_SOURCES: PeakSource[] = ['gsi', 'osm'];
+const EXACT_POSITION_SOURCES: PeakSource[] = ['featured', 'gsi', 'osm'];
 const MAX_AGREEMENT_DISTANCE_M = 50;
 const ARC_MINUTE_TOLERANCE = 0.005;
 /** Survey markers, helipads and the like, which Korean mappers tag as peaks. */
@@ -29,7 +29,7 @@ export interface MergedMountain extends Omit<Mountain, 'trailCount'> {
 type PeakGroup = [Peak, ...Peak[]];
 
 function hasExactPosition(peak: Peak): boolean {
-  return peak.isPositionExact ?? EXACT_POSITION_SOURCES.includes(peak.source);
+  return EXACT_POSITION_SOURCES.includes(peak.source);
 }
 
 /** Two lists that round to the arc minute, 1.8 km, agree without being accurate. */
@@ -44,7 +44,6 @@ function findTrustedPosition(peaks: PeakGroup): Peak | undefined {
   const isCorroborated = (peak: Peak) =>
     openPeak !== undefined &&
     peak.source !== 'open-peaks' &&
-    peak.source !== 'featured' &&
     !(isWholeArcMinute(peak.lat) && isWholeArcMinute(peak.lon)) &&
     computeDistanceM(peak, openPeak) <= MAX_AGREEMENT_DISTANCE_M;
   return peaks.find(hasExactPosition) ?? peaks.find(isCorroborated);

@@ -3,9 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { containsHangul, translateKoreanName } from '../names/korean';
 import { listFeaturedPeaks } from './featured';
+import { KANA_BY_MOUNTAIN_ID } from './featured-korea-kana';
+import { createIndexEntries } from './index-entries';
 import { mergePeaks } from './merge-peaks';
 import { parseElevationM, PEAK_SOURCES } from './peak';
 import { parseGsiPeakName, parsePeakName } from './peak-names';
+import { createRegionTable } from './regions';
 
 const ORIGIN = { lat: 46.51, lon: 8.01 };
 
@@ -40,6 +43,12 @@ describe('mergePeaks', () => {
     expect(await mergeRecords([{ name: 'Castor' }, { name: 'Pollux', eastM: 200 }])).toHaveLength(
       2,
     );
+  });
+
+  test('merges a namesake 900 m from a peak of the same source into the higher one', async () => {
+    const mountains = await mergeRecords([{ elevM: 218 }, { eastM: 900, elevM: 510 }]);
+
+    expect(mountains).toMatchObject([{ summitElevM: 510 }]);
   });
 
   test('keeps namesakes of different elevations apart', async () => {
@@ -188,9 +197,49 @@ describe('peak names', () => {
   });
 });
 
+describe('createIndexEntries', () => {
+  test('keeps trail figures exact, so that a filter matches the same trails everywhere', async () => {
+    const figures = { distanceM: 2990, elevGainM: 296 };
+    const trail = { mountainId: 'osm-0', forestTrailId: null, ...figures };
+
+    expect(createIndexEntries(await mergeRecords([{}]), [trail])).toMatchObject([
+      { trails: [figures] },
+    ]);
+  });
+});
+
+describe('createRegionTable', () => {
+  test('names a country in each language', () => {
+    expect(createRegionTable(['CH']).countryByCode.CH.names).toEqual({
+      ko: '스위스',
+      en: 'Switzerland',
+      ja: 'スイス',
+    });
+  });
+});
+
 describe('featured table', () => {
+  const top100Ids = listFeaturedPeaks()
+    .filter((peak) => peak.tags.includes('top100'))
+    .map((peak) => peak.id)
+    .sort();
+
+  test('supports every summit', async () => {
+    const mountains = await mergePeaks(listFeaturedPeaks(), new Set());
+
+    expect(mountains.filter((mountain) => !mountain.summitSupported)).toEqual([]);
+  });
+
+  test('has a province for each of the famous 100', () => {
+    expect(Object.keys(createRegionTable([]).provinceByMountainId).sort()).toEqual(top100Ids);
+  });
+
+  test('has a kana spelling for each of the famous 100', () => {
+    expect(Object.keys(KANA_BY_MOUNTAIN_ID).sort()).toEqual(top100Ids);
+  });
+
   test('has 100 famous Korean mountains', () => {
-    expect(listFeaturedPeaks().filter((peak) => peak.tags.includes('top100'))).toHaveLength(100);
+    expect(top100Ids).toHaveLength(100);
   });
 
   test('has unique ids', () => {

@@ -37,12 +37,14 @@ function getPeakId(row: PeakRow, source: PeakSource): string {
 
 function toPeak(row: PeakRow, source: PeakSource): Peak {
   const isJapanTop100 = row.top100_name !== '';
-  const names = row.reading
+  const { name, names, summitName, aliases } = row.reading
     ? parseGsiPeakName(row.name, row.reading, isJapanTop100)
     : parsePeakName(row.name, { ko: row.name_ko, ja: row.name_ja });
   return {
-    ...names,
-    aliases: isJapanTop100 ? [row.top100_name, ...names.aliases] : names.aliases,
+    name,
+    names,
+    summitName,
+    aliases: isJapanTop100 ? [row.top100_name, ...aliases] : aliases,
     id: getPeakId(row, source),
     source,
     lat: row.lat,

@@ -13,16 +13,16 @@ const KOREAN_ANNOTATION_PATTERN = /(?<=..) ?(정상|HL\/.*)$/;
 export function parsePeakName(text: string, translations: LocalizedNames = {}): PeakNames {
   const fullName = normalizeName(text);
   if (!containsHangul(fullName)) {
-    return { ...localizeName(fullName, translations), summitName: null, aliases: [] };
+    return { summitName: null, aliases: [], ...localizeName(fullName, translations) };
   }
 
   const [, baseName = fullName, qualifier = ''] = /^(.+?) ?\((.*?)\)/.exec(fullName) ?? [];
   const name = baseName.replace(KOREAN_ANNOTATION_PATTERN, '');
   const isSummitQualifier = name.endsWith('산') && /^[가-힣]+[봉대]$/.test(qualifier);
   return {
-    ...localizeName(name, translations),
     summitName: isSummitQualifier ? localizeName(qualifier) : null,
     aliases: /(산|봉|대|오름)$/.test(qualifier) ? [qualifier] : [],
+    ...localizeName(name, translations),
   };
 }
 

@@ -32,7 +32,7 @@ export interface Peak extends PeakNames, LatLon {
   tags?: MountainTag[];
   /** Set when the source itself says that the mountain is famous. */
   fame?: number;
-  /** Overrides the accuracy that `source` implies. */
+  /** False for a featured position that no peak list has within the summit radius. */
   isPositionExact?: boolean;
 }
 

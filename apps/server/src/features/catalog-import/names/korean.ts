@@ -1,4 +1,5 @@
 import { romanize } from 'es-hangul';
+import { LRUCache } from 'lru-cache';
 
 /** Generic terms that English signs translate. A longer term precedes any term that it contains. */
 const ENGLISH_BY_TERM: Record<string, string> = {
@@ -90,6 +91,12 @@ const TERM_PATTERN = new RegExp(Object.keys(ENGLISH_BY_TERM).join('|'), 'g');
 const SOUND_CHANGE_BOUNDARY_PATTERN = /(?=[하-힣야-얳여-옣요-욯유-윻이-잏])/;
 const ONSET_BY_CODA: Record<string, string> = { k: 'g', p: 'b', l: 'r' };
 
+/** `romanize` is slow, and toponyms repeat. */
+const romanizationCache = new LRUCache<string, string>({
+  max: 50_000,
+  memoMethod: (text) => romanize(text),
+});
+
 export function containsHangul(text: string): boolean {
   return /[가-힣]/.test(text);
 }
@@ -103,7 +110,9 @@ export function capitalizeWord(word: string): string {
  * ㄴ (Bukhansan, Deogyusan), so the word is romanized in parts split at those syllables.
  */
 function romanizeWord(word: string): string {
-  const parts = word.split(SOUND_CHANGE_BOUNDARY_PATTERN).map((part) => romanize(part));
+  const parts = word
+    .split(SOUND_CHANGE_BOUNDARY_PATTERN)
+    .map((part) => romanizationCache.memo(part));
   const linkedParts = parts.map((part, partIndex) =>
     /^[yi]/.test(parts[partIndex + 1] ?? '')
       ? part.replace(/[kpl]$/, (coda) => ONSET_BY_CODA[coda]!)

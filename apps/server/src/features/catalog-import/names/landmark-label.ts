@@ -1,5 +1,5 @@
 import type { LatLon } from '@hiking/domain/geo';
-import type { SpatialGrid } from '../geometry/spatial-grid';
+import type { Neighbor, SpatialGrid } from '../geometry/spatial-grid';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
 import { containsHangul } from './korean';
@@ -15,7 +15,7 @@ const LABEL_RADII_M: [LandmarkKind, number][] = [
   ['trailhead', 300],
   ['station', 250],
   ['temple', 450],
-  ['hut', 300],
+  ['shelter', 300],
   ['pass', 250],
   ['settlement', 1100],
   ['parking', 250],
@@ -52,33 +52,40 @@ export function getLandmarkLabel(
   const nameKey = getNameKey(name);
   const mountainKeys = [...listAllNames(mountain), ...mountain.aliases].map(getNameKey);
   const repeatsMountainName = mountainKeys.some((key) => key !== '' && nameKey.endsWith(key));
-  if (repeatsMountainName && landmark.kind !== 'hut') return null;
+  if (repeatsMountainName && landmark.kind !== 'shelter') return null;
   return toTranslations(localizeName(name, name === landmark.name ? landmark.translations : {}));
 }
 
-/** A bus stop that has the name of a settlement marks what hikers call by that name. */
-function findSettlementOfBusStop(position: LatLon, landmarkGrid: SpatialGrid<Landmark>) {
-  const busStopNames = landmarkGrid
-    .listNearbyItems(position, BUS_STOP_RADIUS_M)
-    .filter(({ kind }) => kind === 'busStop')
-    .map(({ name }) => name);
-  return landmarkGrid
-    .listNearbyItems(position, SETTLEMENT_RADIUS_M)
-    .find(({ kind, name }) => kind === 'settlement' && busStopNames.includes(name));
+function listLandmarksWithin(neighbors: Neighbor<Landmark>[], kind: LandmarkKind, radiusM: number) {
+  return neighbors
+    .filter(({ item, distanceM }) => item.kind === kind && distanceM <= radiusM)
+    .map(({ item }) => item);
 }
 
-/** Returns the names for the start or the end of a trail, best first. */
-export function listPositionLabels(
+/** A bus stop that has the name of a settlement marks what hikers call by that name. */
+function findSettlementOfBusStop(neighbors: Neighbor<Landmark>[]) {
+  const busStops = listLandmarksWithin(neighbors, 'busStop', BUS_STOP_RADIUS_M);
+  return listLandmarksWithin(neighbors, 'settlement', SETTLEMENT_RADIUS_M).find((settlement) =>
+    busStops.some(({ name }) => name === settlement.name),
+  );
+}
+
+/** Returns the best name for the start or the end of a trail, or null without a named landmark. */
+export function findPositionLabel(
   position: LatLon,
   mountain: MergedMountain,
   landmarkGrid: SpatialGrid<Landmark>,
-): Translations[] {
+): Translations | null {
   const neighbors = landmarkGrid.listNeighbors(position, SETTLEMENT_RADIUS_M);
   const landmarks = LABEL_RADII_M.flatMap(([kind, radiusM]) =>
-    neighbors.filter(({ item, distanceM }) => item.kind === kind && distanceM <= radiusM),
-  ).map(({ item }) => item);
-
-  const settlement = findSettlementOfBusStop(position, landmarkGrid);
+    listLandmarksWithin(neighbors, kind, radiusM),
+  );
+  const settlement = findSettlementOfBusStop(neighbors);
   if (settlement) landmarks.unshift(settlement);
-  return landmarks.flatMap((landmark) => getLandmarkLabel(landmark, mountain) ?? []);
+
+  for (const landmark of landmarks) {
+    const label = getLandmarkLabel(landmark, mountain);
+    if (label) return label;
+  }
+  return null;
 }

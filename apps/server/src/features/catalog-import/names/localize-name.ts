@@ -14,6 +14,7 @@ const LATIN_LETTER_PATTERN = /[a-z]/i;
 /** Composes Unicode, collapses whitespace and removes control characters, which include U+0000. */
 export function normalizeName(text: string): string {
   const name = text.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ');
+  if (name.length <= MAX_NAME_LENGTH) return name.trim();
   return [...name].slice(0, MAX_NAME_LENGTH).join('').trim();
 }
 

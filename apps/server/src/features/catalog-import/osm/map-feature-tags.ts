@@ -1,5 +1,5 @@
 import type { MapAreaKind, MapFeatureKind, MapLineKind } from '../../catalog/map-feature';
-import { findTagEntry, type OsmTags } from './osm-file';
+import { findTagEntry, type OsmTags, type TagTable } from './osm-file';
 import { classifyWalkableWay } from './walkable-way';
 
 export const MIN_ZOOM_BY_KIND: Record<MapFeatureKind, number> = {
@@ -20,46 +20,44 @@ export const MIN_ZOOM_BY_KIND: Record<MapFeatureKind, number> = {
   serviceRoad: 14,
 };
 
-const LINE_KIND_BY_TAG: Record<string, MapLineKind> = {
-  'highway=path': 'path',
-  'highway=bridleway': 'path',
-  'highway=steps': 'steps',
-  'highway=track': 'track',
-  'highway=footway': 'footway',
-  'highway=motorway': 'majorRoad',
-  'highway=trunk': 'majorRoad',
-  'highway=primary': 'majorRoad',
-  'highway=motorway_link': 'mediumRoad',
-  'highway=trunk_link': 'mediumRoad',
-  'highway=primary_link': 'mediumRoad',
-  'highway=secondary': 'mediumRoad',
-  'highway=tertiary': 'mediumRoad',
-  'highway=secondary_link': 'minorRoad',
-  'highway=tertiary_link': 'minorRoad',
-  'highway=unclassified': 'minorRoad',
-  'highway=residential': 'minorRoad',
-  'highway=living_street': 'minorRoad',
-  'highway=pedestrian': 'serviceRoad',
-  'highway=service': 'serviceRoad',
-  'railway=rail': 'railway',
-  'railway=narrow_gauge': 'railway',
-  'waterway=river': 'river',
-  'waterway=canal': 'river',
-  'waterway=stream': 'stream',
+const LINE_KIND_BY_TAG: TagTable<MapLineKind> = {
+  highway: {
+    path: 'path',
+    bridleway: 'path',
+    steps: 'steps',
+    track: 'track',
+    footway: 'footway',
+    motorway: 'majorRoad',
+    trunk: 'majorRoad',
+    primary: 'majorRoad',
+    motorway_link: 'mediumRoad',
+    trunk_link: 'mediumRoad',
+    primary_link: 'mediumRoad',
+    secondary: 'mediumRoad',
+    tertiary: 'mediumRoad',
+    secondary_link: 'minorRoad',
+    tertiary_link: 'minorRoad',
+    unclassified: 'minorRoad',
+    residential: 'minorRoad',
+    living_street: 'minorRoad',
+    pedestrian: 'serviceRoad',
+    service: 'serviceRoad',
+  },
+  railway: { rail: 'railway', narrow_gauge: 'railway' },
+  waterway: { river: 'river', canal: 'river', stream: 'stream' },
 };
 
-const AREA_KIND_BY_TAG: Record<string, MapAreaKind> = {
-  'natural=water': 'water',
-  'landuse=reservoir': 'water',
-  'waterway=riverbank': 'water',
-  'natural=wood': 'forest',
-  'landuse=forest': 'forest',
-  'natural=bare_rock': 'rock',
-  'natural=scree': 'rock',
-  'landuse=residential': 'builtUp',
-  'landuse=commercial': 'builtUp',
-  'landuse=industrial': 'builtUp',
-  'landuse=retail': 'builtUp',
+const AREA_KIND_BY_TAG: TagTable<MapAreaKind> = {
+  natural: { water: 'water', wood: 'forest', bare_rock: 'rock', scree: 'rock' },
+  landuse: {
+    reservoir: 'water',
+    forest: 'forest',
+    residential: 'builtUp',
+    commercial: 'builtUp',
+    industrial: 'builtUp',
+    retail: 'builtUp',
+  },
+  waterway: { riverbank: 'water' },
 };
 
 const TRAIL_KINDS: MapLineKind[] = ['path', 'steps', 'track', 'footway'];

@@ -31,6 +31,12 @@ function createBatch(): OsmBatch {
   return { mapFeatures: [], ways: [], landmarks: [], courses: [] };
 }
 
+function flattenCoordinates(line: Line): number[] {
+  const coordinates: number[] = [];
+  for (const { lat, lon } of line) coordinates.push(roundCoordinate(lon), roundCoordinate(lat));
+  return coordinates;
+}
+
 function addMapFeature(batch: OsmBatch, id: string, kind: MapFeatureKind, lines: Line[]): void {
   const bounds = computeBounds(lines.flat());
   if (bounds === null) return;
@@ -39,9 +45,7 @@ function addMapFeature(batch: OsmBatch, id: string, kind: MapFeatureKind, lines:
     kind,
     minZoom: MIN_ZOOM_BY_KIND[kind],
     bounds,
-    lines: lines.map((line) =>
-      line.flatMap(({ lat, lon }) => [roundCoordinate(lon), roundCoordinate(lat)]),
-    ),
+    lines: lines.map(flattenCoordinates),
   });
 }
 

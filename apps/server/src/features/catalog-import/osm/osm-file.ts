@@ -52,8 +52,10 @@ class ErrorForwardingOsmTransform extends OSMTransform {
 export async function readOsmBlocks(
   filePath: string,
   onBlock: (elements: OsmElement[]) => void | Promise<void>,
+  { hasWayTags = true } = {},
 ): Promise<void> {
-  const parser = new ErrorForwardingOsmTransform({ withTags: true }, { readableHighWaterMark: 1 });
+  const withTags = { node: true, way: hasWayTags, relation: true };
+  const parser = new ErrorForwardingOsmTransform({ withTags }, { readableHighWaterMark: 1 });
   // A read error destroys `parser` and so rejects the loop; the callback has nothing to add.
   pipeline(createReadStream(filePath), parser, () => {});
   let isHeaderBlock = true;
@@ -75,14 +77,14 @@ export function hasTagValue(tags: OsmTags, key: string, values: readonly string[
   return values.includes(tags[key] ?? '');
 }
 
-/** Returns the entry of `entryByTag`, whose keys are `key=value`, for the first matching tag. */
-export function findTagEntry<Entry>(
-  tags: OsmTags,
-  entryByTag: Record<string, Entry>,
-): Entry | undefined {
-  for (const [key, value] of Object.entries(tags)) {
-    const entry = entryByTag[`${key}=${value}`];
-    if (entry !== undefined) return entry;
+/** Entries by tag key, then by tag value. */
+export type TagTable<Entry> = Record<string, Record<string, Entry>>;
+
+/** Returns the entry of the first key of `table` that `tags` has with a listed value. */
+export function findTagEntry<Entry>(tags: OsmTags, table: TagTable<Entry>): Entry | undefined {
+  for (const key in table) {
+    const value = tags[key];
+    if (value !== undefined && Object.hasOwn(table[key]!, value)) return table[key]![value];
   }
   return undefined;
 }

@@ -6,44 +6,63 @@ import {
   type LandmarkKind,
 } from '../landmark';
 import { containsHangul } from '../names/korean';
-import { findTagEntry, getOsmTranslations, hasTagValue, type OsmTags } from './osm-file';
+import {
+  findTagEntry,
+  getOsmTranslations,
+  hasTagValue,
+  type OsmTags,
+  type TagTable,
+} from './osm-file';
 
 const STOP_NUMBER_PATTERN = /^\d{3,} /;
 
-const KIND_BY_TAG: Record<string, LandmarkKind> = {
-  'highway=trailhead': 'trailhead',
-  'amenity=parking': 'parking',
-  'highway=bus_stop': 'busStop',
-  'amenity=bus_station': 'busStop',
-  'railway=station': 'station',
-  'railway=halt': 'station',
-  'tourism=viewpoint': 'viewpoint',
-  'natural=spring': 'spring',
-  'amenity=drinking_water': 'spring',
-  'tourism=camp_site': 'campsite',
-  'amenity=shelter': 'shelter',
-  'tourism=alpine_hut': 'hut',
-  'tourism=wilderness_hut': 'hut',
-  'religion=buddhist': 'temple',
-  'religion=shinto': 'temple',
-  'place=town': 'settlement',
-  'place=village': 'settlement',
-  'place=hamlet': 'settlement',
-  'place=suburb': 'settlement',
-  'place=quarter': 'settlement',
-  'place=neighbourhood': 'settlement',
-  'natural=saddle': 'pass',
-  'mountain_pass=yes': 'pass',
-  'historic=city_gate': 'pass',
-  'place=locality': 'locality',
-  'place=isolated_dwelling': 'locality',
+const MOUNTAIN_SHELTER_TYPES = ['basic_hut', 'lean_to', 'rock_shelter'];
+const MOUNTAIN_SHELTER_NAME_PATTERN =
+  /대피소|산장|小屋|山荘|r[ei]fug|caban|biva|bivouac|hütte|\bhut\b|bothy/i;
+
+const KIND_BY_TAG: TagTable<LandmarkKind> = {
+  highway: { trailhead: 'trailhead', bus_stop: 'busStop' },
+  amenity: { parking: 'parking', bus_station: 'busStop', drinking_water: 'spring' },
+  railway: { station: 'station', halt: 'station' },
+  tourism: {
+    viewpoint: 'viewpoint',
+    camp_site: 'campsite',
+    alpine_hut: 'shelter',
+    wilderness_hut: 'shelter',
+  },
+  natural: { spring: 'spring', saddle: 'pass' },
+  religion: { buddhist: 'temple', shinto: 'temple' },
+  place: {
+    town: 'settlement',
+    village: 'settlement',
+    hamlet: 'settlement',
+    suburb: 'settlement',
+    quarter: 'settlement',
+    neighbourhood: 'settlement',
+    locality: 'locality',
+    isolated_dwelling: 'locality',
+  },
+  mountain_pass: { yes: 'pass' },
+  historic: { city_gate: 'pass' },
 };
+
+/** `amenity=shelter` alone is more often a pavilion, a picnic roof or a bus shelter. */
+function isMountainShelter(tags: OsmTags): boolean {
+  if (tags.amenity !== 'shelter' || tags.shelter_type === 'public_transport') return false;
+  return (
+    hasTagValue(tags, 'shelter_type', MOUNTAIN_SHELTER_TYPES) ||
+    MOUNTAIN_SHELTER_NAME_PATTERN.test(tags.name ?? '')
+  );
+}
 
 export function getLandmarkKind(tags: OsmTags): LandmarkKind | undefined {
   if (hasTagValue(tags, 'access', ['no', 'private'])) return undefined;
-  if (tags.shelter_type === 'public_transport' || tags.drinking_water === 'no') return undefined;
-  const hasTrailheadName = !tags.public_transport && TRAILHEAD_NAME_PATTERN.test(tags.name ?? '');
-  return findTagEntry(tags, KIND_BY_TAG) ?? (hasTrailheadName ? 'trailhead' : undefined);
+  const kind = findTagEntry(tags, KIND_BY_TAG);
+  if (kind === 'spring' && tags.drinking_water === 'no') return undefined;
+  if (kind) return kind;
+  if (isMountainShelter(tags)) return 'shelter';
+  const isTransit = tags.public_transport !== undefined || tags.shelter_type === 'public_transport';
+  return !isTransit && TRAILHEAD_NAME_PATTERN.test(tags.name ?? '') ? 'trailhead' : undefined;
 }
 
 function getLandmarkName(kind: LandmarkKind, tags: OsmTags): string {

@@ -6,6 +6,7 @@ import {
   getOsmTranslations,
   hasTagValue,
   readOsmBlocks,
+  type OsmElement,
   type OsmNode,
   type OsmRelation,
   type OsmTags,
@@ -59,7 +60,7 @@ function toWayRelation({ id, members, tags = {} }: OsmRelation): WayRelation | n
 
 export async function readOsmOutline(filePath: string): Promise<OsmOutline> {
   const outline: OsmOutline = { filePath, nodeCount: 0, peaks: [], relations: [] };
-  await readOsmBlocks(filePath, (elements) => {
+  function addElements(elements: OsmElement[]): void {
     for (const element of elements) {
       if (element.type === 'node') {
         outline.nodeCount++;
@@ -70,6 +71,7 @@ export async function readOsmOutline(filePath: string): Promise<OsmOutline> {
         if (relation) outline.relations.push(relation);
       }
     }
-  });
+  }
+  await readOsmBlocks(filePath, addElements, { hasWayTags: false });
   return outline;
 }

@@ -4,7 +4,7 @@ import { decimateLine } from '../geometry/lines';
 import type { SpatialGrid } from '../geometry/spatial-grid';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import { getLandmarkLabel, listPositionLabels } from '../names/landmark-label';
+import { findPositionLabel, getLandmarkLabel } from '../names/landmark-label';
 import { createLocalEntity } from '../names/localize-name';
 import {
   formatAscentName,
@@ -22,7 +22,7 @@ import type { MeasuredTrail } from './measure-trail';
 const MAX_SUMMIT_END_DISTANCE_M = 400;
 const VIA_PEAK_RADIUS_M = 80;
 const VIA_LANDMARK_RADIUS_M = 200;
-const VIA_KINDS: LandmarkKind[] = ['pass', 'temple', 'hut', 'trailhead', 'locality'];
+const VIA_KINDS: LandmarkKind[] = ['pass', 'temple', 'shelter', 'trailhead', 'locality'];
 
 export type ImportedTrail = Omit<Trail, 'popularity'>;
 
@@ -39,13 +39,13 @@ function createBaseName(trail: MeasuredTrail, { mountain, landmarkGrid }: Naming
   }
 
   const isLoop = trail.shape === 'loop';
-  const [startLabel] = listPositionLabels(trail.trailhead, mountain, landmarkGrid);
+  const startLabel = findPositionLabel(trail.trailhead, mountain, landmarkGrid);
   if (!startLabel) return formatSideName(computeBearingDeg(mountain, trail.trailhead), isLoop);
   if (isLoop) return formatLoopName(startLabel);
 
   const end = trail.route.vertices.at(-1)!;
   const endsAtSummit = computeDistanceM(end, mountain) <= MAX_SUMMIT_END_DISTANCE_M;
-  const [endLabel] = endsAtSummit ? [] : listPositionLabels(end, mountain, landmarkGrid);
+  const endLabel = endsAtSummit ? null : findPositionLabel(end, mountain, landmarkGrid);
   return endLabel && endLabel.en !== startLabel.en
     ? formatTraverseName(startLabel, endLabel)
     : formatAscentName(startLabel);

@@ -43,8 +43,11 @@ interface SearchOptions {
 export function buildPathGraph(ways: readonly WalkableWay[]): PathGraph {
   const vertexById = new Map<number, Vertex>();
   function getVertex({ id, lat, lon }: PositionedNode): Vertex {
-    const vertex = vertexById.get(id) ?? { id, lat, lon, edges: [], isOnRoad: false };
-    vertexById.set(id, vertex);
+    let vertex = vertexById.get(id);
+    if (vertex === undefined) {
+      vertex = { id, lat, lon, edges: [], isOnRoad: false };
+      vertexById.set(id, vertex);
+    }
     return vertex;
   }
 

@@ -6,7 +6,7 @@ import { groupItems } from '../group-items';
 import { computeShortHash } from '../hash';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import { listPositionLabels } from '../names/landmark-label';
+import { findPositionLabel } from '../names/landmark-label';
 import { createLocalEntity, localizeName } from '../names/localize-name';
 import type { MeasuredTrail } from './measure-trail';
 
@@ -17,7 +17,7 @@ const SUMMIT_AREA_RADIUS_M = 500;
 const TRAILHEAD_FACILITY_RADIUS_M = 150;
 const ACCESS_RADIUS_M = 1000;
 
-const TRAILSIDE_KINDS: LandmarkKind[] = ['hut', 'viewpoint', 'spring', 'campsite', 'shelter'];
+const TRAILSIDE_KINDS: LandmarkKind[] = ['viewpoint', 'spring', 'campsite', 'shelter'];
 const ACCESS_KINDS: LandmarkKind[] = ['station', 'busStop', 'parking', 'campsite'];
 
 const POI_TYPE_BY_KIND: Partial<Record<LandmarkKind, PoiType>> = {
@@ -28,7 +28,6 @@ const POI_TYPE_BY_KIND: Partial<Record<LandmarkKind, PoiType>> = {
   viewpoint: 'viewpoint',
   spring: 'spring',
   campsite: 'campsite',
-  hut: 'shelter',
   shelter: 'shelter',
 };
 
@@ -43,7 +42,7 @@ function createTrailhead(
     .listNearbyItems(position, TRAILHEAD_FACILITY_RADIUS_M)
     .find(({ kind, name }) => kind === 'trailhead' && name !== '');
   if (facility) return { ...facility, ...position };
-  const [label] = listPositionLabels(position, mountain, landmarkGrid);
+  const label = findPositionLabel(position, mountain, landmarkGrid);
   const name = label ? createLocalEntity(label, mountain.countryCode).name : '';
   return { kind: 'trailhead', name, translations: label ?? {}, ...position };
 }
@@ -54,15 +53,11 @@ function listAccessLandmarks(trailhead: LatLon, landmarkGrid: SpatialGrid<Landma
   return ACCESS_KINDS.flatMap((kind) => landmarks.find((landmark) => landmark.kind === kind) ?? []);
 }
 
-/** Huts matter for safety, so they precede other named landmarks, which precede unnamed ones. */
-function getPrecedenceRank({ kind, name }: PoiCandidate): number {
-  return [kind === 'hut', name !== '', true].indexOf(true);
-}
-
+/** Prefers named landmarks. */
 function selectSpacedLandmarks(landmarks: readonly PoiCandidate[]): PoiCandidate[] {
   const selectedLandmarks: PoiCandidate[] = [];
   const candidates = landmarks.toSorted(
-    (first, second) => getPrecedenceRank(first) - getPrecedenceRank(second),
+    (first, second) => Number(first.name === '') - Number(second.name === ''),
   );
   for (const landmark of candidates) {
     const isSpaced = selectedLandmarks.every(
@@ -70,7 +65,7 @@ function selectSpacedLandmarks(landmarks: readonly PoiCandidate[]): PoiCandidate
     );
     if (isSpaced) selectedLandmarks.push(landmark);
   }
-  return selectedLandmarks.slice(0, MAX_POI_COUNT_PER_TYPE);
+  return selectedLandmarks;
 }
 
 function toPoi(landmark: PoiCandidate, type: PoiType, mountainId: string): Poi {
@@ -101,6 +96,9 @@ export function selectPois(
 
   const landmarksByType = groupItems(landmarks, ({ kind }) => POI_TYPE_BY_KIND[kind]!);
   return [...landmarksByType].flatMap(([type, typeLandmarks]) =>
-    selectSpacedLandmarks(typeLandmarks).map((landmark) => toPoi(landmark, type, mountain.id)),
+    selectSpacedLandmarks(typeLandmarks)
+      // The app shows the number of shelters, so they are not limited.
+      .slice(0, type === 'shelter' ? Infinity : MAX_POI_COUNT_PER_TYPE)
+      .map((landmark) => toPoi(landmark, type, mountain.id)),
   );
 }

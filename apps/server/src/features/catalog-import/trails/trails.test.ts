@@ -6,6 +6,7 @@ import { assignCourse } from '../courses/assign-course';
 import { parseWaypoint } from '../courses/waypoint';
 import { computeLineLengthM, densifyLine, joinLines } from '../geometry/lines';
 import { SpatialGrid } from '../geometry/spatial-grid';
+import { getLandmarkKind } from '../osm/osm-landmark';
 import { classifyWalkableWay } from '../osm/walkable-way';
 import { buildCellContent } from './build-cell-content';
 
@@ -248,6 +249,28 @@ describe('POIs', () => {
     expect(await listPoiNames('spring', landmarks)).toEqual(['Near']);
   });
 
+  test('does not limit the number of shelters', async () => {
+    const landmarks = Array.from({ length: 25 }, (_, index) =>
+      buildLandmark('shelter', '', [0, -250 * index]),
+    );
+
+    const { pois } = await buildContent({ drafts: [buildDraft([0, -6000], [0, 0])], landmarks });
+
+    expect(pois.filter((poi) => poi.type === 'shelter')).toHaveLength(25);
+  });
+
+  test.each([
+    [{ tourism: 'wilderness_hut', drinking_water: 'no' }, 'shelter'],
+    [{ amenity: 'shelter', shelter_type: 'basic_hut' }, 'shelter'],
+    [{ amenity: 'shelter', name: '인수대피소' }, 'shelter'],
+    [{ amenity: 'shelter', name: '북악팔각정' }, undefined],
+    [{ amenity: 'shelter', shelter_type: 'public_transport', name: '우이산장' }, undefined],
+    [{ natural: 'spring', drinking_water: 'no' }, undefined],
+    [{ natural: 'constructor' }, undefined],
+  ])('classifies OSM tags %j as %s', (tags, expectedKind) => {
+    expect(getLandmarkKind(tags)).toBe(expectedKind);
+  });
+
   test('names a trailhead in the local language', async () => {
     expect(await listPoiNames('trailhead', [SOUTH_VILLAGE])).toEqual(['우이동']);
   });
@@ -256,7 +279,8 @@ describe('POIs', () => {
     ['성판악주차장', 'parking'],
     ['정릉탐방지원센터', 'trailhead'],
     ['녹번역 3번출구', 'station'],
-    ['삼각봉 대피소', 'hut'],
+    ['삼각봉 대피소', 'shelter'],
+    ['팔각정', undefined],
     ['거북 약수터', 'spring'],
     ['약수터 화장실', undefined],
     ['위험지역', undefined],
