@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { DAY_MS, HOUR_MS } from '@hiking/domain/time';
 import { sql } from 'kysely';
 import * as v from 'valibot';
@@ -13,6 +14,17 @@ import { runPendingJobs } from './support/pending-jobs';
 const payloadSchema = v.object({ id: v.string() });
 const urgentJob = defineJob({ name: 'urgentJob', runner: 'urgent', maxAttempts: 2, payloadSchema });
 const slowJob = defineJob({ name: 'slowJob', runner: 'slow', maxAttempts: 1, payloadSchema });
+
+function startRunners(server, handlers) {
+  return startJobRunners({ ...server, logger: server.app.log }, handlers);
+}
+
+async function countJobs(database, { name }) {
+  const { rows } = await sql`
+    select from graphile_worker.jobs where task_identifier = ${name}
+  `.execute(database);
+  return rows.length;
+}
 
 function runUrgentJobs(server, handleJob) {
   return runPendingJobs(server, [createJobHandler(urgentJob, handleJob)]);
@@ -61,7 +73,7 @@ describe('jobs', () => {
         return slowJobFinished;
       }),
     ];
-    const runners = await startJobRunners({ ...server, logger: server.app.log }, handlers);
+    const runners = await startRunners(server, handlers);
     onTestFinished(() => {
       finishSlowJob();
       return runners.stop();
@@ -72,6 +84,17 @@ describe('jobs', () => {
     await enqueueJob(server.database, urgentJob, { id: 'urgent' });
 
     await expect.poll(() => startedIds).toEqual(['slow', 'urgent']);
+  });
+
+  test('completes a job that ends during the shutdown', async ({ sharedServer: server }) => {
+    const handleJob = vi.fn((_payload, { signal }) => once(signal, 'abort'));
+    await enqueueJob(server.database, slowJob, { id: 'a' });
+    const runners = await startRunners(server, [createJobHandler(slowJob, handleJob)]);
+    await expect.poll(() => handleJob).toHaveBeenCalled();
+
+    await runners.stop();
+
+    expect(await countJobs(server.database, slowJob)).toBe(0);
   });
 
   test('deleteExpiredSessions keeps only unexpired sessions', async ({ sharedServer: server }) => {
@@ -138,8 +161,7 @@ describe('job recovery', () => {
 
       await deleteJobHistory(database);
 
-      const { rows } = await sql`select from graphile_worker.jobs`.execute(database);
-      expect(rows).toHaveLength(expectedJobCount);
+      expect(await countJobs(database, urgentJob)).toBe(expectedJobCount);
     },
   );
 });

@@ -86,6 +86,9 @@ async function startRunner(
   return {
     async stop() {
       await runner.stop();
+      // The queries that release the last jobs may still wait for a connection, and `end` would
+      // discard them. This query waits behind them.
+      await Promise.allSettled([pgPool.query('select 1')]);
       await pgPool.end();
     },
   };
