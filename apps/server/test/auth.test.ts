@@ -74,7 +74,7 @@ describe('e-mail sign-in', () => {
   test('writes the e-mail in the requested language', async ({ sharedServer: server }) => {
     await requestCode(server, createEmailAddress(), 'ko');
 
-    expect(server.emailSender.emails.at(-1).subject).toContain('인증번호');
+    expect(server.emailSender.emails.at(-1).subject).toContain('인증 코드');
   });
 
   test.for(['hiker@example', 'a@example.com,b@example.com', 'a@example.com\nBcc: b@example.com'])(

@@ -15,12 +15,12 @@ const TEMPLATE_BY_LANGUAGE: Record<Language, Template> = {
     ],
   }),
   ko: (code) => ({
-    subject: `[Hiking Map GPS] 로그인 인증번호 ${code}`,
+    subject: `[Hiking Map GPS] 로그인 인증 코드 ${code}`,
     paragraphs: [
-      'Hiking Map GPS 앱에 아래 인증번호를 입력해 주세요.',
+      'Hiking Map GPS 앱에 아래 인증 코드를 입력해 주세요.',
       code,
-      `인증번호는 ${SIGN_IN_CODE_TTL_MIN}분 동안 한 번만 사용할 수 있어요. 다른 사람에게 알려주지 마세요.`,
-      '직접 요청하지 않으셨다면 이 메일은 무시하셔도 됩니다.',
+      `인증 코드는 ${SIGN_IN_CODE_TTL_MIN}분 동안 한 번만 사용할 수 있어요. 다른 사람에게 알려주지 마세요.`,
+      '직접 요청하지 않으셨다면 이 메일은 무시하셔도 돼요.',
     ],
   }),
   ja: (code) => ({
