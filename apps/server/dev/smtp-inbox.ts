@@ -6,7 +6,7 @@ import type { Email } from '../src/features/auth/email-sender';
 
 const MAX_EMAIL_COUNT = 200;
 
-export interface SmtpInbox {
+interface SmtpInbox {
   url: string;
   /** Newest first. */
   emails: (Email & { receivedAt: number })[];

@@ -11,17 +11,17 @@ import { registerGalleryRoutes } from './features/gallery/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerMeetupRoutes } from './features/meetups/routes';
-import { registerDeletionPage } from './features/pages/deletion-routes';
-import { registerLegalPages } from './features/pages/legal-routes';
-import { registerPasskeyRoutes } from './features/passkeys/routes';
-import { registerPurchaseRoutes } from './features/purchases/routes';
-import { registerQuotaRoutes } from './features/quotas/routes';
 import { registerMessageRoutes } from './features/messages/routes';
 import { registerMissionRoutes } from './features/missions/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
+import { registerDeletionPage } from './features/pages/deletion-routes';
+import { registerLegalPages } from './features/pages/legal-routes';
+import { registerPasskeyRoutes } from './features/passkeys/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPlantRoutes } from './features/plants/routes';
+import { registerPurchaseRoutes } from './features/purchases/routes';
 import { registerPushRoutes } from './features/push/routes';
+import { registerQuotaRoutes } from './features/quotas/routes';
 import { registerRankingRoutes } from './features/rankings/routes';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerRecordRoutes } from './features/records/routes';
@@ -53,6 +53,8 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   await registerRealtimeRoutes(app, services.realtime);
   registerAuthentication(app, services.sessions);
   registerHealthRoutes(app, database);
+
+  // Accounts
   registerAuthRoutes(app, services.emailSignIn, services.sessions);
   registerPasskeyRoutes(app, services.passkeys, config);
   registerUserRoutes(app, database, dependencies.clock);
@@ -61,27 +63,35 @@ export async function buildApp(dependencies: Dependencies): Promise<Application>
   registerLegalPages(app, config);
   registerPurchaseRoutes(app, services.memberships);
   registerQuotaRoutes(app, services.quotas);
-  registerWeatherRoutes(app, services.weather);
+
+  // Mountains and maps
   registerCatalogRoutes(app, database);
   registerElevationRoutes(app, services.elevationReader);
   registerTileRoutes(app, services.tiles);
   registerReliefRoutes(app, services.relief);
+  registerWeatherRoutes(app, services.weather);
   registerAudiobookRoutes(app, config.storageDirectory);
+
+  // Files
   registerMediaRoutes(app, services.mediaStore, services.mediaSigner);
   registerPhotoRoutes(app, services.photos);
+
+  // Hikes and plants
+  registerRecordRoutes(app, database, services.records);
   registerGalleryRoutes(app, services.gallery);
+  registerVideoRoutes(app, services.videos);
+  registerMissionRoutes(app, database, services.missionUpdater);
+  registerRankingRoutes(app, dependencies);
   registerPlantRoutes(app, services.plantScans, services.plantCollection);
-  registerPushRoutes(app, database, dependencies.pushSender);
-  registerMessageRoutes(app, services.messages);
+
+  // Crews and meetups
   registerCrewRoutes(app, services.crews);
   registerMeetupRoutes(app, services.meetups);
+  registerMessageRoutes(app, services.messages);
   registerAlbumRoutes(app, services.albums);
   registerSharedRecordRoutes(app, services.sharedRecords);
   registerModerationRoutes(app, services.moderation);
-  registerRecordRoutes(app, database, services.records);
-  registerMissionRoutes(app, database, services.missionUpdater);
-  registerRankingRoutes(app, dependencies);
-  registerVideoRoutes(app, services.videos);
+  registerPushRoutes(app, database, dependencies.pushSender);
 
   return { app, services, routes };
 }

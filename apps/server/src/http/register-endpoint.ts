@@ -15,7 +15,7 @@ declare module 'fastify' {
 }
 
 /** The validated input, plus `userId` and `sessionId` unless the endpoint is public. */
-export type EndpointRequest<Definition extends Endpoint> = EndpointInput<Definition> & {
+type EndpointRequest<Definition extends Endpoint> = EndpointInput<Definition> & {
   clientAddress: string;
 } & (Definition extends { isPublic: true } ? unknown : SessionIdentity);
 

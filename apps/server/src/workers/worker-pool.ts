@@ -10,14 +10,14 @@ const MODULE_EXTENSION = extname(import.meta.url);
 const WORKER_ARGUMENTS =
   MODULE_EXTENSION === '.ts' ? ['--import', new URL('register-tsx.js', import.meta.url).href] : [];
 
-export interface WorkerPoolOptions {
+interface WorkerPoolOptions {
   /** Defaults to one less than the CPU count, which leaves a core for the event loop. */
   maxThreadCount?: number;
   /** The worker reads it with `import { workerData } from 'piscina'`. */
   workerData?: unknown;
 }
 
-export interface WorkerPool<Task, Result> {
+interface WorkerPool<Task, Result> {
   runTask(task: Task, options?: { signal?: AbortSignal }): Promise<Result>;
   close(): Promise<void>;
 }
