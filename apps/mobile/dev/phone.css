@@ -64,3 +64,9 @@ body {
     background: #0f1512;
   }
 }
+
+/* A covered screen keeps its layout on a phone. React Navigation's web build would collapse it. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

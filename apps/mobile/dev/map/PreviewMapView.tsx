@@ -46,8 +46,7 @@ export function PreviewMapView(props: MapViewProps) {
   );
 
   const reportViewport = useEffectEvent((map: MapLibreMap) => {
-    // A covered screen has `display: none` in a browser, which resizes its map to nothing.
-    if (map.getContainer().clientWidth > 0) props.onViewportChange?.(getViewport(map));
+    props.onViewportChange?.(getViewport(map));
   });
   const reportReady = useEffectEvent(() => props.onReady?.());
   const reportPan = useEffectEvent(() => props.onPan?.());
