@@ -1,9 +1,12 @@
 import { LANGUAGES } from '@hiking/domain/locale';
+import { containsProhibitedText } from '@hiking/domain/moderation';
 import * as v from 'valibot';
 
 const MAX_TIME_MS = Date.UTC(9999, 11, 31);
 
 export const uuidSchema = v.pipe(v.string(), v.uuid());
+/** For an id that the server compares with one from PostgreSQL, which returns lower case. */
+export const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 export const latSchema = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
 export const lonSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 export const polylineSchema = v.array(v.tuple([latSchema, lonSchema, v.nullable(v.number())]));
@@ -27,5 +30,13 @@ export function createTextSchema(minLength: number, maxLength: number) {
     v.minLength(minLength),
     v.maxLength(maxLength),
     v.excludes('\u0000'),
+  );
+}
+
+/** A name that other users see, and that therefore passes the content filter. */
+export function createNameSchema(maxLength: number) {
+  return v.pipe(
+    createTextSchema(1, maxLength),
+    v.check((name) => !containsProhibitedText(name), 'Expected no prohibited term'),
   );
 }

@@ -1,12 +1,12 @@
 import { UNIT_SYSTEMS } from '@hiking/domain/locale';
 import { isTimeZone } from '@hiking/domain/time-zone';
 import * as v from 'valibot';
-import { createTextSchema, languageSchema, timeMsSchema, uuidSchema } from './common';
+import { createNameSchema, languageSchema, timeMsSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
-export const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
+export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);
 const unitsSchema = v.picklist(UNIT_SYSTEMS);
 
 /** The settings that a new account takes from the phone. */

@@ -44,7 +44,7 @@ export const en = {
     title: 'What’s your name?',
     message: 'This is how other hikers will see you. You can change it in Settings.',
     label: 'Display name',
-    invalid: 'Enter a name of 1 to {{maxLength}} characters.',
+    invalid: 'Enter a name of 1 to {{maxLength}} characters, without offensive words.',
   },
   skipLocation: 'Browse without location',
   expired: {

@@ -47,7 +47,7 @@ export const ja: Translation<typeof en> = {
     title: 'お名前を教えてください',
     message: 'ほかの登山者に表示される名前です。設定でいつでも変更できます。',
     label: '表示名',
-    invalid: '1〜{{maxLength}}文字で入力してください。',
+    invalid: '不適切な表現を避け、1〜{{maxLength}}文字で入力してください。',
   },
   skipLocation: '位置情報なしで見る',
   expired: {

@@ -47,7 +47,7 @@ export const ko: Translation<typeof en> = {
     title: '어떻게 불러 드릴까요?',
     message: '다른 등산객에게 보이는 이름이에요. 설정에서 언제든 바꿀 수 있어요.',
     label: '닉네임',
-    invalid: '1~{{maxLength}}자로 입력해 주세요.',
+    invalid: '비속어 없이 1~{{maxLength}}자로 입력해 주세요.',
   },
   skipLocation: '위치 없이 둘러보기',
   expired: {
