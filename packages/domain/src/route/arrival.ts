@@ -1,6 +1,6 @@
 import { estimateDurationMin } from '../catalog/trail';
 import type { TrackStats } from '../track/types';
-import type { RouteRemainder } from './progress';
+import type { RouteRemainder } from './remainder';
 
 /** The standard pace counts as this much walking, so the first minutes do not decide the pace. */
 const PRIOR_DURATION_MIN = 15;

@@ -1,6 +1,6 @@
 import { computeDistanceM, type LatLon } from '../geo';
 import { findNearestProjection, findRoutePasses, type RouteProjection } from './projection';
-import { getVertexAtDistance, type Route } from './route';
+import type { Route } from './route';
 
 export const OFF_ROUTE_DISTANCE_M = 100;
 
@@ -109,23 +109,4 @@ export function matchRouteProgress(
   if (!isOnRoute || movedM < MIN_MOVEMENT_M) return { alongM, isReversed, offsetM, history };
   const { lat, lon } = position;
   return { alongM, isReversed, offsetM, history: { position: { lat, lon }, hypotheses } };
-}
-
-export interface RouteRemainder {
-  distanceM: number;
-  /** Null for a route without elevation. */
-  climbM: number | null;
-}
-
-/** Returns what is left of the route in the hiker's direction. */
-export function computeRouteRemainder(
-  route: Route,
-  { alongM, isReversed }: Pick<RouteProgress, 'alongM' | 'isReversed'>,
-): RouteRemainder {
-  const vertex = getVertexAtDistance(route, alongM);
-  const climbM = isReversed ? vertex.lossM : route.vertices.at(-1)!.gainM - vertex.gainM;
-  return {
-    distanceM: isReversed ? alongM : route.lengthM - alongM,
-    climbM: route.hasElevation ? climbM : null,
-  };
 }

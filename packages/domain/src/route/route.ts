@@ -16,7 +16,8 @@ export interface Route {
   /** At least two. */
   vertices: readonly RouteVertex[];
   lengthM: number;
-  hasElevation: boolean;
+  /** Null for a route without elevation. */
+  maxElevM: number | null;
   /** The bounding boxes of the segments, in degrees. */
   segmentTree: Flatbush;
 }
@@ -62,8 +63,10 @@ export function createRoute(polyline: readonly PolylinePoint[]): Route {
     );
   }
   segmentTree.finish();
-  const hasElevation = vertices.some((vertex) => vertex.elevM !== null);
-  return { vertices, lengthM: vertices.at(-1)!.alongM, hasElevation, segmentTree };
+  const elevationsM = vertices.flatMap((vertex) => vertex.elevM ?? []);
+  const maxElevM =
+    elevationsM.length === 0 ? null : elevationsM.reduce((maxM, elevM) => Math.max(maxM, elevM));
+  return { vertices, lengthM: vertices.at(-1)!.alongM, maxElevM, segmentTree };
 }
 
 function findSegmentIndex({ vertices }: Route, alongM: number): number {

@@ -1,11 +1,13 @@
 import type { LatLon } from '../geo';
 
+/** Receives the outputs of a stage, in order, as they become final. */
+export type Emit<Output> = (output: Output) => void;
+
 /** A step of the pipeline. It holds a bounded number of inputs until it can decide on them. */
 export interface Stage<Input, Output> {
-  /** Returns the outputs that `input` made final, in order. */
-  push(input: Input): Output[];
-  /** Returns the outputs of all held inputs and resets the stage. */
-  flush(): Output[];
+  push(input: Input, emit: Emit<Output>): void;
+  /** Emits the outputs of all held inputs and resets the stage. */
+  flush(emit: Emit<Output>): void;
   clone(): Stage<Input, Output>;
 }
 
@@ -16,6 +18,8 @@ export interface Fix extends LatLon {
   /** 0 in a track without usable times. */
   t: number;
   altM: number | null;
+  /** True when the altitudes around this fix oscillate. */
+  hasAltitudeNoise: boolean;
   /** 0 when unknown. */
   accM: number;
   speedMps: number;
@@ -24,35 +28,29 @@ export interface Fix extends LatLon {
 }
 
 /** Transforms each input once its `radius` successors are known. */
-export class WindowStage<Input, Output> implements Stage<Input, Output> {
-  private inputs: Input[] = [];
+export abstract class WindowStage<Input, Output> implements Stage<Input, Output> {
+  protected inputs: Input[] = [];
   private nextIndex = 0;
 
-  constructor(
-    private readonly radius: number,
-    private readonly transform: (neighbors: readonly Input[], index: number) => Output,
-  ) {}
+  constructor(private readonly radius: number) {}
 
-  push(input: Input): Output[] {
+  abstract clone(): WindowStage<Input, Output>;
+
+  protected abstract transformInput(neighbors: readonly Input[], index: number): Output;
+
+  push(input: Input, emit: Emit<Output>): void {
     this.inputs.push(input);
-    return this.inputs.length - this.nextIndex > this.radius ? [this.transformNext()] : [];
+    if (this.inputs.length - this.nextIndex > this.radius) emit(this.transformNext());
   }
 
-  flush(): Output[] {
-    const outputs: Output[] = [];
-    while (this.nextIndex < this.inputs.length) outputs.push(this.transformNext());
+  flush(emit: Emit<Output>): void {
+    while (this.nextIndex < this.inputs.length) emit(this.transformNext());
     this.inputs = [];
     this.nextIndex = 0;
-    return outputs;
-  }
-
-  clone(): WindowStage<Input, Output> {
-    const copy = new WindowStage(this.radius, this.transform);
-    return Object.assign(copy, this, { inputs: [...this.inputs] });
   }
 
   private transformNext(): Output {
-    const output = this.transform(this.inputs, this.nextIndex);
+    const output = this.transformInput(this.inputs, this.nextIndex);
     if (this.nextIndex < this.radius) this.nextIndex++;
     else this.inputs.shift();
     return output;

@@ -4,6 +4,17 @@ import { analyzeTrack, StopDetector } from '.';
 
 const SEEDS = Array.from({ length: 10 }, (_, seed) => seed);
 
+const FLAT_5_KM = [{ durationSec: 4000, speedMps: 1.25 }];
+const SWITCHBACKS_720_M = buildSwitchbackLegs({ legCount: 30, legLengthM: 24 });
+const SLOW_CLIMB = [{ durationSec: 1800, speedMps: 0.2, climbM: 150 }];
+
+/** Returns legs at 1 m/s, one for each change of altitude. */
+function buildSlopeLegs(climbsM, durationSec) {
+  return climbsM.map((climbM) => ({ durationSec, speedMps: 1, climbM }));
+}
+
+const TEN_30_M_HILLS = buildSlopeLegs(Array(10).fill([30, -30]).flat(), 210);
+
 function buildNoisyTracks(legs, intervalSec, noise) {
   const points = buildTrackPoints(legs, { intervalSec });
   return SEEDS.map((seed) => addNoise(points, { seed, ...noise }));
@@ -27,7 +38,6 @@ function findPromptMinutes(points) {
 
 describe.each([1, 5, 20])('with a fix every %i s', (intervalSec) => {
   const REST = [{ durationSec: 1800 }];
-  const SLOW_CLIMB = [{ durationSec: 1800, speedMps: 0.2, climbM: 150 }];
 
   test.each([0, 50])(
     'counts a 300 m climb within 30 m under 5 m noise correlated for %i s',
@@ -111,7 +121,7 @@ describe.each([1, 5, 20])('with a fix every %i s', (intervalSec) => {
   });
 
   test('ignores ten 200 m altitude spikes on flat ground', () => {
-    const points = buildTrackPoints([{ durationSec: 4000, speedMps: 1.25 }], {
+    const points = buildTrackPoints(FLAT_5_KM, {
       intervalSec,
       startAltM: 100,
     });
@@ -137,19 +147,76 @@ describe.each([1, 5, 20])('with a fix every %i s', (intervalSec) => {
   });
 });
 
-test.each([1, 5])(
-  'keeps nine tenths of switchbacks under 2 m noise with a fix every %i s',
-  (intervalSec) => {
-    const legs = buildSwitchbackLegs({ legCount: 30, legLengthM: 24 });
+describe.each([1, 5, 30])('noiseless tracks with a fix every %i s', (intervalSec) => {
+  test.each([
+    ['a 5 m rise in 30 m', buildSlopeLegs([5], 30), 30, 5, 105],
+    ['a dip in 60 m', buildSlopeLegs([-5, 4], 30), 60, 4, 100],
+    ['one crest in 120 m', buildSlopeLegs([20, -20], 60), 120, 20, 120],
+    ['two crests in 150 m', buildSlopeLegs([10, -5, 15, -10, 20], 30), 150, 45, 130],
+    ['ten 30 m hills', TEN_30_M_HILLS, 4200, 300, 130],
+  ])('measures %s exactly', (_name, legs, distanceM, elevGainM, maxAltM) => {
+    const { stats } = analyzeTrack(buildTrackPoints(legs, { intervalSec, startAltM: 100 }));
 
-    const { min } = measureFigure(
-      buildNoisyTracks(legs, intervalSec, { horizontalM: 2 }),
+    expect(stats).toMatchObject({
+      distanceM: expect.closeTo(distanceM),
+      elevGainM: expect.closeTo(elevGainM),
+      maxAltM: expect.closeTo(maxAltM),
+    });
+  });
+
+  test('keeps a turn at 0.125 m/s', () => {
+    const legs = [0, 90].map((bearingDeg) => ({ durationSec: 120, speedMps: 0.125, bearingDeg }));
+
+    expect(analyzeTrack(buildTrackPoints(legs, { intervalSec })).stats.distanceM).toBeCloseTo(30);
+  });
+});
+
+describe.each([1, 5])('noisy tracks with a fix every %i s', (intervalSec) => {
+  const NOISE = { horizontalM: 5, verticalM: 5 };
+
+  test('measures every climb at 0.2 m/s within 10% under 5 m noise', () => {
+    const { min, max } = measureFigure(
+      buildNoisyTracks(SLOW_CLIMB, intervalSec, NOISE),
       'distanceM',
     );
 
-    expect(min).toBeGreaterThan(648);
-  },
-);
+    expect(min).toBeGreaterThan(324);
+    expect(max).toBeLessThan(396);
+  });
+
+  test('counts a median gain under 30 m on a flat 5 km under 5 m noise', () => {
+    const tracks = buildNoisyTracks(FLAT_5_KM, intervalSec, NOISE);
+
+    expect(measureFigure(tracks, 'elevGainM').median).toBeLessThan(30);
+  });
+
+  test('counts a median of two thirds of 30 m hills under 5 m noise', () => {
+    const tracks = buildNoisyTracks(TEN_30_M_HILLS, intervalSec, NOISE);
+
+    expect(measureFigure(tracks, 'elevGainM').median).toBeGreaterThan(200);
+  });
+
+  test('keeps nine tenths of switchbacks under 2 m noise', () => {
+    const tracks = buildNoisyTracks(SWITCHBACKS_720_M, intervalSec, { horizontalM: 2 });
+
+    expect(measureFigure(tracks, 'distanceM').min).toBeGreaterThan(648);
+  });
+});
+
+test('keeps a median of nine tenths of switchbacks when each fix scatters by 2 m', () => {
+  const tracks = buildNoisyTracks(SWITCHBACKS_720_M, 1, { horizontalM: 2, correlationSec: 0 });
+
+  expect(measureFigure(tracks, 'distanceM').median).toBeGreaterThan(648);
+});
+
+test('counts under 10 m of gain from an altitude error that is smooth from fix to fix', () => {
+  const points = buildTrackPoints(FLAT_5_KM).map((point, index) => ({
+    ...point,
+    altM: point.altM + 3 * Math.sin(index / 17) + 2 * Math.sin(index / 41),
+  }));
+
+  expect(analyzeTrack(points).stats.elevGainM).toBeLessThan(10);
+});
 
 test('measures a walk within 3% when each fix scatters independently by 5 m', () => {
   const tracks = buildNoisyTracks([{ durationSec: 1000, speedMps: 1 }], 1, {

@@ -1,11 +1,12 @@
 import { computeDistanceM } from '../geo';
 import { SECOND_MS } from '../time';
-import { smoothAltitude } from './altitude-filters';
-import { MIN_MOVING_SPEED_MPS } from './drift-filter';
+import { MIN_MOVING_SPEED_MPS } from './cluster-shape';
 import { computeMedian } from './median';
-import { WindowStage, type Fix, type Stage } from './stage';
+import { computePlanarDistanceM } from './planar-distance';
+import { WindowStage, type Fix } from './stage';
 
 const NEIGHBOR_RADIUS = 3;
+const SMOOTHING_DISTANCE_M = 85;
 
 /** A step contains a halt when its speed is below this fraction of the speed around it. */
 const HALT_SPEED_RATIO = 0.35;
@@ -21,12 +22,29 @@ export interface Step {
   movingSec: number;
 }
 
-function getDurationSec(vertices: readonly Fix[], index: number): number {
-  return (vertices[index]!.t - vertices[index - 1]!.t) / SECOND_MS;
+/**
+ * Returns the weighted mean altitude within SMOOTHING_DISTANCE_M of a path vertex. Neighbors count
+ * in pairs, one on each side, so that a constant slope and the ends of a track keep their altitude.
+ */
+function smoothAltitude(vertices: readonly Fix[], index: number): number | null {
+  const vertex = vertices[index]!;
+  let weightSum = vertex.altM === null ? 0 : 1;
+  let weightedSumM = vertex.altM ?? 0;
+  for (let offset = 1; vertices[index - offset] && vertices[index + offset]; offset++) {
+    const before = vertices[index - offset]!;
+    const after = vertices[index + offset]!;
+    const beforeM = computePlanarDistanceM(before, vertex);
+    const spanM = beforeM + computePlanarDistanceM(vertex, after);
+    if (before.altM === null || after.altM === null || spanM === 0) continue;
+    const weight = Math.max(0, 2 - spanM / SMOOTHING_DISTANCE_M);
+    weightedSumM += weight * (before.altM + ((after.altM - before.altM) * beforeM) / spanM);
+    weightSum += weight;
+  }
+  return weightSum === 0 ? null : weightedSumM / weightSum;
 }
 
-function computeStepDistanceM(vertices: readonly Fix[], index: number): number {
-  return computeDistanceM(vertices[index - 1]!, vertices[index]!);
+function getDurationSec(vertices: readonly Fix[], index: number): number {
+  return (vertices[index]!.t - vertices[index - 1]!.t) / SECOND_MS;
 }
 
 function computeMovingSec(vertices: readonly Fix[], index: number, distanceM: number): number {
@@ -35,7 +53,8 @@ function computeMovingSec(vertices: readonly Fix[], index: number, distanceM: nu
   const speedsMps: number[] = [];
   for (let stepIndex = 1; stepIndex < vertices.length; stepIndex++) {
     if (vertices[stepIndex]!.partStartedAt !== vertices[index]!.partStartedAt) continue;
-    speedsMps.push(computeStepDistanceM(vertices, stepIndex) / getDurationSec(vertices, stepIndex));
+    const stepM = computePlanarDistanceM(vertices[stepIndex - 1]!, vertices[stepIndex]!);
+    speedsMps.push(stepM / getDurationSec(vertices, stepIndex));
   }
   const typicalSpeedMps = computeMedian(speedsMps);
   const haltSpeedMps = Math.max(MIN_MOVING_SPEED_MPS, HALT_SPEED_RATIO * typicalSpeedMps);
@@ -43,15 +62,22 @@ function computeMovingSec(vertices: readonly Fix[], index: number, distanceM: nu
   return distanceM / Math.max(MIN_SPEED_AROUND_HALT_MPS, typicalSpeedMps);
 }
 
-function measureStep(vertices: readonly Fix[], index: number): Step {
-  const vertex = vertices[index]!;
-  const smoothedAltM = smoothAltitude(vertices, index);
-  if (index === 0) return { vertex, smoothedAltM, distanceM: 0, movingSec: 0 };
-  const distanceM = computeStepDistanceM(vertices, index);
-  const movingSec = computeMovingSec(vertices, index, distanceM);
-  return { vertex, smoothedAltM, distanceM, movingSec };
-}
+/** Measures the step that ends at each path vertex. */
+export class StepMeasurement extends WindowStage<Fix, Step> {
+  constructor() {
+    super(NEIGHBOR_RADIUS);
+  }
 
-export function createStepMeasurement(): Stage<Fix, Step> {
-  return new WindowStage(NEIGHBOR_RADIUS, measureStep);
+  clone(): StepMeasurement {
+    return Object.assign(new StepMeasurement(), this, { inputs: [...this.inputs] });
+  }
+
+  protected transformInput(vertices: readonly Fix[], index: number): Step {
+    const vertex = vertices[index]!;
+    const smoothedAltM = smoothAltitude(vertices, index);
+    if (index === 0) return { vertex, smoothedAltM, distanceM: 0, movingSec: 0 };
+    const distanceM = computeDistanceM(vertices[index - 1]!, vertex);
+    const movingSec = computeMovingSec(vertices, index, distanceM);
+    return { vertex, smoothedAltM, distanceM, movingSec };
+  }
 }

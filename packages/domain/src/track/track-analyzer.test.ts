@@ -102,9 +102,9 @@ describe('TrackAnalyzer', () => {
     const analyzer = new TrackAnalyzer({ hasTimes: true });
     const points = buildTrackPoints([{ durationSec: 10, speedMps: 1 }]);
 
-    const finalPoints = points.map((point) => analyzer.addPoint(point));
+    for (const point of points) analyzer.addPoint(point);
 
-    expect(finalPoints.at(-1)).toMatchObject([points.at(-1)]);
+    expect(analyzer.takeFinalPoints()).toMatchObject(points);
   });
 
   test('has no bounds, times or altitude for an empty track', () => {

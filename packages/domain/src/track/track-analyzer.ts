@@ -50,6 +50,7 @@ export class TrackAnalyzer {
   private readonly excludedParts: ExcludedPart[] = [];
   private readonly pipeline: TrackPipeline;
   private finalPointCount = 0;
+  private takenPointCount = 0;
   private rewoundPointCount = 0;
 
   constructor(private readonly options: TrackAnalyzerOptions) {
@@ -62,11 +63,9 @@ export class TrackAnalyzer {
     );
   }
 
-  /** Returns the points whose flags became final. While walking, that is `point` itself. */
-  addPoint(point: TrackPoint): FlaggedTrackPoint[] {
+  addPoint(point: TrackPoint): void {
     const { lat, lon, t, altM, accM, segmentIndex } = point;
     const index = this.points.length;
-    const previousFinalCount = this.finalPointCount;
     this.endSegmentIfInterrupted(point);
 
     const invalidReason = this.validatePoint(point);
@@ -91,12 +90,19 @@ export class TrackAnalyzer {
         lon,
         t: fixTime,
         altM,
+        hasAltitudeNoise: false,
         accM: accM ?? 0,
         speedMps: 0,
         partStartedAt: null,
       });
     }
-    return this.points.slice(previousFinalCount, this.finalPointCount);
+  }
+
+  /** Returns the points whose flags became final since the last call. A walking fix is at once. */
+  takeFinalPoints(): FlaggedTrackPoint[] {
+    const finalPoints = this.points.slice(this.takenPointCount, this.finalPointCount);
+    this.takenPointCount = this.finalPointCount;
+    return finalPoints;
   }
 
   computePreview(): TrackPreview {

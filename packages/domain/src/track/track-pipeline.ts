@@ -1,15 +1,14 @@
-import { createAltitudeFilter } from './altitude-filters';
 import { DriftFilter } from './drift-filter';
 import { isPossibleStep, JumpFilter } from './jump-filter';
-import { createScatterFilter } from './scatter-filter';
+import { NoiseFilter } from './noise-filter';
 import type { Fix } from './stage';
-import { createStepMeasurement, type Step } from './step-measurement';
+import { StepMeasurement, type Step } from './step-measurement';
 import { TrackTotals } from './track-totals';
 import type { PathPoint, TimeRange, TrackStats } from './types';
 import { VehicleDetector } from './vehicle-detector';
 
 export interface PipelineOptions {
-  /** Without times, only the altitude filter and the step measurement apply. */
+  /** Without times, only the noise filter and the step measurement apply. */
   hasTimes: boolean;
   onFootRanges: readonly TimeRange[];
 }
@@ -27,10 +26,9 @@ export interface PipelineListener {
 export class TrackPipeline {
   private jumpFilter = new JumpFilter();
   private vehicleDetector = new VehicleDetector();
-  private altitudeFilter = createAltitudeFilter();
-  private scatterFilter = createScatterFilter();
+  private noiseFilter = new NoiseFilter();
   private driftFilter = new DriftFilter();
-  private stepMeasurement = createStepMeasurement();
+  private stepMeasurement = new StepMeasurement();
   private totals = new TrackTotals();
   private lastAccepted: Fix | null = null;
   private segmentIndex = 0;
@@ -45,13 +43,13 @@ export class TrackPipeline {
   }
 
   addFix(fix: Fix): void {
-    if (!this.options.hasTimes) return this.addClassifiedFix(fix);
-    for (const acceptedFix of this.jumpFilter.push(fix)) this.addAcceptedFix(acceptedFix);
+    if (this.options.hasTimes) this.jumpFilter.push(fix, this.addAcceptedFix);
+    else this.addClassifiedFix(fix);
   }
 
   /** Decides on every held fix. Nothing is counted between them and the next fix. */
   endSegment(): void {
-    for (const fix of this.jumpFilter.flush()) this.addAcceptedFix(fix);
+    this.jumpFilter.flush(this.addAcceptedFix);
     this.endPathSegment();
   }
 
@@ -63,8 +61,7 @@ export class TrackPipeline {
     const copy = new TrackPipeline(this.options, listener);
     copy.jumpFilter = this.jumpFilter.clone();
     copy.vehicleDetector = this.vehicleDetector.clone();
-    copy.altitudeFilter = this.altitudeFilter.clone();
-    copy.scatterFilter = this.scatterFilter.clone();
+    copy.noiseFilter = this.noiseFilter.clone();
     copy.driftFilter = this.driftFilter.clone();
     copy.stepMeasurement = this.stepMeasurement.clone();
     copy.totals = this.totals.clone();
@@ -73,34 +70,29 @@ export class TrackPipeline {
     return copy;
   }
 
-  private addAcceptedFix(fix: Fix): void {
+  private readonly addAcceptedFix = (fix: Fix): void => {
     // The position shifted and stayed there: both sides are kept, but the shift is not a distance.
     if (this.lastAccepted && !isPossibleStep(this.lastAccepted, fix)) this.endPathSegment();
     this.lastAccepted = fix;
-    for (const classifiedFix of this.vehicleDetector.push(fix))
-      this.addClassifiedFix(classifiedFix);
-  }
+    this.vehicleDetector.push(fix, this.addClassifiedFix);
+  };
 
-  private addClassifiedFix(fix: Fix): void {
+  private readonly addClassifiedFix = (fix: Fix): void => {
     this.listener.onFix(fix, this.isExcluded(fix));
-    for (const filteredFix of this.altitudeFilter.push(fix)) this.addFilteredFix(filteredFix);
-  }
+    this.noiseFilter.push(fix, this.addFilteredFix);
+  };
 
-  private addFilteredFix(fix: Fix): void {
+  private readonly addFilteredFix = (fix: Fix): void => {
     this.totals.addFix(fix, this.isExcluded(fix));
-    if (!this.options.hasTimes) return this.addVertex(fix);
-    for (const smoothedFix of this.scatterFilter.push(fix)) this.addSmoothedFix(smoothedFix);
-  }
+    if (this.options.hasTimes) this.driftFilter.push(fix, this.addVertex);
+    else this.addVertex(fix);
+  };
 
-  private addSmoothedFix(fix: Fix): void {
-    for (const vertex of this.driftFilter.push(fix)) this.addVertex(vertex);
-  }
+  private readonly addVertex = (vertex: Fix): void => {
+    this.stepMeasurement.push(vertex, this.addStep);
+  };
 
-  private addVertex(vertex: Fix): void {
-    for (const step of this.stepMeasurement.push(vertex)) this.addStep(step);
-  }
-
-  private addStep(step: Step): void {
+  private readonly addStep = (step: Step): void => {
     const { vertex, distanceM, movingSec } = step;
     const excluded = this.isExcluded(vertex);
     const speedMps = movingSec === 0 ? 0 : distanceM / movingSec;
@@ -115,14 +107,13 @@ export class TrackPipeline {
       speedMps: this.options.hasTimes ? speedMps : null,
       excluded,
     });
-  }
+  };
 
   private endPathSegment(): void {
-    for (const fix of this.vehicleDetector.flush()) this.addClassifiedFix(fix);
-    for (const fix of this.altitudeFilter.flush()) this.addFilteredFix(fix);
-    for (const fix of this.scatterFilter.flush()) this.addSmoothedFix(fix);
-    for (const vertex of this.driftFilter.flush()) this.addVertex(vertex);
-    for (const step of this.stepMeasurement.flush()) this.addStep(step);
+    this.vehicleDetector.flush(this.addClassifiedFix);
+    this.noiseFilter.flush(this.addFilteredFix);
+    this.driftFilter.flush(this.addVertex);
+    this.stepMeasurement.flush(this.addStep);
     this.totals.endSegment();
     this.lastAccepted = null;
     this.segmentIndex++;

@@ -1,6 +1,6 @@
-import { computeDistanceM } from '../geo';
 import { SECOND_MS } from '../time';
-import type { Fix, Stage } from './stage';
+import { computePlanarDistanceM } from './planar-distance';
+import type { Emit, Fix, Stage } from './stage';
 
 const VEHICLE_SPEED_MPS = 3;
 const VEHICLE_WINDOW_MS = 60 * SECOND_MS;
@@ -14,6 +14,9 @@ const SPEED_WINDOW_MS = 10 * SECOND_MS;
 /** The longest halt, such as a bus stop, that does not end a part. */
 const MAX_HALT_MS = 120 * SECOND_MS;
 
+/** Samples that have left both windows are removed in batches of this size. */
+const EXPIRED_SAMPLE_LIMIT = 32;
+
 interface SpeedSample {
   fix: Fix;
   stepStartedAt: number;
@@ -25,12 +28,13 @@ interface SpeedSample {
 }
 
 function computeSpeedMps(from: Fix, to: Fix): number {
-  return (computeDistanceM(from, to) * SECOND_MS) / (to.t - from.t);
+  return (computePlanarDistanceM(from, to) * SECOND_MS) / (to.t - from.t);
 }
 
-/** Removes leading samples until only the first is at least `durationMs` older than `t`. */
-function trimWindow(samples: SpeedSample[], t: number, durationMs: number): void {
-  while (samples.length > 1 && t - samples[1]!.fix.t >= durationMs) samples.shift();
+/** Advances `index` to the last sample that is not later than `t`. */
+function findWindowStart(samples: readonly SpeedSample[], index: number, t: number): number {
+  while (index + 1 < samples.length && samples[index + 1]!.fix.t <= t) index++;
+  return index;
 }
 
 function isAboveWalkingSpeed({ isFastStep, speedMps }: SpeedSample): boolean {
@@ -58,47 +62,67 @@ function toClassifiedFix({ fix, speedMps }: SpeedSample, partStartedAt: number |
  * exceeds VEHICLE_SPEED_MPS and the speed has been above walking speed for that long.
  */
 export class VehicleDetector implements Stage<Fix, Fix> {
-  private speedWindow: SpeedSample[] = [];
-  private vehicleWindow: SpeedSample[] = [];
+  private samples: SpeedSample[] = [];
+  /** The indexes in `samples` at which the two windows start. */
+  private speedWindowIndex = 0;
+  private vehicleWindowIndex = 0;
   /** The possible start of a part, or a possible halt inside the current one. */
   private undecided: SpeedSample[] = [];
   private part: { startedAt: number; endedAt: number } | null = null;
 
-  push(fix: Fix): Fix[] {
+  push(fix: Fix, emit: Emit<Fix>): void {
     const sample = this.measureSample(fix);
-    this.speedWindow.push(sample);
-    this.vehicleWindow.push(sample);
-    this.undecided.push(sample);
+    this.samples.push(sample);
+    const isWalking = !sample.isFastStep && this.part === null && this.undecided.length === 0;
+    if (isWalking) return emit(toClassifiedFix(sample, null));
 
-    if (!this.isAtVehicleSpeed(sample)) return this.releaseOnFootFixes(fix.t);
-    const startedAt = this.part?.startedAt ?? this.undecided[0]!.stepStartedAt;
-    this.part = { startedAt, endedAt: fix.t };
-    return this.undecided.splice(0).map((heldSample) => toClassifiedFix(heldSample, startedAt));
+    this.undecided.push(sample);
+    if (this.isAtVehicleSpeed(sample)) {
+      const startedAt = this.part?.startedAt ?? this.undecided[0]!.stepStartedAt;
+      this.part = { startedAt, endedAt: fix.t };
+      this.releaseFixes(this.undecided.length, emit);
+    } else if (this.part === null || fix.t - this.part.endedAt > MAX_HALT_MS) {
+      this.part = null;
+      this.releaseFixes(findPossiblePartStart(this.undecided, fix.t), emit);
+    }
   }
 
-  flush(): Fix[] {
-    this.speedWindow = [];
-    this.vehicleWindow = [];
+  flush(emit: Emit<Fix>): void {
+    this.samples = [];
+    this.speedWindowIndex = 0;
+    this.vehicleWindowIndex = 0;
     this.part = null;
-    return this.undecided.splice(0).map((sample) => toClassifiedFix(sample, null));
+    this.releaseFixes(this.undecided.length, emit);
   }
 
   clone(): VehicleDetector {
     return Object.assign(new VehicleDetector(), this, {
-      speedWindow: [...this.speedWindow],
-      vehicleWindow: [...this.vehicleWindow],
+      samples: [...this.samples],
       undecided: [...this.undecided],
     });
   }
 
+  private advanceWindows(t: number): void {
+    const { samples } = this;
+    this.speedWindowIndex = findWindowStart(samples, this.speedWindowIndex, t - SPEED_WINDOW_MS);
+    this.vehicleWindowIndex = findWindowStart(
+      samples,
+      this.vehicleWindowIndex,
+      t - VEHICLE_WINDOW_MS,
+    );
+    if (this.vehicleWindowIndex < EXPIRED_SAMPLE_LIMIT) return;
+    samples.splice(0, this.vehicleWindowIndex);
+    this.speedWindowIndex -= this.vehicleWindowIndex;
+    this.vehicleWindowIndex = 0;
+  }
+
   private measureSample(fix: Fix): SpeedSample {
-    const previous = this.speedWindow.at(-1);
+    const previous = this.samples.at(-1);
     if (previous === undefined) {
       return { fix, stepStartedAt: fix.t, speedMps: 0, odometerM: 0, isFastStep: false };
     }
-    trimWindow(this.speedWindow, fix.t, SPEED_WINDOW_MS);
-    trimWindow(this.vehicleWindow, fix.t, VEHICLE_WINDOW_MS);
-    const speedMps = computeSpeedMps(this.speedWindow[0]!.fix, fix);
+    this.advanceWindows(fix.t);
+    const speedMps = computeSpeedMps(this.samples[this.speedWindowIndex]!.fix, fix);
     return {
       fix,
       stepStartedAt: previous.fix.t,
@@ -111,7 +135,7 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   private isAtVehicleSpeed(sample: SpeedSample): boolean {
     if (!isAboveWalkingSpeed(sample)) return false;
     const { t } = sample.fix;
-    const windowStart = this.vehicleWindow[0]!;
+    const windowStart = this.samples[this.vehicleWindowIndex]!;
     const meanSpeedMps =
       ((sample.odometerM - windowStart.odometerM) * SECOND_MS) / (t - windowStart.fix.t);
     if (this.part !== null) return Math.max(meanSpeedMps, sample.speedMps) > VEHICLE_SPEED_MPS;
@@ -119,10 +143,11 @@ export class VehicleDetector implements Stage<Fix, Fix> {
     return meanSpeedMps > VEHICLE_SPEED_MPS && durationMs >= VEHICLE_WINDOW_MS;
   }
 
-  private releaseOnFootFixes(t: number): Fix[] {
-    if (this.part !== null && t - this.part.endedAt <= MAX_HALT_MS) return [];
-    this.part = null;
-    const releasedCount = findPossiblePartStart(this.undecided, t);
-    return this.undecided.splice(0, releasedCount).map((sample) => toClassifiedFix(sample, null));
+  /** Emits the first `count` undecided fixes, inside the current part if there is one. */
+  private releaseFixes(count: number, emit: Emit<Fix>): void {
+    const partStartedAt = this.part?.startedAt ?? null;
+    for (const sample of this.undecided.splice(0, count)) {
+      emit(toClassifiedFix(sample, partStartedAt));
+    }
   }
 }

@@ -63,8 +63,8 @@ export class LiveTrack {
   }
 
   addPoints(points: readonly TrackPoint[]): void {
-    const finalPoints = points.flatMap((point) => this.analyzer.addPoint(point));
-    for (const point of finalPoints) this.addFinalPoint(point);
+    for (const point of points) this.analyzer.addPoint(point);
+    for (const point of this.analyzer.takeFinalPoints()) this.addFinalPoint(point);
   }
 
   /** Forgets the current stop, so that the time of a pause does not count towards it. */
