@@ -74,6 +74,10 @@ export class HikingPhone {
     return this.account.records.recordRepository.findRecord(await this.recorder.finishRecording());
   }
 
+  getDistanceM() {
+    return this.recorder.store.getState().track.stats.distanceM;
+  }
+
   listNotificationIds() {
     return this.services.localNotifier.shownNotifications.map((notification) => notification.id);
   }

@@ -7,14 +7,14 @@ interface FollowAlertDependencies extends Localization {
   follower: RouteFollower;
 }
 
-/** Alerts once for each departure from the route, and once per route for a late arrival. */
+/** Alerts once for each departure from the route, and once each way for an end after sunset. */
 export function startFollowAlerts({
   alerter,
   follower,
   i18n,
   getFormatter,
 }: FollowAlertDependencies): Unsubscribe {
-  let hasWarnedOfSunset = false;
+  const shownWarnings = new Set<string>();
 
   return follower.store.subscribe(({ route, guidance }, previous) => {
     alerter.setCondition('offRoute', guidance?.status === 'offRoute', () => ({
@@ -22,16 +22,19 @@ export function startFollowAlerts({
       body: i18n.t('follow:offRoute.notification'),
     }));
 
-    if (route !== previous.route) hasWarnedOfSunset = false;
-    if (hasWarnedOfSunset || guidance === null || guidance.missedSunsetAt === null) return;
-    hasWarnedOfSunset = true;
+    if (route !== previous.route) shownWarnings.clear();
+    if (guidance === null || guidance.missedSunsetAt === null) return;
+    const { arrivalAt, returnAt, missedSunsetAt, timeZone } = guidance;
+    const warning = returnAt === null ? 'lateArrival' : 'lateReturn';
+    if (shownWarnings.has(warning)) return;
+    shownWarnings.add(warning);
     const { formatTime } = getFormatter();
     alerter.showAlert({
       id: 'afterSunset',
-      title: i18n.t('follow:afterSunset.title'),
-      body: i18n.t('follow:afterSunset.notification', {
-        arrival: formatTime(guidance.arrivalAt, guidance.timeZone),
-        sunset: formatTime(guidance.missedSunsetAt, guidance.timeZone),
+      title: i18n.t(`follow:${warning}.title`),
+      body: i18n.t(`follow:${warning}.notification`, {
+        time: formatTime(returnAt ?? arrivalAt, timeZone),
+        sunset: formatTime(missedSunsetAt, timeZone),
       }),
     });
   });

@@ -1,5 +1,6 @@
 import type { PolylinePoint } from '@hiking/domain/geo';
 import type { FileSystem } from '../../platform/file-system';
+import { writeJsonFile } from '../../platform/json-file';
 
 /** A trail, a record or an imported route. */
 export interface FollowedRoute {
@@ -27,10 +28,10 @@ export class FollowStorage {
   }
 
   saveEntry(entry: FollowEntry): Promise<void> {
-    return this.fileSystem.writeText(this.path, JSON.stringify(entry));
+    return writeJsonFile(this.fileSystem, this.path, entry);
   }
 
-  /** Returns null when the file is missing or a kill left it incomplete. */
+  /** Returns null when the file is missing or unreadable. */
   async loadEntry(): Promise<FollowEntry | null> {
     try {
       return JSON.parse(await this.fileSystem.readText(this.path)) as FollowEntry;

@@ -11,9 +11,11 @@ const OUT_AND_BACK = {
   polyline: buildPolyline([0, 1000, 0].map((eastM) => [eastM, 0, 100 + eastM / 5])),
 };
 
-async function startFollowing() {
+const ASCENT = { ...OUT_AND_BACK, polyline: OUT_AND_BACK.polyline.slice(0, 2) };
+
+async function startFollowing(route = OUT_AND_BACK) {
   const phone = await startHike();
-  await phone.account.hike.follower.followRoute(OUT_AND_BACK);
+  await phone.account.hike.follower.followRoute(route);
   return phone;
 }
 
@@ -90,6 +92,40 @@ test('warns once when the arrival falls after sunset', async () => {
   expect(phone.services.localNotifier.shownNotifications).toMatchObject([
     { body: 'At your pace you’ll arrive at 18:20. Sunset is at 18:02.' },
   ]);
+});
+
+test('warns on an ascent when only the way back falls after sunset', async () => {
+  const phone = await startFollowing(ASCENT);
+  phone.services.clock.timeMs = Date.parse('2026-10-10T17:20:00+09:00');
+
+  await phone.walkLegs([{ ...EAST, durationSec: 100 }]);
+
+  expect(phone.services.localNotifier.shownNotifications).toMatchObject([
+    { body: 'At your pace, going to the top and back takes until 18:10. Sunset is at 18:02.' },
+  ]);
+});
+
+test('adds no way back once the hiker has turned around', async () => {
+  const phone = await startFollowing(ASCENT);
+
+  await phone.walkLegs(
+    [
+      { ...EAST, durationSec: 600 },
+      { ...WEST, durationSec: 200 },
+    ],
+    50,
+  );
+
+  expect(getGuidance(phone).returnAt).toBeNull();
+});
+
+test('adds no way back to a climb that ends where the hike began', async () => {
+  const phone = await startHike();
+  await phone.walkLegs([{ ...EAST, durationSec: 1000, climbM: -200 }], 100);
+
+  await phone.account.hike.follower.followTrackToStart('Back to start');
+
+  expect(getGuidance(phone).returnAt).toBeNull();
 });
 
 test('restores the route and the return leg after a kill', async () => {

@@ -86,9 +86,10 @@ export class RouteFollower {
 
   private updateGuidance(): void {
     const { clock, recorder } = this.dependencies;
-    const { stats, lastAcceptedPoint: point } = recorder.store.getState().track;
+    const { track } = recorder.store.getState();
+    const point = track.lastAcceptedPoint;
     if (this.guide === null || point === null || point.t === null) return;
     this.guide.addPosition(point, point.t);
-    this.store.setState({ guidance: this.guide.computeGuidance(stats, clock.getTimeMs()) });
+    this.store.setState({ guidance: this.guide.computeGuidance(track, clock.getTimeMs()) });
   }
 }

@@ -1,5 +1,6 @@
-import type { LatLon, PolylinePoint } from '@hiking/domain/geo';
+import { computeDistanceM, type LatLon, type PolylinePoint } from '@hiking/domain/geo';
 import {
+  computeReturnLeg,
   computeRouteRemainder,
   createRoute,
   estimateRemainingMin,
@@ -12,7 +13,7 @@ import {
 import { computeSunTimes } from '@hiking/domain/sun';
 import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { getTimeZone } from '@hiking/domain/time-zone';
-import type { TrackStats } from '@hiking/domain/track';
+import type { TrackSnapshot } from '../recording/recorder/live-track';
 
 /** Below OFF_ROUTE_DISTANCE_M, so that walking along that limit does not repeat the alert. */
 const BACK_ON_ROUTE_DISTANCE_M = 60;
@@ -27,7 +28,9 @@ export interface Guidance extends RouteRemainder {
   /** From 0 to 1, in the hiker's direction. */
   completedFraction: number;
   arrivalAt: number;
-  /** The time of sunset when the arrival is later than that, else null. */
+  /** On the way up a one-way route, the time of getting back down to its start; else null. */
+  returnAt: number | null;
+  /** The time of sunset when the hike ends later than that, else null. */
   missedSunsetAt: number | null;
   timeZone: string;
 }
@@ -54,7 +57,7 @@ export class RouteGuide {
   }
 
   /** Returns null before the first position. */
-  computeGuidance(stats: TrackStats, nowMs: number): Guidance | null {
+  computeGuidance({ stats, startPosition }: TrackSnapshot, nowMs: number): Guidance | null {
     if (this.current === null) return null;
     const { position, progress } = this.current;
     const { lengthM } = this.route;
@@ -63,18 +66,28 @@ export class RouteGuide {
     const walkM = remainder.distanceM + progress.offsetM;
     const arrivalAt =
       nowMs + estimateRemainingMin({ ...remainder, distanceM: walkM }, stats) * MINUTE_MS;
+    const returnLeg = this.findReturnLeg(progress, startPosition ?? position);
+    const returnAt = returnLeg && arrivalAt + estimateRemainingMin(returnLeg, stats) * MINUTE_MS;
     const { sunsetAt, timeZone } = this.getDay(position, nowMs);
-    const isUnderway = status === 'onRoute' || status === 'offRoute';
-    const isAfterSunset = isUnderway && sunsetAt !== null && arrivalAt > sunsetAt;
+    const isUnderway = status === 'arrived' ? returnAt !== null : status !== 'approaching';
+    const isAfterSunset = isUnderway && sunsetAt !== null && (returnAt ?? arrivalAt) > sunsetAt;
     return {
       ...remainder,
       status,
       offsetM: progress.offsetM,
       completedFraction: lengthM === 0 ? 1 : 1 - remainder.distanceM / lengthM,
       arrivalAt,
+      returnAt,
       missedSunsetAt: isAfterSunset ? sunsetAt : null,
       timeZone,
     };
+  }
+
+  private findReturnLeg({ isReversed }: RouteProgress, startPosition: LatLon) {
+    // A hike that began with a descent ends at the top.
+    const destination = this.route.vertices.at(isReversed ? 0 : -1)!;
+    const endsAtStart = computeDistanceM(destination, startPosition) <= OFF_ROUTE_DISTANCE_M;
+    return endsAtStart ? null : computeReturnLeg(this.route, isReversed);
   }
 
   private getStatus(progress: RouteProgress, remainder: RouteRemainder): Guidance['status'] {

@@ -42,10 +42,10 @@ export function createHikeServices({
 }: HikeServicesOptions): HikeServices {
   const dependencies = { ...services, ...options, alerter: new Alerter(services) };
   const recorder = new Recorder(dependencies);
-  const { fileSystem } = services;
-  const followStorage = new FollowStorage(fileSystem, getAccountDirectory(fileSystem, userId));
+  const accountDirectory = getAccountDirectory(services.fileSystem, userId);
+  const followStorage = new FollowStorage(services.fileSystem, accountDirectory);
   const follower = new RouteFollower({ ...dependencies, followStorage, recorder });
-  const batterySaver = new BatterySaver(services);
+  const batterySaver = new BatterySaver(services, accountDirectory);
   const locationWatch = new BackgroundLocationWatch(dependencies, (fix) => {
     void recorder.addFix(fix);
     // Timers stop in the background, so fixes drive the periodic work.
@@ -69,7 +69,7 @@ export function createHikeServices({
   function start(): Unsubscribe {
     const subscriptions = [
       recorder.store.subscribe((state, previous) => {
-        if (state.recordId !== previous.recordId) batterySaver.reset();
+        if (state.recordId !== previous.recordId) void batterySaver.switchHike(state.recordId);
         updateLocationRequest();
       }),
       batterySaver.store.subscribe(updateLocationRequest),

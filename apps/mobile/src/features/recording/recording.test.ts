@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
-import { TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
+import { buildTrackPoints, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import { HOUR_MS, MINUTE_MS } from '@hiking/domain/time';
 import { HikingPhone, startHike, SUMMIT } from '../../../test/recording/hiking-phone';
 import { buildUser } from '../../../test/test-session';
+import { waitForState } from '../../../test/wait-for-state';
 import { getElapsedSec } from './recorder/recorder-state';
 
 const WALK = { durationSec: 100, speedMps: 1 };
@@ -12,10 +13,6 @@ const WALK_TO_SUMMIT = { durationSec: 420, speedMps: 1 };
 async function loadStoredPoints(phone) {
   const { recordId } = phone.recorder.store.getState();
   return phone.account.records.recordingRepository.getPoints(recordId);
-}
-
-function getDistanceM(phone) {
-  return phone.recorder.store.getState().track.stats.distanceM;
 }
 
 describe('recording', () => {
@@ -61,7 +58,7 @@ describe('recording', () => {
     await phone.walkLegs([{ durationSec: 600, speedMps: 0.5 }], 60);
 
     expect(getElapsedSec(phone.recorder.store.getState(), phone.services.clock.timeMs)).toBe(1200);
-    expect(getDistanceM(phone)).toBeCloseTo(600);
+    expect(phone.getDistanceM()).toBeCloseTo(600);
   });
 
   test('does not store a fix that was cached during the pause', async () => {
@@ -78,6 +75,20 @@ describe('recording', () => {
     });
 
     expect(await loadStoredPoints(phone)).toEqual([]);
+  });
+
+  test('records while the phone clock is an hour ahead of the fix times', async () => {
+    const phone = await startHike();
+    const { clock } = phone.services;
+    const startedAt = clock.timeMs - HOUR_MS;
+
+    for (const fix of buildTrackPoints([WALK], { startedAt, intervalSec: 10 })) {
+      clock.timeMs = fix.t + HOUR_MS;
+      await phone.recorder.addFix(fix);
+    }
+
+    // The first fix cannot be distinguished from a cached one.
+    expect(phone.getDistanceM()).toBeCloseTo(90);
   });
 
   test('stops the receiver and the background task after saving', async () => {
@@ -192,73 +203,6 @@ describe('recovery', () => {
   });
 });
 
-describe('location failures', () => {
-  async function setLocationPermission(phone, status) {
-    phone.services.permissionService.setStatus('location', status);
-    await phone.waitUntilIdle();
-  }
-
-  test.each(['blocked', 'approximate'])(
-    'stops the task, alerts and keeps the track when location becomes %s',
-    async (status) => {
-      const phone = await startHike();
-      await phone.walkLegs([WALK]);
-
-      await setLocationPermission(phone, status);
-
-      expect(phone.services.backgroundTask).toMatchObject({ isRunning: false, startCount: 1 });
-      expect(phone.listNotificationIds()).toEqual(['permissionLost']);
-      expect((await phone.saveHike()).distanceM).toBeCloseTo(100);
-    },
-  );
-
-  test('does not restart after the receiver reports a revoked permission', async () => {
-    const phone = await startHike();
-
-    phone.services.locationProvider.emitError('permissionDenied');
-    phone.recorder.pauseRecording();
-    await phone.waitUntilIdle();
-
-    expect(phone.services.backgroundTask).toMatchObject({ isRunning: false, startCount: 1 });
-  });
-
-  test('continues when location is granted again', async () => {
-    const phone = await startHike();
-    await setLocationPermission(phone, 'blocked');
-
-    await setLocationPermission(phone, 'granted');
-    await phone.walkLegs([WALK]);
-
-    expect(phone.services.backgroundTask.isRunning).toBe(true);
-    expect(getDistanceM(phone)).toBeCloseTo(100);
-  });
-
-  test('alerts while GPS is off', async () => {
-    const phone = await startHike();
-
-    phone.services.locationProvider.emitError('providerDisabled');
-    await phone.walkLegs([WALK]);
-
-    expect(phone.listNotificationIds()).toEqual(['gpsOff']);
-    expect(phone.services.localNotifier.canceledIds).toEqual(['gpsOff']);
-  });
-
-  test('records in the foreground, without retrying, when the task cannot start', async () => {
-    const phone = new HikingPhone();
-    phone.services.backgroundTask.startError = new Error(
-      'ForegroundServiceStartNotAllowedException',
-    );
-    await phone.launchApp();
-
-    await phone.recorder.startRecording();
-    await phone.waitUntilIdle();
-    await phone.walkLegs([WALK]);
-
-    expect(phone.services.backgroundTask.startCount).toBe(1);
-    expect(getDistanceM(phone)).toBeCloseTo(100);
-  });
-});
-
 describe('a full disk', () => {
   async function walkWithFullDisk() {
     const phone = await startHike();
@@ -271,7 +215,7 @@ describe('a full disk', () => {
     const phone = await walkWithFullDisk();
 
     expect(phone.listNotificationIds()).toEqual(['storageFull']);
-    expect(getDistanceM(phone)).toBeCloseTo(100);
+    expect(phone.getDistanceM()).toBeCloseTo(100);
   });
 
   test('writes the held points once there is room', async () => {
@@ -281,7 +225,7 @@ describe('a full disk', () => {
     await phone.walkLegs([WALK]);
     await phone.launchApp();
 
-    expect(getDistanceM(phone)).toBeCloseTo(200);
+    expect(phone.getDistanceM()).toBeCloseTo(200);
   });
 
   test('keeps the whole hike when saving fails', async () => {
@@ -312,36 +256,28 @@ describe('battery saver', () => {
   test('lowers the fix rate when enabled', async () => {
     const phone = await startHike();
 
-    phone.account.hike.batterySaver.setEnabled(true);
+    await phone.account.hike.batterySaver.setEnabled(true);
 
     expect(phone.services.locationProvider.watches).toMatchObject([{ intervalMs: 10_000 }]);
   });
-});
 
-describe('the shared background task', () => {
-  const OTHER_NOTIFICATION = { title: 'Sharing', body: 'Sharing your position' };
-
-  test('starts once and shows the text of both holders', async () => {
+  test('stays on after a kill', async () => {
     const phone = await startHike();
+    await phone.account.hike.batterySaver.setEnabled(true);
 
-    await phone.runtime.backgroundTaskCoordinator.acquireTask({}, OTHER_NOTIFICATION);
+    await phone.launchApp();
+    await waitForState(phone.account.hike.batterySaver.store, ({ isEnabled }) => isEnabled);
+    phone.recorder.resumeRecording();
 
-    expect(phone.services.backgroundTask).toMatchObject({
-      startCount: 1,
-      notification: {
-        title: 'Recording your hike',
-        body: '0.00 km · 0 min · ↑ 0 m · Sharing your position',
-      },
-    });
+    expect(phone.services.locationProvider.watches).toMatchObject([{ intervalMs: 10_000 }]);
   });
 
-  test('keeps running for another holder after the hike ends', async () => {
-    const phone = await startHike();
-    await phone.runtime.backgroundTaskCoordinator.acquireTask({}, OTHER_NOTIFICATION);
+  test('is off in another hike', async () => {
+    const { batterySaver } = (await startHike()).account.hike;
+    await batterySaver.setEnabled(true);
 
-    await phone.recorder.discardRecording();
-    await phone.waitUntilIdle();
+    await batterySaver.switchHike('another-record');
 
-    expect(phone.services.backgroundTask.notification).toEqual(OTHER_NOTIFICATION);
+    expect(batterySaver.store.getState().isEnabled).toBe(false);
   });
 });

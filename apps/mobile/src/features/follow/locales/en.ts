@@ -11,11 +11,18 @@ export const en = {
     notification: 'Check the map to find your way back.',
     distance: 'Off route by {{distance}}',
   },
-  afterSunset: {
+  lateArrival: {
     title: 'You may arrive after sunset',
-    notification: 'At your pace you’ll arrive at {{arrival}}. Sunset is at {{sunset}}.',
+    notification: 'At your pace you’ll arrive at {{time}}. Sunset is at {{sunset}}.',
     summary: 'Arriving after sunset ({{sunset}})',
   },
+  lateReturn: {
+    title: 'You may not be down before sunset',
+    notification:
+      'At your pace, going to the top and back takes until {{time}}. Sunset is at {{sunset}}.',
+    summary: 'Back down at {{time}}, after sunset',
+  },
+  returnTime: 'Back down at {{time}}',
   backToStart: { title: 'Back to start', description: 'Follow your own track to where you began.' },
   stopFollowing: 'Stop following',
 } as const;

@@ -14,11 +14,18 @@ export const ja: Translation<typeof en> = {
     notification: '地図を確認してルートに戻ってください。',
     distance: 'ルートから{{distance}}外れています',
   },
-  afterSunset: {
+  lateArrival: {
     title: '到着が日没後になりそうです',
-    notification: '今のペースでは{{arrival}}に到着します。日没は{{sunset}}です。',
+    notification: '今のペースでは{{time}}に到着します。日没は{{sunset}}です。',
     summary: '日没（{{sunset}}）後に到着する見込み',
   },
+  lateReturn: {
+    title: '下山が日没後になりそうです',
+    notification:
+      '今のペースで山頂まで往復すると、下山は{{time}}になります。日没は{{sunset}}です。',
+    summary: '下山は日没後の{{time}}の見込み',
+  },
+  returnTime: '下山予定 {{time}}',
   backToStart: {
     title: '出発地点に戻る',
     description: '歩いてきた軌跡に沿って出発地点まで案内します。',

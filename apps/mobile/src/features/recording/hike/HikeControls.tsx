@@ -8,11 +8,13 @@ import { Button, createThemedStyles, Row, spacing } from '../../../ui';
 import { StartRecordingButton } from '../StartRecordingButton';
 import { useRecorderState } from '../use-recorder';
 import { StopButton } from './StopButton';
+import { useHikeLayout } from './use-hike-layout';
 
 export function HikeControls() {
   const { t } = useTranslation('recording');
   const styles = useStyles();
   const hasHike = useRecorderState().recordId !== null;
+  const isMinimal = useHikeLayout() === 'minimal';
   const openTab = useOpenTab();
 
   if (hasHike) {
@@ -25,13 +27,15 @@ export function HikeControls() {
   }
   return (
     <Row gap="sm" align="stretch" style={styles.bar}>
-      <Button
-        label={t('actions.findTrail')}
-        variant="secondary"
-        size="large"
-        flex={1}
-        onPress={() => openTab('Map')}
-      />
+      {!isMinimal && (
+        <Button
+          label={t('actions.findTrail')}
+          variant="secondary"
+          size="large"
+          flex={1}
+          onPress={() => openTab('Map')}
+        />
+      )}
       <StartRecordingButton icon={Play} size="large" flex={4} />
     </Row>
   );

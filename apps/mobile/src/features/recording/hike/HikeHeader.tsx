@@ -5,8 +5,8 @@ import { Column, MenuButton, Notice, Row, spacing } from '../../../ui';
 import { GuidanceCard } from '../../follow/GuidanceCard';
 import { LocationNotice, usePermission } from '../../permissions';
 import { SummitBanner } from './SummitBanner';
+import { useHikeLayout } from './use-hike-layout';
 import { useHikeNotice } from './use-hike-notice';
-import { useIsShortScreen } from './use-is-short-screen';
 import { useReachedSummit } from './use-reached-summit';
 
 interface HikeHeaderProps {
@@ -20,9 +20,10 @@ export function HikeHeader({ locationErrorCode, onHeightChange }: HikeHeaderProp
   const { summit, dismissSummit } = useReachedSummit();
   const { isGranted } = usePermission('location');
   const notice = useHikeNotice(locationErrorCode);
-  const isShortScreen = useIsShortScreen();
+  const layout = useHikeLayout();
   const hasNotice = !isGranted || notice !== null;
-  const hasRoomForGuidance = !summit && !(isShortScreen && hasNotice);
+  const hasRoomForGuidance = layout === 'regular' || !(summit || hasNotice);
+  const hasRoomForSummit = layout !== 'minimal' || !hasNotice;
 
   return (
     <Column
@@ -30,11 +31,13 @@ export function HikeHeader({ locationErrorCode, onHeightChange }: HikeHeaderProp
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
     >
-      {summit && <SummitBanner key={summit.id} summit={summit} onDismiss={dismissSummit} />}
+      {summit && hasRoomForSummit && (
+        <SummitBanner key={summit.id} summit={summit} onDismiss={dismissSummit} />
+      )}
       {hasRoomForGuidance && (
         <Row gap="sm" align="flex-start" style={styles.row}>
           <MenuButton variant="floating" />
-          <GuidanceCard isCompact={isShortScreen} />
+          <GuidanceCard layout={layout} />
         </Row>
       )}
       {!isGranted && <LocationNotice isFloating />}

@@ -46,7 +46,7 @@ export function HikeSheet({ locationStatus, accessory, onHeightChange }: HikeShe
       <Column gap="md" onLayout={resizeSheet}>
         <MainFigures locationStatus={locationStatus} />
       </Column>
-      <SecondaryFigures />
+      <SecondaryFigures locationStatus={locationStatus} />
     </MapSheet>
   );
 }

@@ -8,6 +8,7 @@ import { Column, Row, Stat, StatRow, Tag } from '../../../ui';
 import type { LocationStatus } from '../../location/use-current-position';
 import { useElapsedSec, useRecorderState } from '../use-recorder';
 import { DaylightTag, GpsTag, useIsFixCurrent } from './ConditionTags';
+import { useHikeLayout } from './use-hike-layout';
 
 const UNKNOWN_VALUE = '–';
 
@@ -15,48 +16,90 @@ function formatOptional(value: number | null | undefined, format: (value: number
   return typeof value === 'number' ? format(value) : UNKNOWN_VALUE;
 }
 
-export function MainFigures({ locationStatus }: { locationStatus: LocationStatus }) {
-  const { t } = useTranslation('recording');
-  const { formatElevation, formatLongDistance, formatSpeed } = useFormatter();
-  const { status, track } = useRecorderState();
-  const { fix } = locationStatus;
-  const hasSpeed = useIsFixCurrent(fix) && status === 'recording';
-  const speedMps = hasSpeed ? track.lastAcceptedPoint?.speedMps : null;
+interface FigureProps {
+  locationStatus: LocationStatus;
+}
 
+/** The figures that show while the sheet is collapsed. */
+export function MainFigures({ locationStatus }: FigureProps) {
+  const isMinimal = useHikeLayout() === 'minimal';
+
+  if (isMinimal) {
+    return (
+      <StatRow>
+        <Distance size="medium" />
+        <ElapsedTime />
+      </StatRow>
+    );
+  }
   return (
     <>
       <Row gap="sm" align="flex-start">
-        <Stat
-          size="large"
-          label={t('figures.distance')}
-          value={formatLongDistance(track.stats.distanceM)}
-        />
+        <Distance size="large" />
         <Column flex={1} gap="xs" align="flex-end">
-          <GpsTag {...locationStatus} />
-          {fix && <DaylightTag position={fix} />}
-          <ModeTag />
+          <StatusTags locationStatus={locationStatus} />
         </Column>
       </Row>
       <StatRow>
         <ElapsedTime />
-        <Stat label={t('figures.speed')} value={formatOptional(speedMps, formatSpeed)} />
-        <Stat label={t('figures.altitude')} value={formatOptional(track.altM, formatElevation)} />
+        <SpeedAndAltitude locationStatus={locationStatus} />
       </StatRow>
     </>
   );
 }
 
-export function SecondaryFigures() {
+export function SecondaryFigures({ locationStatus }: FigureProps) {
   const { t } = useTranslation('recording');
   const { formatElevation, formatTimer } = useFormatter();
   const { stats } = useRecorderState().track;
+  const isMinimal = useHikeLayout() === 'minimal';
 
   return (
-    <StatRow>
-      <Stat label={t('figures.movingTime')} value={formatTimer(stats.movingSec)} />
-      <Stat label={t('figures.gain')} value={formatElevation(stats.elevGainM)} />
-      <Stat label={t('figures.highest')} value={formatOptional(stats.maxAltM, formatElevation)} />
-    </StatRow>
+    <>
+      {isMinimal && (
+        <Row gap="sm" canWrap>
+          <StatusTags locationStatus={locationStatus} />
+        </Row>
+      )}
+      <StatRow>
+        {isMinimal && <SpeedAndAltitude locationStatus={locationStatus} />}
+        <Stat label={t('figures.movingTime')} value={formatTimer(stats.movingSec)} />
+        <Stat label={t('figures.gain')} value={formatElevation(stats.elevGainM)} />
+        <Stat label={t('figures.highest')} value={formatOptional(stats.maxAltM, formatElevation)} />
+      </StatRow>
+    </>
+  );
+}
+
+function Distance({ size }: { size: 'medium' | 'large' }) {
+  const { t } = useTranslation('recording');
+  const { formatLongDistance } = useFormatter();
+  const { distanceM } = useRecorderState().track.stats;
+  return <Stat size={size} label={t('figures.distance')} value={formatLongDistance(distanceM)} />;
+}
+
+function SpeedAndAltitude({ locationStatus }: FigureProps) {
+  const { t } = useTranslation('recording');
+  const { formatElevation, formatSpeed } = useFormatter();
+  const { status, track } = useRecorderState();
+  const hasSpeed = useIsFixCurrent(locationStatus.fix) && status === 'recording';
+  const speedMps = hasSpeed ? track.lastAcceptedPoint?.speedMps : null;
+
+  return (
+    <>
+      <Stat label={t('figures.speed')} value={formatOptional(speedMps, formatSpeed)} />
+      <Stat label={t('figures.altitude')} value={formatOptional(track.altM, formatElevation)} />
+    </>
+  );
+}
+
+function StatusTags({ locationStatus }: FigureProps) {
+  return (
+    <>
+      <GpsTag {...locationStatus} />
+      {locationStatus.fix && <DaylightTag position={locationStatus.fix} />}
+      <ModeTag />
+    </>
   );
 }
 

@@ -8,21 +8,21 @@ import { useRecorderState } from '../use-recorder';
 import { HikeOptionsButton } from './HikeOptionsButton';
 import { SpeedLegend } from './SpeedLegend';
 import type { HikeCamera } from './use-hike-camera';
-import { useIsShortScreen } from './use-is-short-screen';
+import { useHikeLayout } from './use-hike-layout';
 
 export function MapControls({ camera }: { camera: HikeCamera }) {
   const { t } = useTranslation('recording');
   const hasHike = useRecorderState().recordId !== null;
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useHikeLayout() !== 'regular';
 
   return (
     <Row gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
       {hasHike && (
-        <View style={styles.leading}>{isShortScreen ? <ScanPlantButton /> : <SpeedLegend />}</View>
+        <View style={styles.leading}>{isCompact ? <ScanPlantButton /> : <SpeedLegend />}</View>
       )}
       {hasHike && <HikeOptionsButton />}
       <Column gap="sm" style={styles.controls}>
-        {hasHike && !isShortScreen && <ScanPlantButton />}
+        {hasHike && !isCompact && <ScanPlantButton />}
         <IconButton
           icon={camera.isTracking ? LocateFixed : Locate}
           label={t('actions.showPosition')}

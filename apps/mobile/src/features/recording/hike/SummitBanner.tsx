@@ -21,6 +21,7 @@ import {
 import { useTop100Count } from '../../missions/use-top100-count';
 import { useHikes } from '../../records/use-hikes';
 import { useRecorderState } from '../use-recorder';
+import { useHikeLayout } from './use-hike-layout';
 
 const INITIAL_SCALE = 0.7;
 const SPRING_CONFIG = { duration: 500, dampingRatio: 0.5 };
@@ -32,11 +33,13 @@ export function SummitBanner({ summit, onDismiss }: { summit: Mountain; onDismis
   const styles = useStyles();
   const savedSummitIds = useHikes().flatMap((hike) => hike.summitIds);
   const top100Count = useTop100Count([...savedSummitIds, ...useRecorderState().track.summitIds]);
+  const isMinimal = useHikeLayout() === 'minimal';
   const scale = useSharedValue(INITIAL_SCALE);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 
   const details = [`${getLocalizedName(summit, language)} ${formatElevation(summit.summitElevM)}`];
-  if (summit.tags.includes('top100')) details.push(t('summit.top100', { number: top100Count }));
+  if (!isMinimal && summit.tags.includes('top100'))
+    details.push(t('summit.top100', { number: top100Count }));
   useAnnouncement(`${t('summit.title')}: ${details[0]}`);
   useEffect(() => {
     // Reanimated skips the spring when the system reduces motion.
@@ -46,9 +49,11 @@ export function SummitBanner({ summit, onDismiss }: { summit: Mountain; onDismis
 
   return (
     <Animated.View role="alert" style={[styles.banner, springStyle]}>
-      <View style={styles.badge}>
-        <Icon icon={Flag} size={22} color="accent" />
-      </View>
+      {!isMinimal && (
+        <View style={styles.badge}>
+          <Icon icon={Flag} size={22} color="accent" />
+        </View>
+      )}
       <Column flex={1}>
         <Text variant="heading" color="onAccent">
           {t('summit.title')}

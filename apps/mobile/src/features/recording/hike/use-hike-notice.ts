@@ -13,13 +13,18 @@ import { useAccountRuntime } from '../../../runtime/runtime-context';
 import type { NoticeProps } from '../../../ui/feedback/Notice';
 import type { en } from '../locales';
 import { useRecorderState } from '../use-recorder';
+import { useHikeLayout } from './use-hike-layout';
 
 function useAlertText() {
   const { t } = useTranslation('recording');
-  return (id: keyof typeof en.alerts) => ({
-    title: t(`alerts.${id}.title`),
-    message: t(`alerts.${id}.message`, { minutes: LONG_STOP_MIN }),
-  });
+  const isMinimal = useHikeLayout() === 'minimal';
+  return (id: keyof typeof en.shortAlerts) => {
+    if (isMinimal) return { message: t(`shortAlerts.${id}`) };
+    return {
+      title: t(`alerts.${id}.title`),
+      message: t(`alerts.${id}.message`, { minutes: LONG_STOP_MIN }),
+    };
+  };
 }
 
 /** Returns what endangers the recording. */

@@ -60,6 +60,12 @@ export const en = {
       message: 'Battery saver checks your position less often and keeps recording.',
     },
   },
+  shortAlerts: {
+    longStop: 'Taking a break?',
+    gpsOff: 'GPS is off. Turn it on in settings.',
+    storageFull: 'Storage is full. Free up space and keep the app open.',
+    lowBattery: 'Save battery?',
+  },
   foregroundOnly: 'Recording may stop while the screen is off.',
   vehicle: 'Too fast for walking. This part isn’t counted.',
   batterySaver: {

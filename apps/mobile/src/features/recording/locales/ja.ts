@@ -58,6 +58,12 @@ export const ja: Translation<typeof en> = {
       message: '省電力モードでは測位の回数を減らして記録を続けます。',
     },
   },
+  shortAlerts: {
+    longStop: '休憩中ですか？',
+    gpsOff: 'GPSがオフです。設定でオンにしてください。',
+    storageFull: 'アプリを閉じずに空き容量を増やしてください。',
+    lowBattery: '省電力にしますか？',
+  },
   foregroundOnly: '画面を消すと記録が止まることがあります。',
   vehicle: '歩く速さを超えているため、この区間は集計されません。',
   batterySaver: {

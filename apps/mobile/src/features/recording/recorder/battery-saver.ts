@@ -1,11 +1,19 @@
 import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import { readJsonFile, writeJsonFile } from '../../../platform/json-file';
 import type { Services } from '../../../platform/services';
 
 const LOW_BATTERY_PERCENT = 20;
 const CHECK_INTERVAL_MS = MINUTE_MS;
 const NORMAL_FIX_INTERVAL_SEC = 1;
 export const SAVING_FIX_INTERVAL_SEC = 10;
+
+const choiceSchema = v.object({
+  recordId: v.string(),
+  isEnabled: v.boolean(),
+  isOfferAnswered: v.boolean(),
+});
 
 interface BatterySaverState {
   isEnabled: boolean;
@@ -19,9 +27,16 @@ const INITIAL_STATE: BatterySaverState = { isEnabled: false, offer: 'none' };
 export class BatterySaver {
   readonly store = createStore(() => INITIAL_STATE);
 
+  private readonly choicePath: string;
+  private recordId: string | null = null;
   private nextCheckAt = -Infinity;
 
-  constructor(private readonly services: Pick<Services, 'clock' | 'deviceInfo'>) {}
+  constructor(
+    private readonly services: Pick<Services, 'clock' | 'deviceInfo' | 'fileSystem'>,
+    accountDirectory: string,
+  ) {
+    this.choicePath = `${accountDirectory}/battery-saver.json`;
+  }
 
   getFixIntervalMs(): number {
     const { isEnabled } = this.store.getState();
@@ -42,16 +57,25 @@ export class BatterySaver {
     }
   }
 
-  /** Also answers an open offer. */
-  setEnabled(isEnabled: boolean): void {
-    this.store.setState(({ offer }) => ({
-      isEnabled,
-      offer: offer === 'open' ? 'answered' : offer,
-    }));
+  /** Also answers an open offer. The mode changes at once, even if the choice cannot be stored. */
+  async setEnabled(isEnabled: boolean): Promise<void> {
+    const isOfferAnswered = this.store.getState().offer !== 'none';
+    this.applyChoice(isEnabled, isOfferAnswered);
+    const choice = { recordId: this.recordId, isEnabled, isOfferAnswered };
+    await writeJsonFile(this.services.fileSystem, this.choicePath, choice).catch(() => undefined);
   }
 
-  reset(): void {
+  /** A new hike starts with the mode off; one that a kill interrupted keeps its choice. */
+  async switchHike(recordId: string | null): Promise<void> {
+    this.recordId = recordId;
     this.nextCheckAt = -Infinity;
     this.store.setState(INITIAL_STATE);
+    const choice = await readJsonFile(this.services.fileSystem, this.choicePath, choiceSchema);
+    if (choice?.recordId === this.recordId)
+      this.applyChoice(choice.isEnabled, choice.isOfferAnswered);
+  }
+
+  private applyChoice(isEnabled: boolean, isOfferAnswered: boolean): void {
+    this.store.setState({ isEnabled, offer: isOfferAnswered ? 'answered' : 'none' });
   }
 }

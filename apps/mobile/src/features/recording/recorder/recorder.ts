@@ -9,6 +9,7 @@ import type {
   UnfinishedRecord,
 } from '../../records/storage/recording-repository';
 import { yieldToEventLoop } from '../../records/storage/yield-to-event-loop';
+import { FixTimeCorrector } from './fix-time-corrector';
 import { LiveTrack } from './live-track';
 import { PointWriter } from './point-writer';
 import {
@@ -40,6 +41,7 @@ interface ActiveHike {
 export class Recorder {
   readonly store = createStore<RecorderState>(() => ({ ...IDLE_STATE, status: 'loading' }));
 
+  private readonly timeCorrector = new FixTimeCorrector();
   private hike: ActiveHike | null = null;
 
   constructor(private readonly dependencies: RecorderDependencies) {}
@@ -75,11 +77,12 @@ export class Recorder {
   /** Resolves once `fix` is stored and counted. */
   async addFix(fix: LocationFix): Promise<void> {
     if (this.hike === null) return;
-    this.store.setState({ latestFix: fix });
+    const t = this.timeCorrector.correctTime(fix.t, this.dependencies.clock.getTimeMs());
+    this.store.setState({ latestFix: { ...fix, t } });
     const { segmentStartedAt } = this.store.getState();
     // A cached fix from before the segment would add the movement made during the pause.
-    if (segmentStartedAt === null || fix.t < segmentStartedAt) return;
-    const { lat, lon, t, altM, accM } = fix;
+    if (segmentStartedAt === null || t < segmentStartedAt) return;
+    const { lat, lon, altM, accM } = fix;
     await this.hike.writer.addPoint({
       lat,
       lon,
