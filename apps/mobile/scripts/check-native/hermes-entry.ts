@@ -1,4 +1,5 @@
 // Bundled by Metro and run on the Hermes VM, which lacks globals that Node and Chromium provide.
+import type { LatLon } from '@hiking/domain/geo';
 import { parseGpx } from '@hiking/domain/gpx';
 import { SearchIndex } from '@hiking/domain/search';
 import { analyzeTrack } from '@hiking/domain/track';
@@ -41,8 +42,8 @@ async function computeResults() {
     ),
   );
   const { distanceM, movingSec, maxAltM } = analyzeTrack(tracks[0]!.points).stats;
-  const index = new SearchIndex((peak) => [peak.name]);
-  index.addItems(['북한산', 'Pedraforça'].map((name) => ({ name, fame: 1, lat: 37, lon: 127 })));
+  const index = new SearchIndex((peak: LatLon & { name: string }) => [peak.name]);
+  index.addItems(['북한산', 'Pedraforça'].map((name) => ({ name, lat: 37, lon: 127 })));
   const findName = (query: string) =>
     index.findItems(query, { maxCount: 1, origin: { lat: 37, lon: 127 } })[0]?.name;
   return {
