@@ -1,5 +1,6 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import NetInfo from '@react-native-community/netinfo';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking, NativeModules, Vibration } from 'react-native';
 import { getPowerState } from 'react-native-device-info';
 import ReactNativeHaptics from 'react-native-haptic-feedback';
@@ -15,8 +16,14 @@ import { nativeExternalApps } from './external-apps';
 import { nativeHaptics } from './haptics';
 import { nativeLocalNotifier } from './local-notifier';
 import { createNativeNetworkMonitor } from './network-monitor';
+import { keepScreenAwake } from './screen-wake';
 import { nativeSecureStorage } from './secure-storage';
+import { openWebSocket } from './web-socket';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('@nozbe/watermelondb/adapters/sqlite', () => jest.fn());
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -185,5 +192,45 @@ describe('external apps', () => {
 
   test('rejects a web page URL of another scheme', async () => {
     await expect(nativeExternalApps.openWebPage('tel:119')).rejects.toThrow('not an HTTP(S) URL');
+  });
+});
+
+test('keeps the screen awake until the returned function is called', () => {
+  const releaseScreen = keepScreenAwake();
+  expect(activateKeepAwake).toHaveBeenCalled();
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  releaseScreen();
+
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+});
+
+describe('WebSocket', () => {
+  function openSocket(readyState) {
+    const webSocket = { readyState, close: jest.fn() };
+    const listener = { onOpen: jest.fn(), onText: jest.fn(), onClose: jest.fn() };
+    global.WebSocket = Object.assign(
+      jest.fn(() => webSocket),
+      { CONNECTING: 'connecting' },
+    );
+    return { socket: openWebSocket('wss://api.example.com', listener), webSocket, listener };
+  }
+
+  test('reports the close code', () => {
+    const { webSocket, listener } = openSocket('open');
+
+    webSocket.onclose({ code: 1006 });
+
+    expect(listener.onClose).toHaveBeenCalledWith(1006);
+  });
+
+  test('closes a connecting socket when it opens', () => {
+    const { socket, webSocket, listener } = openSocket('connecting');
+    socket.close();
+
+    webSocket.onopen();
+
+    expect(webSocket.close).toHaveBeenCalledTimes(1);
+    expect(listener.onOpen).not.toHaveBeenCalled();
   });
 });

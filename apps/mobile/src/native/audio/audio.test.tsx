@@ -3,6 +3,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import notifee, { AndroidForegroundServiceType, EventType } from 'react-native-notify-kit';
 import Video from 'react-native-video';
 import { resetNativeEnvironment, setPlatform } from '../../../test/native-environment';
+import { NativeVideoView } from '../NativeVideoView';
 import NativeAudioFocus from '../specs/NativeAudioFocus';
 import { NativeAudioPlayer, STALL_TIMEOUT_MS } from './audio-player';
 import { NativeSpeechSession } from './speech-session';
@@ -225,5 +226,24 @@ describe('NativeAudioPlayer', () => {
     video.props.onPlaybackStateChanged({ isPlaying: false, isSeeking: false });
 
     expect(track.onPausedChange).not.toHaveBeenCalled();
+  });
+});
+
+describe('NativeVideoView', () => {
+  function renderVideo(onError = jest.fn()) {
+    render(<NativeVideoView uri="file:///cache/hike.mp4" isPaused={false} onError={onError} />);
+    return screen.UNSAFE_getByType(Video).props;
+  }
+
+  test('leaves the audio focus to other players', () => {
+    expect(renderVideo()).toMatchObject({ muted: true, disableFocus: true });
+  });
+
+  test('reports a playback error', () => {
+    const onError = jest.fn();
+
+    renderVideo(onError).onError({ error: { code: -11800 } });
+
+    expect(onError).toHaveBeenCalledWith();
   });
 });
