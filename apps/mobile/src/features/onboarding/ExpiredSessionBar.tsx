@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { CompactBar, useIsOnline } from '../../ui';
+import { CompactBar, useIsOnline, useHasLargeText } from '../../ui';
 import { useSession } from '../session/use-session';
 
 /** Offers a new sign-in while the session is expired and the device is online. */
@@ -9,6 +9,7 @@ export function ExpiredSessionBar() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
   const session = useSession();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
 
   if (!session?.isExpired || !isOnline) return null;
@@ -17,7 +18,7 @@ export function ExpiredSessionBar() {
       icon={CloudOff}
       tone="warning"
       title={t('expired.title')}
-      detail={t('expired.action')}
+      detail={hasLargeText ? undefined : t('expired.action')}
       onPress={() => navigation.navigate('SignInEmail')}
     />
   );

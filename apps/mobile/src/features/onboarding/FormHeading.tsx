@@ -7,6 +7,7 @@ import {
   radii,
   spacing,
   Text,
+  useHasLargeText,
   type IconComponent,
 } from '../../ui';
 
@@ -23,7 +24,9 @@ interface FormHeadingProps {
 
 export function FormHeading({ icon, title, message }: FormHeadingProps) {
   const styles = useStyles();
-  const hasRoomForEmblem = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_EMBLEM;
+  const hasLargeText = useHasLargeText();
+  const hasRoomForEmblem =
+    useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_EMBLEM && !hasLargeText;
 
   return (
     <Column gap="sm" style={styles.heading}>
@@ -32,7 +35,7 @@ export function FormHeading({ icon, title, message }: FormHeadingProps) {
           <Icon icon={icon} size={26} color="onAccent" />
         </View>
       )}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={hasLargeText ? 'heading' : 'title'}>
         {title}
       </Text>
       <Text color="textSecondary">{message}</Text>

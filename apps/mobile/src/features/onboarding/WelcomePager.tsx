@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import {
@@ -14,7 +14,10 @@ import {
   SummitPanorama,
   Text,
   Touchable,
+  useHasLargeText,
 } from '../../ui';
+
+const MIN_PANORAMA_HEIGHT = 220;
 
 const PAGES = [
   { name: 'explore', Panorama: ExplorePanorama },
@@ -26,6 +29,7 @@ export function WelcomePager() {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
+  const hasLargeText = useHasLargeText();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -46,10 +50,12 @@ export function WelcomePager() {
         {PAGES.map(({ name, Panorama }) => (
           <View key={name} style={[styles.page, { width }]}>
             <View style={styles.panorama}>
-              <Panorama />
+              <View style={StyleSheet.absoluteFill}>
+                <Panorama />
+              </View>
             </View>
             <View style={styles.caption}>
-              <Text role="heading" variant="title" align="center">
+              <Text role="heading" variant={hasLargeText ? 'heading' : 'title'} align="center">
                 {t(`welcome.${name}.title`)}
               </Text>
               <Text color="textSecondary" align="center">
@@ -83,7 +89,7 @@ export function WelcomePager() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { flexGrow: 1 },
-  panorama: { flex: 1 },
+  panorama: { flexGrow: 1, minHeight: MIN_PANORAMA_HEIGHT },
   caption: {
     gap: spacing.sm,
     marginTop: -radii.sheet,

@@ -1,11 +1,20 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/services-context';
-import { Button, Column, FloatingHeader, spacing, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  createThemedStyles,
+  FloatingHeader,
+  radii,
+  spacing,
+  Text,
+  useHasLargeText,
+} from '../../ui';
 import { AccountDeletedDialog } from '../account/AccountDeletedDialog';
 import { usePasskeySignIn } from '../account/use-passkeys';
 import { LanguageChip } from './LanguageChip';
@@ -13,17 +22,27 @@ import { WelcomePager } from './WelcomePager';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation(['onboarding', 'account', 'common']);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const { passkeyAuthenticator } = useServices();
   const passkeySignIn = usePasskeySignIn();
 
   return (
     <Column flex={1} style={{ paddingBottom: insets.bottom }}>
-      <WelcomePager />
-      <FloatingHeader
-        leading={<Text variant="rowTitle">{t('common:appName')}</Text>}
-        actions={<LanguageChip />}
-      />
+      <ScrollView bounces={false} contentContainerStyle={styles.introduction}>
+        <WelcomePager />
+        <FloatingHeader
+          leading={
+            <View style={styles.appName}>
+              <Text variant="rowTitle" maxFontSizeMultiplier={1}>
+                {t('common:appName')}
+              </Text>
+            </View>
+          }
+          actions={<LanguageChip />}
+        />
+      </ScrollView>
       <View style={styles.actions}>
         <Button
           icon={Mail}
@@ -39,15 +58,24 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             onPress={passkeySignIn.mutate}
           />
         )}
-        <Text variant="label" color="textSecondary" align="center">
-          {t('welcome.freeFeatures')}
-        </Text>
+        {!hasLargeText && (
+          <Text variant="label" color="textSecondary" align="center">
+            {t('welcome.freeFeatures')}
+          </Text>
+        )}
       </View>
       <AccountDeletedDialog />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  introduction: { flexGrow: 1 },
+  appName: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
+}));

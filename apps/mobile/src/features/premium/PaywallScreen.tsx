@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useFormatter } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
-import { CloseButton, Column, HeroScreen, Notice, Tag, Text, useTheme } from '../../ui';
+import {
+  CloseButton,
+  Column,
+  HeroScreen,
+  Notice,
+  Tag,
+  Text,
+  useTheme,
+  useHasLargeText,
+} from '../../ui';
 import { useQuota } from '../quota/use-quota';
 import { LegalLinks } from '../settings/LegalLinks';
 import { BenefitTable } from './BenefitTable';
@@ -15,7 +24,8 @@ import { OutcomeDialog } from './OutcomeDialog';
 import { PremiumPanorama } from './PremiumPanorama';
 import { usePaywall } from './use-paywall';
 
-const HERO_HEIGHT_FRACTION = 0.2;
+const HERO_HEIGHT_FRACTION = 0.18;
+const MIN_HERO_HEIGHT = 128;
 
 export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   const reachedLimit = route.params?.reachedLimit;
@@ -24,15 +34,22 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   const { height } = useSafeAreaFrame();
   const paywall = usePaywall();
   const { isPremium } = paywall;
+  // With large text, a fixed footer would leave almost no room for the content.
+  const hasLargeText = useHasLargeText();
+  const actions = isPremium ? (
+    <MemberActions paywall={paywall} />
+  ) : (
+    <OfferActions paywall={paywall} />
+  );
 
   return (
     <HeroScreen
       title={t('name')}
       hero={<PremiumPanorama />}
-      heroHeight={Math.round(height * HERO_HEIGHT_FRACTION)}
+      heroHeight={Math.max(MIN_HERO_HEIGHT, Math.round(height * HERO_HEIGHT_FRACTION))}
       statusBarContent={scheme === 'dark' ? 'light' : 'dark'}
       leading={<CloseButton variant="floating" />}
-      footer={isPremium ? <MemberActions paywall={paywall} /> : <OfferActions paywall={paywall} />}
+      footer={!hasLargeText && actions}
     >
       <Column gap="xs">
         <Tag tone="accent" icon={Sparkles} label={t('name')} />
@@ -43,6 +60,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
       </Column>
       {isPremium && <MembershipCard paywall={paywall} />}
       {!isPremium && reachedLimit && <LimitNotice feature={reachedLimit} />}
+      {hasLargeText && actions}
       <BenefitTable isPremium={isPremium} />
       <Text variant="label" color="textSecondary" align="center">
         {t('alwaysFree')}

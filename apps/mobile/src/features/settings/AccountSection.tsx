@@ -26,8 +26,8 @@ export function AccountSection() {
       schema: displayNameSchema,
       invalidMessage: t('onboarding:displayName.invalid', { maxLength: MAX_DISPLAY_NAME_LENGTH }),
     });
-    if (newDisplayName !== null)
-      await editProfile({ displayName: newDisplayName }).catch(showError);
+    if (newDisplayName === null) return;
+    await editProfile({ displayName: newDisplayName }).catch(showError);
   }
 
   return (

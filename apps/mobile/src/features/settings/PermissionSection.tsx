@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { PermissionName } from '../../platform/permission-service';
 import { useServices } from '../../platform/services-context';
-import { ListRow, Tag, useOverlays, type IconComponent } from '../../ui';
+import { ListRow, Tag, useOverlays, useHasLargeText, type IconComponent } from '../../ui';
 import { usePermission } from '../permissions';
 import { SettingsSection } from './SettingsSection';
 
@@ -34,14 +34,18 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: IconCompone
   const { permissionService } = useServices();
   const { showError } = useOverlays();
   const { status, isGranted, requestAccess } = usePermission(name);
+  const hasLargeText = useHasLargeText();
+  const statusTag = <Tag label={t(`permissions.status.${status}`)} {...TAG_BY_STATUS[status]} />;
 
   return (
     <ListRow
       icon={icon}
       title={t(`permissions.${name}.title`)}
       subtitle={t(`permissions.${name}.purpose`)}
-      trailing={<Tag label={t(`permissions.status.${status}`)} {...TAG_BY_STATUS[status]} />}
+      trailing={!hasLargeText && statusTag}
       onPress={isGranted ? () => permissionService.openSettings().catch(showError) : requestAccess}
-    />
+    >
+      {hasLargeText && statusTag}
+    </ListRow>
   );
 }
