@@ -4,33 +4,19 @@ import { createCrewEndpoint, joinCrewEndpoint } from '@hiking/api/crews';
 import { sendMessageEndpoint } from '@hiking/api/messages';
 import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { consumeUseEndpoint } from '@hiking/api/quotas';
-import { saveRecordEndpoint } from '@hiking/api/records';
-import { encodeTrackFile } from '@hiking/domain/record';
 import { buildTrackPoints } from '@hiking/domain/test/track-builder';
 import { DAY_MS } from '@hiking/domain/time';
 import { grantPremium } from './grant-premium';
 import { registerPushToken } from './register-push-token';
-import { uploadMedia } from './upload-media';
 import { uploadPhoto } from './upload-photo';
+import { uploadRecord } from './upload-record';
 
 export const SHARED_FIX = { lat: 37.658123, lon: 126.978456, accM: 5, ageMs: 0 };
 export const MESSAGE_TEXT = 'Meet at the second spring';
 
-export async function saveRecord(server, api) {
+export function saveRecord(server, api) {
   const points = buildTrackPoints([{ durationSec: 30, speedMps: 1 }], { intervalSec: 5 });
-  const recordId = await uploadMedia(server, api, await encodeTrackFile(points));
-  const body = {
-    title: 'Ridge walk',
-    onFootRanges: [],
-    source: 'imported',
-    trailId: null,
-    startedAt: points[0].t,
-    endedAt: points.at(-1).t,
-    timeZone: 'Asia/Seoul',
-    createdAt: points[0].t,
-  };
-  await api.request(saveRecordEndpoint, { params: { recordId }, body });
-  return recordId;
+  return uploadRecord(server, api, points, { source: 'imported' });
 }
 
 /** Gives the user of `api` a record, a purchase, and a crew with a position, an SOS and a message. */
