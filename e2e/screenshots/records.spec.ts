@@ -5,6 +5,8 @@ import { findTrail } from '../support/catalog';
 import { buildFile, buildGpxFile, buildWalk, getRecordRow, pickGpxFiles } from '../support/records';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
+const UPLOAD_URL = '**/api/media/*/uploads';
+
 async function scrollToEnd({ page }) {
   await page.mouse.move(180, 450);
   await page.mouse.wheel(0, 2000);
@@ -29,6 +31,7 @@ test('records', async ({ hiker }) => {
   await hiker.openTab(t('common:navigation.records'));
   await captureScreen(hiker, 'records-empty');
 
+  await hiker.page.route(UPLOAD_URL, (route) => route.abort());
   await pickGpxFiles(hiker, [
     hikeFile,
     await buildGpxFile(
@@ -46,6 +49,10 @@ test('records', async ({ hiker }) => {
   await hiker.getText(t('gpx:import.finished')).waitFor();
   await captureScreen(hiker, 'records-import');
   await hiker.tapButton(t('common:actions.done'));
+  await captureScreen(hiker, 'records-backup-pending');
+  await hiker.page.unroute(UPLOAD_URL);
+  await hiker.setOnline(false);
+  await hiker.setOnline(true);
   await captureScreen(hiker, 'records-list');
 
   await getRecordRow(hiker, hikeTitle).click();
@@ -57,6 +64,8 @@ test('records', async ({ hiker }) => {
   await hiker.tapButton(t('records:actions.editTitle'));
   await captureScreen(hiker, 'records-rename');
   await hiker.tapButton(t('common:actions.cancel'));
+  await scrollToEnd(hiker);
+  await captureScreen(hiker, 'records-summary-details');
   await hiker.tapButton(t('common:actions.back'));
 
   await getRecordRow(hiker, busTitle).click();

@@ -47,7 +47,7 @@ describe('import', () => {
     expect((await importTrack(SUMMIT_POINTS, trackName)).title).toBe(expectedTitle);
   });
 
-  test('gives each of 300 files a result, and a rerun adds nothing', async () => {
+  test('gives each of 300 files a result', async () => {
     const { importFiles, recordRepository } = await launchRecordPhone();
     const buildDayFile = (_value, dayIndex) =>
       buildGpxFile(
@@ -65,7 +65,6 @@ describe('import', () => {
     ];
 
     const results = await importFiles(files);
-    await importFiles(files);
 
     const reasons = results
       .map((result) => result.failure ?? result.outcome)
@@ -76,6 +75,15 @@ describe('import', () => {
       ...Array(10).fill('duplicate'),
     ]);
     expect(await recordRepository.listRecords()).toHaveLength(286);
+  });
+
+  test('reports a file of an earlier batch as a duplicate', async () => {
+    const { importFiles, importTrack } = await launchRecordPhone();
+    const record = await importTrack();
+
+    expect(await importFiles([await buildGpxFile()])).toMatchObject([
+      { outcome: 'duplicate', record },
+    ]);
   });
 
   test('accepts a file again after its record was deleted', async () => {

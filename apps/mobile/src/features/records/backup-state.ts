@@ -1,5 +1,6 @@
 import type { OutboxState } from '../../sync/outbox';
-import { isRecordEntry } from './storage/record-operations';
+import { isEntryOf } from '../../sync/outbox-entry';
+import { isRecordEntry, uploadRecordOperation } from './storage/record-operations';
 
 export type BackupState = 'backedUp' | 'sending' | 'waiting' | 'signInRequired' | 'failed';
 
@@ -15,4 +16,14 @@ export function getBackupState(outboxState: OutboxState, recordId: string): Back
   return entries.some((entry) => outboxState.sendingEntryIds.includes(entry.id))
     ? 'sending'
     : 'waiting';
+}
+
+export function countPendingUploads({ entries }: OutboxState): number {
+  return entries.filter(
+    (entry) => entry.state === 'pending' && isEntryOf(entry, uploadRecordOperation),
+  ).length;
+}
+
+export function countFailedBackups({ entries }: OutboxState): number {
+  return entries.filter((entry) => entry.state === 'rejected' && isRecordEntry(entry)).length;
 }

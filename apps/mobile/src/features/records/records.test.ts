@@ -1,10 +1,12 @@
 import { ApiError } from '@hiking/api/errors';
+import { getMediaEndpoint } from '@hiking/api/media';
 import {
   deleteRecordEndpoint,
   listRecordChangesEndpoint,
   saveRecordEndpoint,
   updateRecordEndpoint,
 } from '@hiking/api/records';
+import { encodeTrackFile } from '@hiking/domain/record';
 import { buildTrackPoints, TRACK_STARTED_AT } from '@hiking/domain/test/track-builder';
 import { analyzeTrack } from '@hiking/domain/track';
 import {
@@ -15,7 +17,7 @@ import {
   SUMMIT_POINTS,
 } from '../../../test/record-phone';
 import { buildUser } from '../../../test/test-session';
-import { getBackupState } from './backup-state';
+import { countPendingUploads, getBackupState } from './backup-state';
 import { getLocalityLabel } from './locality-label';
 import { recordsTable, trackPointsTable } from './storage/tables';
 
@@ -32,6 +34,14 @@ async function recordHike(phone, points = SUMMIT_POINTS) {
   const recordId = await startRecording(phone, points);
   await phone.recordingRepository.finishRecording(recordId, points.at(-1).t);
   return phone.recordRepository.findRecord(recordId);
+}
+
+function recordHikeWithEmptyFile(phone) {
+  const { fileSystem } = phone.services;
+  jest
+    .spyOn(fileSystem, 'writeBytes')
+    .mockImplementationOnce((path) => fileSystem.writeBytes(path, new Uint8Array()));
+  return recordHike(phone);
 }
 
 function relaunchPhone({ runtime, services }, session) {
@@ -99,11 +109,7 @@ describe('recording', () => {
 
   test('restores a track file that a power loss left empty', async () => {
     const firstPhone = await launchRecordPhone();
-    const { fileSystem } = firstPhone.services;
-    jest
-      .spyOn(fileSystem, 'writeBytes')
-      .mockImplementationOnce((path) => fileSystem.writeBytes(path, new Uint8Array()));
-    const record = await recordHike(firstPhone);
+    const record = await recordHikeWithEmptyFile(firstPhone);
     expect(await firstPhone.trackStore.hasReadableTrack(record.id)).toBe(false);
 
     const { outbox, trackStore } = await relaunchPhone(firstPhone);
@@ -227,6 +233,28 @@ describe('sync', () => {
     await phone.connect();
 
     expect(getBackupState(phone.outbox.store.getState(), record.id)).toBe(expectedState);
+  });
+
+  test('counts the records that wait for their backup', async () => {
+    const { importTrack, outbox } = await launchRecordPhone();
+
+    await importTrack(SUMMIT_POINTS);
+    await importTrack(SUMMIT_POINTS.slice(1));
+
+    expect(countPendingUploads(outbox.store.getState())).toBe(2);
+  });
+
+  test('replaces a damaged track file with its backup', async () => {
+    const phone = await launchRecordPhone();
+    const { fileSystem } = phone.services;
+    const record = await recordHikeWithEmptyFile(phone);
+    const media = { contentType: '', byteCount: 1, downloadPath: '/track', expiresAt: 0 };
+    phone.server.setHandler(getMediaEndpoint, () => media);
+    phone.server.isReachable = true;
+    fileSystem.downloadFile = async (_url, path) =>
+      fileSystem.writeBytes(path, await encodeTrackFile(SUMMIT_POINTS));
+
+    expect(await phone.trackStore.loadTrack(record.id)).toEqual(SUMMIT_POINTS);
   });
 
   test('retries a rejected backup at the next launch', async () => {

@@ -11,7 +11,16 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { Column, IconButton, Notice, Row, Tag, Text, useAnnouncement } from '../../../ui';
+import {
+  Column,
+  IconButton,
+  Notice,
+  Row,
+  Tag,
+  Text,
+  useAnnouncement,
+  useHasLargeText,
+} from '../../../ui';
 import { usePreferences } from '../../preferences/use-preferences';
 import { useSpeech } from '../../speech/use-speech';
 import { ScientificName } from '../ScientificName';
@@ -40,6 +49,9 @@ export function MatchDescription({ match, customName }: { match: PlantMatch; cus
   const features = getPlantFeatures(match, language);
   const tags = listPlantTags(match, language);
   const headline = t(`match.${kind}.withName`, { name });
+  // Large text would push the warning off the screen, so it then precedes the description.
+  const isToxicityFirst = useHasLargeText();
+  const toxicityCard = <ToxicityCard toxicity={describeToxicity(match, language)} />;
   useAnnouncement(headline);
 
   return (
@@ -62,6 +74,7 @@ export function MatchDescription({ match, customName }: { match: PlantMatch; cus
       {match.isSample && (
         <Notice icon={FlaskConical} tone="warning" message={t('match.sample.explanation')} />
       )}
+      {isToxicityFirst && toxicityCard}
       <Column gap="md">
         <Text weight="medium">{features}</Text>
         {kind === 'genus' && (
@@ -77,7 +90,7 @@ export function MatchDescription({ match, customName }: { match: PlantMatch; cus
           </Row>
         )}
       </Column>
-      <ToxicityCard toxicity={describeToxicity(match, language)} />
+      {!isToxicityFirst && toxicityCard}
     </>
   );
 }

@@ -1,15 +1,30 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, MenuButton, Screen, SkeletonList } from '../../../ui';
+import {
+  Button,
+  ErrorState,
+  IconButton,
+  MenuButton,
+  Screen,
+  SkeletonList,
+  useHasLargeText,
+} from '../../../ui';
 import { ExportAllButton } from '../../gpx/ExportAllButton';
 import { usePickGpxFiles } from '../../gpx/use-gpx-import';
 import { useRecords } from '../use-hikes';
 import { RecordList } from './RecordList';
 
+/** With large text, the label would leave no room for the screen's title. */
+function ImportButton() {
+  const { t } = useTranslation('records');
+  const action = { label: t('actions.import'), icon: FileDown, onPress: usePickGpxFiles() };
+  if (useHasLargeText()) return <IconButton {...action} />;
+  return <Button {...action} variant="secondary" size="small" />;
+}
+
 export function MyRecordsScreen() {
   const { t } = useTranslation('records');
   const records = useRecords();
-  const pickGpxFiles = usePickGpxFiles();
 
   return (
     <Screen
@@ -18,13 +33,7 @@ export function MyRecordsScreen() {
       isScrollable={records.status !== 'ready'}
       actions={
         <>
-          <Button
-            label={t('actions.import')}
-            icon={FileDown}
-            variant="secondary"
-            size="small"
-            onPress={pickGpxFiles}
-          />
+          <ImportButton />
           <ExportAllButton records={records.data ?? []} />
         </>
       }

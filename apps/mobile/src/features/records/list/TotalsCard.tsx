@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useFormatter } from '../../../i18n';
-import { Card, spacing, Stat, StatRow, useTheme } from '../../../ui';
+import { Card, spacing, Stat, StatRow, useHasLargeText, useTheme } from '../../../ui';
 
 function RidgeBackdrop() {
   const { colors } = useTheme();
@@ -37,9 +37,10 @@ function RidgeBackdrop() {
 export function TotalsCard({ totals }: { totals: RecordTotals }) {
   const { t } = useTranslation('records');
   const { formatDistance, formatElevation, formatNumber } = useFormatter();
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="brand" style={styles.card}>
-      <RidgeBackdrop />
+      {!hasLargeText && <RidgeBackdrop />}
       <Stat label={t('totals.distance')} value={formatDistance(totals.distanceM)} color="accent" />
       <StatRow>
         <Stat

@@ -51,6 +51,9 @@ export const ja: Translation<typeof en> = {
     startHike: '記録をはじめる',
     importPastHikes: '過去の山行を読み込む',
     offline: 'オフラインです。接続が戻ると自動でバックアップします。',
+    failedBackups_other: '{{count}}件の記録をバックアップできませんでした。',
+    pendingBackups:
+      'バックアップは残り{{pendingCount}}件です。完了までアプリを開いたままにしてください。',
     pullFailed: 'バックアップを確認できないため、端末内の記録を表示しています。',
   },
   totals: { distance: '累計距離', hikes: '山行', summits: '登った山', climb: '累積標高' },

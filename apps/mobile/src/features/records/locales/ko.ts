@@ -51,6 +51,8 @@ export const ko: Translation<typeof en> = {
     startHike: '산행 시작하기',
     importPastHikes: '지난 산행 가져오기',
     offline: '오프라인 상태예요. 다시 연결되면 자동으로 백업돼요.',
+    failedBackups_other: '기록 {{count}}개를 백업하지 못했어요.',
+    pendingBackups: '백업할 기록이 {{pendingCount}}개 남았어요. 끝날 때까지 앱을 열어 두세요.',
     pullFailed: '백업을 확인하지 못해 휴대폰에 있는 기록만 보여 드려요.',
   },
   totals: { distance: '누적 거리', hikes: '산행', summits: '오른 정상', climb: '누적 상승' },

@@ -5,7 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { Column, IconButton, Row, spacing, Tag, Text } from '../../../ui';
+import { Column, IconButton, Row, spacing, Tag, Text, useHasLargeText } from '../../../ui';
 import { joinDetails } from '../../catalog/use-catalog-text';
 import { BackupStatus } from '../BackupStatus';
 import { useLocalityLabel } from '../use-locality-labels';
@@ -18,6 +18,7 @@ export function RecordHeading({ record, onRename }: { record: HikeRecord; onRena
   const { formatFullDate } = useFormatter();
   const startLabel = useLocalityLabel(record, 'start');
   const { id, title, source, startedAt, timeZone } = record;
+  const isTitleLong = useHasLargeText() || title.length > MAX_LARGE_TITLE_LENGTH;
   const details = joinDetails([
     startedAt !== null && formatFullDate(startedAt, timeZone),
     startLabel,
@@ -30,11 +31,7 @@ export function RecordHeading({ record, onRename }: { record: HikeRecord; onRena
         <Tag icon={FileDown} label={t('summary.imported')} />
       )}
       <Row align="flex-start">
-        <Text
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'numeral'}
-          style={styles.title}
-        >
+        <Text role="heading" variant={isTitleLong ? 'heading' : 'numeral'} style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -48,7 +45,7 @@ export function RecordHeading({ record, onRename }: { record: HikeRecord; onRena
       <Row canWrap style={styles.details}>
         {details !== '' && (
           <Text variant="label" color="textSecondary">
-            {details} ·
+            {details}
           </Text>
         )}
         <BackupStatus recordId={id} />
@@ -60,5 +57,5 @@ export function RecordHeading({ record, onRename }: { record: HikeRecord; onRena
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   editButton: { marginVertical: -6, marginRight: -spacing.sm },
-  details: { columnGap: spacing.xs },
+  details: { columnGap: spacing.md },
 });

@@ -20,6 +20,7 @@ import {
   SkeletonList,
   spacing,
   Text,
+  useHasLargeText,
 } from '../../../ui';
 import { ElevationChart } from '../../../ui/chart/ElevationChart';
 import { TopoMap, type TopoMapHandle } from '../../map/TopoMap';
@@ -70,6 +71,7 @@ function TrackMap({
   const { t } = useTranslation('records');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const mapRef = useRef<TopoMapHandle>(null);
   const [cursor, setCursor] = useState<LatLon>();
   const artwork = useTrackArtwork(record, track, cursor);
@@ -102,7 +104,7 @@ function TrackMap({
         <Text role="heading" variant="heading" numberOfLines={1}>
           {record.title}
         </Text>
-        <MainFigures record={record} />
+        {!hasLargeText && <MainFigures record={record} />}
         <ElevationChart
           profile={track.profile}
           color={isRoute(record) ? 'route' : 'primary'}

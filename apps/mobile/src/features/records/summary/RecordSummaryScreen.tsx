@@ -6,7 +6,15 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { Button, ErrorNotice, HeroScreen, IconButton, Row, Skeleton } from '../../../ui';
+import {
+  Button,
+  ErrorNotice,
+  HeroScreen,
+  IconButton,
+  Row,
+  Skeleton,
+  useHasLargeText,
+} from '../../../ui';
 import { ElevationChart } from '../../../ui/chart/ElevationChart';
 import { GallerySection } from '../../gallery/GallerySection';
 import { BadgeCelebration } from '../../missions/BadgeCelebration';
@@ -30,6 +38,7 @@ const CHART_HEIGHT = 120;
 function RecordFooter({ record, track }: { record: HikeRecord; track: RecordTrack | undefined }) {
   const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const polyline = track?.polyline ?? [];
   return (
     <>
@@ -38,14 +47,14 @@ function RecordFooter({ record, track }: { record: HikeRecord; track: RecordTrac
         <StartRecordingButton
           flex={1}
           variant="secondary"
-          icon={Navigation}
+          icon={hasLargeText ? undefined : Navigation}
           isDisabled={polyline.length < 2}
           label={t(isRoute(record) ? 'actions.follow' : 'actions.followAgain')}
           route={{ name: record.title, trailId: record.trailId, polyline }}
         />
         <Button
           flex={3}
-          icon={Share}
+          icon={hasLargeText ? undefined : Share}
           label={t('common:actions.share')}
           onPress={() => navigation.navigate('ShareRecord', { recordId: record.id })}
         />
