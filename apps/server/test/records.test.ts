@@ -105,6 +105,12 @@ test('stores an import without times as a route', async ({ hiker }) => {
   ]);
 });
 
+test('accepts a time zone that the server does not know', async ({ hiker }) => {
+  await hiker.createRecord({ timeZone: 'Asia/Nowhere' });
+
+  expect((await hiker.listChanges()).records).toMatchObject([{ timeZone: 'Asia/Seoul' }]);
+});
+
 test('stores one record for concurrent and repeated requests', async ({ hiker }) => {
   const recordId = await hiker.uploadTrack();
   const saveImport = () => hiker.saveRecord(recordId, { source: 'imported' });
@@ -182,6 +188,16 @@ test('a deletion leaves a tombstone and removes the track', async ({ hiker }) =>
 
   expect(await hiker.listChanges()).toMatchObject({ records: [], deletedRecordIds: [recordId] });
   await expect(hiker.getTrack(recordId)).rejects.toMatchObject({ code: 'notFound' });
+});
+
+test('a deletion with the id of a photo keeps the photo', async ({ hiker, sharedServer }) => {
+  const mediaId = await uploadMedia(sharedServer, hiker.api, Buffer.from('JPEG'), 'image/jpeg');
+
+  await hiker.deleteRecord(mediaId);
+
+  expect(await hiker.api.request(getMediaEndpoint, { params: { mediaId } })).toMatchObject({
+    contentType: 'image/jpeg',
+  });
 });
 
 test('a deletion wins over writes that arrive after it', async ({ hiker }) => {

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, hasErrorCode } from '@hiking/api/errors';
 import { hikeRecordSchema, type RecordInput } from '@hiking/api/records';
-import type { RecordEdits } from '@hiking/domain/record';
+import { TRACK_FILE_CONTENT_TYPE, type RecordEdits } from '@hiking/domain/record';
 import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import type { MediaStore } from '../media/media-store';
+import { findMedia } from '../media/repository';
 import { hasTombstone, writeChange } from './change-repository';
 import type { RecordEvent, RecordListener } from './record-events';
 import * as repository from './repository';
@@ -92,7 +93,10 @@ export class RecordService {
       const record = await repository.deleteRecord(transaction, { userId, recordId, changeNumber });
       if (record !== undefined) await this.emitEvent(transaction, { type: 'deleted', record });
     });
-    await mediaStore.deleteMedia(userId, recordId);
+    // `recordId` may be the id of a photo, whose deletion would cascade to a message or a plant.
+    const media = await findMedia(database, recordId);
+    if (media?.contentType === TRACK_FILE_CONTENT_TYPE)
+      await mediaStore.deleteMedia(userId, recordId);
   }
 
   close(): Promise<void> {
