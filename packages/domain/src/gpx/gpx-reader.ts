@@ -6,6 +6,8 @@ import { PLAIN_POINT_PATTERN } from './plain-point-pattern';
 import { parseDecimal, parseTime } from './values';
 
 const MAX_ELEMENT_DEPTH = 64;
+/** Covers the route details of Garmin and OsmAnd. A failed bypass reads text again at each depth. */
+const MAX_BYPASS_DEPTH = 5;
 
 const SEGMENT_PATH = '/gpx/trk/trkseg';
 const POINT_PATH = `${SEGMENT_PATH}/trkpt`;
@@ -71,7 +73,7 @@ export class GpxReader {
     const text = this.parsedLength === 0 ? chunk.trimStart() : chunk;
     let offset = 0;
     while (offset < text.length) {
-      if (this.isBetweenElements()) offset = this.readPlainElements(text, offset);
+      if (this.canBypassParser()) offset = this.readPlainElements(text, offset);
       offset = this.parseToPointBoundary(text, offset);
     }
   }
@@ -82,8 +84,9 @@ export class GpxReader {
   }
 
   /** False outside the root, and inside a comment, a CDATA section or a partly read tag. */
-  private isBetweenElements(): boolean {
-    return this.lastTagEndOffset === this.parsedLength && this.openPaths.length > 0;
+  private canBypassParser(): boolean {
+    const depth = this.openPaths.length;
+    return this.lastTagEndOffset === this.parsedLength && depth > 0 && depth <= MAX_BYPASS_DEPTH;
   }
 
   private getOpenPath(): string {
