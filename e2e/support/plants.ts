@@ -8,7 +8,7 @@ const { FIXTURE_DIRECTORY } = process.env;
 const BUTTERCUP_PHOTO = 'known_species/ranunculus_acris';
 
 /** Returns a real photo or, without FIXTURE_DIRECTORY, a plain green one. */
-export function loadPlantPhoto(name = BUTTERCUP_PHOTO) {
+function loadPlantPhoto(name = BUTTERCUP_PHOTO) {
   if (FIXTURE_DIRECTORY)
     return readFile(path.join(FIXTURE_DIRECTORY, 'plants/photos', `${name}_1.jpg`));
   return sharp({ create: { width: 480, height: 640, channels: 3, background: '#3D7F53' } })

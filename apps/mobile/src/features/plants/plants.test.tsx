@@ -4,128 +4,35 @@ import { storePhotoEndpoint } from '@hiking/api/photos';
 import {
   deletePlantEndpoint,
   identifyPlantEndpoint,
-  listPlantChangesEndpoint,
   savePlantEndpoint,
   updatePlantEndpoint,
 } from '@hiking/api/plants';
-import { getQuotaStatusEndpoint } from '@hiking/api/quotas';
 import { LANGUAGES } from '@hiking/domain/locale';
 import { PLANT_DISCLAIMER } from '@hiking/domain/plant';
-import { getCurrentBalance, UNUSED_BALANCE } from '@hiking/domain/quota';
-import { buildPlantIdentification, buildPlantMatch } from '@hiking/domain/test/plant';
+import { buildPlantMatch } from '@hiking/domain/test/plant';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
-import { addCleanup } from '../../../test/cleanup';
-import { FakeApiServer } from '../../../test/fakes/api-server';
+import {
+  buildServerPlant,
+  createPlantTestServices,
+  IDENTIFICATION,
+  launchPlantPhone,
+  setChanges,
+} from '../../../test/plant-phone';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
-import { storeSession } from '../../../test/test-session';
-import { pressButton } from '../../../test/user-actions';
-import { createAppRuntime } from '../../runtime/app-runtime';
+import { enterText, pressButton } from '../../../test/user-actions';
+import { PlantCameraScreen } from './camera/PlantCameraScreen';
+import { PlantsScreen } from './collection/PlantsScreen';
 import { createPlantSearch } from './collection/search-plants';
 import { MatchDescription } from './detail/MatchDescription';
-
-const IDENTIFICATION = buildPlantIdentification('Acer palmatum');
-
-function setChanges(server, changes = {}) {
-  server.setHandler(listPlantChangesEndpoint, () => ({
-    plants: [],
-    deletedPlantIds: [],
-    cursor: 1,
-    hasMore: false,
-    ...changes,
-  }));
-}
-
-function buildServerPlant(id = randomUUID()) {
-  return {
-    ...IDENTIFICATION,
-    id,
-    recordId: null,
-    createdAt: 1,
-    customName: 'From the server',
-    note: '',
-    photoUrl: '/photo',
-  };
-}
-
-function createPlantTestServices() {
-  const server = new FakeApiServer();
-  setChanges(server);
-  server.setHandler(identifyPlantEndpoint, () => IDENTIFICATION);
-  server.setHandler(storePhotoEndpoint, () => ({
-    id: randomUUID(),
-    widthPx: 1,
-    heightPx: 1,
-    photoUrl: '',
-    thumbnailUrl: '',
-  }));
-  for (const endpoint of [savePlantEndpoint, updatePlantEndpoint, deletePlantEndpoint]) {
-    server.setHandler(endpoint, () => undefined);
-  }
-  return createTestServices({ server, fetch: server.fetch });
-}
-
-/** Starts the app's runtime without a screen. */
-async function launchPhone(services = createPlantTestServices()) {
-  await storeSession(services);
-  const runtime = await createAppRuntime(services);
-  addCleanup(runtime.stop);
-  const { outbox, plants, quotas } = runtime.accountStore.getState().account;
-  const { clock, fileSystem, server } = services;
-
-  const phone = {
-    ...plants,
-    server,
-    listBodies: (endpoint) => server.getRequests(endpoint).map(({ body }) => body),
-    refuseScans: (code) =>
-      server.setHandler(identifyPlantEndpoint, () => new ApiError(code, 'Refused')),
-    waitForPlant: (plantId, predicate) =>
-      new Promise((resolve, error) => {
-        const next = (plant) => plant !== null && predicate(plant) && resolve(plant);
-        addCleanup(plants.repository.observePlant(plantId)({ next, error }));
-      }),
-    async startScan({ recordId = null, byteCount = 4 } = {}) {
-      const path = `${fileSystem.cacheDirectory}/plant.jpg`;
-      await fileSystem.writeText(path, 'JPEG');
-      return plants.scanner.startScan({ path, byteCount, widthPx: 1, heightPx: 1 }, recordId);
-    },
-    scanPlant: async (options = {}) =>
-      phone.waitForPlant(await phone.startScan(options), ({ status }) => status !== 'identifying'),
-    async addPlant(options = {}) {
-      const { id } = await phone.scanPlant(options);
-      await plants.repository.saveDraft(id);
-      await outbox.flush();
-      return id;
-    },
-    setScanCount(count) {
-      const serverTime = clock.getTimeMs();
-      const plant = {
-        ...getCurrentBalance('plant', UNUSED_BALANCE, serverTime, 'Asia/Seoul'),
-        count,
-      };
-      server.setHandler(getQuotaStatusEndpoint, () => ({
-        entitlement: { isPremium: false, premiumUntil: null },
-        balances: { plant, preview3d: UNUSED_BALANCE, ar: UNUSED_BALANCE },
-        serverTime,
-      }));
-      return quotas.refreshStatus();
-    },
-    connect() {
-      server.isReachable = true;
-      return outbox.resume();
-    },
-    relaunch() {
-      runtime.stop();
-      return launchPhone(services);
-    },
-  };
-  await plants.synchronize();
-  return phone;
-}
+import { PlantDetailScreen } from './detail/PlantDetailScreen';
+import { PlantEditScreen } from './detail/PlantEditScreen';
+import { PlantResultScreen } from './detail/PlantResultScreen';
 
 describe('a scan', () => {
   test('stays a draft until it is saved', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
 
     const plant = await phone.scanPlant();
     await phone.connect();
@@ -135,7 +42,7 @@ describe('a scan', () => {
   });
 
   test('is sent with its hike when it is saved', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     const recordId = randomUUID();
 
     await phone.addPlant({ recordId });
@@ -151,14 +58,14 @@ describe('a scan', () => {
     ['internal', 'waiting'],
     ['unauthorized', 'waiting'],
   ])('turns error code %s into status %s', async (code, expectedStatus) => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     phone.refuseScans(code);
 
     expect((await phone.scanPlant()).status).toBe(expectedStatus);
   });
 
   test('refuses an oversized photo before any upload', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
 
     await expect(phone.startScan({ byteCount: 40_000_000 })).rejects.toMatchObject({
       code: 'payloadTooLarge',
@@ -167,7 +74,7 @@ describe('a scan', () => {
   });
 
   test('joins the collection when the app is killed on its result', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     const { id } = await phone.scanPlant();
 
     const relaunchedPhone = await phone.relaunch();
@@ -180,7 +87,7 @@ describe('a scan', () => {
 
 describe('a photo taken offline', () => {
   async function scanOffline() {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     phone.server.isReachable = false;
     return { phone, plantId: (await phone.scanPlant()).id };
   }
@@ -230,7 +137,7 @@ describe('a pull', () => {
     const plant = buildServerPlant();
     setChanges(services.server, { plants: [plant] });
 
-    const phone = await launchPhone(services);
+    const phone = await launchPlantPhone(services);
 
     expect(await phone.repository.findPlant(plant.id)).toMatchObject({
       customName: 'From the server',
@@ -239,7 +146,7 @@ describe('a pull', () => {
   });
 
   test('keeps an unsent edit and adopts the other fields', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     const plantId = await phone.addPlant();
     phone.server.setHandler(updatePlantEndpoint, () => new ApiError('internal', 'Failed'));
     await phone.repository.editPlant(plantId, { note: 'Unsent' });
@@ -254,7 +161,7 @@ describe('a pull', () => {
   });
 
   test('does not restore a plant whose deletion is unsent', async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     const plantId = await phone.addPlant();
     phone.server.setHandler(deletePlantEndpoint, () => new ApiError('internal', 'Failed'));
     await phone.repository.deletePlant(plantId);
@@ -266,7 +173,7 @@ describe('a pull', () => {
   });
 
   test("applies another phone's deletion despite an unsent edit", async () => {
-    const phone = await launchPhone();
+    const phone = await launchPlantPhone();
     const plantId = await phone.addPlant();
     phone.server.setHandler(updatePlantEndpoint, () => new ApiError('internal', 'Failed'));
     await phone.repository.editPlant(plantId, { note: 'Unsent' });
@@ -339,5 +246,51 @@ describe('a result', () => {
 
     expect(screen.getByText('Sample result')).toBeOnTheScreen();
     expect(screen.queryByText('Likely match')).toBeNull();
+  });
+});
+
+describe('the screens', () => {
+  const Stack = createNativeStackNavigator();
+
+  async function scanLibraryPhoto() {
+    const services = createPlantTestServices();
+    const path = `${services.fileSystem.cacheDirectory}/plant.jpg`;
+    await services.fileSystem.writeText(path, 'JPEG');
+    services.photoPicker.selectedPhotos = [{ path, byteCount: 4, widthPx: 1, heightPx: 1 }];
+    services.permissionService.setStatus('camera', 'blocked');
+    await renderSignedIn(
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Plants" component={PlantsScreen} />
+        <Stack.Screen name="PlantCamera" component={PlantCameraScreen} />
+        <Stack.Screen name="PlantResult" component={PlantResultScreen} />
+        <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+        <Stack.Screen name="PlantEdit" component={PlantEditScreen} />
+      </Stack.Navigator>,
+      services,
+    );
+    await pressButton('Scan a plant');
+    await pressButton('Choose from library');
+    await screen.findByRole('heading', { name: 'Japanese maple' });
+  }
+
+  test('discard a result after a confirmation', async () => {
+    await scanLibraryPhoto();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('What’s growing on your trail?')).toBeOnTheScreen();
+  });
+
+  test('rename a saved plant', async () => {
+    await scanLibraryPhoto();
+    await pressButton('Save to collection');
+    await pressButton(/^Japanese maple, /);
+
+    await pressButton('Add a note');
+    await enterText('Name', 'Temple tree');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Temple tree' })).toBeOnTheScreen();
   });
 });
