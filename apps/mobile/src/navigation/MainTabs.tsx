@@ -21,13 +21,7 @@ export function MainTabs() {
       screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
       tabBar={(tabBarProps) => (
         <TabBar {...tabBarProps}>
-          {TABS[tabBarProps.state.index]?.name === 'Map' && <PasskeyOffer />}
-          <ExpiredSessionBar />
-          {TABS[tabBarProps.state.index]?.name !== 'Hike' && <RecordingBar />}
-          <MiniPlayer />
-          <RecoveryDialog />
-          <CrewAlertHost isCrewTabSelected={TABS[tabBarProps.state.index]?.name === 'Crew'} />
-          <MeetupPushHandler />
+          <TabBarAccessories selectedTab={TABS[tabBarProps.state.index]?.name} />
         </TabBar>
       )}
     >
@@ -35,6 +29,21 @@ export function MainTabs() {
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
+  );
+}
+
+/** The bars above the tabs, and the alerts and push handlers that stay mounted on every screen. */
+function TabBarAccessories({ selectedTab }: { selectedTab?: keyof TabParamList }) {
+  return (
+    <>
+      {selectedTab === 'Map' && <PasskeyOffer />}
+      <ExpiredSessionBar />
+      {selectedTab !== 'Hike' && <RecordingBar />}
+      <MiniPlayer />
+      <RecoveryDialog />
+      <CrewAlertHost isCrewTabSelected={selectedTab === 'Crew'} />
+      <MeetupPushHandler />
+    </>
   );
 }
 
