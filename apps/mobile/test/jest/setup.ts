@@ -13,6 +13,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no native views, for which the sheet would log a warning on each mount.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 if (expect.getState().testPath.endsWith('.tsx')) {
   // The module registers matchers and cleanup hooks, which a lazy import would do too late.
   jest.requireActual('@testing-library/react-native');

@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   useContext,
   useId,
   useLayoutEffect,
@@ -15,7 +14,7 @@ type NodesById = Record<string, ReactNode>;
 
 const PortalContext = createContext<Dispatch<SetStateAction<NodesById>> | null>(null);
 
-/** Draws the content of each Portal above `children`, which screen readers then skip. */
+/** Draws the content of each Portal above `children`. Screen readers read only the top layer. */
 export function PortalHost({ children }: { children: ReactNode }) {
   const [nodesById, setNodesById] = useState<NodesById>({});
   const entries = Object.entries(nodesById);
@@ -25,8 +24,15 @@ export function PortalHost({ children }: { children: ReactNode }) {
       <View aria-hidden={entries.length > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {entries.map(([id, node]) => (
-        <Fragment key={id}>{node}</Fragment>
+      {entries.map(([id, node], index) => (
+        <View
+          key={id}
+          aria-hidden={index < entries.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {node}
+        </View>
       ))}
     </PortalContext>
   );
