@@ -3,6 +3,7 @@ import { createRoute, getPointAtDistance } from '@hiking/domain/route';
 import { toGroundPoint, type GroundSampler, type ScenePoint } from '../camera';
 import { createGrid, type ElevationGrid } from '../grid';
 import { createSeededNoise, lerp, smoothstep } from '../math';
+import type { Steps } from '../steps';
 import type { FlightArea } from './flight-area';
 
 const SIDE_LENGTH = 96;
@@ -66,20 +67,24 @@ function createApproximateSampler(points: ScenePoint[], radiusM: number): Ground
 }
 
 /** Returns a grid for each of `area.radiiM`. Only the elevations along `polyline` are real. */
-export function createApproximateGrids(
+export function* buildApproximateGrids(
   polyline: readonly PolylinePoint[],
   area: FlightArea,
-): ElevationGrid[] {
+): Steps<ElevationGrid[]> {
   const sampleGround = createApproximateSampler(listControlPoints(polyline, area), area.radiiM[0]);
-  return area.radiiM.map((radiusM) => {
+  const grids: ElevationGrid[] = [];
+  for (const radiusM of area.radiiM) {
     const grid = createGrid(getBoundsAround(area.origin, radiusM), SIDE_LENGTH, SIDE_LENGTH);
     const spacingM = (2 * radiusM) / (SIDE_LENGTH - 1);
-    const elevations = grid.elevations.map((_, index) =>
-      sampleGround(
-        (index % SIDE_LENGTH) * spacingM - radiusM,
-        radiusM - Math.floor(index / SIDE_LENGTH) * spacingM,
-      ),
-    );
-    return { ...grid, elevations };
-  });
+    for (let row = 0; row < SIDE_LENGTH; row++) {
+      const northM = radiusM - row * spacingM;
+      for (let column = 0; column < SIDE_LENGTH; column++) {
+        const eastM = column * spacingM - radiusM;
+        grid.elevations[row * SIDE_LENGTH + column] = sampleGround(eastM, northM);
+      }
+      yield;
+    }
+    grids.push(grid);
+  }
+  return grids;
 }

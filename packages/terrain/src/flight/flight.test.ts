@@ -2,8 +2,9 @@ import { computeDistanceM, getBoundsAround, toLatLon } from '@hiking/domain/geo'
 import { buildPolyline, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { runSteps } from '../steps';
 import {
-  createApproximateGrids,
+  buildApproximateGrids,
   getFlightView,
   getPassingTimeSec,
   getRouteFraction,
@@ -162,7 +163,7 @@ describe('terrain', () => {
   });
 
   test('passes the approximate terrain within 40 m of each elevation of the route', () => {
-    const [grid] = createApproximateGrids(polyline, planFlightArea(polyline));
+    const [grid] = runSteps(buildApproximateGrids(polyline, planFlightArea(polyline)));
 
     const errorsM = polyline.map((point) =>
       Math.abs(sampleElevation(grid, toLatLon(point)) - point[2]),
@@ -177,7 +178,7 @@ describe('terrain', () => {
       [2000, 0],
     ]);
 
-    const grids = createApproximateGrids(flatPolyline, planFlightArea(flatPolyline));
+    const grids = runSteps(buildApproximateGrids(flatPolyline, planFlightArea(flatPolyline)));
 
     expect(grids.every(({ elevations }) => elevations.every((elevationM) => elevationM > 1))).toBe(
       true,

@@ -4,6 +4,8 @@ import type { Season } from '../season';
 import type { Color } from '../shading/color';
 import { createLightDirection } from '../shading/light';
 import { estimateTreeLineM } from '../shading/tree-line';
+import { runSteps, type Steps } from '../steps';
+import { estimateSnowLineM, getRegionalPalette } from './climate';
 import { carveGullies } from './gullies';
 import { SEASON_STYLES } from './season-styles';
 import { createSkyTexture, DETAILED_SKY_SIZE } from './sky';
@@ -62,15 +64,18 @@ function measureElevationRange({ elevations }: TerrainLayer) {
   return { baseElevationM: minM, heightM: Math.max(MIN_HEIGHT_M, maxM - minM) };
 }
 
-function createLayers({ layers, origin }: SceneSource): TerrainLayer[] {
-  return layers.map(({ grid, radiusM, sideLength }) =>
-    createTerrainLayer(grid, origin, radiusM, sideLength),
-  );
+function* buildLayers(source: SceneSource): Steps<TerrainLayer[]> {
+  const layers: TerrainLayer[] = [];
+  for (const { grid, radiusM, sideLength } of source.layers) {
+    layers.push(createTerrainLayer(grid, source.origin, radiusM, sideLength));
+    yield;
+  }
+  return layers;
 }
 
-function blendLayers(layers: TerrainLayer[]): void {
+function* blendLayers(layers: TerrainLayer[]): Steps {
   for (let index = 1; index < layers.length; index++) {
-    blendLayerBorder(layers[index - 1]!, layers[index]!);
+    yield* blendLayerBorder(layers[index - 1]!, layers[index]!);
   }
 }
 
@@ -78,39 +83,39 @@ export function getHazeColor(season: Season): Color {
   return SEASON_STYLES[season].palette.haze;
 }
 
-/** Skips shading, which takes most of the time of `createScene`. */
-export function createLandform(source: SceneSource): Landform {
-  const layers = createLayers(source);
-  blendLayers(layers);
+/** Skips shading, which takes most of the time of `buildScene`. */
+export function* buildLandform(source: SceneSource): Steps<Landform> {
+  const layers = yield* buildLayers(source);
+  yield* blendLayers(layers);
   return { origin: source.origin, layers, ...measureElevationRange(layers[0]!) };
 }
 
-export function createScene(source: SceneSource): Scene {
+export function* buildScene(source: SceneSource): Steps<Scene> {
   const { origin, season, sunAzimuthDeg, skySize = DETAILED_SKY_SIZE } = source;
   const style = SEASON_STYLES[season];
-  const layers = createLayers(source);
+  const layers = yield* buildLayers(source);
   const range = measureElevationRange(layers[0]!);
-  const treeLineM = estimateTreeLineM(origin.lat);
   const surface: SurfaceOptions = {
     ...range,
-    palette: style.palette,
+    palette: getRegionalPalette(season, origin.lat),
     sun: createLightDirection(sunAzimuthDeg, style.sunAltitudeDeg),
-    treeLineM,
-    // Dark forest in the valleys gives a winter picture its depth.
-    snowLineM: Math.max(
-      treeLineM + style.snowLineOffsetM,
-      range.baseElevationM + 0.3 * range.heightM,
-    ),
+    treeLineM: estimateTreeLineM(origin.lat),
+    snowLineM: estimateSnowLineM(season, origin.lat),
   };
 
   for (const layer of layers) {
-    carveGullies(layer);
-    shadeLayer(layer, surface);
+    yield* carveGullies(layer, range.heightM);
+    yield* shadeLayer(layer, surface);
   }
-  blendLayers(layers);
+  yield* blendLayers(layers);
 
   const sky = createSkyTexture(style, Math.round((origin.lat + origin.lon) * 1000), skySize);
   return { origin, layers, sky, hazeColor: getHazeColor(season), ...range };
+}
+
+/** Blocks its thread for up to seconds. */
+export function createScene(source: SceneSource): Scene {
+  return runSteps(buildScene(source));
 }
 
 /** Returns the most detailed layer at a point, or undefined outside the scene. */

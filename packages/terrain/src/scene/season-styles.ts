@@ -10,14 +10,11 @@ type SkyName = 'zenith' | 'sky' | 'horizon' | 'cloud' | 'haze';
 export interface SeasonStyle {
   palette: Record<SurfaceName | LightName | SkyName, Color>;
   sunAltitudeDeg: number;
-  /** The snow line's height above the tree line. */
-  snowLineOffsetM: number;
 }
 
 export const SEASON_STYLES: Record<Season, SeasonStyle> = {
   spring: {
     sunAltitudeDeg: 27,
-    snowLineOffsetM: 250,
     palette: parsePalette({
       valley: '#87A06C',
       forest: '#456B4A',
@@ -38,7 +35,6 @@ export const SEASON_STYLES: Record<Season, SeasonStyle> = {
   },
   summer: {
     sunAltitudeDeg: 30,
-    snowLineOffsetM: 1100,
     palette: parsePalette({
       valley: '#76955C',
       forest: '#31573E',
@@ -59,7 +55,6 @@ export const SEASON_STYLES: Record<Season, SeasonStyle> = {
   },
   autumn: {
     sunAltitudeDeg: 20,
-    snowLineOffsetM: 750,
     palette: parsePalette({
       valley: '#8A8A57',
       forest: '#48603E',
@@ -80,14 +75,13 @@ export const SEASON_STYLES: Record<Season, SeasonStyle> = {
   },
   winter: {
     sunAltitudeDeg: 18,
-    snowLineOffsetM: -2600,
     palette: parsePalette({
-      valley: '#98917E',
-      forest: '#3F574F',
-      foliage: '#7C7466',
-      accent: '#95846C',
+      valley: '#9A8F74',
+      forest: '#3B5646',
+      foliage: '#7A705F',
+      accent: '#35523F',
       meadow: '#9A9280',
-      rock: '#706E72',
+      rock: '#B0AAA3',
       snow: '#C3C9D4',
       water: '#5A84A6',
       sunlight: '#A2958A',

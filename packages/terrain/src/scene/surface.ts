@@ -1,12 +1,17 @@
-import { clamp, createSeededNoise, hashPoint, smoothstep } from '../math';
-import { illuminateColor, mixColors, type Color } from '../shading/color';
+import { clamp, createSeededNoise, hashPoint, lerp, smoothstep } from '../math';
+import { illuminateColor, mixColors, parseColor, type Color } from '../shading/color';
 import { computeIncidence, type LightDirection } from '../shading/light';
+import type { Steps } from '../steps';
 import type { SeasonStyle } from './season-styles';
 import { computeShadowElevations } from './shadows';
 import type { TerrainLayer } from './terrain-layer';
 
 const CONVEXITY_RADIUS_M = 110;
 const SHADING_SLOPE_SCALE = 1.35;
+/** The part of the snow that shows between the trees of a forest. */
+const FOREST_SNOW_VISIBILITY = 0.5;
+/** Rock beside snow looks darker. */
+const WET_ROCK_COLOR = parseColor('#6B696E');
 
 const noise = createSeededNoise(1);
 
@@ -61,17 +66,26 @@ function computeGroundColor(ground: Ground, options: SurfaceOptions): Color {
   const alpineFraction = smoothstep(0, 700, elevationM - treeLineM);
   const rockScore =
     Math.min(slope, 1.1) +
-    0.45 * heightFraction +
+    0.45 * heightFraction * smoothstep(0, 850, options.heightM) +
     0.35 * convexity +
     0.3 * alpineFraction +
     0.1 * (patchNoise + grainNoise);
   const snowHeightM = elevationM - snowLineM + 70 * patchNoise + 110 * grainNoise;
+  const snowFraction = smoothstep(-380, 120, snowHeightM);
+  const treelessFraction = smoothstep(-500, 0, elevationM + 120 * patchNoise - treeLineM);
+  const forestVisibility = clamp(
+    FOREST_SNOW_VISIBILITY + 0.3 * (smoothstep(0, 600, snowHeightM) + convexity + grainNoise),
+    0,
+    1,
+  );
   const snowCover =
-    smoothstep(-120, 120, snowHeightM) *
+    snowFraction *
+    lerp(forestVisibility, 1, treelessFraction) *
     smoothstep(1.02, 0.8, slope + 0.12 * convexity + 0.22 * grainNoise);
 
   const vegetation = computeVegetationColor(ground, heightFraction, options);
-  const bareColor = mixColors(vegetation, palette.rock, smoothstep(1.08, 1.26, rockScore));
+  const rock = mixColors(palette.rock, WET_ROCK_COLOR, snowFraction * treelessFraction);
+  const bareColor = mixColors(vegetation, rock, smoothstep(1.08, 1.26, rockScore));
   return mixColors(bareColor, palette.snow, snowCover);
 }
 
@@ -88,7 +102,7 @@ function computeConvexity(layer: TerrainLayer, column: number, row: number): num
 }
 
 /** Fills `layer.colors` with lit ground cover, except for the outermost samples. */
-export function shadeLayer(layer: TerrainLayer, options: SurfaceOptions): void {
+export function* shadeLayer(layer: TerrainLayer, options: SurfaceOptions): Steps {
   const { columnCount, rowCount, radiusM, spacingM, elevations, colors } = layer;
   const { palette, sun } = options;
   const shadowElevations = computeShadowElevations(layer, sun);
@@ -96,7 +110,7 @@ export function shadeLayer(layer: TerrainLayer, options: SurfaceOptions): void {
   const grainStrength = smoothstep(60, 5, spacingM);
   const ground: Ground = { elevationM: 0, slope: 0, convexity: 0, patchNoise: 0, grainNoise: 0 };
 
-  for (let row = 1; row < rowCount - 1; row++) {
+  function shadeRow(row: number): void {
     const southM = row * spacingM - radiusM;
     for (let column = 1; column < columnCount - 1; column++) {
       const index = row * columnCount + column;
@@ -126,5 +140,10 @@ export function shadeLayer(layer: TerrainLayer, options: SurfaceOptions): void {
       const landColor = illuminateColor(computeGroundColor(ground, options), light, intensity);
       colors[index] = mixColors(palette.water, landColor, smoothstep(0.2, 1, ground.elevationM));
     }
+  }
+
+  for (let row = 1; row < rowCount - 1; row++) {
+    shadeRow(row);
+    yield;
   }
 }

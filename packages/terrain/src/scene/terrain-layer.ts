@@ -10,6 +10,7 @@ import {
 } from '../grid';
 import { lerp, smoothstep } from '../math/interpolation';
 import { mixColors } from '../shading/color';
+import type { Steps } from '../steps';
 import { sampleTexture, type Texture } from './texture';
 
 const BLEND_START_FRACTION = 0.88;
@@ -63,9 +64,10 @@ export function createTerrainLayer(
 }
 
 /** Fades the border of `inner` into `outer` in place, which hides the change of resolution. */
-export function blendLayerBorder(inner: TerrainLayer, outer: TerrainLayer): void {
+export function* blendLayerBorder(inner: TerrainLayer, outer: TerrainLayer): Steps {
   const { columnCount, rowCount, radiusM, spacingM, elevations, colors } = inner;
-  for (let row = 0; row < rowCount; row++) {
+
+  function blendRow(row: number): void {
     for (let column = 0; column < columnCount; column++) {
       const eastM = column * spacingM - radiusM;
       const northM = radiusM - row * spacingM;
@@ -87,5 +89,10 @@ export function blendLayerBorder(inner: TerrainLayer, outer: TerrainLayer): void
         weight,
       );
     }
+  }
+
+  for (let row = 0; row < rowCount; row++) {
+    blendRow(row);
+    yield;
   }
 }

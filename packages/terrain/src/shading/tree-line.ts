@@ -1,6 +1,9 @@
 import { clamp } from '../math/interpolation';
 
-/** A rough fit (2,250 m in the Pyrenees, sea level in the Arctic) that is used only for color. */
+const TROPICAL_TREE_LINE_M = 3900;
+
+/** A rough fit, used only for color: 2,250 m in the Pyrenees, and 1,400 m in New Zealand. */
 export function estimateTreeLineM(lat: number): number {
-  return clamp(2250 + (43 - Math.abs(lat)) * 80, 0, 3900);
+  const treeLineM = lat >= 0 ? 2250 + (43 - lat) * 80 : 1400 + (43 + lat) * 75;
+  return clamp(treeLineM, 0, TROPICAL_TREE_LINE_M);
 }

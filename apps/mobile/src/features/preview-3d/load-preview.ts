@@ -4,10 +4,11 @@ import { createRoute } from '@hiking/domain/route';
 import type { Landform } from '@hiking/terrain/scene';
 import type { Services } from '../../platform/services';
 import type { Catalog } from '../catalog/catalog';
+import { runInSlices } from '../terrain/run-in-slices';
 import { findWaysidePoints } from '../trail/trail-points';
 import type { NarrationSource } from './narration/remarks';
 import { loadTerrain } from './scene/load-terrain';
-import { createTerrainModel, type TerrainModel } from './scene/terrain-model';
+import { buildTerrainModel, type TerrainModel } from './scene/terrain-model';
 import { createTrailProfile } from './trail-profile';
 
 const MAX_PEAK_COUNT = 7;
@@ -41,7 +42,7 @@ export async function loadPreview(
     catalog.loadMountainDetail(mountain.id).catch(() => ({ pois: [] })),
   ]);
   const route = createRoute(trail.polyline);
-  const terrain = createTerrainModel(terrainData);
+  const terrain = await runInSlices(buildTerrainModel(terrainData));
   // Approximate terrain has no peak but the one that the trail climbs.
   const climbedPeaks = trail.reachesSummit ? [mountain] : [];
   return {

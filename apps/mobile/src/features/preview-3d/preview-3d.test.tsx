@@ -1,3 +1,6 @@
+import { getMountainEndpoint, getTrailEndpoint } from '@hiking/api/catalog';
+import { ApiError } from '@hiking/api/errors';
+import { consumeUseEndpoint } from '@hiking/api/quotas';
 import { getBoundsAround, offsetPosition } from '@hiking/domain/geo';
 import { createRoute } from '@hiking/domain/route';
 import { buildMountain, buildPoi, buildTrail } from '@hiking/domain/test/catalog';
@@ -5,7 +8,8 @@ import { buildPolyline } from '@hiking/domain/test/track-builder';
 import { getFlightView, getViewDepths } from '@hiking/terrain/flight';
 import { encodeGrid } from '@hiking/terrain/grid';
 import { createFrame, renderScene } from '@hiking/terrain/render';
-import { createLandform } from '@hiking/terrain/scene';
+import { buildLandform } from '@hiking/terrain/scene';
+import { runSteps } from '@hiking/terrain/steps';
 import { buildGrid, createCone } from '@hiking/terrain/test/grids';
 import {
   FilterMode,
@@ -14,17 +18,22 @@ import {
   Skia,
   TileMode,
 } from '@shopify/react-native-skia';
+import { act, screen } from '@testing-library/react-native';
+import { FakeApiServer } from '../../../test/fakes/api-server';
+import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
+import { storeSession } from '../../../test/test-session';
 import { copyToUiRuntime } from '../../../test/ui-runtime';
 import { createFormatter } from '../../i18n';
 import { createI18n } from '../../i18n/create-i18n';
+import { navigationRef } from '../../navigation/navigation-ref';
 import { downloadElevationGrids } from '../terrain/elevation-storage';
 import { findWaysidePoints } from '../trail/trail-points';
 import { composeNarration } from './narration/compose-narration';
 import { createFlightModel } from './scene/flight-model';
 import { computeFrameGeometry } from './scene/frame-geometry';
 import { loadTerrain } from './scene/load-terrain';
-import { createTerrainModel } from './scene/terrain-model';
+import { buildTerrainModel } from './scene/terrain-model';
 import { createTrailProfile } from './trail-profile';
 
 const MOUNTAIN = buildMountain({ names: { ko: '시험산', ja: '試験山' } });
@@ -143,6 +152,34 @@ describe('loadTerrain', () => {
   });
 });
 
+describe('the screen', () => {
+  async function openPreview(trailResponse) {
+    const server = new FakeApiServer();
+    server.setHandler(getTrailEndpoint, () => trailResponse);
+    server.setHandler(getMountainEndpoint, () => new ApiError('notFound', 'No mountain'));
+    server.setHandler(consumeUseEndpoint, () => new ApiError('quotaExceeded', 'No preview left'));
+    const services = createTestServices({ fetch: server.fetch });
+    await storeSession(services);
+    await renderApp(services);
+    await act(async () => navigationRef.navigate('TrailPreview', { trailId: TRAIL.id }));
+    return server;
+  }
+
+  test('counts no preview that fails to load', async () => {
+    const server = await openPreview(new ApiError('unavailable', 'Overloaded'));
+
+    await screen.findByText('Try again');
+
+    expect(server.getRequests(consumeUseEndpoint)).toEqual([]);
+  });
+
+  test('opens the paywall at a limit that another phone reached', async () => {
+    await openPreview({ trail: TRAIL, mountain: MOUNTAIN });
+
+    expect(await screen.findByText('Hike without limits')).toBeOnTheScreen();
+  });
+});
+
 describe('a frame', () => {
   const VIEWPORT = { width: 390, height: 844, topFraction: 0.2, bottomFraction: 0.72 };
 
@@ -166,7 +203,7 @@ describe('a frame', () => {
   }
 
   const loadModel = async (options) =>
-    createModel(createLandform((await loadCoarseTerrain()).source), options);
+    createModel(runSteps(buildLandform((await loadCoarseTerrain()).source)), options);
 
   function runShader(
     { effect, heightImage, colorImage, uniforms },
@@ -218,7 +255,7 @@ describe('a frame', () => {
   });
 
   test('from the shader matches that from the ray caster of the video', async () => {
-    const terrain = createTerrainModel(await loadCoarseTerrain());
+    const terrain = runSteps(buildTerrainModel(await loadCoarseTerrain()));
     const viewport = { ...VIEWPORT, width: 39, height: 84 };
     const model = createModel(terrain.landform, { viewport });
     const view = getFlightView(model.flight, 30);

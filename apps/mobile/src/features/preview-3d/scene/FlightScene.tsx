@@ -15,6 +15,7 @@ import { computeFrameGeometry, LABEL_HEIGHT, LABEL_STEM_HEIGHT } from './frame-g
 import { PeakLabel } from './PeakLabel';
 import { RouteCanvas } from './RouteCanvas';
 import { TerrainCanvas } from './TerrainCanvas';
+import { usePixelBudget } from './use-pixel-budget';
 
 /** The playback panel with its margins, at the default text size. */
 const PANEL_HEIGHT = 204;
@@ -52,6 +53,7 @@ export const FlightScene = memo(function FlightScene({
   const { top, bottom } = useSafeAreaInsets();
   const name = useCatalogText().formatName(preview.trail);
   const peaks = usePeakLabels(preview);
+  const pixelBudget = usePixelBudget(timeSec);
   const { terrain, profile } = preview;
   const { width, height } = size;
   const footerHeight = bottom + PANEL_HEIGHT + (preview.isApproximate ? APPROXIMATE_TAG_HEIGHT : 0);
@@ -85,7 +87,7 @@ export const FlightScene = memo(function FlightScene({
       aria-label={t('scene', { name })}
       style={[StyleSheet.absoluteFill, styles.scene]}
     >
-      <TerrainCanvas terrain={terrain} size={size} frame={frame} />
+      <TerrainCanvas terrain={terrain} size={size} pixelBudget={pixelBudget} frame={frame} />
       <RouteCanvas size={size} frame={frame} />
       {peaks.map(({ id, text, labelWidth }, index) => (
         <PeakLabel key={id} text={text} width={labelWidth} index={index} frame={frame} />

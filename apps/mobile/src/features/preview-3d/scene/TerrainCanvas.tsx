@@ -13,20 +13,21 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { FrameGeometry } from './frame-geometry';
 import type { TerrainModel } from './terrain-model';
 
-/** The shader's cost grows with the pixel count, and the texture has no finer detail than this. */
-const MAX_PIXEL_RATIO = 1.5;
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 
 interface TerrainCanvasProps {
   terrain: TerrainModel;
   size: ImageSize;
+  /** The canvas has at most this many pixels, and is scaled up to `size`. */
+  pixelBudget: number;
   frame: DerivedValue<FrameGeometry>;
 }
 
-export function TerrainCanvas({ terrain, size, frame }: TerrainCanvasProps) {
+export function TerrainCanvas({ terrain, size, pixelBudget, frame }: TerrainCanvasProps) {
   const { effect, heightImage, colorImage, uniforms: terrainUniforms } = terrain;
   const uniforms = useDerivedValue(() => ({ ...terrainUniforms, ...frame.get().cameraUniforms }));
-  const scale = Math.max(1, PixelRatio.get() / MAX_PIXEL_RATIO);
+  const screenPixelCount = size.width * size.height * PixelRatio.get() ** 2;
+  const scale = Math.max(1, Math.sqrt(screenPixelCount / pixelBudget));
   const canvasSize = {
     width: Math.ceil(size.width / scale),
     height: Math.ceil(size.height / scale),

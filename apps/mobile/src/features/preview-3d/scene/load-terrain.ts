@@ -5,7 +5,7 @@ import type { Trail } from '@hiking/domain/catalog';
 import { getBoundsAround } from '@hiking/domain/geo';
 import { SECOND_MS } from '@hiking/domain/time';
 import {
-  createApproximateGrids,
+  buildApproximateGrids,
   getAreaKey,
   loadAreaGrids,
   PHONE_DETAIL,
@@ -16,6 +16,7 @@ import type { SceneSource } from '@hiking/terrain/scene';
 import { getSeason } from '@hiking/terrain/season';
 import type { Services } from '../../../platform/services';
 import { loadElevationGrid } from '../../terrain/elevation-source';
+import { runInSlices } from '../../terrain/run-in-slices';
 import { fetchTerrainBytes } from '../../terrain/terrain-requests';
 
 /** After this long, the phone shades the terrain itself, in less detail. */
@@ -56,7 +57,7 @@ export async function loadTerrain(
   return {
     source: toSceneSource(
       area,
-      grids ?? createApproximateGrids(polyline, area),
+      grids ?? (await runInSlices(buildApproximateGrids(polyline, area))),
       season,
       PHONE_DETAIL,
     ),

@@ -1,14 +1,15 @@
 import { SERVER_DETAIL } from '@hiking/terrain/flight';
 import {
+  buildLandform,
+  buildScene,
   createColorAtlas,
   createHeightAtlas,
-  createLandform,
-  createScene,
   getHazeColor,
   listAtlasRegions,
   type Landform,
   type Texture,
 } from '@hiking/terrain/scene';
+import type { Steps } from '@hiking/terrain/steps';
 import {
   AlphaType,
   ColorType,
@@ -43,16 +44,17 @@ function createImage({ columnCount: width, rowCount: height, colors }: Texture):
   return image;
 }
 
-function shadeTerrain({ source, textureBytes }: TerrainData) {
+function* shadeTerrain({ source, textureBytes }: TerrainData) {
   const colorImage =
     textureBytes && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(textureBytes));
   if (colorImage) {
     const { sideLengths, skySize } = SERVER_DETAIL;
     const layerSizes = sideLengths.map((length) => ({ columnCount: length, rowCount: length }));
     const colorRegions = listAtlasRegions([...layerSizes, skySize]);
-    return { landform: createLandform(source), colorImage, colorRegions, grainStrength: 0 };
+    return { landform: yield* buildLandform(source), colorImage, colorRegions, grainStrength: 0 };
   }
-  const scene = createScene(source);
+  const scene = yield* buildScene(source);
+  yield;
   return {
     landform: scene,
     colorImage: createImage(createColorAtlas(scene)),
@@ -61,10 +63,11 @@ function shadeTerrain({ source, textureBytes }: TerrainData) {
   };
 }
 
-export function createTerrainModel(data: TerrainData): TerrainModel {
+export function* buildTerrainModel(data: TerrainData): Steps<TerrainModel> {
   const effect = Skia.RuntimeEffect.Make(TERRAIN_SHADER_SOURCE);
   if (!effect) throw new Error('TERRAIN_SHADER_SOURCE does not compile');
-  const { landform, colorImage, colorRegions, grainStrength } = shadeTerrain(data);
+  const { landform, colorImage, colorRegions, grainStrength } = yield* shadeTerrain(data);
+  yield;
   const heightAtlas = createHeightAtlas(landform);
   const heightRegions = listAtlasRegions(landform.layers);
   const hazeColor = getHazeColor(data.source.season);

@@ -5,7 +5,7 @@ import { computeDistanceM } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { toGroundPoint, type ScenePoint } from '@hiking/terrain/camera';
 import {
-  createApproximateGrids,
+  buildApproximateGrids,
   getPassingTimeSec,
   planFlight,
   SERVER_DETAIL,
@@ -17,6 +17,7 @@ import {
 import type { ElevationGrid } from '@hiking/terrain/grid';
 import { createScene, sampleSceneElevation, type Scene } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
+import { runSteps } from '@hiking/terrain/steps';
 import { toSamplePolyline, type TrackSample } from '../track-samples';
 import type { VideoContent } from '../video-content';
 import { MESSAGES_BY_LANGUAGE, type VideoMessages } from './messages';
@@ -61,7 +62,7 @@ function planTiming({ samples, summit }: VideoSource): FlightTiming {
 
 export function planVideo(source: VideoSource): VideoPlan {
   const { content, samples, area, season, summit } = source;
-  const grids = source.grids ?? createApproximateGrids(toSamplePolyline(samples), area);
+  const grids = source.grids ?? runSteps(buildApproximateGrids(toSamplePolyline(samples), area));
   const scene = createScene(toSceneSource(area, grids, season, SERVER_DETAIL));
   const sampleGround = (eastM: number, northM: number) =>
     sampleSceneElevation(scene, eastM, northM);
