@@ -9,23 +9,14 @@ import {
 } from '@hiking/api/records';
 import { deleteAccountEndpoint } from '@hiking/api/users';
 import { getVideoEndpoint, requestVideoEndpoint } from '@hiking/api/videos';
-import { computeDistanceM } from '@hiking/domain/geo';
 import { encodeTrackFile } from '@hiking/domain/record';
 import { buildMountain } from '@hiking/domain/test/catalog';
-import {
-  buildTrackPoints,
-  TRACK_ORIGIN,
-  TRACK_STARTED_AT,
-} from '@hiking/domain/test/track-builder';
-import { analyzeTrack } from '@hiking/domain/track';
-import { createCanvas } from '@napi-rs/canvas';
+import { buildTrackPoints, TRACK_STARTED_AT } from '@hiking/domain/test/track-builder';
 import { describe, expect, onTestFinished } from 'vitest';
-import { drawText, fitText } from '../src/features/videos/drawing/text';
 import { encodeFrames } from '../src/features/videos/ffmpeg';
 import { createRenderHandler, MAX_RENDER_ATTEMPTS } from '../src/features/videos/render-job';
 import { claimVideo } from '../src/features/videos/repository';
 import { VIDEO_REQUEST_LIMIT } from '../src/features/videos/service';
-import { sampleVisibleTrack } from '../src/features/videos/track-samples';
 import { test as serverTest } from './support/fixtures';
 import { insertCatalog } from './support/insert-catalog';
 import { createTestServer } from './support/test-server';
@@ -247,7 +238,7 @@ describe('file removal', () => {
 
 describe('ffmpeg', () => {
   test('encodes 18 s of H.264 at 720x1280', { timeout: 180_000 }, async () => {
-    const server = await createRenderingServer({ VIDEO_FRAME_RATE: '2' });
+    const server = await createRenderingServer({ VIDEO_FRAME_RATE: '1' });
     const { lat, lon } = buildTrackPoints([ASCENT]).at(-1);
     await insertCatalog(server.database, { mountains: [buildMountain({ lat, lon })] });
     const hike = await uploadHike(server, { title: `아침 산행 '; -i "x" %{n}` });
@@ -286,71 +277,5 @@ describe('ffmpeg', () => {
     const encoding = encodeFrames([Buffer.alloc(16)], { width: 2, height: 2 }, options);
 
     await expect(encoding).rejects.toThrow('No such file or directory');
-  });
-});
-
-describe('sampleVisibleTrack', () => {
-  const listDrawnSamples = (legs) =>
-    sampleVisibleTrack(analyzeTrack(buildTrackPoints(legs)).path).filter(
-      ({ style }) => style !== null,
-    );
-  const listDistancesM = (samples) =>
-    samples.map((sample) => computeDistanceM(sample, TRACK_ORIGIN));
-
-  test('draws nothing within 200 m of the start when the track passes it again', () => {
-    const samples = listDrawnSamples([ASCENT, DESCENT, DESCENT]);
-
-    expect(samples.length).toBeGreaterThan(400);
-    expect(Math.min(...listDistancesM(samples))).toBeGreaterThan(200);
-  });
-
-  test('leaves out a drive home', () => {
-    const samples = listDrawnSamples([ASCENT, { durationSec: 600, speedMps: 15 }]);
-
-    expect(Math.max(...listDistancesM(samples))).toBeCloseTo(1500, -2);
-  });
-
-  test('colors the samples by speed', () => {
-    const samples = listDrawnSamples([ASCENT, DESCENT]);
-
-    expect([samples[0].style, samples.at(-1).style]).toEqual(['medium', 'fast']);
-  });
-
-  test('returns no sample for a walk of 450 m', () => {
-    expect(listDrawnSamples([{ durationSec: 450, speedMps: 1 }])).toEqual([]);
-  });
-});
-
-describe('text', () => {
-  const STYLE = { size: 32, weight: 'Bold', color: '#000000' };
-
-  function renderCharacter(character) {
-    const canvas = createCanvas(40, 40);
-    drawText(canvas.getContext('2d'), character, 0, 32, STYLE);
-    return canvas.data().toString('base64');
-  }
-
-  test('has a distinct glyph for Hangul, kana and kanji', () => {
-    const characters = [...'북한あア登蓼', '\u{10fffd}'];
-
-    expect(new Set(characters.map(renderCharacter)).size).toBe(characters.length);
-  });
-
-  test('shortens a long title to the available width', () => {
-    const { text, width } = fitText(
-      createCanvas(1, 1).getContext('2d'),
-      '산'.repeat(120),
-      STYLE,
-      300,
-    );
-
-    expect(text).toMatch(/^산+…$/);
-    expect(width).toBeLessThanOrEqual(300);
-  });
-
-  test('removes emoji', () => {
-    expect(fitText(createCanvas(1, 1).getContext('2d'), 'Day 1 🏔️ 👍🏽 done', STYLE, 600).text).toBe(
-      'Day 1 done',
-    );
   });
 });

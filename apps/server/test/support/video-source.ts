@@ -18,8 +18,8 @@ const DESCENT_LEG = { durationSec: 2000, speedMps: 1, bearingDeg: 110, climbM: -
 export function buildVideoSource() {
   const { path, stats } = analyzeTrack(buildTrackPoints([...ASCENT_LEGS, DESCENT_LEG]));
   const { lat, lon } = buildTrackPoints(ASCENT_LEGS).at(-1);
-  const samples = sampleVisibleTrack(path);
   const summit = buildMountain({ lat, lon });
+  const samples = sampleVisibleTrack(path, [summit]);
   return {
     samples,
     summit,

@@ -1,12 +1,13 @@
 import { HIDDEN_END_RADIUS_M } from '@hiking/domain/privacy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../i18n';
 import { Row, SegmentedControl, SwitchRow } from '../../ui';
 import type { CardFormat } from './cards/card-geometry';
 import type { SharedHike } from './shared-hike';
 
+const FORMAT_CONTROL_WIDTH = 108;
 const FORMAT_OPTIONS = [
   { value: 'post', label: '4:5' },
   { value: 'story', label: '9:16' },
@@ -27,6 +28,7 @@ export interface ImagePaneProps {
 export function ImageOptions(props: ImagePaneProps & { children: ReactNode }) {
   const { hike, settings, onChangeSettings, children } = props;
   const { t } = useTranslation('sharing');
+  const { fontScale } = useWindowDimensions();
   const distance = useFormatter().formatElevation(HIDDEN_END_RADIUS_M);
   const hiddenKey = hike.runs.length === 0 ? 'privacy.allHidden' : 'privacy.endsHidden';
 
@@ -36,7 +38,7 @@ export function ImageOptions(props: ImagePaneProps & { children: ReactNode }) {
         <Row canWrap gap="xs" style={styles.chips}>
           {children}
         </Row>
-        <View style={styles.format}>
+        <View style={{ width: FORMAT_CONTROL_WIDTH * fontScale }}>
           <SegmentedControl
             label={t('format')}
             options={FORMAT_OPTIONS}
@@ -57,5 +59,4 @@ export function ImageOptions(props: ImagePaneProps & { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   chips: { flexShrink: 1 },
-  format: { width: 108 * PixelRatio.getFontScale() },
 });

@@ -1,5 +1,6 @@
 import type { Mountain } from '@hiking/domain/catalog';
-import { HIDDEN_END_RADIUS_M, hideTrackEnds } from '@hiking/domain/privacy';
+import type { LatLon } from '@hiking/domain/geo';
+import { HIDDEN_END_RADIUS_M, hideTrackEnds, isPrivateEnd } from '@hiking/domain/privacy';
 import type { HikeRecord } from '@hiking/domain/record';
 import type { RecordTrack } from '../records/summary/use-record-track';
 import type { CardFormat } from './cards/card-geometry';
@@ -17,15 +18,23 @@ export interface CardProps {
   format: CardFormat;
 }
 
-/** Always omits the parts in a vehicle, which often lead to the hiker's home. */
-export function selectSharedTrack(track: SharedTrack, areEndsHidden: boolean): SharedTrack {
-  const runs = areEndsHidden ? hideTrackEnds(track.runs) : track.runs;
-  const hiddenLengthM = areEndsHidden ? HIDDEN_END_RADIUS_M : 0;
-  const endDistanceM = (track.profile.at(-1)?.distanceM ?? 0) - hiddenLengthM;
+function hideEnds({ runs, profile }: SharedTrack, summits: readonly LatLon[]): SharedTrack {
+  const getHiddenLengthM = (end: LatLon | undefined) =>
+    end === undefined || isPrivateEnd(end, summits) ? HIDDEN_END_RADIUS_M : 0;
+  const startM = getHiddenLengthM(runs[0]?.positions[0]);
+  const endM = (profile.at(-1)?.distanceM ?? 0) - getHiddenLengthM(runs.at(-1)?.positions.at(-1));
   return {
-    runs: runs.filter((run) => run.style !== 'excluded'),
-    profile: track.profile.filter(
-      ({ distanceM }) => distanceM >= hiddenLengthM && distanceM <= endDistanceM,
-    ),
+    runs: hideTrackEnds(runs, summits),
+    profile: profile.filter(({ distanceM }) => distanceM >= startM && distanceM <= endM),
   };
+}
+
+/** Always omits the parts in a vehicle, which often lead to the hiker's home. */
+export function selectSharedTrack(
+  track: SharedTrack,
+  summits: readonly LatLon[],
+  areEndsHidden: boolean,
+): SharedTrack {
+  const { runs, profile } = areEndsHidden ? hideEnds(track, summits) : track;
+  return { runs: runs.filter((run) => run.style !== 'excluded'), profile };
 }

@@ -3,17 +3,19 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
+import { MINUTE_MS } from '@hiking/domain/time';
 import type { ImageSize } from '@hiking/terrain/camera';
+
+const ENCODING_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export const MISSING_ENCODER_MESSAGE =
   'ffmpeg with libx264 was not found, so hike videos fail. Install it, set FFMPEG_PATH, or set VIDEO_RENDERING=off';
 
-interface EncoderOptions {
+export interface EncoderOptions {
   ffmpegPath: string;
   frameRate: number;
   /** Absolute. An existing file is replaced. */
   outputPath: string;
-  signal?: AbortSignal;
 }
 
 export function isEncoderAvailable(ffmpegPath: string): Promise<boolean> {
@@ -39,7 +41,10 @@ function listArguments(
   ];
 }
 
-/** Writes RGBA `frames` as an H.264 MP4. It reads the next frame only when ffmpeg can accept it. */
+/**
+ * Writes RGBA `frames` as an H.264 MP4, and reads the next frame only when ffmpeg can accept it.
+ * If the calling thread is terminated, ffmpeg exits at the end of its input.
+ */
 export async function encodeFrames(
   frames: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   size: ImageSize,
@@ -47,7 +52,7 @@ export async function encodeFrames(
 ): Promise<void> {
   const child = spawn(options.ffmpegPath, listArguments(size, options), {
     stdio: ['pipe', 'ignore', 'pipe'],
-    signal: options.signal,
+    timeout: ENCODING_TIMEOUT_MS,
     killSignal: 'SIGKILL',
   });
   const [[exitCode], errorOutput, [input]] = await Promise.all([

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { hasErrorCode } from '@hiking/api/errors';
 import { getTrackOptions } from '@hiking/domain/record';
-import { MINUTE_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
@@ -13,7 +13,6 @@ import type { StoredVideo } from './tables';
 import { getVideoContent, hashVideoContent } from './video-content';
 import { VideoError, type VideoRenderer } from './video-renderer';
 
-const RENDER_TIMEOUT_MS = 10 * MINUTE_MS;
 /** A video that kills its process is not started again forever. */
 export const MAX_RENDER_ATTEMPTS = 3;
 
@@ -61,33 +60,26 @@ async function renderClaimedVideo(
 export function createRenderHandler(dependencies: RenderJobDependencies): JobHandler {
   const { database, logger } = dependencies;
 
-  return createJobHandler(renderVideoJob, async ({ recordId }, { signal: shutdownSignal }) => {
+  return createJobHandler(renderVideoJob, async ({ recordId }, { signal }) => {
     const claimId = randomUUID();
     const video = await repository.claimVideo(database, recordId, claimId);
     if (video === undefined) return;
 
-    const timeout = new AbortController();
-    const timeoutTimer = setTimeout(() => timeout.abort(), RENDER_TIMEOUT_MS);
     try {
-      await renderClaimedVideo(
-        dependencies,
-        video,
-        AbortSignal.any([shutdownSignal, timeout.signal]),
-      );
+      await renderClaimedVideo(dependencies, video, signal);
     } catch (error) {
-      if (shutdownSignal.aborted) {
+      if (signal.aborted) {
         const attemptCount = video.attemptCount - 1;
         await repository.releaseClaim(database, claimId, { videoState: 'queued', attemptCount });
         await enqueueJob(database, renderVideoJob, { recordId });
         return;
       }
       const failure = error instanceof VideoError ? error.failure : 'renderError';
-      if (failure !== 'trackTooShort') {
+      // `gone` means that the account was deleted during the rendering.
+      if (failure !== 'trackTooShort' && !hasErrorCode(error, 'gone')) {
         logger.error({ err: error, recordId }, 'video rendering failed');
       }
       await repository.releaseClaim(database, claimId, { videoState: 'failed', failure });
-    } finally {
-      clearTimeout(timeoutTimer);
     }
   });
 }

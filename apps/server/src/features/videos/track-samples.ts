@@ -24,10 +24,10 @@ interface Step {
   lengthM: number;
 }
 
-function listVisibleSteps(path: readonly PathPoint[]): Step[] {
+function listVisibleSteps(path: readonly PathPoint[], summits: readonly LatLon[]): Step[] {
   const steps: Step[] = [];
   let from: PathPoint | undefined;
-  for (const { speedClass, positions } of hideTrackEnds(buildSpeedRuns(path))) {
+  for (const { speedClass, positions } of hideTrackEnds(buildSpeedRuns(path), summits)) {
     if (speedClass === 'excluded') continue;
     const runStyle = speedClass === 'unknown' ? 'planned' : speedClass;
     // The positions of a run are elements of `path`.
@@ -64,11 +64,14 @@ function sumLengthsM(steps: readonly Step[]): number {
 }
 
 /**
- * Returns evenly spaced samples of the walked part of `path` without its ends, or none when too
- * little remains. The camera and the terrain derive from these alone, so they reveal no end either.
+ * Returns evenly spaced samples of the walked part of `path` without its private ends, or none when
+ * too little remains. The camera and the terrain derive from these alone, so they reveal no end.
  */
-export function sampleVisibleTrack(path: readonly PathPoint[]): TrackSample[] {
-  const steps = listVisibleSteps(path);
+export function sampleVisibleTrack(
+  path: readonly PathPoint[],
+  summits: readonly LatLon[],
+): TrackSample[] {
+  const steps = listVisibleSteps(path, summits);
   if (sumLengthsM(steps.filter((step) => step.style !== null)) < MIN_VISIBLE_LENGTH_M) return [];
 
   const spacingM = sumLengthsM(steps) / (SAMPLE_COUNT - 1);

@@ -11,12 +11,12 @@ import { listMountainsByIds } from '../catalog/repository';
 import type { ElevationReader } from '../elevation/elevation-reader';
 import { createMediaFiles } from '../media/media-files';
 import { loadFlightGrids } from '../relief/load-grids';
-import { VIDEO_SIZE, type VideoSource } from './drawing/video-plan';
-import { encodeFrames, isEncoderAvailable, MISSING_ENCODER_MESSAGE } from './ffmpeg';
-import { createFramePool } from './frame-pool';
-import type { VideoContent } from './video-content';
+import type { VideoSource } from './drawing/video-plan';
+import { isEncoderAvailable, MISSING_ENCODER_MESSAGE } from './ffmpeg';
 import { toSamplePolyline, type TrackSample } from './track-samples';
-import type { SamplingTask } from './track-sampling.worker';
+import type { SamplingTask, TrackFile } from './track-sampling.worker';
+import type { VideoContent } from './video-content';
+import type { EncodingTask } from './video-encoding.worker';
 
 export class VideoError extends Error {
   override readonly name = 'VideoError';
@@ -35,7 +35,7 @@ interface VideoFiles {
 }
 
 export interface VideoRenderer {
-  renderVideo(track: SamplingTask, content: VideoContent, signal: AbortSignal): Promise<VideoFiles>;
+  renderVideo(track: TrackFile, content: VideoContent, signal: AbortSignal): Promise<VideoFiles>;
   close(): Promise<void>;
 }
 
@@ -46,66 +46,65 @@ export interface RendererDependencies {
   elevationReader: ElevationReader;
 }
 
-/** Decodes and draws on worker threads. This thread only reads the database and feeds ffmpeg. */
+/** Decodes, draws and encodes on worker threads. This thread only reads the database and the MP4. */
 export function createVideoRenderer(dependencies: RendererDependencies): VideoRenderer {
-  const { config } = dependencies;
+  const { clock, config, database, elevationReader } = dependencies;
+  const { ffmpegPath, storageDirectory, videoFrameRate: frameRate } = config;
   const samplingPool = createWorkerPool<SamplingTask, TrackSample[]>(
     new URL('./track-sampling.worker', import.meta.url),
     { maxThreadCount: 1 },
   );
+  const encodingPool = createWorkerPool<EncodingTask, Uint8Array>(
+    new URL('./video-encoding.worker', import.meta.url),
+    { maxThreadCount: 1 },
+  );
 
-  return {
-    async renderVideo(track, content, signal) {
-      const samples = await samplingPool.runTask(track, { signal });
-      if (samples.length === 0) {
-        throw new VideoError('trackTooShort', 'The track has no step outside its hidden ends');
-      }
-      if (!(await isEncoderAvailable(config.ffmpegPath))) {
-        throw new VideoError('encoderMissing', MISSING_ENCODER_MESSAGE);
-      }
-      return encodeVideo(config, await loadVideoSource(dependencies, samples, content), signal);
-    },
-    close: () => samplingPool.close(),
-  };
-}
+  async function loadSource(
+    track: TrackFile,
+    content: VideoContent,
+    signal: AbortSignal,
+  ): Promise<VideoSource> {
+    const summits = await listMountainsByIds(database, content.summitIds);
+    const samples = await samplingPool.runTask({ ...track, summits }, { signal });
+    if (samples.length === 0) {
+      throw new VideoError('trackTooShort', 'The track has no step outside its hidden ends');
+    }
+    const polyline = toSamplePolyline(samples);
+    const area = planFlightArea(polyline);
+    return {
+      content,
+      samples,
+      area,
+      grids: await loadFlightGrids(elevationReader, polyline, area),
+      season: getSeason(content.startedAt ?? clock.getTimeMs(), area.origin.lat),
+      summit: summits.sort((first, second) => second.fame - first.fame)[0] ?? null,
+    };
+  }
 
-async function encodeVideo(
-  { ffmpegPath, storageDirectory, videoFrameRate: frameRate }: Config,
-  source: VideoSource,
-  signal: AbortSignal,
-): Promise<VideoFiles> {
-  const framePool = createFramePool(source);
-  let mp4: Uint8Array | undefined;
-  try {
+  async function encodeSource(source: VideoSource, signal: AbortSignal): Promise<VideoFiles> {
+    const task = { source, ffmpegPath, frameRate, frameCount: VIDEO_DURATION_SEC * frameRate };
+    let files: VideoFiles | undefined;
     // An MP4 that starts with its index can only be written to a seekable file.
     await createMediaFiles(storageDirectory).withTemporaryFile(
       Readable.from([]),
       async (outputPath) => {
-        const frames = framePool.paintFrames(VIDEO_DURATION_SEC * frameRate, frameRate);
-        await encodeFrames(frames, VIDEO_SIZE, { ffmpegPath, frameRate, outputPath, signal });
-        mp4 = await readFile(outputPath);
+        const poster = await encodingPool.runTask({ ...task, outputPath }, { signal });
+        files = { poster, mp4: await readFile(outputPath) };
       },
     );
-    return { mp4: mp4!, poster: await framePool.paintPoster() };
-  } finally {
-    await framePool.close();
+    return files!;
   }
-}
 
-async function loadVideoSource(
-  { clock, database, elevationReader }: RendererDependencies,
-  samples: TrackSample[],
-  content: VideoContent,
-): Promise<VideoSource> {
-  const polyline = toSamplePolyline(samples);
-  const area = planFlightArea(polyline);
-  const summits = await listMountainsByIds(database, content.summitIds);
   return {
-    content,
-    samples,
-    area,
-    grids: await loadFlightGrids(elevationReader, polyline, area),
-    season: getSeason(content.startedAt ?? clock.getTimeMs(), area.origin.lat),
-    summit: summits.sort((first, second) => second.fame - first.fame)[0] ?? null,
+    async renderVideo(track, content, signal) {
+      const source = await loadSource(track, content, signal);
+      if (!(await isEncoderAvailable(ffmpegPath))) {
+        throw new VideoError('encoderMissing', MISSING_ENCODER_MESSAGE);
+      }
+      return encodeSource(source, signal);
+    },
+    async close() {
+      await Promise.all([samplingPool.close(), encodingPool.close()]);
+    },
   };
 }

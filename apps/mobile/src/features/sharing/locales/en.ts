@@ -4,7 +4,7 @@ export const en = {
   exportFailed: 'Couldn’t create the image. Check your phone’s storage and try again.',
   privacy: {
     title: 'Hide start and finish',
-    endsHidden: 'Leaves out the first and last {{distance}}.',
+    endsHidden: 'Hides {{distance}} at each end, except on a summit.',
     allHidden: 'The whole route is within about {{distance}} of them.',
     visible: 'Anyone can see where you set off.',
   },

@@ -7,7 +7,7 @@ export const en = {
     awaitingBackup: 'Available once this hike is backed up.',
     none: 'Fly over this route in a short video that you can share.',
     queued: 'Your video is being made. You can leave this screen.',
-    ready: 'The first and last {{distance}} are hidden for your privacy.',
+    ready: 'The first and last {{distance}} stay private, except on a summit.',
     outdated: 'The title, figures or language changed after it was made.',
     renderError: 'We couldn’t make this video.',
     encoderMissing: 'This server can’t make videos right now. Try again later.',

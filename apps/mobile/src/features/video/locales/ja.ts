@@ -10,7 +10,7 @@ export const ja: Translation<typeof en> = {
     awaitingBackup: '記録がバックアップされると作成できます。',
     none: 'このルートを空からたどる短い動画を作れます。',
     queued: '動画を作成しています。この画面を閉じてもかまいません。',
-    ready: 'プライバシー保護のため、最初と最後の{{distance}}は映りません。',
+    ready: 'プライバシー保護のため、最初と最後の{{distance}}は映りません（山頂を除く）。',
     outdated: '動画の作成後にタイトル、数値または言語が変わりました。',
     renderError: '動画を作成できませんでした。',
     encoderMissing: '現在サーバーで動画を作成できません。後でもう一度お試しください。',

@@ -10,7 +10,7 @@ export const ko: Translation<typeof en> = {
     awaitingBackup: '기록이 백업되면 영상을 만들 수 있어요.',
     none: '하늘에서 이 길을 따라가는 짧은 영상을 만들어 보세요.',
     queued: '영상을 만들고 있어요. 화면을 나가도 괜찮아요.',
-    ready: '사생활 보호를 위해 처음과 마지막 {{distance}} 구간은 가렸어요.',
+    ready: '사생활 보호를 위해 처음과 마지막 {{distance}} 구간은 가렸어요(정상 제외).',
     outdated: '영상을 만든 뒤에 제목이나 수치, 언어가 바뀌었어요.',
     renderError: '영상을 만들지 못했어요.',
     encoderMissing: '지금은 서버에서 영상을 만들 수 없어요. 나중에 다시 시도해 주세요.',
