@@ -50,6 +50,7 @@ function buildStep(location: ForecastLocation, startsAt: number): WeatherStep {
   );
   return {
     ...day,
+    condition: day.condition === 'rain' && temperatureC < 0 ? 'snow' : day.condition,
     startsAt,
     endsAt: startsAt + HOUR_MS,
     temperatureC,

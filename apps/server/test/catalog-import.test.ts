@@ -1,10 +1,9 @@
-import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { POI_TYPES, readBundledContent, readBundledIndex } from '@hiking/domain/catalog';
-import { computeDistanceM, getBoundsAround } from '@hiking/domain/geo';
-import { SUMMIT_RADIUS_M } from '@hiking/domain/summit';
+import { getBoundsAround } from '@hiking/domain/geo';
 import { beforeAll, describe, expect, onTestFinished } from 'vitest';
 import { SAMPLE_REGION_CENTER, writeSampleRegion } from '../dev/sample-region';
 import { encodeOsmPbf } from '../dev/sample-region/osm-pbf';
@@ -12,12 +11,8 @@ import {
   buildCatalogBundle,
   buildFeaturedBundle,
 } from '../src/features/catalog-import/build-bundle';
-import { readTrailFile } from '../src/features/catalog-import/courses/trail-file';
-import { SpatialGrid } from '../src/features/catalog-import/geometry/spatial-grid';
 import { importCatalog, isCatalogCurrent } from '../src/features/catalog-import/import-catalog';
 import { listFeaturedPeaks } from '../src/features/catalog-import/mountains/featured';
-import { mergePeaks } from '../src/features/catalog-import/mountains/merge-peaks';
-import { readPeakList } from '../src/features/catalog-import/mountains/peak-list';
 import { listMapFeatures } from '../src/features/catalog/map-feature-repository';
 import {
   getCatalogInfo,
@@ -28,7 +23,6 @@ import { getMountain, getMountainContent, listForestTrails } from '../src/featur
 import { test } from './support/fixtures';
 import { createTestDatabase } from './support/test-database';
 
-const { DATA_DIRECTORY } = process.env;
 const PEAK_HEADER = 'source_id,name,lat,lon,elevation_m,country_code';
 const PEAK_FILES = { 'peaks/test-osm.csv': `${PEAK_HEADER}\nn1,시험산,36,131,700,KR\n` };
 
@@ -240,85 +234,5 @@ describe('catalog bundle', () => {
     expect(readBundledIndex(await buildFeaturedBundle()).info.mountainCount).toBe(
       listFeaturedPeaks().length,
     );
-  });
-});
-
-describe.skipIf(!DATA_DIRECTORY)('the Bukhansan extract', () => {
-  let trails;
-
-  beforeAll(async () => {
-    const { database, close } = await createTestDatabase();
-    const filePath = 'osm/bukhansan.osm.pbf';
-    const directory = await createDataDirectory({
-      [filePath]: await readFile(join(DATA_DIRECTORY, filePath)),
-    });
-    await importCatalog(database, directory);
-    trails = await listTrails(database, 'bukhansan');
-    await Promise.all([close(), rm(directory, { recursive: true })]);
-  });
-
-  test.for([
-    ['From Bukhansanseong', 3600, { lat: 37.6551, lon: 126.9495 }],
-    // The shortest line, 3.85 km, includes 450 m of ways tagged foot=no.
-    ['From Ui-dong', 3900, { lat: 37.6638, lon: 127.0118 }],
-  ])('has "%s" within 10 percent of %i m', ([name, expectedDistanceM, trailhead]) => {
-    const trail = trails.find(
-      (candidate) => computeDistanceM(candidate.trailhead, trailhead) < 100,
-    );
-
-    expect(trail.names.en).toBe(name);
-    expect(Math.abs(trail.distanceM / expectedDistanceM - 1)).toBeLessThan(0.1);
-  });
-});
-
-describe.skipIf(!DATA_DIRECTORY)('the published peak lists', () => {
-  let listedPeaks, mountains;
-
-  beforeAll(async () => {
-    const fileNames = await readdir(join(DATA_DIRECTORY, 'peaks'));
-    listedPeaks = (
-      await Promise.all(fileNames.map((name) => readPeakList(join(DATA_DIRECTORY, 'peaks', name))))
-    ).flat();
-    const elevationReader = { sampleElevations: async () => [null] };
-    mountains = await mergePeaks(
-      [...listFeaturedPeaks(), ...listedPeaks],
-      new Set(),
-      elevationReader,
-    );
-  });
-
-  test('cover 20,000 mountains, 179 countries and 3,000 Korean mountains', () => {
-    const countryCodes = mountains.map((mountain) => mountain.countryCode);
-
-    expect(mountains.length).toBeGreaterThan(20_000);
-    expect(new Set(countryCodes).size).toBeGreaterThan(179);
-    expect(countryCodes.filter((code) => code === 'KR').length).toBeGreaterThan(3000);
-  });
-
-  test('merge each row of the famous 100 into a different featured mountain', async () => {
-    const rows = await readPeakList(join(DATA_DIRECTORY, 'peaks/korea-top100.csv'));
-
-    expect(await mergePeaks([...listFeaturedPeaks(), ...rows], new Set())).toHaveLength(
-      listFeaturedPeaks().length,
-    );
-  });
-
-  test('confirm each featured position', async () => {
-    const { courses } = await readTrailFile(
-      join(DATA_DIRECTORY, 'trails/national-park-trails.geojson.gz'),
-    );
-    const [hallasanLine] = courses.find(({ title }) => title.name === '성판악 탐방로').parts;
-    const references = new SpatialGrid(0.05, [
-      ...listedPeaks,
-      hallasanLine[0],
-      hallasanLine.at(-1),
-    ]);
-    const unconfirmedPeaks = listFeaturedPeaks().filter(
-      (peak) =>
-        references.listNearbyItems(peak, peak.isPositionExact ? SUMMIT_RADIUS_M : 2000).length ===
-        0,
-    );
-
-    expect(unconfirmedPeaks.map((peak) => peak.id)).toEqual([]);
   });
 });

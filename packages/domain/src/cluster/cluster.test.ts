@@ -63,8 +63,8 @@ describe('computeClusters', () => {
     ]);
   });
 
-  test('omits items far outside the viewport', () => {
-    const quadtree = new Quadtree([offsetPosition(SEOUL, 20_000, 0)]);
+  test('omits an item just outside the viewport', () => {
+    const quadtree = new Quadtree([offsetPosition(SEOUL, 1600, 0)]);
 
     expect(computeClusters(quadtree, buildViewport(SEOUL, 14))).toEqual([]);
   });
@@ -168,10 +168,21 @@ describe('Quadtree', () => {
     );
   });
 
-  test('returns the nearest items in order of distance', () => {
-    const [far, near, middle] = [90_000, 100, 7000].map((eastM) => offsetPosition(SEOUL, eastM, 0));
+  test('finds the same nearest distances as a linear scan', () => {
+    fc.assert(
+      fc.property(fc.oneof(worldPositions, regionPositions), worldPosition, (positions, center) => {
+        const listDistancesM = (items) =>
+          items.map((item) => Math.round(computeDistanceM(center, item)));
+        const expectedDistancesM = listDistancesM(positions).sort(
+          (first, second) => first - second,
+        );
 
-    expect(new Quadtree([far, near, middle]).findNearest(SEOUL, 2)).toEqual([near, middle]);
+        const nearestItems = new Quadtree(positions).findNearest(center, 5);
+
+        expect(listDistancesM(nearestItems)).toEqual(expectedDistancesM.slice(0, 5));
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 
   test('returns every item when maxCount exceeds the item count', () => {

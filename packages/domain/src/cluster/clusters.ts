@@ -1,11 +1,4 @@
-import {
-  TILE_SIZE_PX,
-  toLatitude,
-  toMercatorX,
-  toMercatorY,
-  type Bounds,
-  type LatLon,
-} from '../geo';
+import { TILE_SIZE_PX, toMercatorX, toMercatorY, type Bounds, type LatLon } from '../geo';
 import type { Quadtree, QuadtreeCell } from './quadtree';
 
 /** The box that a marker and its label occupy. The boxes of two clusters never overlap. */
@@ -36,7 +29,7 @@ interface CellGroup<Item> {
 /**
  * Groups the items of a viewport. In order of importance, each cell joins the nearest cluster whose
  * marker box it would overlap, or else starts a cluster. `zoom` may be fractional. The result is in
- * descending order of importance.
+ * descending order of importance, and every `topItem` is inside `bounds`.
  */
 export function computeClusters<Item extends LatLon>(
   quadtree: Quadtree<Item>,
@@ -44,10 +37,7 @@ export function computeClusters<Item extends LatLon>(
 ): Cluster<Item>[] {
   const worldSizePx = TILE_SIZE_PX * 2 ** zoom;
   const cells = quadtree
-    .findCells(
-      padBounds(bounds, MAX_CELL_SIZE_PX / worldSizePx),
-      Math.ceil(zoom) + CELL_DEPTH_OFFSET,
-    )
+    .findCells(bounds, Math.ceil(zoom) + CELL_DEPTH_OFFSET)
     .sort((first, second) => first.topEntry.rank - second.topEntry.rank);
 
   const boxWidth = MARKER_BOX_WIDTH_PX / worldSizePx;
@@ -106,17 +96,4 @@ function computeSplitZoom<Item>({ mercatorX, mercatorY, cells }: CellGroup<Item>
 function getWrappedDistance(firstX: number, secondX: number): number {
   const distance = Math.abs(firstX - secondX);
   return distance > 0.5 ? 1 - distance : distance;
-}
-
-/** `margin` is in Mercator units. */
-function padBounds(bounds: Bounds, margin: number): Bounds {
-  const northY = toMercatorY(bounds.north) - margin;
-  const southY = toMercatorY(bounds.south) + margin;
-  return {
-    west: bounds.west - margin * 360,
-    east: bounds.east + margin * 360,
-    // Positions beyond MAX_MERCATOR_LAT are drawn at the edge of the map.
-    north: northY <= 0 ? 90 : toLatitude(northY),
-    south: southY >= 1 ? -90 : toLatitude(southY),
-  };
 }

@@ -1,10 +1,11 @@
 import {
   computeDistanceM,
-  EARTH_RADIUS_M,
   getBoundsAround,
   isInBounds,
+  RADIANS_PER_DEGREE,
   toMercatorX,
   toMercatorY,
+  wrapDegrees,
   type Bounds,
   type LatLon,
 } from '../geo';
@@ -15,8 +16,6 @@ const QUERY_LEAF_CAPACITY = 8;
 /** Ends the subdivision of identical positions. A node at this depth is about 10 m wide. */
 const MAX_DEPTH = 22;
 const TILE_COUNT = 2 ** MAX_DEPTH;
-const INITIAL_NEAREST_RADIUS_M = 2000;
-const MAX_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
 
 interface Entry<Item> extends LatLon {
   item: Item;
@@ -81,17 +80,57 @@ export class Quadtree<Item extends LatLon> {
     return this.findInBounds(getCircleBounds(center, radiusM))
       .map((item) => ({ item, distanceM: computeDistanceM(center, item) }))
       .filter(({ distanceM }) => distanceM <= radiusM)
-      .sort((first, second) => first.distanceM - second.distanceM)
+      .sort(compareDistances)
       .map(({ item }) => item);
   }
 
   /** Returns up to `maxCount` items, nearest first. */
   findNearest(center: LatLon, maxCount: number): Item[] {
-    for (let radiusM = INITIAL_NEAREST_RADIUS_M; ; radiusM *= 1.5) {
-      const items = this.findInRadius(center, radiusM);
-      if (items.length >= maxCount || radiusM > MAX_DISTANCE_M) return items.slice(0, maxCount);
+    const neighbors: { item: Item; distanceM: number }[] = [];
+    const isCandidate = (distanceM: number) =>
+      distanceM < (neighbors[maxCount - 1]?.distanceM ?? Infinity);
+
+    function visitNode(node: QuadtreeNode<Item>): void {
+      subdivideFullLeaf(node, QUERY_LEAF_CAPACITY);
+      for (const { item } of node.entries ?? []) {
+        const distanceM = computeDistanceM(center, item);
+        if (!isCandidate(distanceM)) continue;
+        let index = neighbors.length;
+        while (index > 0 && neighbors[index - 1]!.distanceM > distanceM) index--;
+        neighbors.splice(index, 0, { item, distanceM });
+      }
+      const children = node.children
+        .filter((child) => child !== undefined)
+        .map((child) => ({ child, distanceM: computeDistanceToBoundsM(center, child.bounds) }))
+        .sort(compareDistances);
+      for (const { child, distanceM } of children) {
+        if (isCandidate(distanceM)) visitNode(child);
+      }
     }
+
+    if (this.root) visitNode(this.root);
+    return neighbors.slice(0, maxCount).map(({ item }) => item);
   }
+}
+
+function compareDistances(first: { distanceM: number }, second: { distanceM: number }): number {
+  return first.distanceM - second.distanceM;
+}
+
+/** Returns the great-circle distance to the nearest point of `bounds`. */
+function computeDistanceToBoundsM(center: LatLon, { west, south, east, north }: Bounds): number {
+  const lonGap = Math.max(
+    0,
+    Math.abs(wrapDegrees(center.lon - (west + east) / 2)) - (east - west) / 2,
+  );
+  const computeDistanceAtLat = (lat: number) =>
+    computeDistanceM(center, { lat, lon: center.lon + lonGap });
+  if (lonGap >= 90) return Math.min(computeDistanceAtLat(south), computeDistanceAtLat(north));
+
+  // The nearest point of another meridian is poleward of `center`.
+  const tangent = Math.tan(center.lat * RADIANS_PER_DEGREE) / Math.cos(lonGap * RADIANS_PER_DEGREE);
+  const nearestLat = Math.atan(tangent) / RADIANS_PER_DEGREE;
+  return computeDistanceAtLat(Math.min(north, Math.max(south, nearestLat)));
 }
 
 function toTileCoordinate(mercatorCoordinate: number): number {

@@ -1,7 +1,9 @@
 import { estimateDurationMin, type TrailSummary } from '../catalog';
 
-/** A one-way trail that keeps this fraction of its gain ends on the mountain, not at a road. */
+/** A one-way trail that keeps this fraction of its gain is an ascent, not a traverse. */
 const MIN_NET_ASCENT_FRACTION = 0.5;
+/** A traverse that ends this far above its start may end at a hut or a junction, not at a road. */
+const MAX_TRAVERSE_NET_ASCENT_M = 400;
 
 function computeNetAscentM({ previewPolyline }: TrailSummary): number | null {
   const startElevM = previewPolyline[0]?.[2] ?? null;
@@ -9,15 +11,20 @@ function computeNetAscentM({ previewPolyline }: TrailSummary): number | null {
   return startElevM === null || endElevM === null ? null : endElevM - startElevM;
 }
 
-/** Returns true when the hiker must walk back from the end of `trail`; false for a traverse. */
-export function needsReturnLeg(trail: TrailSummary): boolean {
-  if (trail.shape === 'loop' || trail.forestTrailId !== null) return false;
+/** Returns true when a one-way `trail` ends near its top instead of descending the other side. */
+export function isAscent(trail: TrailSummary): boolean {
   // A routed trail ends at the summit.
   if (trail.source === 'routed') return true;
   const netAscentM = computeNetAscentM(trail);
   // Without elevations, the longer outing is the safe assumption.
   if (netAscentM === null || trail.elevGainM === null) return true;
   return netAscentM >= trail.elevGainM * MIN_NET_ASCENT_FRACTION;
+}
+
+/** Returns true when the hiker must walk back from the end of `trail`. */
+export function needsReturnLeg(trail: TrailSummary): boolean {
+  if (trail.shape === 'loop' || trail.forestTrailId !== null) return false;
+  return isAscent(trail) || (computeNetAscentM(trail) ?? 0) > MAX_TRAVERSE_NET_ASCENT_M;
 }
 
 /** Returns the duration of `trail` plus that of its return leg, if it needs one. */

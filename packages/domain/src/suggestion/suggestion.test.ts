@@ -4,6 +4,7 @@ import { buildMountain, buildTrail } from '../../test/catalog';
 import {
   estimateOutingDurationMin,
   getCurrentSeasonTag,
+  getInitialGroup,
   listSeasonTags,
   rankNearbyMountains,
   suggestTrails,
@@ -143,6 +144,28 @@ describe('estimateOutingDurationMin', () => {
     ];
 
     expect(estimateOutingDurationMin(buildTrail({ source: 'course', previewPolyline }))).toBe(105);
+  });
+
+  test('adds the way back to a traverse that ends 500 m above its start', () => {
+    const previewPolyline = [
+      [36, 131, 100],
+      [36.02, 131, 600],
+    ];
+    const trail = buildTrail({ source: 'course', elevGainM: 1200, previewPolyline });
+
+    expect(estimateOutingDurationMin(trail)).toBe(165 + 115);
+  });
+});
+
+describe('getInitialGroup', () => {
+  const valleyTrail = { ...quickTrail, reachesSummit: false };
+
+  test.each([
+    ['short', 'both groups reach the summit', TRAILS],
+    ['long', 'only a long trail reaches the summit', [valleyTrail, ridgeTrail]],
+    ['short', 'no trail reaches the summit', [valleyTrail]],
+  ])('returns %s when %s', (expectedGroup, _condition, trails) => {
+    expect(getInitialGroup(suggestTrails(trails, []))).toBe(expectedGroup);
   });
 });
 

@@ -76,6 +76,13 @@ export function suggestTrails(
   };
 }
 
+/** Returns `short`, unless it is empty or only `long` has a route to the summit. */
+export function getInitialGroup({ short, long }: TrailSuggestions): SuggestionGroup {
+  const hasSummitRoute = (group: TrailSuggestion[]) =>
+    group.some(({ trail }) => trail.reachesSummit);
+  return short.length === 0 || (hasSummitRoute(long) && !hasSummitRoute(short)) ? 'long' : 'short';
+}
+
 function computeShortLimitMin(trails: readonly TrailSummary[]): number {
   const summitTrails = trails.filter((trail) => trail.reachesSummit);
   const referenceTrails = summitTrails.length > 0 ? summitTrails : trails;

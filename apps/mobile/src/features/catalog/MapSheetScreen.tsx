@@ -46,7 +46,7 @@ export function MapSheetScreen({ map, sheetRef, actions, footer, children }: Map
         <TopoMap
           {...map}
           padding={{
-            top: insets.top + sizes.header / 2,
+            top: insets.top + sizes.touchTarget,
             bottom: Math.min(sheetHeight, initialHeight),
           }}
         />

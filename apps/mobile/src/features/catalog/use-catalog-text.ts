@@ -1,7 +1,7 @@
 import type { Mountain, SeasonTag, TrailFigures, TrailSummary } from '@hiking/domain/catalog';
 import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { getLocalizedName, type NamedEntity } from '@hiking/domain/locale';
-import { needsReturnLeg } from '@hiking/domain/suggestion';
+import { isAscent } from '@hiking/domain/suggestion';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ function getRouteType(trail: TrailSummary) {
   if (trail.forestTrailId !== null) return 'section';
   if (trail.shape === 'loop') return trail.reachesSummit ? 'summitLoop' : 'loop';
   if (!trail.reachesSummit) return 'oneWay';
-  return needsReturnLeg(trail) ? 'toSummit' : 'overSummit';
+  return isAscent(trail) ? 'toSummit' : 'overSummit';
 }
 
 function createCatalogText(t: TFunction<'catalog'>, formatter: Formatter) {

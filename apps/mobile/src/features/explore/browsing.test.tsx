@@ -1,9 +1,14 @@
-import { getCatalogInfoEndpoint, getMountainIndexEndpoint } from '@hiking/api/catalog';
+import {
+  getCatalogInfoEndpoint,
+  getMountainIndexEndpoint,
+  searchTrailsEndpoint,
+} from '@hiking/api/catalog';
 import { encodeCatalogBundle } from '@hiking/domain/catalog';
 import { offsetPosition } from '@hiking/domain/geo';
 import {
   buildEncodedMountainIndex,
   buildMountain,
+  buildMountainIndex,
   buildPoi,
   buildTrail,
 } from '@hiking/domain/test/catalog';
@@ -13,15 +18,26 @@ import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { storeSession } from '../../../test/test-session';
 import { navigationRef } from '../../navigation/navigation-ref';
+import { MountainLookup } from '../catalog/mountain-lookup';
+import { chooseFirstCamera } from './first-camera';
 
 const mountain = buildMountain();
 const trail = buildTrail();
 
-/** Starts the app signed in, with a bundled catalog and an unreachable server. */
-async function startApp({ mountains = [mountain], trails = [trail], pois = [] } = {}) {
-  const index = buildEncodedMountainIndex(mountains, { trails });
+/** Starts the app signed in, with a bundled catalog. Without `server`, the server is unreachable. */
+async function startApp({
+  mountains = [mountain],
+  trails = [trail],
+  pois = [],
+  regions,
+  server,
+} = {}) {
+  const index = buildEncodedMountainIndex(mountains, { trails, regions });
   const bundle = encodeCatalogBundle(index, [], [{ mountain, trails, pois }]);
-  const services = createTestServices({ loadCatalogBundle: () => bundle });
+  const services = createTestServices({
+    loadCatalogBundle: () => bundle,
+    ...(server && { fetch: server.fetch }),
+  });
   await storeSession(services);
   await renderApp(services);
   await screen.findByText('Around this area');
@@ -30,6 +46,38 @@ async function startApp({ mountains = [mountain], trails = [trail], pois = [] } 
 
 const openScreen = (name, params) => act(async () => navigationRef.navigate(name, params));
 const pressControl = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
+
+describe('chooseFirstCamera', () => {
+  const savedCamera = { center: { lat: 36.5, lon: 131 }, zoom: 9 };
+  const peakWithoutTrails = buildMountain({ id: 'alpine', lat: 46, lon: 8 });
+  const alpinePosition = { lat: 46.1, lon: 8 };
+
+  test.each([
+    ['a mountain with trails without a position', null, null, mountain],
+    ['a nearby mountain that has no trails', alpinePosition, null, peakWithoutTrails],
+    ['the saved camera within 100 km of the user', mountain, savedCamera, savedCamera.center],
+    [
+      'a nearby mountain when the saved camera is distant',
+      alpinePosition,
+      savedCamera,
+      peakWithoutTrails,
+    ],
+    [
+      'the saved camera when no mountain is near',
+      { lat: 0, lon: 0 },
+      savedCamera,
+      savedCamera.center,
+    ],
+  ])('centers %s', async (_title, userPosition, camera, { lat, lon }) => {
+    const index = buildMountainIndex([peakWithoutTrails, mountain], { trails: [trail] });
+    const options = { userPosition, savedCamera: camera, regionCode: 'US' };
+
+    expect(chooseFirstCamera(await MountainLookup.create(index), options).center).toEqual({
+      lat,
+      lon,
+    });
+  });
+});
 
 describe('Map home', () => {
   test('labels the most famous mountain instead of counting its cluster', async () => {
@@ -52,6 +100,16 @@ describe('Map home', () => {
     expect(await screen.findByText('Twin B · 700 m')).toBeOnTheScreen();
   });
 
+  test('hides a mountain that matches no filter', async () => {
+    await startApp();
+
+    await pressControl('Distance');
+    await fireEventAsync.press(await screen.findByText('15 km or more'));
+
+    expect(await screen.findByText('No mountains match')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Test Mountain, 700 m')).toBeNull();
+  });
+
   test('loads the index on retry after the first download failed', async () => {
     const server = new FakeApiServer();
     const services = createTestServices({ fetch: server.fetch });
@@ -68,7 +126,48 @@ describe('Map home', () => {
   });
 });
 
+describe('Search', () => {
+  test('opens a trail that the server found', async () => {
+    const server = new FakeApiServer();
+    server.setHandler(searchTrailsEndpoint, () => ({ results: [{ trail, mountain }] }));
+    await startApp({ server });
+    await openScreen('Search');
+
+    await fireEventAsync.changeText(
+      await screen.findByPlaceholderText('Search mountains and trails'),
+      'village',
+    );
+    await fireEventAsync.press(await screen.findByText(trail.name));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'TrailDetail',
+      params: { trailId: trail.id },
+    });
+  });
+});
+
 describe('Mountain detail', () => {
+  test('shows the country', async () => {
+    const country = { name: 'KR', names: { en: 'South Korea' }, aliases: [] };
+    await startApp({ regions: { countryByCode: { KR: country }, provinceByMountainId: {} } });
+
+    await openScreen('MountainDetail', { mountainId: mountain.id });
+
+    expect(await screen.findByText(/South Korea/)).toBeOnTheScreen();
+  });
+
+  test('opens directions to a trailhead', async () => {
+    const { externalApps } = await startApp({ pois: [buildPoi()] });
+    await openScreen('MountainDetail', { mountainId: mountain.id });
+
+    await fireEventAsync.press(await screen.findByText('Directions to a trailhead'));
+    await pressControl('Directions to Test Village');
+
+    expect(externalApps.openedDirections).toEqual([
+      { destination: trail.trailhead, label: 'Test Village' },
+    ]);
+  });
+
   test('shows the indexed mountain with the cause when its details are unavailable', async () => {
     await startApp({ mountains: [mountain, buildMountain({ id: 'other', name: 'Other Peak' })] });
 

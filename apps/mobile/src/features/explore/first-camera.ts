@@ -1,4 +1,5 @@
-import type { LatLon } from '@hiking/domain/geo';
+import type { Mountain } from '@hiking/domain/catalog';
+import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import type { MapCamera } from '../../platform/map-view';
 import type { MountainLookup } from '../catalog/mountain-lookup';
 
@@ -8,25 +9,45 @@ export const MOUNTAIN_ZOOM = 12.4;
 export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 36.3, lon: 127.8 }, zoom: 6.5 };
 
 const DAY_TRIP_RADIUS_M = 25_000;
+const MAX_SAVED_CAMERA_DISTANCE_M = 100_000;
+
+interface FirstCameraOptions {
+  userPosition: LatLon | null;
+  savedCamera: MapCamera | null;
+  regionCode: string;
+}
+
+function createMountainCamera({ lat, lon }: Mountain): MapCamera {
+  return { center: { lat, lon }, zoom: MOUNTAIN_ZOOM };
+}
+
+/** Returns the most famous mountain within DAY_TRIP_RADIUS_M, preferring one with trails. */
+function findNearbyMountain(mountains: MountainLookup, position: LatLon): Mountain | undefined {
+  const candidates = mountains
+    .findInRadius(position, DAY_TRIP_RADIUS_M)
+    .sort((first, second) => second.fame - first.fame);
+  return candidates.find(({ trailCount }) => trailCount > 0) ?? candidates[0];
+}
 
 /**
- * Centers the most famous mountain near the user, preferring one with trails. Without one, centers
- * the most famous mountain with trails in the device's region, or else anywhere. A catalog without
- * trails gets the overview.
+ * Returns the first of: `savedCamera` near the user, a mountain near the user, `savedCamera`, the
+ * most famous mountain with trails, and the overview.
  */
 export function chooseFirstCamera(
   mountains: MountainLookup,
-  userPosition: LatLon | null,
-  regionCode: string,
+  { userPosition, savedCamera, regionCode }: FirstCameraOptions,
 ): MapCamera {
-  const nearbyMountains = userPosition
-    ? mountains.findInRadius(userPosition, DAY_TRIP_RADIUS_M)
-    : [];
-  nearbyMountains.sort((first, second) => second.fame - first.fame);
-  const nearbyMountain =
-    nearbyMountains.find(({ trailCount }) => trailCount > 0) ?? nearbyMountains[0];
-  const mountain = nearbyMountain ?? mountains.findMostFamousWithTrails(regionCode);
-  return mountain
-    ? { center: { lat: mountain.lat, lon: mountain.lon }, zoom: MOUNTAIN_ZOOM }
-    : OVERVIEW_CAMERA;
+  if (userPosition) {
+    if (
+      savedCamera &&
+      computeDistanceM(savedCamera.center, userPosition) <= MAX_SAVED_CAMERA_DISTANCE_M
+    ) {
+      return savedCamera;
+    }
+    const nearbyMountain = findNearbyMountain(mountains, userPosition);
+    if (nearbyMountain) return createMountainCamera(nearbyMountain);
+  }
+  if (savedCamera) return savedCamera;
+  const famousMountain = mountains.findMostFamousWithTrails(regionCode);
+  return famousMountain ? createMountainCamera(famousMountain) : OVERVIEW_CAMERA;
 }

@@ -1,6 +1,5 @@
-import { MAX_CELL_SIZE_PX } from '@hiking/domain/cluster';
-import type { LatLon } from '@hiking/domain/geo';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { TILE_SIZE_PX, toLatitude, toMercatorY, type LatLon } from '@hiking/domain/geo';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { MapCamera, MapViewport } from '../../platform/map-view';
 import { useServices } from '../../platform/services-context';
 import { useCatalogState } from '../catalog/hooks';
@@ -15,27 +14,38 @@ interface HomeCameraOptions {
   padding: { top: number; bottom: number };
 }
 
-/** Keeps markers, including those of the clustering margin, below the header. */
-function cropTop(viewport: MapViewport, headerHeight: number): MapViewport {
-  const { bounds, center, zoom } = viewport;
-  const height = headerHeight + MARKER_SIZE / 2 + MAX_CELL_SIZE_PX;
-  const northEdge = translateCamera({ center: { ...center, lat: bounds.north }, zoom }, 0, height);
-  return { ...viewport, bounds: { ...bounds, north: northEdge.center.lat } };
+/** The weather chip above the sheet, and part of a marker's label above the chip. */
+const BOTTOM_CLEARANCE = 80;
+
+/** Narrows the bounds to where a marker clears the header, the sheet and the screen's edges. */
+function cropViewport(
+  viewport: MapViewport,
+  { top, bottom }: HomeCameraOptions['padding'],
+): MapViewport {
+  const { west, south, east, north } = viewport.bounds;
+  const worldSize = TILE_SIZE_PX * 2 ** viewport.zoom;
+  const lonMargin = (360 * MARKER_SIZE) / 2 / worldSize;
+  const bounds = {
+    west: west + lonMargin,
+    east: east - lonMargin,
+    north: toLatitude(toMercatorY(north) + (top + MARKER_SIZE / 2) / worldSize),
+    south: toLatitude(toMercatorY(south) - (bottom + BOTTOM_CLEARANCE) / worldSize),
+  };
+  return { ...viewport, bounds };
 }
 
-/**
- * Opens the map at the saved camera. On the first launch, the camera follows `chooseFirstCamera` as
- * the index and the first fix arrive, until the user takes control of the map.
- */
+/** Follows `chooseFirstCamera` as the index and the first fix arrive, until the user moves the map. */
 export function useHomeCamera({ userPosition, padding }: HomeCameraOptions) {
   const { regionCode } = useServices().deviceInfo.getLocale();
   const { mountains } = useCatalogState();
   const { savedCamera, saveCamera } = useSavedCamera();
   const mapRef = useRef<TopoMapHandle>(null);
-  const isAutomatic = useRef(!savedCamera);
-  const [initialCamera] = useState(
-    () =>
-      savedCamera ?? (mountains ? chooseFirstCamera(mountains, null, regionCode) : OVERVIEW_CAMERA),
+  const isAutomatic = useRef(true);
+  const [launchOptions] = useState({ savedCamera: savedCamera ?? null, regionCode });
+  const [initialCamera] = useState(() =>
+    mountains
+      ? chooseFirstCamera(mountains, { ...launchOptions, userPosition: null })
+      : (savedCamera ?? OVERVIEW_CAMERA),
   );
   const [view, setView] = useState<{ viewport: MapViewport | null; center: LatLon }>({
     viewport: null,
@@ -45,17 +55,24 @@ export function useHomeCamera({ userPosition, padding }: HomeCameraOptions) {
   useEffect(() => {
     if (!isAutomatic.current || mountains === null) return;
     isAutomatic.current = userPosition === null;
-    const { center, zoom } = chooseFirstCamera(mountains, userPosition, regionCode);
-    mapRef.current?.moveTo(center, zoom);
-  }, [mountains, userPosition, regionCode]);
+    const camera = chooseFirstCamera(mountains, { ...launchOptions, userPosition });
+    if (camera !== launchOptions.savedCamera) mapRef.current?.moveTo(camera.center, camera.zoom);
+  }, [mountains, userPosition, launchOptions]);
 
   const moveCamera = useCallback((center: LatLon, zoom?: number) => {
     isAutomatic.current = false;
     mapRef.current?.moveTo(center, zoom);
   }, []);
 
+  const { top, bottom } = padding;
+  const markerViewport = useMemo(
+    () => view.viewport && cropViewport(view.viewport, { top, bottom }),
+    [view.viewport, top, bottom],
+  );
+
   return {
-    ...view,
+    viewport: markerViewport,
+    center: view.center,
     moveCamera,
     mapProps: {
       ref: mapRef,
@@ -64,8 +81,8 @@ export function useHomeCamera({ userPosition, padding }: HomeCameraOptions) {
       onPan: () => (isAutomatic.current = false),
       onViewportChange(viewport: MapViewport) {
         // The center of the part of the map between the header and the sheet.
-        const camera = translateCamera(viewport, 0, (padding.top - padding.bottom) / 2);
-        setView({ viewport: cropTop(viewport, padding.top), center: camera.center });
+        const camera = translateCamera(viewport, 0, (top - bottom) / 2);
+        setView({ viewport, center: camera.center });
         if (mountains !== null) saveCamera(camera);
       },
     },

@@ -19,7 +19,7 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
   const { tags, summitName } = mountain;
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <Row align="baseline" gap="md">
         <Text role="heading" variant="title" style={styles.name}>
           {formatName(mountain)}

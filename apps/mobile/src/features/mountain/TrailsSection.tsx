@@ -1,6 +1,11 @@
 import type { MountainDetail } from '@hiking/domain/catalog';
 import { doesTrailMatch, EMPTY_MOUNTAIN_FILTER, type MountainFilter } from '@hiking/domain/filter';
-import { SUGGESTION_GROUPS, suggestTrails, type SuggestionGroup } from '@hiking/domain/suggestion';
+import {
+  getInitialGroup,
+  SUGGESTION_GROUPS,
+  suggestTrails,
+  type SuggestionGroup,
+} from '@hiking/domain/suggestion';
 import { useNavigation } from '@react-navigation/native';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useMemo, useState } from 'react';
@@ -37,7 +42,7 @@ export function TrailsSection({
   );
 
   if (trails.length === 0) return <NoTrailsState />;
-  const group = selectedGroup ?? (suggestions.short.length > 0 ? 'short' : 'long');
+  const group = selectedGroup ?? getInitialGroup(suggestions);
   const matchCount = suggestions.short.length + suggestions.long.length;
 
   function openComparison(): void {
@@ -78,11 +83,14 @@ function NoTrailsState() {
   const { t } = useTranslation('mountain');
   const openTab = useOpenTab();
   return (
-    <EmptyState
-      illustration={<TrailIllustration />}
-      title={t('trails.noTrails.title')}
-      message={t('trails.noTrails.message')}
-      action={{ label: t('trails.noTrails.action'), onPress: () => openTab('Hike') }}
-    />
+    <Column>
+      <SectionHeader title={t('trails.title')} />
+      <EmptyState
+        illustration={<TrailIllustration />}
+        title={t('trails.noTrails.title')}
+        message={t('trails.noTrails.message')}
+        action={{ label: t('trails.noTrails.action'), onPress: () => openTab('Hike') }}
+      />
+    </Column>
   );
 }

@@ -9,6 +9,7 @@ export const en = {
     between: '{{min}} – {{max}}',
     over: '{{min}} or more',
     clear: 'Clear filters',
+    moreResults: 'These are the nearest matches. Move the map to see others.',
     noMatchTitle: 'No mountains match',
     noMatchMessage: 'Try a wider range or fewer filters.',
   },

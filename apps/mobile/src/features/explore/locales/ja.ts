@@ -12,6 +12,7 @@ export const ja: Translation<typeof en> = {
     between: '{{min}}〜{{max}}',
     over: '{{min}}以上',
     clear: '条件をクリア',
+    moreResults: '近くの山を表示しています。地図を動かすと、ほかの山も見られます。',
     noMatchTitle: '条件に合う山がありません',
     noMatchMessage: '範囲を広げるか、条件を減らしてみてください。',
   },

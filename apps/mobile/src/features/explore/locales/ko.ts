@@ -12,6 +12,7 @@ export const ko: Translation<typeof en> = {
     between: '{{min}} ~ {{max}}',
     over: '{{min}} 이상',
     clear: '필터 초기화',
+    moreResults: '가까운 산부터 보여 드려요. 지도를 옮기면 다른 산도 볼 수 있어요.',
     noMatchTitle: '조건에 맞는 산이 없어요',
     noMatchMessage: '범위를 넓히거나 필터를 줄여 보세요.',
   },

@@ -4,7 +4,7 @@ import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../../runtime/runtime-context';
-import { Column, EmptyState, ErrorNotice, SkeletonList } from '../../../ui';
+import { Column, EmptyState, ErrorNotice, SkeletonList, Text } from '../../../ui';
 import { useCatalogState } from '../../catalog/hooks';
 import type { MountainLookup } from '../../catalog/mountain-lookup';
 import { MountainSection } from '../../catalog/MountainSection';
@@ -111,13 +111,20 @@ function FilterResults({
     );
   }
   return (
-    <MountainSection
-      hasImages
-      title={t('catalog:mountainCount', { count: mountains.mountainCount })}
-      action={action}
-      mountains={nearbyMountains}
-      userPosition={userPosition}
-      onPress={onOpenMountain}
-    />
+    <Column gap="md">
+      <MountainSection
+        hasImages
+        title={t('catalog:mountainCount', { count: mountains.mountainCount })}
+        action={action}
+        mountains={nearbyMountains}
+        userPosition={userPosition}
+        onPress={onOpenMountain}
+      />
+      {mountains.mountainCount > nearbyMountains.length && (
+        <Text variant="label" color="textSecondary" align="center">
+          {t('filters.moreResults')}
+        </Text>
+      )}
+    </Column>
   );
 }

@@ -75,7 +75,7 @@ export const ja: Translation<typeof en> = {
       viewpoint: '展望地',
       spring: '水場',
       campsite: 'キャンプ場',
-      shelter: '小屋・休憩所',
+      shelter: '山小屋',
     },
     springWarning: '水場は涸れていたり、飲用に適さなかったりします。水は十分に持参してください。',
   },

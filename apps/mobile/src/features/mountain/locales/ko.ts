@@ -75,7 +75,7 @@ export const ko: Translation<typeof en> = {
       viewpoint: '전망대',
       spring: '샘터',
       campsite: '야영장',
-      shelter: '대피소·쉼터',
+      shelter: '대피소',
     },
     springWarning: '샘이 말랐거나 마실 수 없는 물일 수 있어요. 식수를 넉넉히 챙기세요.',
   },

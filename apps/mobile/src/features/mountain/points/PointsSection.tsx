@@ -1,6 +1,5 @@
 import { POI_TYPES, type MountainDetail, type PoiType } from '@hiking/domain/catalog';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +83,6 @@ function PointTile({ icon, label, isDisabled, onPress }: PointTileProps) {
       <Text variant="control" style={styles.label}>
         {label}
       </Text>
-      {!isDisabled && <Icon icon={ChevronRight} size={16} color="textSecondary" />}
     </Touchable>
   );
 }

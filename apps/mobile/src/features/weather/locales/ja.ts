@@ -31,9 +31,9 @@ export const ja: Translation<typeof en> = {
   unknown: '不明',
   wind: '最大風速 {{speed}}',
   strongWind: '強風 最大{{speed}}',
-  shelters_other: '周辺の避難小屋 {{count}}か所',
-  noShelters: '避難小屋の登録なし',
-  sheltersUnknown: '避難小屋の情報：この地域では提供されていません',
+  shelters_other: '周辺の山小屋 {{count}}か所',
+  noShelters: '山小屋の登録なし',
+  sheltersUnknown: '山小屋の情報：この地域では提供されていません',
   sample: 'サンプル',
   source: {
     summit: '山頂の予報 · {{sourceName}}提供 · 更新：{{age}}',

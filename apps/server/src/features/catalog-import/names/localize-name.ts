@@ -34,7 +34,7 @@ export function localizeName(name: string, translations: LocalizedNames = {}): N
   const nameByLanguage = {
     en,
     ko: translations.ko || (isKorean ? name : latinName),
-    ja: translations.ja || latinName,
+    ja: translations.ja || (isKorean ? latinName.replace(/ (Trail|Course)$/, 'コース') : latinName),
   };
 
   const names: LocalizedNames = {};
