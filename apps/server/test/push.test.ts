@@ -93,6 +93,28 @@ test('retries 3 times, and only for the phone that failed', async ({ sharedServe
   expect([countAttempts(server, failing), countAttempts(server, working)]).toEqual([4, 1]);
 });
 
+test('does not retry a push that a later one with its collapseKey replaces', async ({
+  sharedServer: server,
+}) => {
+  const { user, token } = await createRecipient(server);
+  const link = { type: 'crewAlert', id: randomUUID() };
+  const request = { userIds: [user.id], category: 'sos', link, collapseKey: 'alert' };
+  async function sendPush(title) {
+    await enqueuePush(server.database, { ...request, createText: () => ({ title, body: '' }) });
+    await server.runPendingJobs();
+  }
+  server.pushSender.failingTokens.add(token);
+  await sendPush('SOS');
+  server.pushSender.failingTokens.delete(token);
+
+  await sendPush('Withdrawn');
+
+  expect(server.pushSender.attempts.filter((push) => push.token === token)).toMatchObject([
+    { title: 'SOS' },
+    { title: 'Withdrawn' },
+  ]);
+});
+
 test('deletes a push that has had no attempt for a day', async ({ sharedServer: server }) => {
   await enqueueTestPush(server, [await createRecipient(server)]);
   await sql`

@@ -3,11 +3,8 @@ import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import { createJobHandler, defineJob, type JobHandler } from '../../jobs/job';
 import { MAX_PUSH_ATTEMPTS, sendPushesJob } from './push-queue';
-import type { PushSender } from './push-sender';
+import { PUSH_TTL_SEC, type PushSender } from './push-sender';
 import * as repository from './repository';
-
-/** Both providers discard a push that they could not deliver within this time. */
-const PUSH_TTL_SEC = 24 * 60 * 60;
 
 /** A push stays pending when the last attempt of its job is interrupted. */
 export const deleteExpiredPushesJob = defineJob({

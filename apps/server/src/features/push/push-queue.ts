@@ -36,6 +36,14 @@ export async function enqueuePush(
 ): Promise<void> {
   if (userIds.length === 0) return;
   const recipients = await repository.listRecipients(transaction, userIds);
+  if (recipients.length === 0) return;
+
+  // Otherwise the retry of an SOS could replace the notification of its withdrawal.
+  if (options.collapseKey !== undefined) {
+    const sessionIds = recipients.map(({ sessionId }) => sessionId);
+    await repository.deleteReplacedPushes(transaction, sessionIds, options.collapseKey);
+  }
+
   const pushes = recipients.map(({ sessionId, ...settings }) => {
     const text = createText(settings);
     const title = truncateText(text.title, MAX_TITLE_LENGTH);
@@ -43,5 +51,5 @@ export async function enqueuePush(
     return { sessionId, content: { ...options, title, body } };
   });
   const pushIds = await repository.insertPendingPushes(transaction, pushes);
-  if (pushIds.length > 0) await enqueueJob(transaction, sendPushesJob, { pushIds });
+  await enqueueJob(transaction, sendPushesJob, { pushIds });
 }

@@ -39,7 +39,6 @@ export async function insertPendingPushes(
   database: Database,
   pushes: { sessionId: string; content: PushContent }[],
 ): Promise<string[]> {
-  if (pushes.length === 0) return [];
   const rows = await database
     .insertInto('pendingPushes')
     .values(pushes.map((push) => ({ ...push, content: JSON.stringify(push.content) })))
@@ -70,6 +69,18 @@ export function recordAttempts(database: Database, pushIds: string[]) {
 export async function deletePendingPushes(database: Database, pushIds: string[]): Promise<void> {
   if (pushIds.length === 0) return;
   await database.deleteFrom('pendingPushes').where('id', 'in', pushIds).execute();
+}
+
+export async function deleteReplacedPushes(
+  database: Database,
+  sessionIds: string[],
+  collapseKey: string,
+): Promise<void> {
+  await database
+    .deleteFrom('pendingPushes')
+    .where('sessionId', 'in', sessionIds)
+    .where(sql`content ->> 'collapseKey'`, '=', collapseKey)
+    .execute();
 }
 
 /** Uses the time of the database, as job scheduling does. */
