@@ -1,43 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import {
-  acceptCrewInvitationEndpoint,
-  createCrewEndpoint,
-  endCrewEndpoint,
-  getCrewEndpoint,
-} from '@hiking/api/crews';
+import { createCrewEndpoint } from '@hiking/api/crews';
 import { MEETUP_PAGE_SIZE, meetupChannel } from '@hiking/api/meetups';
-import {
-  listThreadChangesEndpoint,
-  sendMessageEndpoint,
-  threadChannel,
-} from '@hiking/api/messages';
-import { reportContentEndpoint, setUserBlockEndpoint } from '@hiking/api/moderation';
-import { listSharedRecordsEndpoint, shareRecordEndpoint } from '@hiking/api/shared-records';
 import { DAY_MS, HOUR_MS } from '@hiking/domain/time';
 import { describe, expect } from 'vitest';
-import { seedSampleMeetups } from '../dev/sample-meetups';
 import { JOIN_REQUEST_LIMIT } from '../src/features/meetups/request-service';
-import { listReports } from '../src/features/moderation/repository';
-import { test } from './support/meetup-fixtures';
-import { saveRecord } from './support/populate-account';
+import { expectError, test } from './support/meetup-fixtures';
+import { START_MS } from './support/meetup-hiker';
 import { openTestSocket } from './support/test-socket';
-
-const START_MS = Date.parse('2026-10-24T07:30+09:00');
-
-const expectError = (request, code) => expect(request).rejects.toMatchObject({ code });
-const listBodies = async (hiker) => (await hiker.listPushes()).map(({ body }) => body);
-const listTitles = async (hiker, query) =>
-  (await hiker.listMeetups(query)).meetups.map(({ title }) => title);
-const blockUser = (hiker, { user }) =>
-  hiker.api.request(setUserBlockEndpoint, {
-    params: { userId: user.id },
-    body: { isBlocked: true },
-  });
-
-async function deleteAccount(server, { user }) {
-  await server.services.accountDeletion.requestDeletion(user.id);
-  await server.runPendingJobs();
-}
 
 describe('creating', () => {
   test("resolves localStart in the mountain's time zone", async ({ host }) => {
@@ -102,7 +70,7 @@ describe('editing and canceling', () => {
   test('pushes a new start to the hikers', async ({ host, participant }) => {
     await host.saveMeetup({ localStart: '2026-10-25T08:00' });
 
-    expect(await listBodies(participant)).toContainEqual(
+    expect(await participant.listPushBodies()).toContainEqual(
       expect.stringMatching(/moved to Sun, Oct 25, 8:00\sAM/),
     );
   });
@@ -111,7 +79,9 @@ describe('editing and canceling', () => {
     await host.saveMeetup({ meetingPoint: 'Bus stop' });
     await host.saveMeetup({ meetingPoint: 'Bus stop' });
 
-    expect(await listBodies(applicant)).toEqual(['The host changed the details. Take a look.']);
+    expect(await applicant.listPushBodies()).toEqual([
+      'The host changed the details. Take a look.',
+    ]);
   });
 
   test('allows an edit after the start', async ({ server, host }) => {
@@ -124,7 +94,7 @@ describe('editing and canceling', () => {
     await host.cancelMeetup();
     await host.cancelMeetup();
 
-    expect(await listBodies(applicant)).toEqual([expect.stringContaining('was canceled')]);
+    expect(await applicant.listPushBodies()).toEqual([expect.stringContaining('was canceled')]);
   });
 
   test('refuses an edit of a canceled meetup', async ({ host }) => {
@@ -166,13 +136,13 @@ describe('requests', () => {
   test('pushes a rejection', async ({ host, applicant }) => {
     await host.decideRequest(applicant, 'rejected');
 
-    expect(await listBodies(applicant)).toEqual(['The host couldn’t include you this time.']);
+    expect(await applicant.listPushBodies()).toEqual(['The host couldn’t include you this time.']);
   });
 
   test('pushes a withdrawal to the host', async ({ host, participant }) => {
     await participant.withdrawRequest();
 
-    expect(await listBodies(host)).toContain('Hiker D is no longer coming.');
+    expect(await host.listPushBodies()).toContain('Hiker D is no longer coming.');
   });
 
   test('keeps a rejection after a withdrawal and a new request', async ({ host, applicant }) => {
@@ -304,7 +274,7 @@ describe('lists', () => {
   test('omits a canceled meetup from the upcoming ones', async ({ host }) => {
     await host.cancelMeetup();
 
-    expect(await listTitles(host, { scope: 'upcoming' })).toEqual([]);
+    expect(await host.listTitles({ scope: 'upcoming' })).toEqual([]);
   });
 
   test.for([
@@ -319,259 +289,20 @@ describe('lists', () => {
       title: 'Island peak',
     });
 
-    expect(await listTitles(host, { scope: 'upcoming', ...filter })).toEqual(expectedTitles);
+    expect(await host.listTitles({ scope: 'upcoming', ...filter })).toEqual(expectedTitles);
   });
 
   test('lists as mine only what the user hosts or requested', async ({ host, applicant }) => {
     await host.createOtherMeetup({ title: 'Unrelated' });
     await applicant.createOtherMeetup({ title: 'Hosted', localStart: '2026-10-20T09:00' });
 
-    expect(await listTitles(applicant, { scope: 'mine' })).toEqual(['Hosted', 'Autumn ridge']);
+    expect(await applicant.listTitles({ scope: 'mine' })).toEqual(['Hosted', 'Autumn ridge']);
   });
 
   test('lists past meetups newest first', async ({ server, participant }) => {
     await participant.createOtherMeetup({ title: 'Earlier', localStart: '2026-10-20T09:00' });
     server.clock.setTime(START_MS + DAY_MS);
 
-    expect(await listTitles(participant, { scope: 'past' })).toEqual(['Autumn ridge', 'Earlier']);
+    expect(await participant.listTitles({ scope: 'past' })).toEqual(['Autumn ridge', 'Earlier']);
   });
-});
-
-describe('starting a crew', () => {
-  function startCrewOnTheDay(server, host) {
-    server.clock.setTime(START_MS - HOUR_MS);
-    return host.startCrew();
-  }
-  const acceptInvitation = (hiker, crewId) =>
-    hiker.api.request(acceptCrewInvitationEndpoint, { params: { crewId } });
-
-  test("uses the meetup's title and trail", async ({ server, host }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    expect(await host.api.request(getCrewEndpoint, { params: { crewId } })).toMatchObject({
-      name: 'Autumn ridge',
-      route: { name: 'From Test Village' },
-    });
-  });
-
-  test('invites only the approved hikers', async ({ server, host, participant, applicant }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    expect((await acceptInvitation(participant, crewId)).crew.members).toHaveLength(2);
-    await expectError(acceptInvitation(applicant, crewId), 'notFound');
-  });
-
-  test('invites a hiker who is approved afterwards', async ({ server, host, applicant }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    await host.decideRequest(applicant, 'approved');
-
-    expect((await acceptInvitation(applicant, crewId)).crew.members).toHaveLength(2);
-  });
-
-  test('revokes the invitation of a removed hiker', async ({ server, host, participant }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    await host.decideRequest(participant, 'rejected');
-
-    await expectError(acceptInvitation(participant, crewId), 'notFound');
-  });
-
-  test('returns the same crew on a repeat', async ({ server, host }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    expect((await host.startCrew()).crewId).toBe(crewId);
-  });
-
-  test('reports no crew after that crew has ended', async ({ server, host }) => {
-    const { crewId } = await startCrewOnTheDay(server, host);
-
-    await host.api.request(endCrewEndpoint, { params: { crewId } });
-
-    expect((await host.getMeetup()).crewId).toBeNull();
-  });
-
-  test('is refused before the day', async ({ host }) => {
-    await expectError(host.startCrew(), 'conflict');
-  });
-
-  test('is refused for another user', async ({ server, participant }) => {
-    await expectError(startCrewOnTheDay(server, participant), 'forbidden');
-  });
-});
-
-describe('comments and records', () => {
-  test('delivers a comment to a participant live', async ({
-    server,
-    host,
-    participant,
-    meetupId,
-  }) => {
-    const socket = await openTestSocket(server, participant.sessionToken);
-    await socket.subscribe(threadChannel, meetupId);
-
-    await host.api.request(sendMessageEndpoint, {
-      params: { threadId: meetupId, messageId: randomUUID() },
-      body: { text: 'Welcome', photoId: null },
-    });
-
-    expect((await socket.waitForEvent()).text).toBe('Welcome');
-  });
-
-  test.for([
-    ['comments', listThreadChangesEndpoint],
-    ['records', listSharedRecordsEndpoint],
-  ])('hides the %s from another user', async ([, endpoint], { applicant, meetupId }) => {
-    await expectError(
-      applicant.api.request(endpoint, { params: { threadId: meetupId }, query: {} }),
-      'notFound',
-    );
-  });
-
-  test('ends the subscription of a removed hiker', async ({
-    server,
-    host,
-    participant,
-    meetupId,
-  }) => {
-    const socket = await openTestSocket(server, participant.sessionToken);
-    await socket.subscribe(threadChannel, meetupId);
-
-    await host.decideRequest(participant, 'rejected');
-
-    expect(await socket.waitForFrame(({ type }) => type === 'denied')).toMatchObject({
-      channel: `thread:${meetupId}`,
-    });
-  });
-
-  test('stops sharing the records of a hiker who leaves', async ({
-    server,
-    host,
-    participant,
-    meetupId,
-  }) => {
-    const params = { threadId: meetupId, recordId: await saveRecord(server, participant.api) };
-    await participant.api.request(shareRecordEndpoint, { params });
-
-    await participant.withdrawRequest();
-
-    expect(await host.api.request(listSharedRecordsEndpoint, { params })).toEqual({ records: [] });
-  });
-});
-
-describe('moderation', () => {
-  test('requires the content terms', async ({ createHiker }) => {
-    await expectError(
-      (await createHiker({ hasAcceptedTerms: false })).saveMeetup(),
-      'termsNotAccepted',
-    );
-  });
-
-  test.for(['title', 'description', 'meetingPoint'])(
-    'filters the %s',
-    async (fieldName, { host }) => {
-      await expectError(host.saveMeetup({ [fieldName]: 'Free porn' }), 'contentRejected');
-    },
-  );
-
-  test('omits the meetups of a blocked host', async ({ host, visitor }) => {
-    await blockUser(visitor, host);
-
-    expect(await listTitles(visitor, { scope: 'upcoming' })).toEqual([]);
-  });
-
-  test('keeps the request of a blocked hiker from the host', async ({ host, visitor }) => {
-    await blockUser(host, visitor);
-
-    await visitor.sendRequest();
-
-    expect((await host.getMeetup()).requests).toEqual([]);
-    expect(await host.listPushes()).toEqual([]);
-  });
-
-  test('erases and cancels a reported meetup on removal', async ({
-    server,
-    applicant,
-    meetupId,
-  }) => {
-    await applicant.api.request(reportContentEndpoint, {
-      body: { contentType: 'meetup', contentId: meetupId, reason: 'spam' },
-    });
-    const [report] = await listReports(server.database);
-
-    await server.services.moderation.resolveReport(report.id, 'remove');
-
-    expect(await applicant.getMeetup()).toMatchObject({
-      phase: 'canceled',
-      title: '',
-      description: '',
-    });
-  });
-});
-
-describe('account deletion', () => {
-  test("cancels the user's meetups and erases their content", async ({
-    server,
-    host,
-    participant,
-  }) => {
-    await deleteAccount(server, host);
-
-    expect(await participant.getMeetup()).toMatchObject({
-      phase: 'canceled',
-      hostId: null,
-      hostName: '',
-      title: '',
-      description: '',
-      meetingPoint: '',
-      meetingPosition: null,
-    });
-  });
-
-  test('pushes the cancellation without the erased title', async ({ server, host, applicant }) => {
-    await deleteAccount(server, host);
-
-    expect(await applicant.listPushes()).toMatchObject([
-      { title: 'Test Mountain', body: expect.stringContaining('canceled') },
-    ]);
-  });
-
-  test("keeps only the other hikers' photos of a past meetup", async ({
-    server,
-    host,
-    participant,
-  }) => {
-    await host.addPhoto();
-    const { id } = await participant.addPhoto();
-    server.clock.setTime(START_MS + DAY_MS);
-
-    await deleteAccount(server, host);
-
-    expect(await participant.listPhotos()).toMatchObject([{ id }]);
-  });
-
-  test('frees the spot of a participant', async ({ server, host, participant }) => {
-    await deleteAccount(server, participant);
-
-    expect((await host.getMeetup()).participantCount).toBe(1);
-  });
-
-  test('deletes the meetup with its last user', async ({ server, host, participant, meetupId }) => {
-    await deleteAccount(server, host);
-    await deleteAccount(server, participant);
-
-    expect(await server.services.meetups.reader.findState(meetupId)).toBeUndefined();
-  });
-});
-
-test('seeding the samples twice creates them once', async ({ server, createHiker }) => {
-  await seedSampleMeetups(server);
-  await seedSampleMeetups(server);
-
-  const { meetups } = await (await createHiker()).listMeetups({ scope: 'upcoming' });
-  expect(meetups.map(({ hostName }) => hostName)).toEqual([
-    'Sample hiker 1',
-    'Sample hiker 2',
-    'Sample hiker 3',
-  ]);
 });

@@ -111,26 +111,23 @@ describe('sending', () => {
 describe('access', () => {
   test('hides the thread from another user', async ({ sharedServer }) => {
     const { addUser } = await createTestThread(sharedServer);
-    const outsider = await addUser({ access: 'none' });
+    const outsider = await addUser({ hasAccess: false });
 
     await expect(outsider.listChanges()).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('denies its channel to another user', async ({ sharedServer }) => {
     const { threadId, addUser } = await createTestThread(sharedServer);
-    const { sessionToken } = await addUser({ access: 'none' });
+    const { sessionToken } = await addUser({ hasAccess: false });
     const socket = await openTestSocket(sharedServer, sessionToken);
 
     expect(await socket.subscribe(threadChannel, threadId)).toBe('denied');
   });
 
-  test.for([
-    ['none', 'notFound'],
-    ['read', 'forbidden'],
-  ])('refuses a message with access %s', async ([access, code], { sharedServer }) => {
-    const sender = await (await createTestThread(sharedServer)).addUser({ access });
+  test('refuses a message from another user', async ({ sharedServer }) => {
+    const sender = await (await createTestThread(sharedServer)).addUser({ hasAccess: false });
 
-    await expect(sender.sendMessage('Text')).rejects.toMatchObject({ code });
+    await expect(sender.sendMessage('Text')).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('reveals no message to another user who repeats its id', async ({ sharedServer }) => {

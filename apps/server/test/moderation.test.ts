@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { createCrewEndpoint } from '@hiking/api/crews';
 import {
   getModerationStateEndpoint,
   reportContentEndpoint,
   setUserBlockEndpoint,
 } from '@hiking/api/moderation';
+import { updateProfileEndpoint } from '@hiking/api/users';
 import { describe, expect } from 'vitest';
 import { runOperatorCommand } from '../src/features/moderation/operator-command';
 import { test } from './support/fixtures';
 import { createTestThread } from './support/test-thread';
+import { uploadPhoto } from './support/upload-photo';
 
 function reportMessage({ api }, { id }) {
   return api.request(reportContentEndpoint, {
@@ -24,13 +27,19 @@ async function listReports(server, message) {
   return (await runCommand(server, 'list')).filter(({ contentId }) => contentId === message.id);
 }
 
-async function createReportedMessage(server) {
+async function createReportedMessage(server, { hasPhoto = false } = {}) {
   const { author, addUser } = await createTestThread(server);
   const reporter = await addUser();
-  const message = await author.sendMessage('Buy boots at example.com');
+  const photoId = hasPhoto ? (await uploadPhoto(server, author.api)).id : null;
+  const message = await author.sendMessage('Buy boots at example.com', { photoId });
   await reportMessage(reporter, message);
-  const [{ reportId }] = await listReports(server, message);
-  return { author, reporter, message, reportId };
+  const [{ reportId, photoUrl }] = await listReports(server, message);
+  return { author, reporter, message, reportId, photoUrl };
+}
+
+async function getDownloadStatus({ app }, photoUrl) {
+  const { pathname, search } = new URL(photoUrl);
+  return (await app.inject(pathname + search)).statusCode;
 }
 
 test('refuses a post before the terms are accepted', async ({ sharedServer }) => {
@@ -43,6 +52,17 @@ test('refuses a post with a prohibited term', async ({ sharedServer }) => {
   const { author } = await createTestThread(sharedServer);
 
   await expect(author.sendMessage('Free porn')).rejects.toMatchObject({ code: 'contentRejected' });
+});
+
+test.for([
+  ['display name', updateProfileEndpoint, { displayName: 'Free porn' }],
+  ['crew name', createCrewEndpoint, { name: 'Free porn' }],
+])('refuses a %s with a prohibited term', async ([, endpoint, body], { sharedServer }) => {
+  const { api } = await sharedServer.signIn();
+
+  const request = api.request(endpoint, { params: { crewId: randomUUID() }, body });
+
+  await expect(request).rejects.toMatchObject({ code: 'invalidRequest' });
 });
 
 test('lists a blocked user until the block ends', async ({ sharedServer }) => {
@@ -75,15 +95,35 @@ describe('reports', () => {
     ]);
   });
 
+  test('keeps the photo after its author deletes it', async ({ sharedServer }) => {
+    const { author, message, photoUrl } = await createReportedMessage(sharedServer, {
+      hasPhoto: true,
+    });
+
+    await author.deleteMessage(message);
+
+    expect(await getDownloadStatus(sharedServer, photoUrl)).toBe(200);
+  });
+
+  test('deletes the copy of the photo with the report', async ({ sharedServer }) => {
+    const { reportId, photoUrl } = await createReportedMessage(sharedServer, { hasPhoto: true });
+
+    await runCommand(sharedServer, 'dismiss', reportId);
+
+    expect(await getDownloadStatus(sharedServer, photoUrl)).toBe(404);
+  });
+
   test('refuses a report from another user who cannot see the content', async ({
     sharedServer,
   }) => {
     const { author, addUser } = await createTestThread(sharedServer);
     const message = await author.sendMessage('Text');
 
-    await expect(reportMessage(await addUser({ access: 'none' }), message)).rejects.toMatchObject({
-      code: 'notFound',
-    });
+    await expect(reportMessage(await addUser({ hasAccess: false }), message)).rejects.toMatchObject(
+      {
+        code: 'notFound',
+      },
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { timeMsSchema, uuidSchema } from './common';
+import { idSchema, timeMsSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { signedPhotoSchema } from './photos';
 import { defineChannelKind } from './realtime';
@@ -23,7 +23,6 @@ export const albumChannel = defineChannelKind({
   eventSchema: v.object({ addedPhotoId: v.nullable(uuidSchema) }),
 });
 
-const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 const albumPhotoParamsSchema = v.object({ threadId: idSchema, photoId: idSchema });
 
 export const listAlbumPhotosEndpoint = defineEndpoint({

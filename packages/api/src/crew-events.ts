@@ -1,13 +1,12 @@
 import { ALERT_TYPES, type CrewAlert, type CrewFix, type CrewPosition } from '@hiking/domain/crew';
 import { DAY_MS } from '@hiking/domain/time';
 import * as v from 'valibot';
-import { latSchema, lonSchema, timeMsSchema, uuidSchema } from './common';
+import { idSchema, latSchema, lonSchema, timeMsSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { defineChannelKind } from './realtime';
 
 const MAX_AGE_MS = 30 * DAY_MS;
 
-export const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 export const crewParamsSchema = v.object({ crewId: idSchema });
 const alertParamsSchema = v.object({ crewId: idSchema, alertId: idSchema });
 

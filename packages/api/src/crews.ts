@@ -2,19 +2,20 @@ import { MAX_CREW_ROUTE_POINT_COUNT, PIN_DIGIT_COUNT } from '@hiking/domain/crew
 import * as v from 'valibot';
 import { catalogIdSchema } from './catalog';
 import {
-  createTextSchema,
+  createNameSchema,
+  idSchema,
   localizedNamesSchema,
   polylineSchema,
   timeMsSchema,
   uuidSchema,
 } from './common';
-import { alertSchema, crewParamsSchema, crewPositionSchema, idSchema } from './crew-events';
+import { alertSchema, crewParamsSchema, crewPositionSchema } from './crew-events';
 import { defineEndpoint } from './endpoint';
 import { recordTitleSchema } from './records';
 
 export const MAX_CREW_NAME_LENGTH = 40;
 
-export const newCrewSchema = v.object({ name: createTextSchema(1, MAX_CREW_NAME_LENGTH) });
+export const newCrewSchema = v.object({ name: createNameSchema(MAX_CREW_NAME_LENGTH) });
 
 const routeSummarySchema = v.object({
   /** Increases each time the leader sets a route. */

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { catalogIdSchema, mountainSchema, trailSummarySchema } from './catalog';
 import {
   createTextSchema,
+  idSchema,
   latSchema,
   lonSchema,
   timeMsSchema,
@@ -122,7 +123,6 @@ export const meetupChannel = defineChannelKind({
   eventSchema: v.literal('changed'),
 });
 
-const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 const meetupParamsSchema = v.object({ meetupId: idSchema });
 
 export const listMeetupsEndpoint = defineEndpoint({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema, timeMsSchema, urlNumberSchema, uuidSchema } from './common';
+import { createTextSchema, idSchema, timeMsSchema, urlNumberSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 import { signedPhotoSchema } from './photos';
 import { defineChannelKind } from './realtime';
@@ -45,7 +45,6 @@ const threadChangesSchema = v.object({
   revision: v.number(),
   hasMore: v.boolean(),
   readSequenceNumber: v.number(),
-  canPost: v.boolean(),
 });
 
 export type Message = v.InferOutput<typeof messageSchema>;
@@ -55,7 +54,6 @@ export type ThreadChanges = v.InferOutput<typeof threadChangesSchema>;
 /** Each event is a message that was created or deleted. */
 export const threadChannel = defineChannelKind({ name: 'thread', eventSchema: messageSchema });
 
-const idSchema = v.pipe(uuidSchema, v.toLowerCase());
 const counterSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2 ** 31 - 1));
 const urlCounterSchema = v.pipe(urlNumberSchema, counterSchema);
 const threadParamsSchema = v.object({ threadId: idSchema });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { uuidSchema } from './common';
+import { idSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 export const REPORT_REASONS = ['spam', 'harassment', 'sexual', 'dangerous', 'other'] as const;
@@ -40,6 +40,6 @@ export const setUserBlockEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/api/moderation/blocks/:userId',
   summary: "Hide or show another user's content",
-  params: v.object({ userId: v.pipe(uuidSchema, v.toLowerCase()) }),
+  params: v.object({ userId: idSchema }),
   body: v.object({ isBlocked: v.boolean() }),
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { uuidSchema } from './common';
+import { idSchema, uuidSchema } from './common';
 import { defineEndpoint } from './endpoint';
 
 /** Both URLs are relative to the API origin, need no session and expire after 1 to 2 hours. */
@@ -13,7 +13,7 @@ export const signedPhotoSchema = v.object({
 
 export type SignedPhoto = v.InferOutput<typeof signedPhotoSchema>;
 
-const photoParamsSchema = v.object({ photoId: v.pipe(uuidSchema, v.toLowerCase()) });
+const photoParamsSchema = v.object({ photoId: idSchema });
 
 /** Follows the upload of a JPEG whose media id is `photoId`. A repeat changes nothing. */
 export const storePhotoEndpoint = defineEndpoint({

@@ -21,7 +21,7 @@ export class FakeThreadServer extends FakeApiServer {
   messages = [];
   revision = 0;
   readSequenceNumber = 0;
-  canPost = true;
+  isSuspended = false;
   hasAcceptedTerms = true;
   maxReplayedChanges = Infinity;
 
@@ -69,7 +69,7 @@ export class FakeThreadServer extends FakeApiServer {
   postMessage(id, { text }) {
     if (!this.hasAcceptedTerms)
       return new ApiError('termsNotAccepted', 'hasAcceptedTerms is false');
-    if (!this.canPost) return new ApiError('forbidden', 'canPost is false');
+    if (this.isSuspended) return new ApiError('postingSuspended', 'isSuspended is true');
     return (
       this.messages.find((message) => message.id === id) ??
       this.addMessage({ id, text, userId: buildUser().id })
@@ -77,11 +77,11 @@ export class FakeThreadServer extends FakeApiServer {
   }
 
   listChanges(afterRevision) {
-    const { revision, readSequenceNumber, canPost } = this;
+    const { revision, readSequenceNumber } = this;
     const isReset = afterRevision === null || revision - afterRevision > this.maxReplayedChanges;
     const messages = isReset
       ? this.messages.slice(-MESSAGE_PAGE_SIZE)
       : this.messages.filter((message) => message.revision > afterRevision);
-    return { messages, isReset, revision, readSequenceNumber, canPost, hasMore: false };
+    return { messages, isReset, revision, readSequenceNumber, hasMore: false };
   }
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
 import { FakeClock } from './fake-clock';
 import { test as serverTest } from './fixtures';
 import { createMeetupHiker, insertMeetupCatalog } from './meetup-hiker';
+
+export function expectError(request, code) {
+  return expect(request).rejects.toMatchObject({ code });
+}
 
 /** `host` has created the meetup; `applicant` has asked to join; `participant` is approved. */
 export const test = serverTest.extend({

@@ -19,6 +19,8 @@ import { insertCatalog } from './insert-catalog';
 import { registerPushToken } from './register-push-token';
 import { uploadPhoto } from './upload-photo';
 
+export const START_MS = Date.parse('2026-10-24T07:30+09:00');
+
 export const MEETUP_INPUT = {
   mountainId: 'test-mountain',
   trailId: 'test-trail',
@@ -64,6 +66,9 @@ export async function createMeetupHiker(
     },
     getMeetup: () => api.request(getMeetupEndpoint, { params }),
     listMeetups: (query) => api.request(listMeetupsEndpoint, { query }),
+    async listTitles(query) {
+      return (await this.listMeetups(query)).meetups.map(({ title }) => title);
+    },
     cancelMeetup: () => api.request(cancelMeetupEndpoint, { params }),
     startCrew: () => api.request(startMeetupCrewEndpoint, { params }),
     sendRequest: () => api.request(sendJoinRequestEndpoint, { params }),
@@ -84,6 +89,9 @@ export async function createMeetupHiker(
     async listPushes() {
       await server.runPendingJobs();
       return server.pushSender.listPushes(pushToken);
+    },
+    async listPushBodies() {
+      return (await this.listPushes()).map(({ body }) => body);
     },
   };
 }

@@ -26,13 +26,13 @@ function createThreadClient(account, threadId) {
 export async function createTestThread(...instances) {
   const [server] = instances;
   const threadId = randomUUID();
-  const accessByUserId = new Map();
+  const memberIds = new Set();
   for (const { services } of instances) {
     services.messages.registerThreadKind(threadId, {
-      getAccess: async (userId) => accessByUserId.get(userId),
+      hasAccess: async (userId) => memberIds.has(userId),
       getAudience: async () => ({
         title: 'Sample crew',
-        userIds: [...accessByUserId.keys()],
+        userIds: [...memberIds],
         link: { type: 'crewChat', id: threadId },
       }),
     });
@@ -40,14 +40,14 @@ export async function createTestThread(...instances) {
   await server.services.messages.createThread(server.database, threadId, threadId);
 
   async function addUser({
-    access = 'write',
+    hasAccess = true,
     hasAcceptedTerms = true,
     instance = server,
     ...profile
   } = {}) {
     const { user, sessionToken } = await server.signIn(profile);
     const api = instance.createClient(sessionToken);
-    accessByUserId.set(user.id, access);
+    if (hasAccess) memberIds.add(user.id);
     if (hasAcceptedTerms) await api.request(acceptContentTermsEndpoint);
     return createThreadClient({ api, user, sessionToken }, threadId);
   }

@@ -1,26 +1,16 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useBlockedUserIds } from '../moderation';
 import { listUnreadMessages } from './thread-items';
 import { useLiveThread } from './use-live-thread';
 
 /** Counts only stored messages, so show a count above 99 as "99+". It keeps the thread live. */
-export function useUnreadCount(threadId: string | null): number {
-  const { messages, userId } = useAccountRuntime();
-  const blockedUserIds = useBlockedUserIds();
-  const store = threadId === null ? undefined : messages.getThread(threadId).window.store;
+export function useUnreadCount(threadId: string): number {
+  const { messages: messageStore, userId } = useAccountRuntime();
+  const viewer = { userId, blockedUserIds: useBlockedUserIds() };
   useLiveThread(threadId);
 
-  const subscribe = useCallback(
-    (listener: () => void) => store?.subscribe(listener) ?? (() => {}),
-    [store],
+  return useStore(messageStore.getThread(threadId).window.store, ({ messages, thread }) =>
+    thread === null ? 0 : listUnreadMessages(messages, thread.readSequenceNumber, viewer).length,
   );
-  return useSyncExternalStore(subscribe, () => {
-    const state = store?.getState();
-    if (!state?.thread) return 0;
-    return listUnreadMessages(state.messages, state.thread.readSequenceNumber, {
-      userId,
-      blockedUserIds,
-    }).length;
-  });
 }

@@ -29,11 +29,11 @@ function createPhotoNotFoundError(photoId: string): ApiError {
   return new ApiError('notFound', `Album photo ${photoId} does not exist`);
 }
 
-/** Each thread has an album for the users who can write to it, whatever its kind. */
+/** Each thread has an album for its users, whatever its kind. */
 export class AlbumService {
   constructor(private readonly dependencies: AlbumDependencies) {
     dependencies.realtime.registerChannel(albumChannel, {
-      canSubscribe: (userId, threadId) => this.hasAccess(userId, threadId),
+      canSubscribe: (userId, threadId) => dependencies.messages.hasAccess(userId, threadId),
     });
     dependencies.moderation.registerContentType('albumPhoto', {
       findContent: (viewerId, photoId) => this.findContent(viewerId, photoId),
@@ -119,16 +119,14 @@ export class AlbumService {
   }
 
   private async findContent(viewerId: string, photoId: string): Promise<UserContent | null> {
-    const [entry] = await listEntries(this.dependencies.database, { photoId });
-    if (!entry?.threadId || !(await this.hasAccess(viewerId, entry.threadId))) return null;
+    const { database, messages } = this.dependencies;
+    const [entry] = await listEntries(database, { photoId });
+    if (!entry?.threadId || !(await messages.hasAccess(viewerId, entry.threadId))) return null;
     return { authorId: entry.userId, text: '', photoId };
   }
 
-  private async hasAccess(userId: string, threadId: string): Promise<boolean> {
-    return (await this.dependencies.messages.getAccess(userId, threadId)) === 'write';
-  }
-
   private async checkAccess(userId: string, threadId: string): Promise<void> {
-    if (!(await this.hasAccess(userId, threadId))) throw createThreadNotFoundError(threadId);
+    const hasAccess = await this.dependencies.messages.hasAccess(userId, threadId);
+    if (!hasAccess) throw createThreadNotFoundError(threadId);
   }
 }

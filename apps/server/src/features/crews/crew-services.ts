@@ -34,8 +34,8 @@ export function createCrewServices(dependencies: CrewDependencies) {
     handleCommand: (userId, crewId, report) => positions.storePosition({ crewId, userId }, report),
   });
   messages.registerThreadKind('crew', {
-    getAccess: async (userId, crewId) =>
-      (await findMember(database, { crewId, userId })) ? 'write' : 'none',
+    hasAccess: async (userId, crewId) =>
+      (await findMember(database, { crewId, userId })) !== undefined,
     async getAudience(crewId) {
       const crew = await findCrew(database, crewId);
       if (crew === undefined) throw createCrewNotFoundError();

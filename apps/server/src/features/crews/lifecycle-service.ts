@@ -24,26 +24,30 @@ interface NewCrew {
 export class LifecycleService {
   constructor(private readonly dependencies: CrewDependencies & { reader: CrewReader }) {}
 
-  /** A repeat with the same `crewId` changes nothing. */
   async createCrew(ownerId: string, crewId: string, newCrew: NewCrew): Promise<CrewSnapshot> {
-    const { clock, database, messages, reader } = this.dependencies;
-    const { name, trailId, invitedUserIds = [] } = newCrew;
+    const { database, reader } = this.dependencies;
     const leader = { crewId, userId: ownerId };
-    const createdAt = clock.getTimeMs();
-
-    await database.transaction().execute(async (transaction) => {
-      const pin = await repository.reservePin(transaction);
-      const crew = { id: crewId, name, pin, ownerId, createdAt, expiresAt: createdAt + PIN_TTL_MS };
-      if (!(await repository.insertCrew(transaction, crew))) return;
-
-      await addMember(transaction, leader);
-      await messages.createThread(transaction, crewId, 'crew');
-      if (trailId) await replaceRoute(transaction, crewId, { type: 'trail', trailId });
-      const userIds = invitedUserIds.filter((userId) => userId !== ownerId);
-      await insertInvitations(transaction, crewId, userIds);
-      await enqueuePush(transaction, createInvitationPush(crew, userIds));
-    });
+    await database
+      .transaction()
+      .execute((transaction) => this.insertCrew(transaction, leader, newCrew));
     return reader.getSnapshot(leader);
+  }
+
+  /** A repeat with the same `crewId` changes nothing. */
+  async insertCrew(transaction: Database, leader: MemberKey, newCrew: NewCrew): Promise<void> {
+    const { clock, messages } = this.dependencies;
+    const { crewId, userId: ownerId } = leader;
+    const { name, trailId, invitedUserIds = [] } = newCrew;
+    const createdAt = clock.getTimeMs();
+    const pin = await repository.reservePin(transaction);
+    const crew = { id: crewId, name, pin, ownerId, createdAt, expiresAt: createdAt + PIN_TTL_MS };
+    if (!(await repository.insertCrew(transaction, crew))) return;
+
+    await addMember(transaction, leader);
+    await messages.createThread(transaction, crewId, 'crew');
+    if (trailId) await replaceRoute(transaction, crewId, { type: 'trail', trailId });
+    await insertInvitations(transaction, crewId, invitedUserIds);
+    await enqueuePush(transaction, createInvitationPush(crew, invitedUserIds));
   }
 
   setRoute(leader: MemberKey, source: RouteSource | null): Promise<void> {

@@ -3,11 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { MAX_CREW_NAME_LENGTH } from '@hiking/api/crews';
 import { ApiError } from '@hiking/api/errors';
 import type { MeetupInput } from '@hiking/api/meetups';
-import { getLocalizedName } from '@hiking/domain/locale';
 import { findStartProblem, type LocalDateTime } from '@hiking/domain/meetup';
 import { HOUR_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import type { AttemptLimit } from '../attempts/attempt-limiter';
+import { findMountain } from '../catalog/repository';
+import { findCrew } from '../crews/crew-repository';
 import { getUser } from '../users/repository';
 import type { MeetupDependencies } from './dependencies';
 import {
@@ -19,8 +20,7 @@ import {
   type MeetupState,
 } from './meetup-access';
 import { resolveFields } from './meetup-fields';
-import { notifyHikers } from './meetup-pushes';
-import type { MeetupReader } from './meetup-reader';
+import { formatTitle, notifyHikers } from './meetup-pushes';
 import * as repository from './meetup-repository';
 import type { MeetupFields, MeetupUserKey } from './tables';
 
@@ -42,7 +42,7 @@ export async function markCanceled(transaction: Database, meetup: MeetupState): 
 
 /** What a host does with a meetup. */
 export class HostingService {
-  constructor(private readonly dependencies: MeetupDependencies & { reader: MeetupReader }) {}
+  constructor(private readonly dependencies: MeetupDependencies) {}
 
   /** Creates or edits. A repeat changes nothing and sends no push. */
   async saveMeetup(host: MeetupUserKey, input: MeetupInput): Promise<void> {
@@ -71,31 +71,29 @@ export class HostingService {
     });
   }
 
-  async startCrew({ meetupId, userId }: MeetupUserKey): Promise<void> {
-    const { crews, database, reader } = this.dependencies;
-    const meetup = await reader.getMeetup(userId, meetupId);
-    checkHost(meetup, userId);
-    checkActive(meetup);
-    if (meetup.crewId !== null) return;
-    if (meetup.phase !== 'today') {
-      throw new ApiError(
-        'conflict',
-        `Meetup ${meetupId} has phase ${meetup.phase}; expected today`,
-      );
-    }
+  /** Holds the meetup's lock, so that a hiker who is approved meanwhile is invited too. */
+  startCrew({ meetupId, userId }: MeetupUserKey): Promise<void> {
+    return changeMeetup(this.dependencies, meetupId, async (transaction, meetup) => {
+      checkHost(meetup, userId);
+      checkActive(meetup);
+      if (meetup.crewId !== null && (await findCrew(transaction, meetup.crewId))?.active) return;
+      if (meetup.phase !== 'today') {
+        throw new ApiError(
+          'conflict',
+          `Meetup ${meetupId} has phase ${meetup.phase}; expected today`,
+        );
+      }
 
-    const { lang } = await getUser(database, userId);
-    const crewId = randomUUID();
-    await crews.lifecycle.createCrew(userId, crewId, {
-      name: meetup.title || getLocalizedName(meetup.mountain, lang).slice(0, MAX_CREW_NAME_LENGTH),
-      trailId: meetup.trail?.id,
-      invitedUserIds: meetup.requests
-        .filter(({ state }) => state === 'approved')
-        .map((request) => request.userId),
+      const { lang } = await getUser(transaction, userId);
+      const mountain = await findMountain(transaction, meetup.mountainId);
+      const leader = { crewId: randomUUID(), userId };
+      await this.dependencies.crews.lifecycle.insertCrew(transaction, leader, {
+        name: formatTitle(meetup, mountain, lang).slice(0, MAX_CREW_NAME_LENGTH),
+        trailId: meetup.trailId,
+        invitedUserIds: listRequesterIds(meetup, ['approved']),
+      });
+      await repository.updateMeetup(transaction, meetupId, { crewId: leader.crewId });
     });
-    await changeMeetup(this.dependencies, meetupId, (transaction) =>
-      repository.updateMeetup(transaction, meetupId, { crewId }),
-    );
   }
 
   private editMeetup(

@@ -1,3 +1,4 @@
+import type { Mountain } from '@hiking/domain/catalog';
 import { getLocalizedName, type Language } from '@hiking/domain/locale';
 import type { Database } from '../../database/database';
 import { findMountain } from '../catalog/repository';
@@ -42,6 +43,14 @@ const TEXTS_BY_LANGUAGE: Record<Language, PushTexts> = {
   },
 };
 
+export function formatTitle(
+  { title }: MeetupRow,
+  mountain: Mountain | undefined,
+  language: Language,
+): string {
+  return title || (mountain ? getLocalizedName(mountain, language) : '');
+}
+
 function formatStart({ date, timeZone }: MeetupRow, language: Language): string {
   return new Intl.DateTimeFormat(language, {
     timeZone,
@@ -65,7 +74,7 @@ async function enqueueMeetupPush(
     category: 'updates',
     link: { type: 'meetup', id: meetup.id },
     createText: ({ lang }) => ({
-      title: meetup.title || (mountain ? getLocalizedName(mountain, lang) : ''),
+      title: formatTitle(meetup, mountain, lang),
       body: createBody(lang),
     }),
   });

@@ -14,9 +14,9 @@ export type MeetupServices = ReturnType<typeof createMeetupServices>;
 /** Comments hold phone numbers and car pools, so only participants read them. */
 function createThreadPolicy({ database }: MeetupDependencies, reader: MeetupReader): ThreadPolicy {
   return {
-    async getAccess(userId, meetupId) {
+    async hasAccess(userId, meetupId) {
       const meetup = await reader.findState(meetupId);
-      return meetup && listParticipantIds(meetup).includes(userId) ? 'write' : 'none';
+      return meetup !== undefined && listParticipantIds(meetup).includes(userId);
     },
     async getAudience(meetupId) {
       const meetup = await reader.findState(meetupId);
@@ -61,7 +61,7 @@ export function createMeetupServices(dependencies: MeetupDependencies) {
   moderation.registerContentType('meetup', createContentPolicy(reader, removal));
 
   return {
-    hosting: new HostingService({ ...dependencies, reader }),
+    hosting: new HostingService(dependencies),
     reader,
     removal,
     requests: new RequestService(dependencies),

@@ -62,7 +62,7 @@ export class MessageService {
 
     eventBus.subscribe(messageChangedTopic, (key) => this.sendToLocalSubscribers(key));
     realtime.registerChannel(threadChannel, {
-      canSubscribe: async (userId, threadId) => (await this.getAccess(userId, threadId)) !== 'none',
+      canSubscribe: (userId, threadId) => this.hasAccess(userId, threadId),
     });
     moderation.registerContentType('message', {
       findContent: (viewerId, messageId) => this.findContent(viewerId, messageId),
@@ -74,10 +74,8 @@ export class MessageService {
     this.threads.registerKind(kind, policy);
   }
 
-  async getAccess(userId: string, threadId: string): Promise<'none' | 'read' | 'write'> {
-    const thread = await this.threads.findReadableThread(userId, threadId);
-    if (thread === null) return 'none';
-    return thread.canPost ? 'write' : 'read';
+  async hasAccess(userId: string, threadId: string): Promise<boolean> {
+    return (await this.threads.findReadableThread(userId, threadId)) !== null;
   }
 
   /** Throws conflict when `threadId` is in use, so that no owner can adopt another's thread. */
@@ -116,9 +114,8 @@ export class MessageService {
   async postMessage(postedMessage: PostedMessage): Promise<Message> {
     const { database, eventBus } = this.dependencies;
     const { id, threadId, userId } = postedMessage;
-    const { canPost } = await this.threads.getReadableThread(userId, threadId);
+    await this.threads.getReadableThread(userId, threadId);
     if ((await repository.findMessage(database, id)) === undefined) {
-      if (!canPost) throw new ApiError('forbidden', `Thread ${threadId} is read-only`);
       await this.insertMessage(postedMessage);
     }
 

@@ -13,7 +13,7 @@ interface ThreadAudience {
 
 /** Supplied by the feature that owns the threads of one kind. */
 export interface ThreadPolicy {
-  getAccess(userId: string, threadId: string): Promise<'none' | 'read' | 'write'>;
+  hasAccess(userId: string, threadId: string): Promise<boolean>;
   getAudience(threadId: string): Promise<ThreadAudience>;
 }
 
@@ -38,8 +38,7 @@ export class ThreadDirectory {
     const thread = await findThread(this.database, threadId);
     const policy = thread && this.policies.get(thread.kind);
     if (thread === undefined || policy === undefined) return null;
-    const access = await policy.getAccess(userId, threadId);
-    return access === 'none' ? null : { ...thread, canPost: access === 'write' };
+    return (await policy.hasAccess(userId, threadId)) ? thread : null;
   }
 
   async findAudience(threadId: string): Promise<ThreadAudience | undefined> {

@@ -60,23 +60,21 @@ export function createThreadReader({ database, photos, threads }: ThreadReaderDe
       threadId: string,
       afterRevision: number | undefined,
     ): Promise<ThreadChanges> {
-      const { revision, lastSequenceNumber, canPost } = await threads.getReadableThread(
-        userId,
-        threadId,
-      );
-      const state = {
-        canPost,
-        readSequenceNumber: await getReadMarker(database, threadId, userId),
-      };
+      const { revision, lastSequenceNumber } = await threads.getReadableThread(userId, threadId);
+      const readSequenceNumber = await getReadMarker(database, threadId, userId);
       const canReplay =
         afterRevision !== undefined &&
         afterRevision <= revision &&
         afterRevision >= revision - MAX_REPLAYED_CHANGES;
       if (canReplay) {
-        return { ...state, isReset: false, ...(await listChangedPage(threadId, afterRevision)) };
+        return {
+          readSequenceNumber,
+          isReset: false,
+          ...(await listChangedPage(threadId, afterRevision)),
+        };
       }
       const messages = await listPageBefore(threadId, lastSequenceNumber + 1);
-      return { ...state, isReset: true, messages, revision, hasMore: false };
+      return { readSequenceNumber, isReset: true, messages, revision, hasMore: false };
     },
 
     async listOlderMessages(userId: string, threadId: string, beforeSequenceNumber: number) {

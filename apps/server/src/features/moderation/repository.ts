@@ -67,16 +67,19 @@ export async function deleteBlock(database: Database, userId: string, blockedUse
     .execute();
 }
 
+/** Returns false when the reporter has an open report about the content. */
 export async function insertReport(
   database: Database,
   report: Report & UserContent & { reporterId: string },
   nowMs: number,
-): Promise<void> {
-  await database
+): Promise<boolean> {
+  const row = await database
     .insertInto('reports')
     .values({ ...report, createdAt: toTimestamp(nowMs) })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export function listReports(database: Database) {
@@ -93,13 +96,16 @@ export function findReport(database: Database, reportId: string): Promise<Report
   return database.selectFrom('reports').selectAll().where('id', '=', reportId).executeTakeFirst();
 }
 
+/** Returns the ids of the reports' photo copies. */
 export async function deleteReportsOfContent(
   database: Database,
   { contentType, contentId }: Report,
-) {
-  await database
+): Promise<string[]> {
+  const rows = await database
     .deleteFrom('reports')
     .where('contentType', '=', contentType)
     .where('contentId', '=', contentId)
+    .returning('photoId')
     .execute();
+  return rows.flatMap(({ photoId }) => photoId ?? []);
 }

@@ -4,6 +4,7 @@ import { containsProhibitedText } from '@hiking/domain/moderation';
 import { HOUR_MS, type Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import type { AttemptLimit, AttemptLimiter } from '../attempts/attempt-limiter';
+import type { PhotoService } from '../photos/service';
 import * as repository from './repository';
 import type { UserContent } from './tables';
 
@@ -20,6 +21,7 @@ interface ModerationDependencies {
   database: Database;
   clock: Clock;
   attemptLimiter: AttemptLimiter;
+  photos: PhotoService;
 }
 
 /** The rules that apply to everything a user posts for others. */
@@ -68,26 +70,35 @@ export class ModerationService {
     else await repository.deleteBlock(database, userId, otherUserId);
   }
 
+  /** Stores a copy of the content, because its author can still delete it. */
   async reportContent(reporterId: string, report: Report): Promise<void> {
-    const { database, clock, attemptLimiter } = this.dependencies;
+    const { database, clock, attemptLimiter, photos } = this.dependencies;
     const { contentType, contentId } = report;
     await attemptLimiter.consumeAttempt(REPORT_LIMIT, reporterId);
     const content = await this.policies.get(contentType)?.findContent(reporterId, contentId);
     if (!content) throw new ApiError('notFound', `No ${contentType} has contentId ${contentId}`);
-    const { authorId, text, photoId } = content;
+
+    const { authorId, text } = content;
+    const photoId = content.photoId && (await photos.copyThumbnail(authorId, content.photoId));
     const row = { ...report, reporterId, authorId, text, photoId };
-    await repository.insertReport(database, row, clock.getTimeMs());
+    await database.transaction().execute(async (transaction) => {
+      const isInserted = await repository.insertReport(transaction, row, clock.getTimeMs());
+      if (isInserted && photoId !== null) await photos.attachPhoto(transaction, authorId, photoId);
+    });
   }
 
   /** Closes every report about the same content. Returns false when `reportId` is not open. */
   async resolveReport(reportId: string, decision: 'remove' | 'dismiss'): Promise<boolean> {
-    const { database } = this.dependencies;
+    const { database, photos } = this.dependencies;
     const report = await repository.findReport(database, reportId);
     if (report === undefined) return false;
     if (decision === 'remove') {
       await this.policies.get(report.contentType)?.removeContent(report.contentId);
     }
-    await repository.deleteReportsOfContent(database, report);
+    await database.transaction().execute(async (transaction) => {
+      const photoIds = await repository.deleteReportsOfContent(transaction, report);
+      await photos.deletePhotos(transaction, photoIds);
+    });
     return true;
   }
 }

@@ -11,7 +11,7 @@ export interface ModerationTables {
   /** The users who have accepted the content terms. */
   contentAuthors: { userId: string; termsAcceptedAt: number; isSuspended: Generated<boolean> };
   userBlocks: { userId: string; blockedUserId: string };
-  /** Open reports, each with the text as it was reported. A decision deletes them. */
+  /** Open reports, each with a copy of the text and the photo. A decision deletes them. */
   reports: Report &
     UserContent & { id: Generated<string>; reporterId: string | null; createdAt: number };
 }

@@ -14,7 +14,7 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 // sharp shares the 4 threads of libuv with file access, and rotation holds a whole decoded image.
 const limitConcurrency = pLimit(2);
 
-interface ProcessedPhoto {
+export interface ProcessedPhoto {
   original: Buffer;
   thumbnail: Buffer;
   widthPx: number;

@@ -8,7 +8,7 @@ import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../../
 import type { MediaSigner } from '../media/media-signer';
 import type { MediaStore } from '../media/media-store';
 import { deleteMedia as deleteMediaRow } from '../media/repository';
-import { processPhoto } from './process-photo';
+import { processPhoto, type ProcessedPhoto } from './process-photo';
 import * as repository from './repository';
 import type { StoredPhoto } from './tables';
 
@@ -45,7 +45,7 @@ export class PhotoService {
     const { database, mediaStore } = this.dependencies;
     const isStored = async () => (await repository.findPhoto(database, photoId)) !== undefined;
     try {
-      if (!(await isStored())) await this.insertPhoto(userId, photoId);
+      if (!(await isStored())) await this.processUpload(userId, photoId);
     } catch (error) {
       // A concurrent request may have stored the photo and deleted the upload.
       if (!(await isStored())) throw error;
@@ -80,6 +80,15 @@ export class PhotoService {
     return this.dependencies.mediaStore.readMedia(userId, photo[`${variant}MediaId`]);
   }
 
+  /** Stores an unattached photo at the size of the thumbnail of `photoId`, and returns its id. */
+  async copyThumbnail(userId: string, photoId: string): Promise<string> {
+    const { thumbnailMediaId } = await this.getOwnPhoto(userId, photoId);
+    const { filePath } = await this.dependencies.mediaStore.getMedia(userId, thumbnailMediaId);
+    const copyId = randomUUID();
+    await this.insertPhoto(userId, copyId, await processPhoto(filePath));
+    return copyId;
+  }
+
   /** Signed URLs stop working when `transaction` commits; a job then deletes the files. */
   async deletePhotos(transaction: Database, photoIds: readonly string[]): Promise<void> {
     await this.deletePhotoMedia(transaction, await repository.listPhotos(transaction, photoIds));
@@ -101,18 +110,25 @@ export class PhotoService {
     });
   }
 
-  private async insertPhoto(userId: string, photoId: string): Promise<void> {
-    const { database, clock, mediaStore } = this.dependencies;
+  private async processUpload(userId: string, photoId: string): Promise<void> {
+    const { mediaStore } = this.dependencies;
     const { contentType, filePath } = await mediaStore.getMedia(userId, photoId);
     if (contentType !== 'image/jpeg') {
       throw new ApiError('unsupportedMediaType', `Media ${photoId} has type ${contentType}`);
     }
-    const { original, thumbnail, ...size } = await processPhoto(filePath).catch(
-      async (error: unknown) => {
-        if (error instanceof ApiError) await mediaStore.deleteMedia(userId, photoId);
-        throw error;
-      },
-    );
+    const processedPhoto = await processPhoto(filePath).catch(async (error: unknown) => {
+      if (error instanceof ApiError) await mediaStore.deleteMedia(userId, photoId);
+      throw error;
+    });
+    await this.insertPhoto(userId, photoId, processedPhoto);
+  }
+
+  private async insertPhoto(
+    userId: string,
+    photoId: string,
+    { original, thumbnail, ...size }: ProcessedPhoto,
+  ): Promise<void> {
+    const { database, clock } = this.dependencies;
     const photo = {
       id: photoId,
       userId,

@@ -14,7 +14,7 @@ interface SharedRecordKey {
 
 export type SharedRecordService = ReturnType<typeof createSharedRecordService>;
 
-/** Shares records with the users who can write to a thread, whatever its kind. */
+/** Shares records with the users of a thread, whatever its kind. */
 export function createSharedRecordService({
   database,
   messages,
@@ -23,8 +23,7 @@ export function createSharedRecordService({
   messages: MessageService;
 }) {
   async function listRecords(userId: string, threadId: string) {
-    const access = await messages.getAccess(userId, threadId);
-    if (access !== 'write') throw createThreadNotFoundError(threadId);
+    if (!(await messages.hasAccess(userId, threadId))) throw createThreadNotFoundError(threadId);
     return repository.listSharedRecords(database, threadId);
   }
 

@@ -9,7 +9,6 @@ export const en = {
   loadOlder: 'Earlier messages',
   scrollToEnd: 'Go to the latest message',
   shareText: 'Copy or share',
-  readOnly: 'You can read this conversation, but not write in it.',
   offline: 'You’re offline. What you write is sent when you have a signal.',
   unreachable: 'Reconnecting. New messages may be missing.',
   unavailable: {

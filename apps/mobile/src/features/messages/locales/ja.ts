@@ -12,7 +12,6 @@ export const ja: Translation<typeof en> = {
   loadOlder: '以前のメッセージ',
   scrollToEnd: '最新のメッセージへ移動',
   shareText: 'コピー・共有',
-  readOnly: 'この会話は閲覧のみできます。',
   offline: 'オフラインです。メッセージは電波が入りしだい送信されます。',
   unreachable: '再接続しています。新着メッセージが届いていない場合があります。',
   unavailable: {

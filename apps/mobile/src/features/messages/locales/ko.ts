@@ -12,7 +12,6 @@ export const ko: Translation<typeof en> = {
   loadOlder: '이전 메시지',
   scrollToEnd: '최근 메시지로 이동',
   shareText: '복사 또는 공유',
-  readOnly: '이 대화는 읽기만 할 수 있어요.',
   offline: '오프라인 상태예요. 작성한 메시지는 신호가 잡히면 전송돼요.',
   unreachable: '다시 연결하는 중이에요. 새 메시지가 보이지 않을 수 있어요.',
   unavailable: {
@@ -41,7 +40,7 @@ export const ko: Translation<typeof en> = {
     joined: '{{name}} 님이 들어왔어요',
     left: '{{name}} 님이 나갔어요',
     removed: '{{name}} 님을 내보냈어요',
-    becameLeader: '{{name}} 님이 리더가 되었어요',
-    crewEnded: '크루가 종료되었어요',
+    becameLeader: '{{name}} 님이 대장이 됐어요',
+    crewEnded: '크루가 종료됐어요',
   },
 };

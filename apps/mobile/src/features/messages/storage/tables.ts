@@ -9,7 +9,6 @@ export interface ThreadRow {
   oldestSequenceNumber: number;
   lastSequenceNumber: number;
   readSequenceNumber: number;
-  canPost: boolean;
 }
 
 export const threadsTable = defineTable<ThreadRow>('threads', {
@@ -17,7 +16,6 @@ export const threadsTable = defineTable<ThreadRow>('threads', {
   oldestSequenceNumber: { type: 'number' },
   lastSequenceNumber: { type: 'number' },
   readSequenceNumber: { type: 'number' },
-  canPost: { type: 'boolean' },
 });
 
 /** The messages that the server has accepted. An unsent one exists only as its outbox entry. */

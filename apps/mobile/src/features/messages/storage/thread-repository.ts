@@ -34,14 +34,13 @@ export class ThreadRepository {
   }
 
   storeChanges(changes: Omit<ThreadChanges, 'hasMore'>): Promise<ThreadRow> {
-    const { messages, isReset, canPost } = changes;
+    const { messages, isReset } = changes;
     const sequenceNumbers = messages.map(({ sequenceNumber }) => sequenceNumber);
     return this.database.write(async (transaction) => {
       const storedThread = await this.findThread();
       const baseThread = isReset ? null : storedThread;
       const thread = {
         id: this.threadId,
-        canPost,
         revision: Math.max(baseThread?.revision ?? 0, changes.revision),
         oldestSequenceNumber: baseThread?.oldestSequenceNumber ?? sequenceNumbers[0] ?? 1,
         lastSequenceNumber: Math.max(baseThread?.lastSequenceNumber ?? 0, ...sequenceNumbers),

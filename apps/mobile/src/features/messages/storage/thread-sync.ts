@@ -70,8 +70,7 @@ export class ThreadSync {
   /** Resolves once `message` and every earlier change are stored. */
   async receiveMessage(message: Message): Promise<void> {
     const isStored = await this.window.applyMessage(message);
-    // What a system message announces may also have changed `canPost`.
-    if (!isStored || message.systemEvent !== null) await this.pullChanges();
+    if (!isStored) await this.pullChanges();
   }
 
   loadOlderPage(): Promise<void> {

@@ -1,5 +1,6 @@
 import { MESSAGE_PAGE_SIZE, type Message, type ThreadChanges } from '@hiking/api/messages';
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../../../sync/serial-queue';
 import { mergeMessages } from './merge-messages';
 import type { ThreadRow } from './tables';
 import type { ThreadRepository } from './thread-repository';
@@ -21,7 +22,7 @@ const EMPTY_STATE: WindowState = { thread: null, messages: [], firstSequenceNumb
 export class ThreadWindow {
   readonly store = createStore(() => EMPTY_STATE);
   private readonly repository: ThreadRepository;
-  private previousUpdate: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
   private isLoaded = false;
 
   constructor(repository: ThreadRepository) {
@@ -86,13 +87,11 @@ export class ThreadWindow {
   }
 
   private runUpdate<Result>(update: (state: WindowState) => Promise<Result>): Promise<Result> {
-    const currentUpdate = this.previousUpdate.then(async () => {
+    return this.enqueueTask(async () => {
       if (!this.isLoaded) await this.loadNewestMessages();
       this.isLoaded = true;
       return update(this.store.getState());
     });
-    this.previousUpdate = Promise.allSettled([currentUpdate]);
-    return currentUpdate;
   }
 
   private async loadNewestMessages(): Promise<void> {

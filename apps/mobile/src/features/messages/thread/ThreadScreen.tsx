@@ -1,6 +1,5 @@
 import { hasErrorCode } from '@hiking/api/errors';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,8 +26,6 @@ interface ThreadScreenProps {
   subtitle?: string;
   /** Invites the first message. */
   emptyMessage: string;
-  /** Replaces the composer when the user may only read. */
-  readOnlyMessage?: string;
 }
 
 /** The whole screen of a chat or a comment thread. */
@@ -37,13 +34,7 @@ export function ThreadScreen(props: ThreadScreenProps) {
   return <ThreadLayout key={props.threadId} {...props} />;
 }
 
-function ThreadLayout({
-  threadId,
-  title,
-  subtitle,
-  emptyMessage,
-  readOnlyMessage,
-}: ThreadScreenProps) {
+function ThreadLayout({ threadId, title, subtitle, emptyMessage }: ThreadScreenProps) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -64,13 +55,13 @@ function ThreadLayout({
     );
   }
 
-  const footer = thread.canPost ? (
-    <Composer threadId={threadId} />
-  ) : (
-    <Notice icon={Lock} message={readOnlyMessage ?? t('readOnly')} />
-  );
   return (
-    <Screen title={title} subtitle={subtitle} isScrollable={false} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      isScrollable={false}
+      footer={<Composer threadId={threadId} />}
+    >
       <Divider />
       {(thread.isLoaded || hasContent) && (!isOnline || thread.error !== null) && (
         <Notice

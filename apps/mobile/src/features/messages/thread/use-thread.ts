@@ -52,8 +52,6 @@ export function useThread(threadId: string) {
     olderPage,
     isLoaded: thread !== null,
     hasOlderMessages: firstSequenceNumber > 1,
-    // Without a copy of the thread, the user can still write; the server decides later.
-    canPost: thread?.canPost ?? true,
     refreshThread: () => sync.refreshThread(),
   };
 }

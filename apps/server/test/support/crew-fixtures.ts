@@ -1,0 +1,20 @@
+import { listThreadChangesEndpoint } from '@hiking/api/messages';
+import { createTestCrew, signInHiker } from './crew-hiker';
+import { test as serverTest } from './fixtures';
+
+export const test = serverTest.extend({
+  group: async ({ sharedServer }, use) => use(await createTestCrew(sharedServer)),
+  outsider: async ({ sharedServer }, use) => use(await signInHiker(sharedServer)),
+});
+
+export async function listSystemEvents({ api }, { id: threadId }) {
+  const { messages } = await api.request(listThreadChangesEndpoint, {
+    params: { threadId },
+    query: {},
+  });
+  return messages.map(({ displayName, systemEvent }) => `${displayName} ${systemEvent}`);
+}
+
+export async function listErrorCodes(requests) {
+  return (await Promise.allSettled(requests)).flatMap(({ reason }) => reason?.code ?? []);
+}
