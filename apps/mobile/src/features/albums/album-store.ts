@@ -11,6 +11,7 @@ import type { AccountDatabase } from '../../database/account-database';
 import type { Photo } from '../../platform/photo-picker';
 import { coalesceRuns } from '../../sync/coalesce-runs';
 import type { Outbox } from '../../sync/outbox';
+import { isEntryOf } from '../../sync/outbox-entry';
 import { createSerialQueue } from '../../sync/serial-queue';
 import type { ModerationStore } from '../moderation/moderation-store';
 import type { PhotoStore } from '../photos/photo-store';
@@ -39,7 +40,9 @@ export class AlbumStore {
 
   constructor(dependencies: AlbumStoreDependencies) {
     this.dependencies = dependencies;
-    dependencies.outbox.registerHandler(addPhotoOperation, (upload) => this.sendPhoto(upload));
+    dependencies.outbox.registerHandler(addPhotoOperation, (upload) =>
+      this.sendOrDiscardPhoto(upload),
+    );
     dependencies.outbox.registerHandler(deletePhotoOperation, (key) => this.sendDeletion(key));
   }
 
@@ -86,6 +89,16 @@ export class AlbumStore {
     );
   }
 
+  /** After notFound, `pullPhotos` discards the album's uploads if access to it has ended. */
+  private async sendOrDiscardPhoto(upload: AlbumUpload): Promise<void> {
+    try {
+      await this.sendPhoto(upload);
+    } catch (error) {
+      if (hasErrorCode(error, 'notFound')) await this.refreshAlbum(upload.threadId);
+      throw error;
+    }
+  }
+
   private async sendPhoto({ threadId, photoId, byteCount }: AlbumUpload): Promise<void> {
     const { api, moderation, photos } = this.dependencies;
     await moderation.sendTermsAcceptance();
@@ -117,8 +130,19 @@ export class AlbumStore {
       });
       await this.storePhotos(threadId, photos);
     } catch (error) {
-      if (hasErrorCode(error, 'notFound')) await this.storePhotos(threadId, []);
+      if (hasErrorCode(error, 'notFound')) await this.clearAlbum(threadId);
       throw error;
+    }
+  }
+
+  /** Also discards the unsent photos, because no screen could show them as rejected. */
+  private async clearAlbum(threadId: string): Promise<void> {
+    const { outbox, photos } = this.dependencies;
+    await this.storePhotos(threadId, []);
+    for (const entry of outbox.store.getState().entries) {
+      if (!isEntryOf(entry, addPhotoOperation) || entry.payload.threadId !== threadId) continue;
+      await outbox.discardEntry(entry.id);
+      await photos.removePhoto(entry.payload.photoId);
     }
   }
 

@@ -103,6 +103,21 @@ test('keeps a refused photo with the cause', async () => {
   ]);
 });
 
+test('discards all uploads after the first refusal when access has ended', async () => {
+  const { albums, outbox, pickPhoto, server } = await startAlbumStore();
+  server.isReachable = false;
+  await albums.addPhotos(threadId, [await pickPhoto(), await pickPhoto()]);
+  for (const endpoint of [addAlbumPhotoEndpoint, listAlbumPhotosEndpoint]) {
+    server.setHandler(endpoint, () => new ApiError('notFound', 'No access'));
+  }
+
+  server.isReachable = true;
+  await outbox.resume();
+
+  expect(outbox.store.getState().entries).toEqual([]);
+  expect(server.getRequests(addAlbumPhotoEndpoint)).toHaveLength(1);
+});
+
 test('deletes a photo whose upload is in flight', async () => {
   const { albums, buildSentPhoto, listItems, outbox, pickPhoto, server } = await startAlbumStore();
   server.setHandler(addAlbumPhotoEndpoint, async () => {

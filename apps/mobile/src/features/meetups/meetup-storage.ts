@@ -21,6 +21,10 @@ export function storeMeetups(database: AccountDatabase, meetups: readonly Meetup
     .catch(() => undefined);
 }
 
+export function deleteStoredMeetup(database: AccountDatabase, meetupId: string): Promise<void> {
+  return database.write((transaction) => transaction.deleteRow(meetupsTable, meetupId));
+}
+
 /** Filters and orders stored meetups as the server does for `scope`. */
 export function selectStoredMeetups(
   meetups: readonly Meetup[],

@@ -5,7 +5,7 @@ import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { encodeCatalogBundle } from '@hiking/domain/catalog';
 import { buildEncodedMountainIndex, buildMountain } from '@hiking/domain/test/catalog';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiServer } from '../../../test/fakes/api-server';
 import { setPlatform } from '../../../test/native-environment';
 import { renderApp, renderSignedIn } from '../../../test/render-app';
@@ -85,6 +85,20 @@ describe('the form', () => {
     expect(screen.getByDisplayValue('Bring water')).toBeOnTheScreen();
   });
 
+  test('sends an edit with the unchanged fields', async () => {
+    const { account, server } = await startApp();
+    const meetup = buildMeetup({ role: 'host' });
+    await storeMeetups(account.database, [meetup]);
+    server.setHandler(saveMeetupEndpoint, () => meetup);
+    await openScreen('EditMeetup', { meetupId: meetup.id });
+
+    await pressButton('More hikers');
+    await pressButton('Save changes');
+
+    const body = { capacity: 5, localStart: '2026-10-25T07:30', title: 'Autumn ridge' };
+    await waitFor(() => expect(server.getRequests(saveMeetupEndpoint)).toMatchObject([{ body }]));
+  });
+
   test('refuses a time that daylight saving skips at the mountain', async () => {
     const { server } = await openForm();
     server.setHandler(saveMeetupEndpoint, () => buildMeetup());
@@ -131,6 +145,20 @@ describe('without a connection', () => {
       '',
       'Bring water',
     ]);
+  });
+
+  test('the calendar file has the start at the mountain', async () => {
+    const { meetup, services } = await startWithStoredMeetup();
+    const { fileSystem, shareSheet } = services;
+    await openScreen('MeetupDetail', { meetupId: meetup.id });
+
+    await pressButton('Share schedule');
+    await pressButton(/^Send a calendar file/);
+
+    await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+    expect(await fileSystem.readText(shareSheet.sharedFiles[0].path)).toContain(
+      'DTSTART;TZID=Europe/Zurich:20261025T073000',
+    );
   });
 
   test('a meetup that the user has left is no longer stored', async () => {

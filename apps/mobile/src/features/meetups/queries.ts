@@ -13,7 +13,12 @@ import { useServices } from '../../platform/services-context';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useBlockedUserIds } from '../moderation';
 import { useChannelRefresh } from '../realtime/use-channel-refresh';
-import { meetupsTable, selectStoredMeetups, storeMeetups } from './meetup-storage';
+import {
+  deleteStoredMeetup,
+  meetupsTable,
+  selectStoredMeetups,
+  storeMeetups,
+} from './meetup-storage';
 import { useRefreshOnReturn } from './use-refresh-on-return';
 
 /** The phase changes with the server's time, without an event. */
@@ -41,9 +46,14 @@ export function useMeetup(meetupId: string) {
     queryKey,
     refetchInterval: PHASE_REFRESH_INTERVAL_MS,
     async queryFn() {
-      const meetup = await api.request(getMeetupEndpoint, { params: { meetupId } });
-      await storeMeetups(database, [meetup]);
-      return meetup;
+      try {
+        const meetup = await api.request(getMeetupEndpoint, { params: { meetupId } });
+        await storeMeetups(database, [meetup]);
+        return meetup;
+      } catch (error) {
+        if (hasErrorCode(error, 'notFound')) await deleteStoredMeetup(database, meetupId);
+        throw error;
+      }
     },
   });
   useChannelRefresh(meetupChannel, meetupId, { queryKey });
