@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createUploadEndpoint } from '@hiking/api/media';
-import { listThreadChangesEndpoint, sendMessageEndpoint } from '@hiking/api/messages';
+import { sendMessageEndpoint } from '@hiking/api/messages';
 import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { storePhotoEndpoint } from '@hiking/api/photos';
 
@@ -24,12 +24,6 @@ export async function uploadPhoto({ api }, jpeg) {
   await fetch(process.env.E2E_BASE_URL + uploadPath, { method: 'PUT', headers, body: jpeg });
   await api.request(storePhotoEndpoint, { params: { photoId } });
   return photoId;
-}
-
-/** Returns the newest messages that users wrote, oldest first. */
-export async function listMessages({ api }, threadId) {
-  const { messages } = await api.request(listThreadChangesEndpoint, { params: { threadId } });
-  return messages.filter(({ systemEvent }) => systemEvent === null);
 }
 
 export function getComposer(phone) {
