@@ -23,13 +23,11 @@ export function AudiobooksScreen() {
   const visibleItems = items.filter((item) => category === 'all' || item.category === category);
 
   return (
-    <Screen
-      title={t('title')}
-      actions={<LanguageFilter language={language} onChange={setLanguage} />}
-    >
+    <Screen title={t('title')}>
       {featuredItem && <FeaturedStoryCard item={featuredItem} />}
       <View>
         <HorizontalList>
+          <LanguageFilter language={language} onChange={setLanguage} />
           {CATEGORY_FILTERS.map((filter) => (
             <Chip
               key={filter}
@@ -68,18 +66,15 @@ function LanguageFilter({
   }));
 
   return (
-    <View style={styles.languageFilter}>
-      <Chip
-        hasMenu
-        icon={Languages}
-        label={LANGUAGE_NAMES[language]}
-        onPress={() => showActionSheet({ title: t('library.language'), actions })}
-      />
-    </View>
+    <Chip
+      hasMenu
+      icon={Languages}
+      label={LANGUAGE_NAMES[language]}
+      onPress={() => showActionSheet({ title: t('library.language'), actions })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.xl },
-  languageFilter: { marginRight: spacing.md },
 });

@@ -8,7 +8,7 @@ export const ja: Translation<typeof en> = {
     all: 'すべて',
     forest: '森',
     plant: '植物',
-    life: '生きる',
+    life: 'いのち',
     legend: '伝説',
     rest: '休息',
   },

@@ -38,7 +38,7 @@ export const ko: Translation<typeof en> = {
     'fawn-lily': { title: '꽃 한 송이에 칠 년', summary: '서두르지 않는 얼레지의 한살이' },
     moss: { title: '모자만 한 숲', summary: '쪼그려 앉아야 보이는 이끼의 세계' },
     'fallen-tree': { title: '나무의 두 번째 삶', summary: '늙은 가문비나무가 쓰러진 뒤의 이야기' },
-    'porters-pace': { title: '지게꾼의 걸음', summary: '달걀에게 따라잡힌 성급한 청년' },
+    'porters-pace': { title: '지게꾼의 걸음', summary: '달걀 짐에 추월당한 성급한 청년' },
     'ulsan-rock': { title: '지각한 바위', summary: '울산바위가 설악산에 눌러앉은 사연' },
     'fuji-contest': { title: '후지산이 진 날', summary: '홈통 하나로 가린 두 산의 키 재기' },
     'trailside-rest': { title: '배낭을 내려놓고', summary: '길가에 앉아 함께 쉬는 시간' },

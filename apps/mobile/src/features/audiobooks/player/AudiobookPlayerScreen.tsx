@@ -5,6 +5,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '../../../navigation/routes';
 import {
   ActionBar,
@@ -15,8 +16,10 @@ import {
   Notice,
   radii,
   ScreenStatusBar,
+  sizes,
   spacing,
   Text,
+  useHasLargeText,
 } from '../../../ui';
 import { joinDetails } from '../../catalog/use-catalog-text';
 import { LANGUAGE_NAMES } from '../../preferences/language-names';
@@ -33,6 +36,8 @@ export function AudiobookPlayerScreen({ navigation }: RootScreenProps<'Audiobook
   const { t } = useTranslation('audiobooks');
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
+  const { top } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const { edition, narration, fraction } = usePlayerState();
   const problem = usePlaybackProblem();
 
@@ -44,10 +49,14 @@ export function AudiobookPlayerScreen({ navigation }: RootScreenProps<'Audiobook
 
   if (edition === null) return null;
   const { storyId, language, title, transcript } = edition;
+  // With large text, the cover shrinks to the header, which leaves the space to the story.
+  const coverHeight = hasLargeText
+    ? top + sizes.header + radii.sheet
+    : windowHeight * COVER_HEIGHT_FRACTION;
   return (
     <View style={styles.screen}>
       <ScreenStatusBar content={COVERS[storyId].scheme === 'dark' ? 'light' : 'dark'} />
-      <View style={[styles.cover, { height: windowHeight * COVER_HEIGHT_FRACTION }]}>
+      <View style={{ height: coverHeight }}>
         <StoryCover storyId={storyId} style={StyleSheet.absoluteFill} />
       </View>
       <FloatingHeader
@@ -95,10 +104,9 @@ export function AudiobookPlayerScreen({ navigation }: RootScreenProps<'Audiobook
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  cover: { flexShrink: 1 },
   sheet: {
     flex: 1,
-    minHeight: 260,
+    overflow: 'hidden',
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

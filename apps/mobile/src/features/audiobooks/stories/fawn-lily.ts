@@ -2,7 +2,7 @@ export const fawnLily = {
   en: [
     'There is a short season in the mountains that has no name on the calendar. The snow has gone, but the trees are still bare. For a few weeks, sunlight falls all the way to the forest floor. One small plant has staked its whole life on those weeks.',
     'It is the Asian fawn lily. In Korea it is called eolleji, and in Japan, katakuri. It has cousins in Europe and North America, known as dogtooth violets and trout lilies. It stands about as high as your hand, with mottled leaves and a single, nodding, purple flower. When the morning grows warm, the petals sweep back until they almost touch, like the hair of someone running. In the evening, and on cold or rainy days, they close.',
-    'Its story begins with an ant. Each seed comes with a small, oily parcel attached, which ants find irresistible. An ant hauls the whole thing home, the parcel is removed, and the seed is thrown out with the rubbish. It has traveled, at most, a few of your steps. That is the only journey it will ever make.',
+    'Its story begins with an ant. Each seed comes with a small, oily parcel attached, which ants find irresistible. An ant hauls the whole thing home, the parcel is removed, and the seed is thrown out with the trash. It has traveled, at most, a few of your steps. That is the only journey it will ever make.',
     'The next spring, the seed sends up one green thread. You would take it for a blade of grass, if you saw it at all. It gathers light for a couple of weeks, stores what it can in a tiny bulb, and withers. That is the first year.',
     'In the second year, it makes a real leaf, about as big as a fingernail. Then the trees overhead unfold their own leaves, the forest floor goes dim, and the plant disappears again. In the third year, one leaf, slightly larger. In the fourth year, one leaf. In the fifth year, one leaf.',
     'If you came to visit every spring, you might decide that nothing was happening. But the lily is above ground for only about two months of the twelve, and everything it earns goes below. Year by year the bulb grows fatter, and works its way a little deeper into the soil. In autumn, while walkers are admiring the red leaves overhead, it is already preparing the next shoot in the dark.',
@@ -31,7 +31,7 @@ export const fawnLily = {
     '二年目には、爪ほどの葉を一枚出します。やがて頭の上で木々が葉を広げ、森の底が暗くなると、また姿を消します。三年目は、少し大きな葉を一枚。四年目も、葉を一枚。五年目も、葉を一枚。',
     '毎年見に来る人がいたら、何も起きていないと思うかもしれません。けれども、カタクリが地上にいるのは一年のうち二か月ほどで、その稼ぎはすべて地下へ送られます。球根は年ごとに少しずつ太り、少しずつ深くもぐります。人が紅葉を見上げている秋にも、暗い土の中では、もう次の春の支度が進んでいます。',
     'そして七度目か八度目の春、落ち葉の下から、いつもと違うものが顔を出します。今年は、葉が二枚あります。そのあいだに、つぼみがひとつ。',
-    '花の命は、長くて二週間です。目覚めたばかりのマルハナバチやギフチョウが蜜を吸いに来て、やがて種がふくらみます。たいへんな出費なので、翌年はまた葉を一枚に戻して休むこともあります。それでいいのです。そっとしておけば、何十年も生きる草なのですから。足もとの小さな花は、あなたより年上かもしれません。',
+    '花の命は、長くて二週間ほどです。目覚めたばかりのマルハナバチやギフチョウが蜜を吸いに来て、やがて種がふくらみます。たいへんな出費なので、翌年はまた葉を一枚に戻して休むこともあります。それでいいのです。そっとしておけば、何十年も生きる草なのですから。足もとの小さな花は、あなたより年上かもしれません。',
     '昔の人も、この花の前で足を止めました。万葉集には、かたかごという名で一首だけ登場します。寺の井戸で水をくむ乙女たちと、そのそばに咲く花の歌です。千二百年以上たった今も、花は同じ姿で咲いています。',
     'いまが早春なら、葉が一枚だけのカタクリを探してみてください。花へ向かう旅の途中です。ほかの季節なら、道のわきの茶色い地面を眺めて、足は道の上に置いたままにしてください。何もないように見えるだけなのです。その下で誰かが、六年目を過ごしているかもしれません。',
   ],
