@@ -4,6 +4,7 @@ import { addNoise, buildPolyline, TRACK_ORIGIN } from '../../test/track-builder'
 import { computeDistanceM, offsetPosition, toLatLon } from '../geo';
 import {
   buildReturnPolyline,
+  computeReturnLeg,
   computeRouteRemainder,
   createRoute,
   estimateRemainingMin,
@@ -267,4 +268,15 @@ describe('simplifyPolyline', () => {
 
     expect(simplifyPolyline(polyline, 1)).toEqual([polyline[0], polyline[3]]);
   });
+});
+
+test.each([
+  ['an ascent', [100, 420, 400], { distanceM: expect.closeTo(2000), climbM: 20 }],
+  ['a descent', [400, 300, 100], null],
+  ['a traverse', [100, 900, 300], null],
+  ['a route without elevation', [null, null, null], null],
+])('computes the return leg of %s', (_name, elevationsM, expectedLeg) => {
+  const polyline = buildPolyline(elevationsM.map((elevM, index) => [0, 1000 * index, elevM]));
+
+  expect(computeReturnLeg(createRoute(polyline), false)).toEqual(expectedLeg);
 });

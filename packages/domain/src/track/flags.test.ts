@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { addNoise, buildTrackPoints, TRACK_STARTED_AT } from '../../test/track-builder';
 import { offsetPosition } from '../geo';
-import { DAY_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 import { analyzeTrack } from '.';
 
 const WALK = { durationSec: 300, speedMps: 1 };
@@ -73,6 +73,20 @@ describe('rejected points', () => {
     const { bounds } = analyzeTrack([cachedFix, ...points], { startedAt: TRACK_STARTED_AT });
 
     expect(bounds).toEqual(analyzeTrack(points).bounds);
+  });
+
+  test('omits a cached first fix from the distance of an import', () => {
+    const cachedFix = { ...points[0], lat: 37.6, t: TRACK_STARTED_AT - 12 * HOUR_MS };
+
+    expect(analyzeTrack([cachedFix, ...points]).stats.distanceM).toBeCloseTo(300);
+  });
+
+  test('rejects nothing of a track with a fix every 2 h', () => {
+    const sparsePoints = points
+      .slice(0, 5)
+      .map((point, index) => ({ ...point, t: TRACK_STARTED_AT + 2 * index * HOUR_MS }));
+
+    expect(listRejections(analyzeTrack(sparsePoints))).toEqual([]);
   });
 
   test('omits a last fix dated next year from the duration', () => {
@@ -159,6 +173,19 @@ test('excludes exactly 60 s at 3.5 m/s', () => {
 
   expect(analyzeTrack(points).stats.excludedDistanceM).toBeCloseTo(210, 0);
 });
+
+test.each([1, 5])(
+  'keeps the walk around a ride when a fix every %i s scatters by 5 m',
+  (intervalSec) => {
+    const points = buildTrackPoints([WALK, DRIVE, WALK], { intervalSec });
+
+    const { stats } = analyzeTrack(
+      addNoise(points, { seed: 1, horizontalM: 5, correlationSec: 0 }),
+    );
+
+    expect(stats.distanceM).toBeGreaterThan(540);
+  },
+);
 
 test('does not take the highest altitude from a ride', () => {
   const points = buildTrackPoints([WALK, DRIVE], { startAltM: 100 });

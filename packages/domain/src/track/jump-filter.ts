@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { computePlanarDistanceM } from './planar-distance';
 import { MAX_POSSIBLE_SPEED_MPS } from './point-validation';
 import type { Emit, Fix, Stage } from './stage';
@@ -7,6 +7,10 @@ const POSITION_ERROR_M = 30;
 const MAX_ORDINARY_SPEED_MPS = 4;
 const MAX_ORDINARY_INTERVAL_MS = 10 * MINUTE_MS;
 const MAX_JUMP_FIX_COUNT = 10;
+
+// A first fix is cached when it is this much older than a second fix that has a close successor.
+const MIN_CACHED_FIX_AGE_MS = HOUR_MS;
+const MAX_LIVE_INTERVAL_MS = MINUTE_MS;
 
 /** Bounds the number of fixes in the time windows of later stages. */
 export const MIN_FIX_INTERVAL_MS = 200;
@@ -49,6 +53,7 @@ export class JumpFilter implements Stage<Fix, Fix> {
   push(fix: Fix, emit: Emit<Fix>): void {
     if (this.suspects.length > 0) {
       if (this.contradictsSuspects(fix)) this.suspects = [];
+      else if (this.revealsCachedFirstFix(fix)) this.suspects.shift();
     } else if (this.lastAccepted !== null && isOrdinaryStep(this.lastAccepted, fix)) {
       this.lastAccepted = fix;
       return emit(fix);
@@ -83,9 +88,18 @@ export class JumpFilter implements Stage<Fix, Fix> {
     );
   }
 
+  private revealsCachedFirstFix(fix: Fix): boolean {
+    return this.startsWithGap() && fix.t - this.suspects[1]!.t <= MAX_LIVE_INTERVAL_MS;
+  }
+
+  private startsWithGap(): boolean {
+    if (this.lastAccepted !== null || this.suspects.length !== 2) return false;
+    return this.suspects[1]!.t - this.suspects[0]!.t > MIN_CACHED_FIX_AGE_MS;
+  }
+
   private isFirstSuspectConfirmed(): boolean {
     // The first fix of a segment has no predecessor, so its successor confirms it.
-    if (this.lastAccepted === null) return this.suspects.length > 1;
+    if (this.lastAccepted === null) return this.suspects.length > 1 && !this.startsWithGap();
     return (
       this.suspects.length > MAX_JUMP_FIX_COUNT ||
       isOrdinaryStep(this.lastAccepted, this.suspects[0]!)

@@ -2,7 +2,7 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapDegrees, type LatLon } from 
 
 /**
  * Returns the equirectangular distance, which the filters need several times per fix. Between
- * nearby positions it equals the haversine distance, at a third of the cost.
+ * nearby positions it equals the haversine distance, with one trigonometric call for five.
  */
 export function computePlanarDistanceM(from: LatLon, to: LatLon): number {
   const lonDeltaDeg = to.lon - from.lon;

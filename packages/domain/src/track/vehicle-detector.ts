@@ -11,6 +11,10 @@ const MAX_WALKING_SPEED_MPS = 2.2;
 /** Long enough that position noise does not read as speed. */
 const SPEED_WINDOW_MS = 10 * SECOND_MS;
 
+// Noise causes brief excursions above walking speed, so one counts only if it is this long or fast.
+const MIN_BURST_MS = 15 * SECOND_MS;
+const MIN_BURST_SPEED_MPS = 4;
+
 /** The longest halt, such as a bus stop, that does not end a part. */
 const MAX_HALT_MS = 120 * SECOND_MS;
 
@@ -25,6 +29,8 @@ interface SpeedSample {
   odometerM: number;
   /** The single step marks the exact edges of a part, but noise also sets it. */
   isFastStep: boolean;
+  /** How long the speed has been above walking speed without interruption. */
+  fastDurationMs: number;
 }
 
 function computeSpeedMps(from: Fix, to: Fix): number {
@@ -37,8 +43,8 @@ function findWindowStart(samples: readonly SpeedSample[], index: number, t: numb
   return index;
 }
 
-function isAboveWalkingSpeed({ isFastStep, speedMps }: SpeedSample): boolean {
-  return isFastStep && speedMps > MAX_WALKING_SPEED_MPS;
+function isAboveWalkingSpeed({ fastDurationMs, speedMps }: SpeedSample): boolean {
+  return fastDurationMs >= MIN_BURST_MS || (fastDurationMs > 0 && speedMps > MIN_BURST_SPEED_MPS);
 }
 
 /** Returns the index of the first sample that a part can still include, else the sample count. */
@@ -47,7 +53,7 @@ function findPossiblePartStart(samples: readonly SpeedSample[], t: number): numb
     (sample) => isAboveWalkingSpeed(sample) && t - sample.fix.t <= MAX_HALT_MS,
   );
   // The windowed speed lags, so the fast steps that lead up to it are included.
-  const earliestTime = (samples[fastIndex]?.fix.t ?? t) - SPEED_WINDOW_MS;
+  const earliestTime = (samples[fastIndex]?.fix.t ?? t) - SPEED_WINDOW_MS - MIN_BURST_MS;
   let index = fastIndex === -1 ? samples.length : fastIndex;
   while (samples[index - 1]?.isFastStep && samples[index - 1]!.fix.t > earliestTime) index--;
   return index;
@@ -119,16 +125,27 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   private measureSample(fix: Fix): SpeedSample {
     const previous = this.samples.at(-1);
     if (previous === undefined) {
-      return { fix, stepStartedAt: fix.t, speedMps: 0, odometerM: 0, isFastStep: false };
+      return {
+        fix,
+        stepStartedAt: fix.t,
+        speedMps: 0,
+        odometerM: 0,
+        isFastStep: false,
+        fastDurationMs: 0,
+      };
     }
     this.advanceWindows(fix.t);
     const speedMps = computeSpeedMps(this.samples[this.speedWindowIndex]!.fix, fix);
+    const stepMs = fix.t - previous.fix.t;
+    const isFastStep = computeSpeedMps(previous.fix, fix) > MAX_WALKING_SPEED_MPS;
+    const isFast = isFastStep && speedMps > MAX_WALKING_SPEED_MPS;
     return {
       fix,
       stepStartedAt: previous.fix.t,
       speedMps,
-      odometerM: previous.odometerM + (speedMps * (fix.t - previous.fix.t)) / SECOND_MS,
-      isFastStep: computeSpeedMps(previous.fix, fix) > MAX_WALKING_SPEED_MPS,
+      odometerM: previous.odometerM + (speedMps * stepMs) / SECOND_MS,
+      isFastStep,
+      fastDurationMs: isFast ? previous.fastDurationMs + stepMs : 0,
     };
   }
 
