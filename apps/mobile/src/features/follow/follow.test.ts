@@ -144,6 +144,17 @@ test('restores the route and the return leg after a kill', async () => {
   expect(getGuidance(phone).distanceM).toBeCloseTo(700, 0);
 });
 
+test('does not alert when an interrupted hike is reopened after sunset', async () => {
+  const phone = await startFollowing();
+  await phone.walkLegs([{ ...EAST, durationSec: 100 }], 50);
+  phone.services.clock.timeMs = Date.parse('2026-10-10T21:00:00+09:00');
+
+  await phone.launchApp();
+  await waitForState(phone.account.hike.follower.store, ({ guidance }) => guidance !== null);
+
+  expect(phone.listNotificationIds()).toEqual([]);
+});
+
 test('leads back to the start along the recorded track', async () => {
   const phone = await startHike();
   await phone.walkLegs([NORTH, { ...EAST, durationSec: 300, climbM: -60 }], 100);

@@ -29,6 +29,8 @@ interface TopoMapProps extends Partial<Pick<MapViewProps, ForwardedProp>> {
   initialView: MapTarget;
   /** The edges that other views cover. Camera moves and the attribution avoid them. */
   padding?: Partial<EdgePadding>;
+  /** The space inside `padding` that fitted bounds leave free, as for floating buttons. */
+  fitMargin?: Partial<EdgePadding>;
   layer?: MapLayer;
 }
 
@@ -69,6 +71,7 @@ export function TopoMap(props: TopoMapProps) {
     initialView,
     measuredSize,
     padding,
+    fitMargin: props.fitMargin,
   });
 
   const sharedProps = {

@@ -27,14 +27,19 @@ export interface TopoMapHandle {
 }
 
 /** Returns the camera that shows `target` in the part of the view inside `padding`. */
-function resolveCamera(target: MapTarget, size: MapSize, padding: EdgePadding): MapCamera {
+function resolveCamera(
+  target: MapTarget,
+  size: MapSize,
+  { padding, fitMargin }: Pick<MapCameraOptions, 'padding' | 'fitMargin'>,
+): MapCamera {
   const { top, right, bottom, left } = padding;
   if ('center' in target) return translateCamera(target, (right - left) / 2, (bottom - top) / 2);
+  const margin = { ...FIT_MARGIN, ...fitMargin };
   return fitCameraToBounds(target, size, {
-    top: top + FIT_MARGIN.top,
-    right: right + FIT_MARGIN.right,
-    bottom: bottom + FIT_MARGIN.bottom,
-    left: left + FIT_MARGIN.left,
+    top: top + margin.top,
+    right: right + margin.right,
+    bottom: bottom + margin.bottom,
+    left: left + margin.left,
   });
 }
 
@@ -46,22 +51,23 @@ interface MapCameraOptions {
   /** Null until the first layout. */
   measuredSize: MapSize | null;
   padding: EdgePadding;
+  fitMargin: Partial<EdgePadding> | undefined;
 }
 
 /** Implements TopoMapHandle, and carries the camera over when the active map changes. */
 export function useMapCamera(options: MapCameraOptions) {
-  const { handleRef, activeMapRef, initialView, measuredSize, padding } = options;
+  const { handleRef, activeMapRef, initialView, measuredSize } = options;
   const windowSize = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const size: MapSize = measuredSize ?? windowSize;
   const isMeasured = measuredSize !== null;
-  const [initialCamera] = useState(() => resolveCamera(initialView, size, padding));
+  const [initialCamera] = useState(() => resolveCamera(initialView, size, options));
   const cameraRef = useRef(initialCamera);
   const pendingTargetRef = useRef<MapTarget | null>(initialView);
 
   function showTarget(target: MapTarget, isAnimated: boolean) {
     pendingTargetRef.current = activeMapRef && isMeasured ? null : target;
-    cameraRef.current = resolveCamera(target, size, padding);
+    cameraRef.current = resolveCamera(target, size, options);
     activeMapRef?.current?.moveCamera(cameraRef.current, { isAnimated });
   }
 

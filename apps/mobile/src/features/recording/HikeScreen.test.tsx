@@ -1,4 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { addCleanup } from '../../../test/cleanup';
+import { setAppState } from '../../../test/native-environment';
 import { HikingPhone } from '../../../test/recording/hiking-phone';
 import { renderSignedIn } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
@@ -40,6 +43,17 @@ test('does not redraw the line during a rest', async () => {
   const { polylines } = screen.getByTestId('map').props;
 
   await walkLegs(phone, [{ durationSec: 120 }]);
+
+  expect(screen.getByTestId('map').props.polylines).toBe(polylines);
+});
+
+test('does not redraw the line in the background', async () => {
+  const phone = await renderHikeInProgress();
+  addCleanup(() => (AppState.currentState = 'active'));
+  await act(async () => setAppState('background'));
+  const { polylines } = screen.getByTestId('map').props;
+
+  await walkLegs(phone, [WALK]);
 
   expect(screen.getByTestId('map').props.polylines).toBe(polylines);
 });

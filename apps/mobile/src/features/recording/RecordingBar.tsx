@@ -7,6 +7,7 @@ import { useFormatter } from '../../i18n';
 import { useOpenTab } from '../../navigation/use-open-tab';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { CompactBar } from '../../ui';
+import { useHikeLayout } from './hike/use-hike-layout';
 import { useElapsedSec, useRecorderState } from './use-recorder';
 
 /** Leads back to the Hike tab. Renders nothing while there is no hike in progress. */
@@ -37,11 +38,13 @@ function ActiveRecordingBar() {
   const elapsedSec = useElapsedSec();
   const appearance = useBarAppearance();
   const openTab = useOpenTab();
+  const isMinimal = useHikeLayout() === 'minimal';
+  const distance = formatLongDistance(distanceM);
 
   return (
     <CompactBar
       {...appearance}
-      detail={`${formatLongDistance(distanceM)} · ${formatTimer(elapsedSec)}`}
+      detail={isMinimal ? distance : `${distance} · ${formatTimer(elapsedSec)}`}
       onPress={() => openTab('Hike')}
     />
   );

@@ -76,7 +76,7 @@ export function createHikeServices({
       locationWatch.start(),
       follower.start(),
       startRecordingAlerts({ ...dependencies, batterySaver, locationWatch, recorder }),
-      startFollowAlerts({ ...dependencies, follower }),
+      startFollowAlerts({ ...dependencies, follower, recorder }),
     ];
     void recorder.loadUnfinishedHike();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

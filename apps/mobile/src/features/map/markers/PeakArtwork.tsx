@@ -59,7 +59,6 @@ export function PeakArtwork({ width, height, isFeatured, label }: PeakArtworkPro
   return (
     <MarkerCanvas width={width} height={height}>
       <G transform={`translate(0 ${discY})`}>
-        {' '}
         <Disc radius={radius} color={color} ringColor={symbolColor} ringWidth={radius / 6} />
         <Path
           d={trianglePath}
@@ -84,7 +83,7 @@ export function PeakArtwork({ width, height, isFeatured, label }: PeakArtworkPro
             />
           </>
         )}
-      </G>{' '}
+      </G>
     </MarkerCanvas>
   );
 }

@@ -17,6 +17,8 @@ const HIKING_ZOOM = 15;
 const MIN_HIKING_ZOOM = 10;
 const EDGE_MARGIN = 20;
 const OVERVIEW_MARGIN_M = 100;
+/** Keeps both ends of a route clear of the MapControls. */
+const CONTROL_MARGIN = { right: 92, bottom: 88 };
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
 
 export type HikeCamera = ReturnType<typeof useHikeCamera>;
@@ -70,6 +72,7 @@ export function useHikeCamera(position: LatLon | null, padding: { top: number; b
     mapProps: {
       ref: mapRef,
       padding,
+      fitMargin: CONTROL_MARGIN,
       initialView:
         routeBounds ?? (position ? { center: position, zoom: HIKING_ZOOM } : WORLD_CAMERA),
       onViewportChange: setViewport,

@@ -68,9 +68,11 @@ export class BatterySaver {
   /** A new hike starts with the mode off; one that a kill interrupted keeps its choice. */
   async switchHike(recordId: string | null): Promise<void> {
     this.recordId = recordId;
-    this.nextCheckAt = -Infinity;
+    // An offer must wait for the stored choice, which may have answered it.
+    this.nextCheckAt = Infinity;
     this.store.setState(INITIAL_STATE);
     const choice = await readJsonFile(this.services.fileSystem, this.choicePath, choiceSchema);
+    this.nextCheckAt = -Infinity;
     if (choice?.recordId === this.recordId)
       this.applyChoice(choice.isEnabled, choice.isOfferAnswered);
   }
