@@ -1,8 +1,11 @@
-import { DevSettings } from 'react-native';
+import { DevSettings, LogBox } from 'react-native';
 import { createPhoneServices, registerApp } from '../register-app';
 import { getAppRuntime } from '../src/runtime/app-runtime';
 import { FakePurchaseService } from './device/fake-purchase-service';
 import { createStoreCommands } from './store-commands';
+
+// @gorhom/bottom-sheet passes dependency arrays, which Reanimated ignores on a phone.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 // A debug build loads this entry from Metro. Only the store differs from index.js.
 const phoneServices = createPhoneServices();

@@ -123,7 +123,7 @@ export function createNativeGlobals({ onText, onLog }) {
     }),
     __nativeComponentRegistry__hasComponent: () => true,
     __reanimatedModuleProxy: createHostObject(),
-    __workletsModuleProxy: createHostObject(),
+    __workletsModuleProxy: createHostObject({ synchronizableGetDirty: () => false }),
     SkiaApi: createHostObject(),
     SkiaViewApi: createHostObject(),
     NitroModulesProxy: createHostObject({

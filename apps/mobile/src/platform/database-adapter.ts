@@ -1,7 +1,7 @@
 import type { AppSchema, DatabaseAdapter } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-export interface DatabaseAdapterOptions {
+interface DatabaseAdapterOptions {
   databaseName: string;
   schema: AppSchema;
   migrations: SchemaMigrations;

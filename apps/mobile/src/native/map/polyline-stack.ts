@@ -2,7 +2,7 @@ import { computeBounds, type Bounds } from '@hiking/domain/geo';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { MapPolyline } from '../../platform/map-view';
 
-export interface StackEntry {
+interface StackEntry {
   polyline: MapPolyline;
   bounds: Bounds | null;
   /** Incremented when the polyline must be added to the map again. */
