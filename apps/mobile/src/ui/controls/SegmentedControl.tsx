@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../content/Text';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const widthStyle = useHasLargeText() ? styles.labelWidth : styles.equalWidth;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -30,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text variant="control" color={isSelected ? 'text' : 'textSecondary'} align="center">
@@ -46,7 +48,9 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
-  touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
+  touchTarget: { minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
