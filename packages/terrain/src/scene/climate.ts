@@ -12,7 +12,7 @@ const FIRST_SNOW_LINE_LAT = 20;
 const LAST_SNOW_LINE_LAT = 65;
 /** The oceans of the southern hemisphere make its winters milder. */
 const SOUTHERN_SNOW_LINE_OFFSET_M = 350;
-const SNOW_LINE_ABOVE_TREE_LINE_M = { spring: 250, summer: 1100, autumn: 750 };
+const SNOW_LINE_ABOVE_TREE_LINE_M = { spring: 500, summer: 1400, autumn: 1000 };
 
 const FOREST_COLOR_NAMES = ['valley', 'forest', 'foliage', 'accent'] as const;
 

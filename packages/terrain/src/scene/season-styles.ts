@@ -74,12 +74,12 @@ export const SEASON_STYLES: Record<Season, SeasonStyle> = {
     }),
   },
   winter: {
-    sunAltitudeDeg: 18,
+    sunAltitudeDeg: 21,
     palette: parsePalette({
-      valley: '#9A8F74',
-      forest: '#3B5646',
-      foliage: '#7A705F',
-      accent: '#35523F',
+      valley: '#A59D7E',
+      forest: '#42644F',
+      foliage: '#898069',
+      accent: '#3A5F47',
       meadow: '#9A9280',
       rock: '#B0AAA3',
       snow: '#C3C9D4',

@@ -71,7 +71,7 @@ function computeGroundColor(ground: Ground, options: SurfaceOptions): Color {
     0.3 * alpineFraction +
     0.1 * (patchNoise + grainNoise);
   const snowHeightM = elevationM - snowLineM + 70 * patchNoise + 110 * grainNoise;
-  const snowFraction = smoothstep(-380, 120, snowHeightM);
+  const snowFraction = smoothstep(-650, 120, snowHeightM);
   const treelessFraction = smoothstep(-500, 0, elevationM + 120 * patchNoise - treeLineM);
   const forestVisibility = clamp(
     FOREST_SNOW_VISIBILITY + 0.3 * (smoothstep(0, 600, snowHeightM) + convexity + grainNoise),

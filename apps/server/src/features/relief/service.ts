@@ -15,7 +15,7 @@ import { prepareMountainTask, prepareRouteTask } from './relief-task';
 import type { ReliefTask } from './relief.worker';
 
 /** Part of every cache key. Increment it with any change to how an image looks. */
-const RELIEF_STYLE_VERSION = 2;
+const RELIEF_STYLE_VERSION = 3;
 const MAX_CACHE_BYTES = 1024 ** 3;
 const THREAD_COUNT = 2;
 const QUEUE_OPTIONS = { concurrency: THREAD_COUNT, maxPendingCount: 100 };
