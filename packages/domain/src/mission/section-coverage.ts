@@ -1,18 +1,10 @@
 import Flatbush from 'flatbush';
-import {
-  computeBounds,
-  expandBounds,
-  getMetersPerLonDegree,
-  METERS_PER_DEGREE,
-  toLatLon,
-  type LatLon,
-  type PolylinePoint,
-} from '../geo';
+import { computeBounds, expandBounds, toLatLon, type LatLon, type PolylinePoint } from '../geo';
 import { createRoute, getPointAtDistance } from '../route';
-import { projectOriginOntoSegment } from '../route/interpolation';
+import { computeDistanceToStepM } from '../route/step-distance';
 import type { PathPoint } from '../track';
 import { computeCoveredFraction, mergeRanges, type Range } from './ranges';
-import { listWalkedSteps, type WalkedStep } from './steps';
+import { listWalkedSteps } from './steps';
 
 /** The walked share from which a section is complete. The rest allows for detours and closures. */
 export const COMPLETE_SECTION_SHARE = 0.9;
@@ -24,16 +16,6 @@ const MAX_OFFSET_M = 50;
 
 /** A longer step is a gap in the track, and does not show which way the hiker went. */
 const MAX_STEP_M = 500;
-
-function computeOffsetM(position: LatLon, { from, to }: WalkedStep): number {
-  const metersPerLonDegree = getMetersPerLonDegree(position.lat);
-  const startX = (from.lon - position.lon) * metersPerLonDegree;
-  const startY = (from.lat - position.lat) * METERS_PER_DEGREE;
-  const deltaX = (to.lon - from.lon) * metersPerLonDegree;
-  const deltaY = (to.lat - from.lat) * METERS_PER_DEGREE;
-  const fraction = projectOriginOntoSegment(startX, startY, deltaX, deltaY);
-  return Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY);
-}
 
 /** Divides `polyline` into parts of equal length, and returns their midpoints. */
 function samplePolyline(polyline: readonly PolylinePoint[]): LatLon[] {
@@ -62,7 +44,8 @@ export function findWalkedRanges(
       MAX_OFFSET_M,
     );
     for (const index of sampleTree.search(west, south, east, north)) {
-      if (computeOffsetM(samples[index]!, step) <= MAX_OFFSET_M) walkedIndexes.add(index);
+      const offsetM = computeDistanceToStepM(samples[index]!, step.from, step.to);
+      if (offsetM <= MAX_OFFSET_M) walkedIndexes.add(index);
     }
   }
   return mergeRanges(

@@ -1,12 +1,5 @@
-import {
-  computeDistanceM,
-  getMetersPerLonDegree,
-  METERS_PER_DEGREE,
-  offsetPosition,
-  wrapDegrees,
-  type LatLon,
-} from '../geo';
-import { projectOriginOntoSegment } from '../route/interpolation';
+import { computeDistanceM, offsetPosition, type LatLon } from '../geo';
+import { computeDistanceToStepM } from '../route/step-distance';
 import { SUMMIT_RADIUS_M } from '../summit';
 
 /** Nothing this near a private end of a track appears in a shared image or video. */
@@ -27,13 +20,7 @@ function getZoneCenter(end: LatLon): LatLon {
 }
 
 function crossesZone(from: LatLon, to: LatLon, center: LatLon): boolean {
-  const metersPerLonDegree = getMetersPerLonDegree(center.lat);
-  const startX = wrapDegrees(from.lon - center.lon) * metersPerLonDegree;
-  const startY = (from.lat - center.lat) * METERS_PER_DEGREE;
-  const deltaX = wrapDegrees(to.lon - from.lon) * metersPerLonDegree;
-  const deltaY = (to.lat - from.lat) * METERS_PER_DEGREE;
-  const fraction = projectOriginOntoSegment(startX, startY, deltaX, deltaY);
-  return Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY) < ZONE_RADIUS_M;
+  return computeDistanceToStepM(center, from, to) < ZONE_RADIUS_M;
 }
 
 /** An end on one of the hike's `summits` is a public landmark, and needs no hiding. */
