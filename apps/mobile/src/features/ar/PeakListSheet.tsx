@@ -38,7 +38,7 @@ export function PeakListSheet({
             ])}
             trailing={
               <Text variant="control" color="textSecondary" isTabular>
-                {t(`compassPoints.${getCompassPoint(bearingDeg)}`)} {Math.round(bearingDeg)}°
+                {t(`compassPoints.${getCompassPoint(bearingDeg)}`)} {Math.round(bearingDeg) % 360}°
               </Text>
             }
             onPress={() => {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraViewHandle } from '../../platform/camera-view';
 import { useServices } from '../../platform/services-context';
@@ -10,7 +10,7 @@ import type { Viewfinder } from './use-viewfinder';
 export function useShutter(viewfinder: Viewfinder) {
   const { t } = useTranslation('ar');
   const { fileSystem, haptics } = useServices();
-  const { showToast } = useOverlays();
+  const { showError, showToast } = useOverlays();
   const cameraRef = useRef<CameraViewHandle>(null);
 
   async function captureShot(): Promise<ArShot | undefined> {
@@ -31,6 +31,12 @@ export function useShutter(viewfinder: Viewfinder) {
     mutationFn: captureShot,
     onError: () => showToast({ tone: 'danger', message: t('photo.failed') }),
   });
+
+  // The gallery keeps the labeled image, so the camera's file lasts only as long as its shot.
+  useEffect(() => {
+    if (shot === undefined) return undefined;
+    return () => void fileSystem.removePath(shot.photo.path).catch(showError);
+  }, [fileSystem, shot, showError]);
 
   return { cameraRef, shot, isCapturing: isPending, takePhoto: mutate, closeShot: reset };
 }

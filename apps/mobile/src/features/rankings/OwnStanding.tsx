@@ -2,7 +2,7 @@ import type { Ranking } from '@hiking/api/rankings';
 import type { RankingMetric } from '@hiking/domain/mission';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../runtime/runtime-context';
-import { Avatar, Button, Column, Row, Text, useOverlays } from '../../ui';
+import { Avatar, Button, Column, Row, Text, useHasLargeText, useOverlays } from '../../ui';
 import { useSession } from '../session/use-session';
 import { useRankingText } from './use-ranking-text';
 
@@ -12,13 +12,16 @@ export function OwnStanding({ ranking, metric }: { ranking: Ranking; metric: Ran
   const { editProfile } = useAppRuntime().session;
   const { showError } = useOverlays();
   const { formatOwnPosition, formatScore } = useRankingText(metric);
+  const hasLargeText = useHasLargeText();
   const user = useSession()?.user;
   if (!user) return null;
 
   return (
     <Column gap="md">
       <Row gap="md">
-        <Avatar name={user.displayName} size={44} backgroundColor="accent" color="onAccent" />
+        {!hasLargeText && (
+          <Avatar name={user.displayName} size={44} backgroundColor="accent" color="onAccent" />
+        )}
         <Column flex={1}>
           <Text variant="rowTitle">{formatOwnPosition(ranking)}</Text>
           <Text variant="label" color="textSecondary">

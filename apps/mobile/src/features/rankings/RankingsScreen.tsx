@@ -18,7 +18,6 @@ import {
   ErrorNotice,
   ErrorState,
   IconButton,
-  Row,
   Screen,
   SegmentedControl,
   SkeletonList,
@@ -26,6 +25,7 @@ import {
   Text,
   useOverlays,
 } from '../../ui';
+import { HorizontalList } from '../catalog/HorizontalList';
 import { useBlockedUserIds } from '../moderation';
 import { useSession } from '../session/use-session';
 import { Leaderboard } from './Leaderboard';
@@ -113,7 +113,7 @@ export function RankingsScreen() {
           value={period}
           onChange={setPeriod}
         />
-        <Row canWrap gap="sm">
+        <HorizontalList>
           {RANKING_METRICS.map((value) => (
             <Chip
               key={value}
@@ -122,7 +122,7 @@ export function RankingsScreen() {
               onPress={() => setMetric(value)}
             />
           ))}
-        </Row>
+        </HorizontalList>
       </Column>
       <RankingContent query={query} metric={metric} />
     </Screen>
