@@ -1,4 +1,4 @@
-export function getScrubBar({ page, t }) {
+function getScrubBar({ page, t }) {
   return page.getByRole('slider', { name: t('preview3d:controls.position') });
 }
 

@@ -2,16 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  deleteRecordEndpoint,
-  saveRecordEndpoint,
-  updateRecordEndpoint,
-} from '@hiking/api/records';
+import { deleteRecordEndpoint, updateRecordEndpoint } from '@hiking/api/records';
 import { deleteAccountEndpoint } from '@hiking/api/users';
 import { getVideoEndpoint, requestVideoEndpoint } from '@hiking/api/videos';
-import { encodeTrackFile } from '@hiking/domain/record';
 import { buildMountain } from '@hiking/domain/test/catalog';
-import { buildTrackPoints, TRACK_STARTED_AT } from '@hiking/domain/test/track-builder';
+import { buildTrackPoints } from '@hiking/domain/test/track-builder';
 import { describe, expect, onTestFinished } from 'vitest';
 import { encodeFrames } from '../src/features/videos/ffmpeg';
 import { createRenderHandler, MAX_RENDER_ATTEMPTS } from '../src/features/videos/render-job';
@@ -20,7 +15,7 @@ import { VIDEO_REQUEST_LIMIT } from '../src/features/videos/service';
 import { test as serverTest } from './support/fixtures';
 import { insertCatalog } from './support/insert-catalog';
 import { createTestServer } from './support/test-server';
-import { uploadMedia } from './support/upload-media';
+import { uploadRecord } from './support/upload-record';
 
 const ASCENT = { durationSec: 1500, speedMps: 1, climbM: 400 };
 const DESCENT = { durationSec: 1000, speedMps: 1.5, bearingDeg: 180, climbM: -400 };
@@ -29,19 +24,7 @@ const FAKE_FILES = { mp4: Buffer.from('video'), poster: Buffer.from('poster') };
 
 async function uploadHike(server, input = {}) {
   const { api, user } = await server.signIn({ lang: 'ko' });
-  const params = { recordId: await uploadMedia(server, api, await encodeTrackFile(POINTS)) };
-  const body = {
-    title: 'Ridge walk',
-    onFootRanges: [],
-    source: 'recorded',
-    trailId: null,
-    startedAt: TRACK_STARTED_AT,
-    endedAt: POINTS.at(-1).t,
-    timeZone: 'Asia/Seoul',
-    createdAt: TRACK_STARTED_AT,
-    ...input,
-  };
-  await api.request(saveRecordEndpoint, { params, body });
+  const params = { recordId: await uploadRecord(server, api, POINTS, input) };
   const mediaDirectory = join(
     server.config.storageDirectory,
     'media',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getMissionsEndpoint } from '@hiking/api/missions';
+import { getRankingEndpoint } from '@hiking/api/rankings';
 import { MISSIONS } from '@hiking/domain/mission';
 import { buildMountain, buildTrail } from '@hiking/domain/test/catalog';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -10,6 +11,7 @@ import { createTestServices } from '../../../test/test-services';
 import { pressButton } from '../../../test/user-actions';
 import { getAccountDirectory } from '../../database/account-directory';
 import { Button } from '../../ui';
+import { RankingsScreen } from '../rankings/RankingsScreen';
 import { BadgeCelebration } from './BadgeCelebration';
 import { listForestItems, listMountainItems } from './detail/detail-items';
 import { MissionsScreen } from './overview/MissionsScreen';
@@ -43,10 +45,11 @@ async function renderScreen(component, server) {
     </Stack.Navigator>,
     services,
   );
-  return {
-    ...services,
-    accountDirectory: getAccountDirectory(services.fileSystem, account.userId),
-  };
+  const { fileSystem, haptics } = services;
+  const filePath = `${getAccountDirectory(fileSystem, account.userId)}/celebrated-badges.json`;
+  const waitUntilCelebrated = () =>
+    waitFor(async () => expect(await fileSystem.readText(filePath)).toContain(recordId));
+  return { haptics, waitUntilCelebrated };
 }
 
 /** Responds with each of `overviews` in turn, and then repeats the last. */
@@ -64,18 +67,18 @@ test('shows a badge that the server awards after the summary has opened', async 
     buildOverview({ earnedId: 'summit-green' }),
   );
 
-  await renderScreen(SummaryScreen, server);
+  const { waitUntilCelebrated } = await renderScreen(SummaryScreen, server);
+  await waitUntilCelebrated();
 
-  expect(await screen.findByText('Peak collector · Green')).toBeOnTheScreen();
+  expect(screen.getByText('Peak collector · Green')).toBeOnTheScreen();
 });
 
 test('plays the haptic only the first time that a badge is shown', async () => {
-  const { haptics, fileSystem, accountDirectory } = await renderScreen(
+  const { haptics, waitUntilCelebrated } = await renderScreen(
     SummaryScreen,
     createServer(buildOverview({ earnedId: 'summit-green' })),
   );
-  const filePath = `${accountDirectory}/celebrated-badges.json`;
-  await waitFor(async () => expect(await fileSystem.readText(filePath)).toContain(recordId));
+  await waitUntilCelebrated();
 
   await pressButton('Reopen');
   await screen.findByText('Badge earned');
@@ -93,6 +96,18 @@ test('offers a retry when there is no connection and no stored progress', async 
   await pressButton('Try again');
 
   expect(await screen.findByText('0 / 25')).toBeOnTheScreen();
+});
+
+test('shows the public name after the opt-in to the rankings', async () => {
+  const server = new FakeApiServer();
+  server.setHandler(getRankingEndpoint, () => ({ entries: [], hikerCount: 0, own: null }));
+  await renderScreen(RankingsScreen, server);
+  await screen.findByText('Join the rankings');
+  server.isReachable = false;
+
+  await pressButton('Join the rankings');
+
+  expect(await screen.findByText('Shown as Hiker A')).toBeOnTheScreen();
 });
 
 test('lists climbed mountains before the rest of the checklist', () => {

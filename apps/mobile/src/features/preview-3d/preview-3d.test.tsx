@@ -28,6 +28,7 @@ import { createFormatter } from '../../i18n';
 import { createI18n } from '../../i18n/create-i18n';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { downloadElevationGrids } from '../terrain/elevation-storage';
+import { runInSlices } from '../terrain/run-in-slices';
 import { findWaysidePoints } from '../trail/trail-points';
 import { composeNarration } from './narration/compose-narration';
 import { createFlightModel } from './scene/flight-model';
@@ -150,6 +151,18 @@ describe('loadTerrain', () => {
 
     expect(await loadTerrain(services, TRAIL)).toMatchObject({ isApproximate: true });
   });
+});
+
+test('runInSlices lets a timer fire before its last step', async () => {
+  let hasTimerFired = false;
+  setTimeout(() => (hasTimerFired = true), 0);
+  function* runUntilTimerFires() {
+    const deadlineMs = Date.now() + 5000;
+    while (!hasTimerFired && Date.now() < deadlineMs) yield;
+    return hasTimerFired;
+  }
+
+  expect(await runInSlices(runUntilTimerFires())).toBe(true);
 });
 
 describe('the screen', () => {

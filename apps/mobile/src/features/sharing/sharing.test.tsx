@@ -61,9 +61,8 @@ test('a card is captured only after its image has loaded', async () => {
   expect(viewCapture.captureCount).toBe(0);
 
   await finishImageLoad();
-  await waitFor(() =>
-    expect(shareSheet.sharedFiles[0].path).toMatch(/2026-10-17 Ridge walk\.jpg$/),
-  );
+  await screen.findByRole('button', { name: 'Share card', busy: false });
+  expect(shareSheet.sharedFiles[0].path).toMatch(/2026-10-17 Ridge walk\.jpg$/);
 });
 
 test('a failed capture is shown', async () => {
