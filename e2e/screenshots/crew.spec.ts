@@ -73,6 +73,7 @@ async function captureIncomingAlerts(hiker, crew, member) {
   await captureScreen(hiker, 'crew-sos-map');
   await member.api.request(withdrawSosEndpoint, { params: { crewId: crew.id, alertId: alert.id } });
   await sendAlert(member, crew, 'position', offsetPosition(member.position, -400, 100));
+  await captureScreen(hiker, 'crew-position-alert');
 }
 
 async function captureOwnSos(hiker, crew, member) {
@@ -87,6 +88,8 @@ async function captureOwnSos(hiker, crew, member) {
   await member.api.request(acknowledgeAlertEndpoint, { params: { crewId: crew.id, alertId } });
   await captureScreen(hiker, 'crew-sos-seen');
   await hiker.tapButton(hiker.t('crew:sos.withdraw'));
+  await captureScreen(hiker, 'crew-sos-withdrawal');
+  await hiker.tapButton(hiker.t('crew:sos.withdrawal.label'));
 }
 
 async function captureMemories(hiker, trail) {
@@ -120,9 +123,10 @@ test('a crew from its creation to its memories', async ({ hiker }) => {
 
   const { crew } = await getSnapshot(hiker);
   const member = await addMembers(crew, trail);
-  await hiker.page.getByLabel(hiker.t('crew:member.marker', { name: 'Hiker C' })).waitFor();
+  const marker = hiker.page.getByLabel(hiker.t('crew:member.marker', { name: 'Hiker C' }));
+  await marker.waitFor();
   await captureScreen(hiker, 'crew-map');
-  await getRecordRow(hiker, 'Hiker C').click();
+  await marker.click();
   await captureScreen(hiker, 'crew-member');
   await hiker.tapButton(hiker.t('common:actions.close'));
 

@@ -51,9 +51,16 @@ export class CrewPhone {
   positions = [];
   alerts = [];
   runtime;
+  databaseAdapter;
 
   constructor() {
-    const { server } = this;
+    const { server, services } = this;
+    const { createDatabaseAdapter } = services;
+    services.createDatabaseAdapter = (options) => {
+      const adapter = createDatabaseAdapter(options);
+      if ('outbox_entries' in options.schema.tables) this.databaseAdapter = adapter;
+      return adapter;
+    };
     server.setHandler(getActiveCrewEndpoint, () => ({ snapshot: this.buildSnapshot() }));
     server.setHandler(getCrewRouteEndpoint, () => ({
       crewId: CREW_ID,
@@ -64,11 +71,11 @@ export class CrewPhone {
     server.setHandler(eventEndpoints.reportPositionEndpoint, () => undefined);
     server.setHandler(eventEndpoints.deletePositionEndpoint, () => undefined);
     server.setHandler(eventEndpoints.acknowledgeAlertEndpoint, () => undefined);
-    server.setHandler(eventEndpoints.sendAlertEndpoint, ({ body }) =>
-      this.acceptAlert({ type: body.type }),
+    server.setHandler(eventEndpoints.sendAlertEndpoint, ({ url, body }) =>
+      this.acceptAlert(url, { type: body.type }),
     );
-    server.setHandler(eventEndpoints.withdrawSosEndpoint, () =>
-      this.acceptAlert({ withdrawnAt: this.serverClock.timeMs }),
+    server.setHandler(eventEndpoints.withdrawSosEndpoint, ({ url }) =>
+      this.acceptAlert(url, { withdrawnAt: this.serverClock.timeMs }),
     );
   }
 
@@ -126,6 +133,11 @@ export class CrewPhone {
     await this.waitUntilIdle();
   }
 
+  failDatabaseWrites() {
+    this.databaseAdapter.batch = (_operations, callback) =>
+      callback({ error: new Error('database or disk is full') });
+  }
+
   advanceTime(durationMs) {
     this.serverClock.advanceTime(durationMs);
     this.services.clock.advanceTime(durationMs);
@@ -142,14 +154,14 @@ export class CrewPhone {
     }
   }
 
-  /** Stores a current position of Hiker B on the server. */
-  addMemberPosition(eastM, northM) {
+  /** Stores a current position on the server. */
+  addMemberPosition(eastM, northM, userId = MEMBER_ID) {
     const fix = {
       ...offsetPosition(TRACK_ORIGIN, eastM, northM),
       accM: 8,
       t: this.serverClock.timeMs,
     };
-    this.positions = [{ ...fix, userId: MEMBER_ID, batteryPercent: 9, progress: null }];
+    this.positions.push({ ...fix, userId, batteryPercent: 9, progress: null });
   }
 
   /** Returns an SOS of Hiker B, 400 m north of the trailhead. */
@@ -193,16 +205,30 @@ export class CrewPhone {
     );
   }
 
+  getMemberStatus() {
+    return this.listMembers().find(({ userId }) => userId === MEMBER_ID).status;
+  }
+
   buildSnapshot() {
     const { crew, positions, alerts, serverClock } = this;
     return crew && { crew, positions, alerts: mergeAlerts(alerts), serverTime: serverClock.timeMs };
   }
 
-  /** Stores the alert that is first in the outbox. */
-  acceptAlert(fields) {
-    const { entries } = this.account.outbox.store.getState();
-    const entry = entries.find(({ payload }) => payload.alertId);
-    this.alerts.push(this.buildAlert({ id: entry.payload.alertId, fromUserId: OWN_ID, ...fields }));
+  acceptAlert({ pathname }, fields = {}) {
+    const [, id] = pathname.match(/alerts\/([^/]+)/);
+    this.alerts.push(this.buildAlert({ id, fromUserId: OWN_ID, ...fields }));
     return this.alerts.at(-1);
   }
+}
+
+export async function launchPhone() {
+  const phone = new CrewPhone();
+  await phone.launchApp();
+  return phone;
+}
+
+export async function launchSharingPhone() {
+  const phone = await launchPhone();
+  await phone.setConsent(true);
+  return phone;
 }

@@ -1,5 +1,6 @@
 import type { CrewAlert } from '@hiking/domain/crew';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../navigation/use-open-tab';
@@ -8,6 +9,7 @@ import { useOverlays } from '../../ui';
 import { useOpenedPush } from '../push';
 import { CrewBar } from './CrewBar';
 import { useCrewState } from './hooks';
+import { CREW_LIST_QUERY_KEY } from './queries';
 import { IncomingSosAlert } from './sos/IncomingSosAlert';
 import { findMemberName, listActiveSos, listUnseenSos } from './state/crew-state';
 import type { CrewState } from './state/crew-store';
@@ -41,11 +43,13 @@ function useAlertToasts(isCrewTabSelected: boolean): void {
 export function CrewAlertHost({ isCrewTabSelected }: { isCrewTabSelected: boolean }) {
   const { crew, userId } = useAccountRuntime();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const openTab = useOpenTab();
-  const [alert] = listUnseenSos(useCrewState(), userId);
+  const [alert, ...nextAlerts] = listUnseenSos(useCrewState(), userId);
 
   function openCrew(): void {
     void crew.sync.refreshCrew();
+    void queryClient.invalidateQueries({ queryKey: CREW_LIST_QUERY_KEY });
     openTab('Crew');
   }
 
@@ -57,7 +61,14 @@ export function CrewAlertHost({ isCrewTabSelected }: { isCrewTabSelected: boolea
   return (
     <>
       {!isCrewTabSelected && <CrewBar />}
-      {alert && <IncomingSosAlert key={alert.id} alert={alert} onShowMap={openCrew} />}
+      {alert && (
+        <IncomingSosAlert
+          key={alert.id}
+          alert={alert}
+          nextAlerts={nextAlerts}
+          onShowMap={openCrew}
+        />
+      )}
     </>
   );
 }

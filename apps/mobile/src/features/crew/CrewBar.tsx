@@ -1,10 +1,18 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radio from 'lucide-react-native/icons/radio';
 import Siren from 'lucide-react-native/icons/siren';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../navigation/use-open-tab';
 import { CompactBar } from '../../ui';
-import { useCrewState, useIsSharing, useMembers, useOwnSos, useSharingProblem } from './hooks';
+import {
+  useCrewState,
+  useDisconnectedDataTime,
+  useIsSharing,
+  useMembers,
+  useOwnSos,
+  useSharingProblem,
+} from './hooks';
 import { useSosTitle } from './sos/SosStatusNotice';
 import { countNeedingAttention } from './state/member-views';
 
@@ -20,24 +28,24 @@ function ActiveCrewBar() {
   const ownSos = useOwnSos();
   const isSharing = useIsSharing();
   const problem = useSharingProblem();
+  const isDisconnected = useDisconnectedDataTime() !== null;
   const getSosTitle = useSosTitle();
   const openTab = useOpenTab();
   const openCrew = () => openTab('Crew');
   const sosBarProps = { icon: Siren, tone: 'danger', onPress: openCrew } as const;
-  const sender = members.find(({ sos, isSelf }) => sos && !isSelf);
+  const senders = members.filter(({ sos, isSelf }) => sos && !isSelf);
   const count = countNeedingAttention(members);
 
   if (ownSos) return <CompactBar {...sosBarProps} title={getSosTitle(ownSos)} />;
-  if (sender) {
-    return (
-      <CompactBar {...sosBarProps} title={t('incoming.title', { name: sender.displayName })} />
-    );
+  if (senders.length > 0) {
+    const name = senders.map(({ displayName }) => displayName).join(', ');
+    return <CompactBar {...sosBarProps} title={t('incoming.title', { name })} />;
   }
   if (!isSharing) return null;
-  if (problem === 'gpsOff' || problem === 'permissionDenied') {
+  if (isDisconnected || problem === 'gpsOff' || problem === 'permissionDenied') {
     return (
       <CompactBar
-        icon={LocateOff}
+        icon={isDisconnected ? WifiOff : LocateOff}
         tone="warning"
         title={t('sharing.interrupted')}
         onPress={openCrew}

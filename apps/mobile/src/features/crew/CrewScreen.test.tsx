@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sendAlertEndpoint } from '@hiking/api/crew-events';
 import { ApiError } from '@hiking/api/errors';
 import { act, screen } from '@testing-library/react-native';
@@ -5,10 +6,11 @@ import { Platform } from 'react-native';
 import { CrewPhone } from '../../../test/crew-phone';
 import { renderSignedIn } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
+import { CrewAlertHost } from './CrewAlertHost';
 import { CrewScreen } from './CrewScreen';
 
-async function renderCrewTab(phone) {
-  phone.runtime = (await renderSignedIn(<CrewScreen />, phone.services)).runtime;
+async function renderCrewTab(phone, element = <CrewScreen />) {
+  phone.runtime = (await renderSignedIn(element, phone.services)).runtime;
   await act(() => phone.refreshCrew());
 }
 
@@ -91,6 +93,41 @@ test('offers a prefilled SMS to a sender who was just removed', async () => {
   expect(phone.services.externalApps.smsDrafts).toEqual([
     { phoneNumber: '119', body: expect.stringContaining('37.65000, 126.95000') },
   ]);
+});
+
+test('keeps the SOS when its withdrawal is not confirmed', async () => {
+  const phone = await renderSharingCrew();
+  await pressButton('SOS to crew');
+  await act(() => phone.waitUntilIdle());
+
+  await pressButton('I’m OK');
+  await pressButton('Keep SOS');
+
+  expect(phone.ownSos.status).toBe('sent');
+});
+
+test('shows two SOS alerts in their order, and names the next sender', async () => {
+  const phone = new CrewPhone();
+  const fromUserId = randomUUID();
+  phone.crew.members.push({ userId: fromUserId, displayName: 'Hiker C' });
+  phone.alerts = [phone.buildAlert({ fromUserId, sequenceNumber: 2 }), phone.buildAlert()];
+  await renderCrewTab(phone, <CrewAlertHost isCrewTabSelected />);
+  expect(screen.getByText('Hiker C also sent an SOS.')).toBeOnTheScreen();
+
+  await pressButton('Confirm and see next SOS');
+  await act(() => phone.waitUntilIdle());
+
+  expect(screen.getByText('SOS from Hiker C')).toBeOnTheScreen();
+});
+
+test('does not claim on other tabs to be sharing while offline', async () => {
+  const phone = new CrewPhone();
+  await renderCrewTab(phone, <CrewAlertHost isCrewTabSelected={false} />);
+  await act(() => phone.setConsent(true));
+
+  await act(() => phone.setOnline(false));
+
+  expect(screen.getByText('Your crew can’t see your position')).toBeOnTheScreen();
 });
 
 test('stops sharing even when leaving fails offline', async () => {

@@ -1,34 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import {
-  acknowledgeAlertEndpoint,
-  deletePositionEndpoint,
-  reportPositionEndpoint,
-  sendAlertEndpoint,
-  withdrawSosEndpoint,
-} from '@hiking/api/crew-events';
-import { getActiveCrewEndpoint } from '@hiking/api/crews';
-import { ApiError } from '@hiking/api/errors';
+import { deletePositionEndpoint, reportPositionEndpoint } from '@hiking/api/crew-events';
 import { STALE_AGE_MS } from '@hiking/domain/crew';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
-import { CrewPhone, MEMBER_ID } from '../../../test/crew-phone';
+import { CrewPhone, launchPhone, launchSharingPhone } from '../../../test/crew-phone';
 import { getInitials } from './live/member-appearance';
-import { listUnseenSos } from './state/crew-state';
-
-async function launchPhone() {
-  const phone = new CrewPhone();
-  await phone.launchApp();
-  return phone;
-}
-
-async function launchSharingPhone() {
-  const phone = await launchPhone();
-  await phone.setConsent(true);
-  return phone;
-}
-
-function getMemberStatus(phone) {
-  return phone.listMembers().find(({ userId }) => userId === MEMBER_ID).status;
-}
 
 describe('sharing', () => {
   test('neither watches nor uploads before consent', async () => {
@@ -132,7 +107,7 @@ describe('statuses', () => {
     await phone.restartApp();
 
     expect(phone.state.route.polyline).toHaveLength(3);
-    expect(getMemberStatus(phone)).toBe('offRoute');
+    expect(phone.getMemberStatus()).toBe('offRoute');
   });
 
   test.each([0, HOUR_MS, -HOUR_MS])(
@@ -144,11 +119,24 @@ describe('statuses', () => {
       await phone.launchApp();
 
       phone.advanceTime(STALE_AGE_MS - 1);
-      expect(getMemberStatus(phone)).toBe('ok');
+      expect(phone.getMemberStatus()).toBe('ok');
       phone.advanceTime(1);
-      expect(getMemberStatus(phone)).toBe('stale');
+      expect(phone.getMemberStatus()).toBe('stale');
     },
   );
+
+  test('lists the member who is furthest behind first', async () => {
+    const phone = await launchSharingPhone();
+    await phone.walkThrough([1000]);
+    const userId = randomUUID();
+    phone.crew.members.push({ userId, displayName: 'Hiker C' });
+    phone.addMemberPosition(0, 400);
+    phone.addMemberPosition(0, 100, userId);
+
+    await phone.refreshCrew();
+
+    expect(phone.listMembers()[0].displayName).toBe('Hiker C');
+  });
 
   test('lists the most urgent of 20 members first', async () => {
     const phone = await launchSharingPhone();
@@ -160,12 +148,9 @@ describe('statuses', () => {
       [0, 900],
       [0, 900],
     ];
-    const positions = offsetsM.map(([eastM, northM]) => {
-      phone.addMemberPosition(eastM, northM);
-      return { ...phone.positions[0], userId: randomUUID() };
-    });
+    for (const [eastM, northM] of offsetsM) phone.addMemberPosition(eastM, northM, randomUUID());
+    const { positions } = phone;
     positions[18].t -= STALE_AGE_MS;
-    phone.positions = positions;
     phone.crew.members.push(...positions.map(({ userId }) => ({ userId, displayName: 'Hiker' })));
     phone.alerts.push(phone.buildAlert({ fromUserId: positions[19].userId }));
 
@@ -180,215 +165,6 @@ describe('statuses', () => {
       'noPosition',
       'ok',
     ]);
-  });
-});
-
-describe('sending an SOS', () => {
-  test('sends the SOS, and then only the latest of 40 queued positions', async () => {
-    const phone = await launchSharingPhone();
-    const alertCountsAtUpload = [];
-    phone.server.setHandler(
-      reportPositionEndpoint,
-      () => void alertCountsAtUpload.push(phone.alerts.length),
-    );
-    await phone.setOnline(false);
-    await phone.walkThrough(Array.from({ length: 40 }, (_, index) => index * 20));
-    await phone.sendSos();
-
-    await phone.setOnline(true);
-
-    expect(alertCountsAtUpload).toEqual([1]);
-    expect(phone.listBodies(reportPositionEndpoint)).toMatchObject([{ progress: { alongM: 780 } }]);
-  });
-
-  test('stays not sent across a restart, and then states its age', async () => {
-    const phone = await launchSharingPhone();
-    await phone.walkThrough([0]);
-    await phone.setOnline(false);
-    phone.advanceTime(20 * MINUTE_MS);
-    await phone.sendSos();
-    await phone.restartApp();
-    expect(phone.ownSos.status).toBe('notSent');
-
-    phone.advanceTime(MINUTE_MS);
-    await phone.setOnline(true);
-
-    expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([
-      { ageMs: MINUTE_MS, fix: { ageMs: 21 * MINUTE_MS } },
-    ]);
-    expect(phone.ownSos.status).toBe('sent');
-  });
-
-  test('goes without a fix, and shares the first one that follows', async () => {
-    const phone = await launchPhone();
-
-    await phone.sendSos();
-    await phone.walkThrough([0]);
-
-    expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([{ fix: null }]);
-    expect(phone.listBodies(reportPositionEndpoint)).toHaveLength(1);
-  });
-
-  test('carries an imprecise fix when there is no other', async () => {
-    const phone = await launchSharingPhone();
-    phone.services.locationProvider.emitFix({
-      lat: 37,
-      lon: 127,
-      accM: 900,
-      t: phone.services.clock.timeMs,
-    });
-
-    await phone.sendSos();
-
-    expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([{ fix: { accM: 900 } }]);
-  });
-
-  test('becomes seen when a member acknowledges it', async () => {
-    const phone = await launchPhone();
-    await phone.connectSocket();
-    await phone.sendSos();
-
-    phone.emitEvent({ type: 'alert', alert: { ...phone.alerts[0], seenByUserIds: [MEMBER_ID] } });
-
-    expect(phone.ownSos).toMatchObject({ status: 'seen', seenByUserIds: [MEMBER_ID] });
-  });
-
-  test('waits for a sign-in when the session has expired', async () => {
-    const phone = await launchPhone();
-    phone.server.setHandler(sendAlertEndpoint, () => new ApiError('unauthorized', 'Expired'));
-    await phone.sendSos();
-    expect(phone.ownSos.status).toBe('signInRequired');
-
-    phone.server.setHandler(sendAlertEndpoint, () => phone.acceptAlert({}));
-    await phone.account.outbox.resume();
-
-    expect(phone.ownSos.status).toBe('sent');
-  });
-
-  test('sends only the withdrawal when it is withdrawn offline', async () => {
-    const phone = await launchPhone();
-    await phone.setOnline(false);
-    await phone.sendSos();
-
-    await phone.account.crew.alerts.withdrawSos();
-    await phone.setOnline(true);
-
-    expect(phone.listBodies(sendAlertEndpoint)).toEqual([]);
-    expect(phone.listBodies(withdrawSosEndpoint)).toHaveLength(1);
-    expect(phone.ownSos).toBeNull();
-  });
-
-  test('stops the sharing that it started when it is withdrawn', async () => {
-    const phone = await launchPhone();
-    await phone.sendSos();
-
-    await phone.account.crew.alerts.withdrawSos();
-    await phone.waitUntilIdle();
-
-    expect(phone.services.locationProvider.watches).toEqual([]);
-    expect(phone.listBodies(deletePositionEndpoint)).toHaveLength(1);
-  });
-
-  test('is undeliverable when the user was just removed', async () => {
-    const phone = await launchPhone();
-    phone.crew = null;
-    phone.server.setHandler(sendAlertEndpoint, () => new ApiError('notFound', 'No crew'));
-
-    await phone.sendSos();
-
-    expect(phone.ownSos.status).toBe('undeliverable');
-  });
-
-  test('notifies its sender when the crew ends after it was sent', async () => {
-    const phone = await launchPhone();
-    await phone.sendSos();
-
-    phone.crew = null;
-    await phone.refreshCrew();
-
-    const titles = phone.services.localNotifier.shownNotifications.map(({ title }) => title);
-    expect(titles).toContain('SOS not delivered');
-  });
-
-  test('does not follow the user into another crew', async () => {
-    const phone = await launchPhone();
-    phone.server.setHandler(sendAlertEndpoint, () => new ApiError('gone', 'Ended'));
-    await phone.sendSos();
-
-    phone.crew = { ...phone.crew, id: randomUUID() };
-    await phone.refreshCrew();
-
-    expect(phone.ownSos).toBeNull();
-  });
-});
-
-describe('receiving an SOS', () => {
-  test('vibrates and notifies once for an SOS that was sent during a disconnection', async () => {
-    const phone = await launchPhone();
-    phone.alerts.push(phone.buildAlert());
-
-    await phone.connectSocket();
-    await phone.refreshCrew();
-
-    expect(phone.services.haptics.alertVibrationCount).toBeGreaterThan(0);
-    expect(phone.services.localNotifier.shownNotifications).toMatchObject([
-      { title: 'SOS from Hiker B', body: '37.65360, 126.95000' },
-    ]);
-  });
-
-  test('polls for an SOS from its location fixes while it has no socket', async () => {
-    const phone = await launchSharingPhone();
-    phone.alerts.push(phone.buildAlert());
-    const arrival = new Promise((resolve) => {
-      phone.account.crew.crewStore.store.subscribe(({ snapshot }) => {
-        if (snapshot.alerts.length > 0) resolve(snapshot.alerts);
-      });
-    });
-
-    await phone.walkThrough([0]);
-
-    expect(await arrival).toEqual(phone.alerts);
-  });
-
-  test('keeps an SOS that arrives while an older snapshot is in transit', async () => {
-    const phone = await launchPhone();
-    await phone.connectSocket();
-    phone.server.setHandler(getActiveCrewEndpoint, () => {
-      phone.emitEvent({ type: 'alert', alert: phone.buildAlert() });
-      return { snapshot: phone.buildSnapshot() };
-    });
-
-    await phone.refreshCrew();
-
-    expect(getMemberStatus(phone)).toBe('sos');
-  });
-
-  test('sends an acknowledgement that was made offline before a restart', async () => {
-    const phone = await launchPhone();
-    phone.alerts.push(phone.buildAlert());
-    await phone.refreshCrew();
-    await phone.setOnline(false);
-
-    await phone.account.crew.alerts.dismissAlert(phone.alerts[0]);
-    await phone.restartApp();
-    await phone.setOnline(true);
-
-    expect(listUnseenSos(phone.state, phone.account.userId)).toEqual([]);
-    expect(phone.listBodies(acknowledgeAlertEndpoint)).toHaveLength(1);
-  });
-});
-
-describe('a position alert', () => {
-  test.each([
-    ['sent', true, [0]],
-    ['queued', false, [0]],
-    ['noFix', true, []],
-  ])('reports the outcome %s', async (expectedOutcome, isOnline, distancesM) => {
-    const phone = await launchSharingPhone();
-    await phone.walkThrough(distancesM);
-    await phone.setOnline(isOnline);
-
-    expect(await phone.account.crew.alerts.sendPositionAlert()).toBe(expectedOutcome);
   });
 });
 

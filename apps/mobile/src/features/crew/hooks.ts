@@ -3,10 +3,11 @@ import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccountRuntime } from '../../runtime/runtime-context';
-import { useCurrentTimeMs } from '../../ui';
+import { useCurrentTimeMs, useIsOnline } from '../../ui';
 import { useForegroundStore } from '../location/foreground';
 import { useLocationStatus } from '../location/use-current-position';
 import type { CrewState } from './state/crew-store';
+import { POLL_INTERVAL_MS } from './state/crew-sync';
 import { listMemberViews, type MemberView } from './state/member-views';
 import { findOwnSos, type OwnSos } from './state/own-sos';
 
@@ -20,6 +21,16 @@ export function useCrewState(): CrewState {
 /** Advances without new data, so that statuses and ages stay true while the phone is offline. */
 export function useServerTimeMs(): number {
   return useCurrentTimeMs(AGE_REFRESH_INTERVAL_MS) + useCrewState().clockOffsetMs;
+}
+
+/** Returns the time of the latest data while no more is arriving, and else null. */
+export function useDisconnectedDataTime(): number | null {
+  const { isConnected } = useStore(useAccountRuntime().realtime.store);
+  const isOnline = useIsOnline();
+  const nowMs = useServerTimeMs();
+  const dataTimeMs = useCrewState().snapshot?.serverTime ?? nowMs;
+  const isPolling = nowMs - dataTimeMs < 3 * POLL_INTERVAL_MS;
+  return isOnline && (isConnected || isPolling) ? null : dataTimeMs;
 }
 
 export function useMembers(): MemberView[] {

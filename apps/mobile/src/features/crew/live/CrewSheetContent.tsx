@@ -17,6 +17,7 @@ import { listUnsentWithdrawals } from '../state/own-sos';
 import { CrewHeading } from './CrewHeading';
 import { MemberRow } from './MemberRow';
 import { usePinInvitation } from './PinButton';
+import { StatusSummary } from './StatusSummary';
 
 function SharingProblemNotice() {
   const { t } = useTranslation('crew');
@@ -76,6 +77,7 @@ export function CrewSheetContent({ crew, members, onSelectMember }: CrewSheetCon
       <NotificationsOffNotice message={t('notificationsOff')} />
       {members.length === 1 && <InvitationNotice crew={crew} />}
       <UnavailableFlagsNotice crew={crew} />
+      <StatusSummary members={members} />
       <Column>
         {members.map((member) => (
           <MemberRow

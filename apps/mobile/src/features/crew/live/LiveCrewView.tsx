@@ -64,7 +64,6 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
           <PositionAlertNotice onShowPosition={showPosition} />
         </View>
         <MapSheet
-          key={sheet.sheetKey}
           {...sheet.sheetProps}
           hasFooter
           accessory={<MapControls onShowOverview={camera.showOverview} />}

@@ -31,7 +31,10 @@ function StatusTag({ member: { status, flags } }: { member: MemberView }) {
   const { t } = useTranslation('crew');
   const { formatDistance } = useFormatter();
   const { icon, tone } = APPEARANCE_BY_STATUS[status];
-  const label = t(`status.${status}`, { distance: formatDistance(flags?.behindLeaderM ?? 0) });
+  const label =
+    status === 'lagging'
+      ? t('member.behind', { distance: formatDistance(flags?.behindLeaderM ?? 0) })
+      : t(`status.${status}`);
   return <Tag icon={icon} tone={tone} label={label} />;
 }
 

@@ -19,10 +19,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
 /** The share of the overview's height that is added below it, to clear the map controls. */
 const CONTROL_MARGIN_FRACTION = 0.2;
 
-function computeOverviewBounds(positions: readonly LatLon[]): Bounds | null {
-  const tightBounds = computeBounds(positions);
-  if (tightBounds === null) return null;
-  const bounds = expandBounds(tightBounds, OVERVIEW_MARGIN_M);
+function addControlMargin(bounds: Bounds): Bounds {
   return {
     ...bounds,
     south: bounds.south - (bounds.north - bounds.south) * CONTROL_MARGIN_FRACTION,
@@ -48,12 +45,13 @@ export function useCrewCamera(
     ...(senders.length > 0 ? senders : members).map(({ fix }) => fix),
     ...(senders.length > 0 ? [] : routePositions),
   ].filter((position) => position !== null);
-  const bounds = computeOverviewBounds(positions);
+  const tightBounds = computeBounds(positions);
+  const bounds = tightBounds && expandBounds(tightBounds, OVERVIEW_MARGIN_M);
 
   function showOverview(): void {
     isFollowingRef.current = true;
     fittedBoundsRef.current = bounds;
-    if (bounds !== null) mapRef.current?.fitBounds(bounds);
+    if (bounds !== null) mapRef.current?.fitBounds(addControlMargin(bounds));
   }
 
   const restartOverview = useEffectEvent(showOverview);
@@ -80,7 +78,7 @@ export function useCrewCamera(
     mapProps: {
       ref: mapRef,
       padding,
-      initialView: bounds ?? WORLD_CAMERA,
+      initialView: bounds ? addControlMargin(bounds) : WORLD_CAMERA,
       onPan(): void {
         isFollowingRef.current = false;
       },

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { MapSheetHandle } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
 import { useIsShortScreen } from './use-is-short-screen';
@@ -16,7 +16,6 @@ export function useSheetLayout(members: readonly MemberView[]) {
   const { measuredSize, onLayout } = useMeasuredSize();
   const ref = useRef<MapSheetHandle>(null);
   const [height, setHeight] = useState<number | null>(null);
-  const [isParentEmpty, setIsParentEmpty] = useState(false);
   const fraction = useIsShortScreen() ? SHORT_SCREEN_RESTING_FRACTION : RESTING_FRACTION;
   const restingHeight = Math.round((measuredSize ?? windowSize).height * fraction);
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, '100%'], [restingHeight]);
@@ -32,13 +31,7 @@ export function useSheetLayout(members: readonly MemberView[]) {
   return {
     revealMap,
     coveredHeight: Math.min(height ?? Infinity, restingHeight),
-    // The sheet loses its snap index in a parent without height, so it is then mounted again.
-    sheetKey: String(isParentEmpty),
     sheetProps: { ref, snapPoints, initialIndex: RESTING_SNAP_INDEX, onHeightChange: setHeight },
-    onParentLayout(event: LayoutChangeEvent): void {
-      onLayout(event);
-      setIsParentEmpty(event.nativeEvent.layout.height === 0);
-      if (isParentEmpty) setHeight(null);
-    },
+    onParentLayout: onLayout,
   };
 }

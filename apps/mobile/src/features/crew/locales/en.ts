@@ -21,7 +21,7 @@ export const en = {
     message: 'You’ll get a PIN to share. A crew holds up to {{maxCount}} hikers.',
     nameLabel: 'Crew name',
     defaultName: '{{name}}’s crew',
-    invalidName: 'Enter a name of up to {{maxLength}} characters.',
+    invalidName: 'Enter a name of up to {{maxLength}} characters, without offensive words.',
     action: 'Create crew',
   },
   join: {
@@ -76,7 +76,7 @@ export const en = {
   },
   status: {
     ok: 'OK',
-    lagging: '{{distance}} behind',
+    lagging: 'Behind',
     offRoute: 'Off route',
     stale: 'No signal',
     noPosition: 'No position',
@@ -88,6 +88,7 @@ export const en = {
     unknown: 'a crew member',
     leader: 'Leader',
     distance: '{{distance}} away',
+    behind: '{{distance}} behind',
     lastSeen: 'Last seen {{time}}',
     noPosition: 'Not sharing, or no GPS yet',
     battery: 'Battery {{percent}}%',
@@ -164,7 +165,12 @@ export const en = {
     sheetTitle: 'Your SOS',
     withdraw: 'I’m OK',
     withdrawalNotSent: 'Your “I’m OK” hasn’t reached the crew yet. It goes out as soon as it can.',
-    failed: 'Your SOS couldn’t be saved or sent. Call for help.',
+    withdrawal: {
+      title: 'Withdraw your SOS?',
+      message: 'Your crew will be told that you’re OK and need no help.',
+      keep: 'Keep SOS',
+      label: 'Withdraw',
+    },
     signIn: 'Sign in',
     notSent: {
       title: 'SOS not sent',
@@ -179,11 +185,17 @@ export const en = {
       message:
         'The crew ended or you’re no longer in it, so nobody is being alerted. Call or text for help.',
     },
+    noRecipients: {
+      title: 'Nobody to alert',
+      message: 'You’re the only one in this crew. Call or text for help.',
+    },
     sent: { title: 'SOS sent', message: 'Nobody has confirmed seeing it yet.' },
     seen: { title: 'Seen by {{seenCount}}', message: 'Confirmed by {{names}}.' },
   },
   incoming: {
     title: 'SOS from {{name}}',
+    others: '{{names}} also sent an SOS.',
+    showNext: 'Confirm and see next SOS',
     acknowledge: 'Confirm and show on map',
     disclaimer: 'Rescue services have not been contacted.',
     withdrawn: '{{name}} is OK and withdrew the SOS.',
@@ -229,7 +241,7 @@ export const en = {
   },
   memories: {
     title: 'Memories',
-    description: 'The hikes that members have shared',
+    description: 'The photos and hikes that members have shared',
     leaveMessage:
       'You lose its chat and memories, and the hikes that you shared are removed from it.',
   },

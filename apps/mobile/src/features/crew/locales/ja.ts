@@ -22,7 +22,7 @@ export const ja: Translation<typeof en> = {
     message: '仲間に伝えるPINが発行されます。{{maxCount}}人まで参加できます。',
     nameLabel: 'クルー名',
     defaultName: '{{name}}さんのクルー',
-    invalidName: '名前を{{maxLength}}文字以内で入力してください。',
+    invalidName: '不適切な表現を避け、{{maxLength}}文字以内で入力してください。',
     action: '作成する',
   },
   join: {
@@ -77,7 +77,7 @@ export const ja: Translation<typeof en> = {
   },
   status: {
     ok: '順調',
-    lagging: '{{distance}}遅れ',
+    lagging: '遅れ',
     offRoute: 'ルート外',
     stale: '受信なし',
     noPosition: '位置なし',
@@ -89,6 +89,7 @@ export const ja: Translation<typeof en> = {
     unknown: 'メンバー',
     leader: 'リーダー',
     distance: '距離{{distance}}',
+    behind: '{{distance}}遅れ',
     lastSeen: '最終{{time}}',
     noPosition: '共有オフまたは測位待ち',
     battery: 'バッテリー{{percent}}%',
@@ -163,7 +164,12 @@ export const ja: Translation<typeof en> = {
     sheetTitle: 'あなたのSOS',
     withdraw: 'もう大丈夫です',
     withdrawalNotSent: 'SOSの取り消しはまだクルーに届いていません。接続しだい送信します。',
-    failed: 'SOSを保存も送信もできませんでした。電話で助けを求めてください。',
+    withdrawal: {
+      title: 'SOSを取り消しますか？',
+      message: '無事で助けは必要ないことをクルーに知らせます。',
+      keep: 'SOSを続ける',
+      label: '取り消す',
+    },
     signIn: 'ログイン',
     notSent: {
       title: 'SOS未送信',
@@ -178,11 +184,17 @@ export const ja: Translation<typeof en> = {
       message:
         'クルーが終了したかメンバーから外れたため、誰にも通知されません。電話やSMSで助けを求めてください。',
     },
+    noRecipients: {
+      title: '通知先なし',
+      message: 'このクルーにはあなたしかいません。電話やSMSで助けを求めてください。',
+    },
     sent: { title: 'SOS送信済', message: 'まだ誰も確認していません。' },
     seen: { title: '{{seenCount}}人が確認', message: '確認したメンバー：{{names}}' },
   },
   incoming: {
     title: '{{name}}さんからSOS',
+    others: '{{names}}さんからもSOSが届いています。',
+    showNext: '確認して次のSOSを見る',
     acknowledge: '確認して地図で見る',
     disclaimer: '救助機関には通報されていません。',
     withdrawn: '{{name}}さんは無事です。SOSは取り消されました。',
@@ -218,7 +230,7 @@ export const ja: Translation<typeof en> = {
   },
   memories: {
     title: '思い出',
-    description: 'メンバーが共有した登山の記録',
+    description: 'メンバーが共有した写真と山行記録',
     leaveMessage: 'チャットと思い出は見られなくなり、あなたが共有した記録もクルーから外れます。',
   },
 };

@@ -22,7 +22,7 @@ export const ko: Translation<typeof en> = {
     message: '일행에게 알려 줄 PIN이 만들어져요. 최대 {{maxCount}}명까지 함께할 수 있어요.',
     nameLabel: '크루 이름',
     defaultName: '{{name}} 님의 크루',
-    invalidName: '이름을 {{maxLength}}자 이내로 입력하세요.',
+    invalidName: '비속어 없이 {{maxLength}}자 이내로 입력하세요.',
     action: '만들기',
   },
   join: {
@@ -76,7 +76,7 @@ export const ko: Translation<typeof en> = {
   },
   status: {
     ok: '정상',
-    lagging: '{{distance}} 뒤처짐',
+    lagging: '뒤처짐',
     offRoute: '코스 이탈',
     stale: '신호 없음',
     noPosition: '위치 없음',
@@ -88,6 +88,7 @@ export const ko: Translation<typeof en> = {
     unknown: '크루원',
     leader: '대장',
     distance: '{{distance}} 거리',
+    behind: '{{distance}} 뒤처짐',
     lastSeen: '마지막 수신 {{time}}',
     noPosition: '공유 꺼짐 또는 GPS 대기 중',
     battery: '배터리 {{percent}}%',
@@ -163,7 +164,12 @@ export const ko: Translation<typeof en> = {
     sheetTitle: '내 SOS',
     withdraw: '이제 괜찮아요',
     withdrawalNotSent: 'SOS 해제가 아직 크루에 전달되지 않았어요. 연결되면 바로 보낼게요.',
-    failed: 'SOS를 저장하지도 보내지도 못했어요. 전화로 도움을 요청하세요.',
+    withdrawal: {
+      title: 'SOS를 해제할까요?',
+      message: '크루원에게 이제 괜찮고 도움이 필요 없다고 알려요.',
+      keep: 'SOS 유지',
+      label: 'SOS 해제',
+    },
     signIn: '로그인',
     notSent: {
       title: 'SOS 전송 안 됨',
@@ -178,11 +184,17 @@ export const ko: Translation<typeof en> = {
       message:
         '크루가 종료됐거나 크루에서 제외되어 아무에게도 알리지 못해요. 전화나 문자로 도움을 요청하세요.',
     },
+    noRecipients: {
+      title: '받을 사람 없음',
+      message: '이 크루에는 나 혼자예요. 전화나 문자로 도움을 요청하세요.',
+    },
     sent: { title: 'SOS 전송됨', message: '아직 확인한 크루원이 없어요.' },
     seen: { title: '{{seenCount}}명이 확인함', message: '확인한 크루원: {{names}}' },
   },
   incoming: {
     title: '{{name}} 님의 SOS',
+    others: '{{names}} 님도 SOS를 보냈어요.',
+    showNext: '확인하고 다음 SOS 보기',
     acknowledge: '확인하고 지도에서 보기',
     disclaimer: '구조대에는 신고되지 않았어요.',
     withdrawn: '{{name}} 님이 괜찮다며 SOS를 해제했어요.',
@@ -227,7 +239,7 @@ export const ko: Translation<typeof en> = {
   },
   memories: {
     title: '추억',
-    description: '크루원이 공유한 산행 기록',
+    description: '크루원이 공유한 사진과 산행 기록',
     leaveMessage: '채팅과 추억을 볼 수 없게 되고, 내가 공유한 산행도 크루에서 빠져요.',
   },
 };

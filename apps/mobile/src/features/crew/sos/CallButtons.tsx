@@ -8,7 +8,7 @@ import { Button, Dialog, TextField, useOverlays, type ButtonProps } from '../../
 import { useCrewState } from '../hooks';
 import { getBestFix } from '../state/crew-state';
 
-type CallButtonProps = Pick<ButtonProps, 'flex' | 'style'>;
+type CallButtonProps = Pick<ButtonProps, 'flex' | 'icon' | 'style'>;
 
 function useOpenDialer(): (phoneNumber: string) => Promise<void> {
   const { t } = useTranslation('crew');
@@ -43,7 +43,6 @@ function OpenPhoneButton(buttonProps: CallButtonProps) {
       <Button
         {...buttonProps}
         variant="secondary"
-        icon={Phone}
         label={t('call.openPhone')}
         onPress={openPhone}
       />
@@ -69,7 +68,11 @@ function OpenPhoneButton(buttonProps: CallButtonProps) {
 }
 
 /** The buttons of one Row: 119 and 112 when the device's region is Korea, else "Open phone". */
-export function CallButtons(buttonProps: CallButtonProps) {
+export function CallButtons({
+  hasIcons = true,
+  ...layoutProps
+}: Omit<CallButtonProps, 'icon'> & { hasIcons?: boolean }) {
+  const buttonProps = { ...layoutProps, icon: hasIcons ? Phone : undefined };
   const { deviceInfo } = useServices();
   const openDialer = useOpenDialer();
 
@@ -79,7 +82,6 @@ export function CallButtons(buttonProps: CallButtonProps) {
       {...buttonProps}
       key={phoneNumber}
       variant="secondary"
-      icon={Phone}
       label={phoneNumber}
       onPress={() => openDialer(phoneNumber)}
     />

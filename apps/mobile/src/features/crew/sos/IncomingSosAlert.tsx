@@ -1,9 +1,8 @@
 import { getAlertFix, type CrewAlert } from '@hiking/domain/crew';
 import MapIcon from 'lucide-react-native/icons/map';
 import Siren from 'lucide-react-native/icons/siren';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../../i18n';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
@@ -13,6 +12,7 @@ import {
   Column,
   createThemedStyles,
   Icon,
+  Notice,
   radii,
   Row,
   spacing,
@@ -23,7 +23,9 @@ import {
 } from '../../../ui';
 import { ModalLayer } from '../../../ui/overlays/ModalLayer';
 import { joinDetails } from '../../catalog/use-catalog-text';
-import { useForegroundFixes, useMembers, useServerTimeMs } from '../hooks';
+import { useCrewState, useForegroundFixes, useMembers, useServerTimeMs } from '../hooks';
+import { useIsShortScreen } from '../live/use-is-short-screen';
+import { findMemberName } from '../state/crew-state';
 import { CallButtons } from './CallButtons';
 import { DirectionCard } from './DirectionCard';
 import { LocationCard } from './LocationCard';
@@ -39,12 +41,15 @@ function AlertHeading({ title, alert, batteryPercent }: HeadingProps) {
   const styles = useStyles();
   const { formatRelativeTime, formatTime } = useFormatter();
   const nowMs = useServerTimeMs();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Column align="center" justify="center" gap="sm" style={styles.heading}>
-      <View style={styles.emblem}>
-        <Icon icon={Siren} size={40} color="onBrand" />
-      </View>
+      {!isShortScreen && (
+        <View style={styles.emblem}>
+          <Icon icon={Siren} size={40} color="onBrand" />
+        </View>
+      )}
       <Text role="heading" variant="title" color="onBrand" align="center">
         {title}
       </Text>
@@ -59,14 +64,30 @@ function AlertHeading({ title, alert, batteryPercent }: HeadingProps) {
   );
 }
 
-/** Covers the whole app until the user acknowledges it, which the sender then sees. */
-export function IncomingSosAlert({
-  alert,
-  onShowMap,
-}: {
+function NextAlertsNotice({ alerts }: { alerts: readonly CrewAlert[] }) {
+  const { t } = useTranslation('crew');
+  const state = useCrewState();
+  const names = alerts.map(
+    ({ fromUserId }) => findMemberName(state, fromUserId) ?? t('member.unknown'),
+  );
+  return (
+    <Notice
+      icon={Siren}
+      tone="danger"
+      message={t('incoming.others', { names: names.join(', ') })}
+    />
+  );
+}
+
+interface IncomingSosAlertProps {
   alert: CrewAlert;
+  /** The unseen alerts that follow `alert`. */
+  nextAlerts: readonly CrewAlert[];
   onShowMap: () => void;
-}) {
+}
+
+/** Covers the whole app until the user acknowledges it, which the sender then sees. */
+export function IncomingSosAlert({ alert, nextAlerts, onShowMap }: IncomingSosAlertProps) {
   const { t } = useTranslation('crew');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -80,7 +101,6 @@ export function IncomingSosAlert({
 
   useForegroundFixes(true);
   useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
 
   function showMap(): void {
     acknowledgeAlert();
@@ -101,7 +121,14 @@ export function IncomingSosAlert({
           <LocationCard fix={fix} nowMs={nowMs} />
         </ScrollView>
         <ActionBar>
-          <Button icon={MapIcon} label={t('incoming.acknowledge')} onPress={showMap} />
+          {nextAlerts.length > 0 ? (
+            <>
+              <NextAlertsNotice alerts={nextAlerts} />
+              <Button label={t('incoming.showNext')} onPress={acknowledgeAlert} />
+            </>
+          ) : (
+            <Button icon={MapIcon} label={t('incoming.acknowledge')} onPress={showMap} />
+          )}
           <Row gap="sm">
             <CallButtons flex={1} />
           </Row>

@@ -50,11 +50,31 @@ function SmsButton() {
   );
 }
 
-export function WithdrawSosButton() {
+/** Asks first, because an accidental tap would tell the crew that no help is needed. */
+export function WithdrawSosButton({ sos }: { sos: OwnSos }) {
   const { t } = useTranslation('crew');
   const { alerts } = useAccountRuntime().crew;
-  const { showError } = useOverlays();
-  return <Button label={t('sos.withdraw')} onPress={() => alerts.withdrawSos().catch(showError)} />;
+  const { requestConfirmation, showError } = useOverlays();
+
+  async function withdrawSos(): Promise<void> {
+    const isConfirmed =
+      sos.key === null ||
+      (await requestConfirmation({
+        title: t('sos.withdrawal.title'),
+        message: t('sos.withdrawal.message'),
+        cancelLabel: t('sos.withdrawal.keep'),
+        confirmLabel: t('sos.withdrawal.label'),
+      }));
+    if (isConfirmed) await alerts.withdrawSos();
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label={t('sos.withdraw')}
+      onPress={() => withdrawSos().catch(showError)}
+    />
+  );
 }
 
 /** The state of the user's SOS, the other ways to get help, and the position to give. */

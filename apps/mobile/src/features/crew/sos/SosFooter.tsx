@@ -5,7 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../../platform/services-context';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { ActionBar, Button, Column, ModalSheet, Row, sizes, Text, useOverlays } from '../../../ui';
+import {
+  ActionBar,
+  Button,
+  Column,
+  ModalSheet,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useHasLargeText,
+  useOverlays,
+} from '../../../ui';
 import { useCrewState, useOwnSos } from '../hooks';
 import { getBestFix } from '../state/crew-state';
 import { CallButtons } from './CallButtons';
@@ -41,8 +52,9 @@ export function SosFooter() {
   const { t } = useTranslation('crew');
   const { haptics } = useServices();
   const { alerts } = useAccountRuntime().crew;
-  const { showToast } = useOverlays();
+  const { showError } = useOverlays();
   const sos = useOwnSos();
+  const hasIcons = !useHasLargeText();
   const getSosTitle = useSosTitle();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -50,7 +62,7 @@ export function SosFooter() {
     setIsSheetOpen(true);
     if (sos !== null) return;
     haptics.playFeedback('warning');
-    alerts.sendSos().catch(() => showToast({ message: t('sos.failed'), tone: 'danger' }));
+    alerts.sendSos().catch(showError);
   }
 
   return (
@@ -59,19 +71,19 @@ export function SosFooter() {
         <Button
           flex={1}
           variant="danger"
-          icon={Siren}
+          icon={hasIcons ? Siren : undefined}
           label={sos ? getSosTitle(sos) : t('sos.send')}
           onPress={handleSosPress}
           style={styles.button}
         />
-        <CallButtons style={styles.button} />
+        <CallButtons hasIcons={hasIcons} style={styles.button} />
       </Row>
       <Footnotes />
       {sos && (
         <ModalSheet
           isOpen={isSheetOpen}
           title={t('sos.sheetTitle')}
-          footer={<WithdrawSosButton />}
+          footer={<WithdrawSosButton sos={sos} />}
           onClose={() => setIsSheetOpen(false)}
         >
           <OwnSosDetails sos={sos} onNavigate={() => setIsSheetOpen(false)} />
@@ -81,4 +93,6 @@ export function SosFooter() {
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: sizes.walkingTouchTarget } });
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.walkingTouchTarget, paddingHorizontal: spacing.md },
+});

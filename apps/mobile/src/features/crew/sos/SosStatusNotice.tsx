@@ -13,6 +13,7 @@ const APPEARANCE_BY_STATUS = {
   notSent: { icon: CloudOff, tone: 'danger' },
   signInRequired: { icon: TriangleAlert, tone: 'danger' },
   undeliverable: { icon: TriangleAlert, tone: 'danger' },
+  noRecipients: { icon: TriangleAlert, tone: 'danger' },
   sent: { icon: Check, tone: 'warning' },
   seen: { icon: CheckCheck, tone: 'success' },
 } as const;

@@ -101,7 +101,7 @@ export function CrewStartView() {
 
   if (sos !== null) {
     return (
-      <Screen {...screenProps} footer={<WithdrawSosButton />}>
+      <Screen {...screenProps} footer={<WithdrawSosButton sos={sos} />}>
         <OwnSosDetails sos={sos} />
       </Screen>
     );

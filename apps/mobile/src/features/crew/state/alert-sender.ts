@@ -9,8 +9,10 @@ import { isRetryableError } from '@hiking/api/errors';
 import type { AlertType, CrewAlert } from '@hiking/domain/crew';
 import { SECOND_MS } from '@hiking/domain/time';
 import type { Unsubscribe } from '../../../platform/subscription';
+import { coalesceRuns } from '../../../sync/coalesce-runs';
 import type { OutboxOperation } from '../../../sync/outbox-entry';
-import { getBestFix } from './crew-state';
+import { MAX_BACKOFF_MS } from '../../../sync/queue-schedule';
+import { getBestFix, type AlertKey, type QueuedAlert } from './crew-state';
 import type { CrewSync } from './crew-sync';
 import type { CrewDependencies } from './dependencies';
 import {
@@ -18,9 +20,7 @@ import {
   listSosEntries,
   sendSosOperation,
   withdrawSosOperation,
-  type AlertKey,
   type OwnSos,
-  type QueuedAlert,
 } from './own-sos';
 
 const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
@@ -36,29 +36,31 @@ const acknowledgeOperation: OutboxOperation<AlertKey> = {
   queue: 'position',
 };
 
-/** Sends the user's alerts, withdrawals and receipts through the outbox. */
+/** Sends the user's alerts, withdrawals and receipts through the outbox, or else directly. */
 export class AlertSender {
+  /** Never rejects. Call it for each location fix, because timers stop in the background. */
+  readonly sendUnstoredSos = coalesceRuns(() => this.deliverUnstoredSos());
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
   constructor(private readonly dependencies: CrewDependencies & { sync: CrewSync }) {
-    const { api, outbox, sync } = dependencies;
+    const { outbox, sync } = dependencies;
     outbox.registerHandler(sendSosOperation, (alert) => this.deliverSos(alert));
     outbox.registerHandler(withdrawSosOperation, (key) => this.deliverWithdrawal(key));
     outbox.registerHandler(sendPositionAlertOperation, (alert) =>
       sync.ignoreLostMembership(this.deliverAlert('position', alert)),
     );
-    outbox.registerHandler(acknowledgeOperation, (params) =>
-      sync.ignoreLostMembership(api.request(acknowledgeAlertEndpoint, { params })),
-    );
+    outbox.registerHandler(acknowledgeOperation, (key) => this.deliverReceipt(key));
   }
 
-  /** Drops the undeliverable SOS of an earlier crew when the user enters another one. */
   start(): Unsubscribe {
-    const { crewStore, outbox } = this.dependencies;
-    return crewStore.store.subscribe(({ snapshot }) => {
-      for (const { id, payload } of listSosEntries(outbox.store.getState())) {
-        const isObsolete = snapshot !== null && payload.crewId !== snapshot.crew.id;
-        if (isObsolete) outbox.discardEntry(id).catch(() => undefined);
-      }
+    const { crewStore } = this.dependencies;
+    const unsubscribe = crewStore.store.subscribe(({ snapshot }) => {
+      if (snapshot !== null) this.discardSosOfOtherCrews(snapshot.crew.id);
     });
+    return () => {
+      unsubscribe();
+      this.clearUnstoredSos();
+    };
   }
 
   getOwnSos(): OwnSos | null {
@@ -66,10 +68,13 @@ export class AlertSender {
     return findOwnSos(crewStore.store.getState(), outbox.store.getState(), userId);
   }
 
-  /** Resolves once the SOS is stored. On a full disk, it sends the SOS directly or rejects. */
+  /** An SOS that cannot be stored is retried from memory while the app runs. */
   async sendSos(): Promise<void> {
     const alert = this.createAlert();
-    await this.enqueueWrite(sendSosOperation, alert).catch(() => this.deliverSos(alert));
+    await this.enqueueWrite(sendSosOperation, alert).catch(() => {
+      this.dependencies.crewStore.publishState({ unstoredSos: alert });
+      return this.sendUnstoredSos();
+    });
   }
 
   /** Also withdraws an SOS that seems unsent, because only its response may have been lost. */
@@ -77,12 +82,18 @@ export class AlertSender {
     const { crewStore, database, outbox } = this.dependencies;
     const key = this.getOwnSos()?.key;
     const entries = listSosEntries(outbox.store.getState());
-    await database.write(async (transaction) => {
-      for (const { subjectId } of entries) {
-        await outbox.cancelEntries(transaction, subjectId, sendSosOperation);
-      }
-      if (key) await outbox.enqueue(transaction, withdrawSosOperation, key.crewId, key);
-    });
+    try {
+      await database.write(async (transaction) => {
+        for (const { subjectId } of entries) {
+          await outbox.cancelEntries(transaction, subjectId, sendSosOperation);
+        }
+        if (key) await outbox.enqueue(transaction, withdrawSosOperation, key.crewId, key);
+      });
+    } catch (error) {
+      if (!key) throw error;
+      await this.deliverWithdrawal(key);
+    }
+    this.clearUnstoredSos();
     await crewStore.updateState({ departure: null });
   }
 
@@ -99,8 +110,24 @@ export class AlertSender {
   async dismissAlert({ id, crewId, type }: CrewAlert): Promise<void> {
     const { crewStore } = this.dependencies;
     const { dismissedAlertIds } = crewStore.store.getState();
-    await crewStore.updateState({ dismissedAlertIds: [...dismissedAlertIds, id] });
-    if (type === 'sos') await this.enqueueWrite(acknowledgeOperation, { crewId, alertId: id });
+    void crewStore.updateState({ dismissedAlertIds: [...dismissedAlertIds, id] });
+    if (type !== 'sos') return;
+    const key = { crewId, alertId: id };
+    await this.enqueueWrite(acknowledgeOperation, key).catch(() => this.deliverReceipt(key));
+  }
+
+  private discardSosOfOtherCrews(crewId: string): void {
+    const { crewStore, outbox } = this.dependencies;
+    if (crewStore.store.getState().unstoredSos?.crewId !== crewId) this.clearUnstoredSos();
+    for (const { id, payload } of listSosEntries(outbox.store.getState())) {
+      if (payload.crewId !== crewId) outbox.discardEntry(id).catch(() => undefined);
+    }
+  }
+
+  private clearUnstoredSos(): void {
+    const { crewStore } = this.dependencies;
+    clearTimeout(this.retryTimer);
+    if (crewStore.store.getState().unstoredSos) crewStore.publishState({ unstoredSos: null });
   }
 
   private createAlert(): QueuedAlert {
@@ -136,6 +163,19 @@ export class AlertSender {
     );
   }
 
+  private async deliverUnstoredSos(): Promise<void> {
+    const { crewStore } = this.dependencies;
+    const { unstoredSos } = crewStore.store.getState();
+    if (unstoredSos?.crewId !== crewStore.crewId) return;
+    try {
+      await this.deliverSos(unstoredSos);
+      if (crewStore.store.getState().unstoredSos === unstoredSos) this.clearUnstoredSos();
+    } catch {
+      clearTimeout(this.retryTimer);
+      this.retryTimer = setTimeout(this.sendUnstoredSos, MAX_BACKOFF_MS.sos);
+    }
+  }
+
   /** The sender may have moved, or have got a first fix, while the SOS waited for a signal. */
   private async deliverSos(alert: QueuedAlert): Promise<void> {
     const { crewStore, sync } = this.dependencies;
@@ -160,6 +200,11 @@ export class AlertSender {
     };
     const alert = await api.request(sendAlertEndpoint, { params, body });
     sync.handleEvent(params.crewId, { type: 'alert', alert });
+  }
+
+  private deliverReceipt(params: AlertKey): Promise<void> {
+    const { api, sync } = this.dependencies;
+    return sync.ignoreLostMembership(api.request(acknowledgeAlertEndpoint, { params }));
   }
 
   private deliverWithdrawal(params: AlertKey): Promise<void> {

@@ -11,6 +11,17 @@ import {
 } from '@hiking/domain/crew';
 import * as v from 'valibot';
 
+export interface AlertKey {
+  crewId: string;
+  alertId: string;
+}
+
+/** Its times are on the phone's clock. */
+export interface QueuedAlert extends AlertKey {
+  createdAt: number;
+  fix: CrewFix | null;
+}
+
 export const storedStateSchema = v.object({
   /** Null without an active crew. Its `serverTime` is the time of the latest data. */
   snapshot: v.nullable(crewSnapshotSchema),
@@ -76,8 +87,11 @@ export function getBestFix({ ownFix, unconfirmedFix }: StoredState): CrewFix | n
   return unconfirmedFix.t - ownFix.t >= STALE_AGE_MS ? unconfirmedFix : ownFix;
 }
 
+/** Returns the oldest first, so that a further SOS never displaces the one on the screen. */
 export function listActiveSos({ snapshot }: StoredState): CrewAlert[] {
-  return snapshot?.alerts.filter(isActiveSos) ?? [];
+  return (snapshot?.alerts ?? [])
+    .filter(isActiveSos)
+    .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
 /** Returns the SOS alerts of other members that `userId` has not acknowledged. */

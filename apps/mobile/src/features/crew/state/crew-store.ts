@@ -13,7 +13,7 @@ import { getAccountDirectory } from '../../../database/account-directory';
 import type { FileSystem } from '../../../platform/file-system';
 import { readJsonFile, writeJsonFile } from '../../../platform/json-file';
 import { coalesceRuns } from '../../../sync/coalesce-runs';
-import { INITIAL_STATE, storedStateSchema, type StoredState } from './crew-state';
+import { INITIAL_STATE, storedStateSchema, type QueuedAlert, type StoredState } from './crew-state';
 
 type CrewRoute = RouteGeometry & VersionedRoute;
 
@@ -24,6 +24,8 @@ export interface CrewState extends StoredState {
   /** The server's positions, with the user's own replaced by a newer fix of this phone. */
   positions: readonly CrewPosition[];
   routeFlags: RouteFlagsByUserId;
+  /** An SOS that the outbox could not store, as on a full disk. */
+  unstoredSos: QueuedAlert | null;
 }
 
 function listPositions(state: StoredState, userId: string): CrewPosition[] {
@@ -49,6 +51,7 @@ export class CrewStore {
     route: null,
     positions: [],
     routeFlags: new Map(),
+    unstoredSos: null,
   }));
 
   readonly loading: Promise<void>;

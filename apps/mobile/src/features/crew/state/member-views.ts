@@ -29,6 +29,20 @@ function selectLatestFix(first: CrewFix | null, second: CrewFix | null): CrewFix
   return first.t >= second.t ? first : second;
 }
 
+/** Among members of one status, the one with the highest value is the most urgent. */
+function getSeverity({ status, fix, flags }: MemberView): number {
+  switch (status) {
+    case 'stale':
+      return -(fix?.t ?? 0);
+    case 'offRoute':
+      return flags?.offsetM ?? 0;
+    case 'lagging':
+      return flags?.behindLeaderM ?? 0;
+    default:
+      return 0;
+  }
+}
+
 /** Returns the most urgent member first, and the user last among equals. */
 export function listMemberViews(
   state: CrewState,
@@ -64,8 +78,18 @@ export function listMemberViews(
     .map(buildView)
     .sort(
       (first, second) =>
-        getRank(first) - getRank(second) || Number(first.isSelf) - Number(second.isSelf),
+        getRank(first) - getRank(second) ||
+        getSeverity(second) - getSeverity(first) ||
+        Number(first.isSelf) - Number(second.isSelf),
     );
+}
+
+/** Returns the statuses that at least one member has, the most urgent first. */
+export function countStatuses(members: readonly MemberView[]) {
+  return STATUSES_BY_URGENCY.map((status) => ({
+    status,
+    count: members.filter((member) => member.status === status).length,
+  })).filter(({ count }) => count > 0);
 }
 
 export function countNeedingAttention(members: readonly MemberView[]): number {

@@ -1,19 +1,7 @@
-import type { CrewFix } from '@hiking/domain/crew';
 import type { OutboxState } from '../../../sync/outbox';
 import { isEntryOf, type OutboxOperation } from '../../../sync/outbox-entry';
-import { listActiveSos } from './crew-state';
+import { listActiveSos, type AlertKey, type QueuedAlert } from './crew-state';
 import type { CrewState } from './crew-store';
-
-export interface AlertKey {
-  crewId: string;
-  alertId: string;
-}
-
-/** Its times are on the phone's clock. */
-export interface QueuedAlert extends AlertKey {
-  createdAt: number;
-  fix: CrewFix | null;
-}
 
 export const sendSosOperation: OutboxOperation<QueuedAlert> = {
   name: 'crew.sendSos',
@@ -28,7 +16,7 @@ export const withdrawSosOperation: OutboxOperation<AlertKey> = {
 
 export interface OwnSos {
   /** `undeliverable` is final: the crew has ended, or the user was removed from it. */
-  status: 'notSent' | 'signInRequired' | 'undeliverable' | 'sent' | 'seen';
+  status: 'notSent' | 'signInRequired' | 'undeliverable' | 'noRecipients' | 'sent' | 'seen';
   /** Null when there is nothing to withdraw. */
   key: AlertKey | null;
   seenByUserIds: readonly string[];
@@ -47,24 +35,35 @@ export function listUnsentWithdrawals({ entries }: OutboxState): AlertKey[] {
     .map(({ payload }) => payload);
 }
 
+/** Returns the latest SOS that the server has not accepted. */
+function findUnsentSos({ snapshot, unstoredSos }: CrewState, outbox: OutboxState) {
+  const entry = unstoredSos
+    ? { payload: unstoredSos, state: 'pending' }
+    : listSosEntries(outbox).at(-1);
+  const isAccepted = snapshot?.alerts.some(({ id }) => id === entry?.payload.alertId);
+  return isAccepted ? undefined : entry;
+}
+
 /** Derives the user's SOS from the outbox and the server's alerts, so that it cannot disagree. */
 export function findOwnSos(state: CrewState, outbox: OutboxState, userId: string): OwnSos | null {
   if (!state.isLoaded) return null;
+  const crew = state.snapshot?.crew;
+  const entry = findUnsentSos(state, outbox);
+  if (entry !== undefined) {
+    const { crewId, alertId } = entry.payload;
+    if (entry.state === 'rejected' || crewId !== crew?.id) return UNDELIVERABLE_SOS;
+    const status = outbox.isPaused ? 'signInRequired' : 'notSent';
+    return { status, key: { crewId, alertId }, seenByUserIds: [] };
+  }
+
   const withdrawnIds = listUnsentWithdrawals(outbox).map(({ alertId }) => alertId);
   const alert = listActiveSos(state).find(
     ({ id, fromUserId }) => fromUserId === userId && !withdrawnIds.includes(id),
   );
-  const entry = listSosEntries(outbox).at(-1);
-
-  if (entry !== undefined && entry.payload.alertId !== alert?.id) {
-    const { crewId, alertId } = entry.payload;
-    if (entry.state === 'rejected' || crewId !== state.snapshot?.crew.id) return UNDELIVERABLE_SOS;
-    const status = outbox.isPaused ? 'signInRequired' : 'notSent';
-    return { status, key: { crewId, alertId }, seenByUserIds: [] };
-  }
   if (alert === undefined) return state.departure?.hadSos ? UNDELIVERABLE_SOS : null;
 
   const { id: alertId, crewId, seenByUserIds } = alert;
-  const status = seenByUserIds.length > 0 ? 'seen' : 'sent';
-  return { status, key: { crewId, alertId }, seenByUserIds };
+  const sos = { key: { crewId, alertId }, seenByUserIds };
+  if (crew?.members.length === 1) return { ...sos, status: 'noRecipients' };
+  return { ...sos, status: seenByUserIds.length > 0 ? 'seen' : 'sent' };
 }

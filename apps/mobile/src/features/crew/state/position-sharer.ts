@@ -36,7 +36,7 @@ export class PositionSharer {
   constructor(
     private readonly dependencies: CrewDependencies & { alerts: AlertSender; sync: CrewSync },
   ) {
-    const { outbox, realtime, sync } = dependencies;
+    const { alerts, outbox, realtime, sync } = dependencies;
     this.uploader = new PositionUploader(dependencies, () => this.isSharing);
     this.locationWatch = new BackgroundLocationWatch(dependencies, (fix) => {
       if (Math.abs(fix.t - this.lastFixTimeMs) < MIN_FIX_INTERVAL_MS) return;
@@ -45,6 +45,7 @@ export class PositionSharer {
       // Timers stop in the background, so fixes drive the periodic work.
       realtime.checkConnection();
       sync.pollCrew();
+      void alerts.sendUnstoredSos();
       void outbox.flush();
     });
   }
