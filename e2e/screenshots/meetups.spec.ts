@@ -1,4 +1,8 @@
-import { cancelMeetupEndpoint } from '@hiking/api/meetups';
+import {
+  cancelMeetupEndpoint,
+  startMeetupCrewEndpoint,
+  withdrawJoinRequestEndpoint,
+} from '@hiking/api/meetups';
 import { deleteAccountEndpoint } from '@hiking/api/users';
 import { HOUR_MS } from '@hiking/domain/time';
 import { createAccount } from '../support/account';
@@ -65,9 +69,20 @@ async function captureMemory(hiker) {
   await captureScreen(hiker, 'meetups-album');
 }
 
+async function captureInvitation(hiker, host, trail) {
+  const meetup = await createMeetup(host, trail, { localStart: getFutureStart(HOUR_MS) });
+  await addParticipant(host, meetup, hiker.account);
+  await host.api.request(startMeetupCrewEndpoint, { params: { meetupId: meetup.id } });
+  await hiker.openTab(hiker.t('common:navigation.crew'));
+  await captureScreen(hiker, 'crew-invitation');
+  await hiker.account.api.request(withdrawJoinRequestEndpoint, { params: { meetupId: meetup.id } });
+}
+
 test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   const { t, account } = hiker;
   const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await captureInvitation(hiker, hikerD, trail);
+
   const content = {
     title: t('meetups:form.titlePlaceholder'),
     description: t('meetups:form.descriptionPlaceholder'),
@@ -92,6 +107,9 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
 
   await hiker.openScreen('MeetupDetail', { meetupId: otherMeetup.id });
   await captureScreen(hiker, 'meetups-detail');
+  await hiker.getText(t('meetups:detail.meetingPoint')).click();
+  await captureScreen(hiker, 'meetups-meeting-point');
+  await hiker.tapButton(t('common:actions.back'));
   await hiker.tapButton(t('meetups:actions.join'));
   await scrollDown(hiker, 2000);
   await captureScreen(hiker, 'meetups-detail-requested');

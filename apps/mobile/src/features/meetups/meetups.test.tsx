@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@hiking/api/errors';
-import { getMeetupEndpoint, listMeetupsEndpoint, saveMeetupEndpoint } from '@hiking/api/meetups';
+import {
+  getMeetupEndpoint,
+  listMeetupsEndpoint,
+  saveMeetupEndpoint,
+  startMeetupCrewEndpoint,
+} from '@hiking/api/meetups';
 import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { encodeCatalogBundle } from '@hiking/domain/catalog';
 import { buildEncodedMountainIndex, buildMountain } from '@hiking/domain/test/catalog';
@@ -44,11 +49,12 @@ function buildMeetup(overrides = {}) {
   };
 }
 
-async function startApp() {
+async function startApp(locationStatus = 'granted') {
   const server = new FakeApiServer();
   const bundle = encodeCatalogBundle(buildEncodedMountainIndex([mountain]), [], []);
   const services = createTestServices({ fetch: server.fetch, loadCatalogBundle: () => bundle });
   server.setHandler(acceptContentTermsEndpoint, () => undefined);
+  services.permissionService.setStatus('location', locationStatus);
   await storeSession(services);
   const { account } = await renderApp(services);
   await account.moderation.acceptTerms();
@@ -182,6 +188,30 @@ test('the list loads the next page at its end', async () => {
   await fireEventAsync(await screen.findByText('First page'), 'endReached');
 
   expect(await screen.findByText('Second page')).toBeOnTheScreen();
+});
+
+describe('Start crew', () => {
+  async function openHostedMeetup(locationStatus) {
+    const { server } = await startApp(locationStatus);
+    const meetup = buildMeetup({ role: 'host', phase: 'today' });
+    server.setHandler(getMeetupEndpoint, () => meetup);
+    server.setHandler(startMeetupCrewEndpoint, () => meetup);
+    await openScreen('MeetupDetail', { meetupId: meetup.id });
+  }
+
+  test('opens the Crew tab', async () => {
+    await openHostedMeetup();
+
+    await pressButton('Start crew');
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Crew'));
+  });
+
+  test('is disabled until location is granted', async () => {
+    await openHostedMeetup('blocked');
+
+    expect(await screen.findByRole('button', { name: 'Start crew' })).toBeDisabled();
+  });
 });
 
 test('a push for a removed meetup opens an explanation', async () => {

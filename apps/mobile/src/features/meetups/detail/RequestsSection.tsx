@@ -13,6 +13,7 @@ import {
   Notice,
   Row,
   SectionHeader,
+  useHasLargeText,
 } from '../../../ui';
 import { useRequestDecision } from './use-request-decision';
 
@@ -27,13 +28,18 @@ function RequestRow({
 }) {
   const { t } = useTranslation('meetups');
   const { displayName, userId } = request;
+  const hasAvatar = !useHasLargeText();
   const { decideRequest, pendingDecision } = useRequestDecision(meetupId, userId);
 
   return (
     <View role="group" aria-label={displayName}>
       <ListRow
         title={displayName}
-        leading={<Avatar name={displayName} backgroundColor="warningSurface" color="warning" />}
+        leading={
+          hasAvatar && (
+            <Avatar name={displayName} backgroundColor="warningSurface" color="warning" />
+          )
+        }
         trailing={
           <Row gap="sm">
             <IconButton

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../../navigation/use-open-tab';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { Button, Text } from '../../../ui';
+import { LocationNotice, usePermission } from '../../permissions';
 import { getMeetupStatus } from '../MeetupTags';
 import { useMeetupMutation } from '../use-meetup-mutation';
 import { useScheduleSharing } from './use-schedule-sharing';
@@ -66,6 +67,7 @@ function ShareButton({ meetup }: MainActionProps) {
 function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
   const { t } = useTranslation('meetups');
   const { api, crew } = useAccountRuntime();
+  const { isGranted } = usePermission('location');
   const openTab = useOpenTab();
   const { mutate, isPending } = useMeetupMutation(() =>
     api.request(startMeetupCrewEndpoint, { params: { meetupId } }),
@@ -80,12 +82,17 @@ function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
     return <Button icon={UsersRound} label={t('actions.openCrew')} onPress={openCrew} />;
   return (
     <>
-      <Text variant="label" color="textSecondary" align="center">
-        {t('actions.startCrewHint')}
-      </Text>
+      {isGranted ? (
+        <Text variant="label" color="textSecondary" align="center">
+          {t('actions.startCrewHint')}
+        </Text>
+      ) : (
+        <LocationNotice />
+      )}
       <Button
         icon={UsersRound}
         label={t('actions.startCrew')}
+        isDisabled={!isGranted}
         isLoading={isPending}
         onPress={() => mutate(undefined, { onSuccess: openCrew })}
       />

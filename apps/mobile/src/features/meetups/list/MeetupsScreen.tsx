@@ -7,10 +7,12 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import {
   Button,
   EmptyState,
+  IconButton,
   LocationIllustration,
   Screen,
   SegmentedControl,
   spacing,
+  useHasLargeText,
 } from '../../../ui';
 import { useMountain } from '../../catalog/hooks';
 import { useCatalogText } from '../../catalog/use-catalog-text';
@@ -69,6 +71,13 @@ export function MeetupsScreen({ navigation, route }: RootScreenProps<'Meetups'>)
   const { formatName } = useCatalogText();
   const mountainId = route.params?.mountainId;
   const mountain = useMountain(mountainId ?? '');
+  const hasLargeText = useHasLargeText();
+  const createAction = {
+    icon: Plus,
+    label: t('create'),
+    style: styles.createButton,
+    onPress: () => navigation.navigate('NewMeetup', { mountainId }),
+  };
 
   return (
     <Screen
@@ -76,13 +85,11 @@ export function MeetupsScreen({ navigation, route }: RootScreenProps<'Meetups'>)
       subtitle={mountain && formatName(mountain)}
       isScrollable={false}
       actions={
-        <Button
-          icon={Plus}
-          size="small"
-          label={t('create')}
-          style={styles.createButton}
-          onPress={() => navigation.navigate('NewMeetup', { mountainId })}
-        />
+        hasLargeText ? (
+          <IconButton {...createAction} variant="accent" />
+        ) : (
+          <Button {...createAction} size="small" />
+        )
       }
     >
       {mountainId === undefined ? (
