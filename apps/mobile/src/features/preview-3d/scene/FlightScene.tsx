@@ -2,7 +2,7 @@ import type { ImageSize } from '@hiking/terrain/camera';
 import type { FlightTiming } from '@hiking/terrain/flight';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../../i18n';
@@ -34,6 +34,7 @@ function usePeakLabels({ peaks }: TrailPreview) {
   return useMemo(
     () =>
       peaks.map((peak) => {
+        const { fontScale } = useWindowDimensions();
         const name = truncatePeakName(formatName(peak.summitName ?? peak));
         const text = `${name} ${formatElevation(peak.summitElevM)}`;
         return { ...peak, text, labelWidth: Math.ceil(estimateTextWidth(text)) + spacing.lg };
@@ -56,7 +57,8 @@ export const FlightScene = memo(function FlightScene({
   const pixelBudget = usePixelBudget(timeSec);
   const { terrain, profile } = preview;
   const { width, height } = size;
-  const footerHeight = bottom + PANEL_HEIGHT + (preview.isApproximate ? APPROXIMATE_TAG_HEIGHT : 0);
+  const tagHeight = preview.isApproximate ? APPROXIMATE_TAG_HEIGHT : 0;
+  const footerHeight = bottom + (PANEL_HEIGHT + tagHeight) * Math.max(1, fontScale);
 
   const model = useMemo(() => {
     const minLabelY = top + sizes.header;
