@@ -1,5 +1,9 @@
 import { ApiError } from '@hiking/api/errors';
-import { listThreadChangesEndpoint } from '@hiking/api/messages';
+import {
+  listOlderMessagesEndpoint,
+  listThreadChangesEndpoint,
+  MESSAGE_PAGE_SIZE,
+} from '@hiking/api/messages';
 import { reportContentEndpoint } from '@hiking/api/moderation';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { OTHER_USER, THREAD_ID } from '../../../../test/messaging/build-message';
@@ -98,6 +102,19 @@ test('unblocks a user from the list', async () => {
   await pressButton('Unblock');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 3],
+  [0, MESSAGE_PAGE_SIZE + 1],
+])('shows %d unread markers for %d unread messages', async (expectedCount, messageCount) => {
+  const server = new FakeThreadServer(messageCount);
+  server.setHandler(listOlderMessagesEndpoint, () => new ApiError('internal', 'Failure'));
+
+  await renderWithServer(server);
+  await screen.findAllByText(/^Message \d+$/);
+
+  expect(screen.queryAllByText('New messages')).toHaveLength(expectedCount);
 });
 
 test('says when the thread is no longer available', async () => {

@@ -5,7 +5,7 @@ import { listUnreadMessages, type Viewer } from '../thread-items';
 
 /** Returns the first message that was unread when the screen opened, including in its first pull. */
 export function useFirstUnreadId(sync: ThreadSync, viewer: Viewer): string | undefined {
-  const { thread, messages } = useStore(sync.window.store);
+  const { thread, messages, firstSequenceNumber } = useStore(sync.window.store);
   const [readSequenceNumber, setReadSequenceNumber] = useState<number>();
   const [pulledSequenceNumber, setPulledSequenceNumber] = useState(Infinity);
   if (readSequenceNumber === undefined && thread) setReadSequenceNumber(thread.readSequenceNumber);
@@ -16,6 +16,9 @@ export function useFirstUnreadId(sync: ThreadSync, viewer: Viewer): string | und
     });
   }, [sync]);
 
-  const [message] = listUnreadMessages(messages, readSequenceNumber ?? Infinity, viewer);
+  const isLoaded =
+    readSequenceNumber !== undefined && firstSequenceNumber <= readSequenceNumber + 1;
+  if (!isLoaded) return undefined;
+  const [message] = listUnreadMessages(messages, readSequenceNumber, viewer);
   return message && message.sequenceNumber <= pulledSequenceNumber ? message.id : undefined;
 }
