@@ -34,7 +34,6 @@ function usePeakLabels({ peaks }: TrailPreview) {
   return useMemo(
     () =>
       peaks.map((peak) => {
-        const { fontScale } = useWindowDimensions();
         const name = truncatePeakName(formatName(peak.summitName ?? peak));
         const text = `${name} ${formatElevation(peak.summitElevM)}`;
         return { ...peak, text, labelWidth: Math.ceil(estimateTextWidth(text)) + spacing.lg };
@@ -53,6 +52,7 @@ export const FlightScene = memo(function FlightScene({
   const { t } = useTranslation('preview3d');
   const { top, bottom } = useSafeAreaInsets();
   const name = useCatalogText().formatName(preview.trail);
+  const { fontScale } = useWindowDimensions();
   const peaks = usePeakLabels(preview);
   const pixelBudget = usePixelBudget(timeSec);
   const { terrain, profile } = preview;
