@@ -16,7 +16,9 @@ const globals = createNativeGlobals({
 // Metro's runtime assigns `__d`, and each module passes its factory to it.
 let defineModule;
 Object.defineProperty(globals, '__d', {
-  set: (value) => void (defineModule = value),
+  set(value) {
+    defineModule = value;
+  },
   get: () => (factory, moduleId, dependencyIds) => {
     function evaluateModule(...args) {
       report.moduleIds.push(moduleId);
