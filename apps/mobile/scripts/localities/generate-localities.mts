@@ -1,6 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { encodeLocalityTable, type Locality } from '@hiking/domain/locality';
-import { findJapaneseName } from './japanese-names.mts';
+import { findJapaneseName } from './japanese-names.mjs';
 
 const OUTPUT_DIRECTORY = new URL('../../src/generated/', import.meta.url);
 
