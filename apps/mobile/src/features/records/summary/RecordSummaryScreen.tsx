@@ -88,9 +88,9 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
-      {/* Its animation plays once, so it must be visible without scrolling. */}
-      <BadgeCelebration recordId={record.id} />
       <SummitCard record={record} />
+      {/* Its animation plays once, so it precedes the chart, which would push it off the screen. */}
+      <BadgeCelebration recordId={record.id} />
       {isPending && <Skeleton height={CHART_HEIGHT} />}
       {error && <ErrorNotice error={error} onRetry={refetch} />}
       {track && track.profile.length > 1 && (
