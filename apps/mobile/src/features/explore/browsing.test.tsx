@@ -12,7 +12,7 @@ import {
   buildPoi,
   buildTrail,
 } from '@hiking/domain/test/catalog';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
@@ -173,7 +173,8 @@ describe('Mountain detail', () => {
 
     await openScreen('MountainDetail', { mountainId: 'other' });
 
-    expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
+    // One notice for the trails and one for the meetups.
+    await waitFor(() => expect(screen.getAllByText('Can’t reach the server')).toHaveLength(2));
     expect(screen.getByRole('heading', { name: 'Other Peak' })).toBeOnTheScreen();
   });
 });

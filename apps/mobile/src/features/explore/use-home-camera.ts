@@ -1,6 +1,6 @@
 import { TILE_SIZE_PX, toLatitude, toMercatorY, type LatLon } from '@hiking/domain/geo';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { MapCamera, MapViewport } from '../../platform/map-view';
+import type { MapViewport } from '../../platform/map-view';
 import { useServices } from '../../platform/services-context';
 import { useCatalogState } from '../catalog/hooks';
 import { translateCamera } from '../map/camera-math';

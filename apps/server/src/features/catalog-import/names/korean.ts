@@ -64,6 +64,8 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   전망대: 'Viewpoint',
   조망점: 'Viewpoint',
   약수터: 'Spring',
+  약수암: 'Yaksuam',
+  약수사: 'Yaksusa',
   약수: 'Spring',
   샘터: 'Spring',
   저수지: 'Reservoir',
