@@ -41,6 +41,7 @@ async function captureCreation(hiker) {
 
 async function captureRouteChoice(hiker, { mountain, trail }) {
   const { lang } = hiker.account.user;
+  await hiker.tapButton(hiker.t('crew:menu'));
   await hiker.tapButton(hiker.t('crew:route.set'));
   await hiker.page.getByRole('textbox').fill(MOUNTAIN_NAME);
   await getRecordRow(hiker, getLocalizedName(mountain, lang)).first().click();
