@@ -23,7 +23,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_canceled boolean not null default false
     );
     create index on meetups (date, id) where not is_canceled;
-    create index on meetups (lat, date) where not is_canceled;
+    create index on meetups (lon, lat, date) where not is_canceled;
     create index on meetups (mountain_id, date);
     create index on meetups (host_id);
     create index on meetups (crew_id) where crew_id is not null;
