@@ -13,6 +13,8 @@ import { readOsmOutline } from './osm/osm-outline';
 import { buildCellContent } from './trails/build-cell-content';
 
 const { DATA_DIRECTORY } = process.env;
+/** The peak lists have only approximate positions of these summits. */
+const TOLERANCE_M_BY_ID = { 'ben-nevis': 150, kilimanjaro: 1500, rainier: 150, snowdon: 150 };
 const emptyElevationReader = { sampleElevations: async (positions) => positions.map(() => null) };
 
 /** Stages in memory the ways and landmarks of an extract that are inside `bounds`. */
@@ -99,11 +101,10 @@ describe.skipIf(!DATA_DIRECTORY)('the published peak lists', () => {
       hallasanLine[0],
       hallasanLine.at(-1),
     ]);
-    const unconfirmedPeaks = listFeaturedPeaks().filter(
-      (peak) =>
-        references.listNearbyItems(peak, peak.isPositionExact ? SUMMIT_RADIUS_M : 2000).length ===
-        0,
-    );
+    const unconfirmedPeaks = listFeaturedPeaks().filter((peak) => {
+      const toleranceM = TOLERANCE_M_BY_ID[peak.id] ?? SUMMIT_RADIUS_M;
+      return references.listNearbyItems(peak, toleranceM).length === 0;
+    });
 
     expect(unconfirmedPeaks.map((peak) => peak.id)).toEqual([]);
   });

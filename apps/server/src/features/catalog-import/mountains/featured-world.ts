@@ -97,6 +97,3 @@ export const WORLD_SUMMIT_NAME_BY_ID: Record<string, NameRow> = {
   kilimanjaro: ['우후루 피크', 'Uhuru Peak', 'ウフル・ピーク'],
   tateyama: ['오난지야마', 'Onanjiyama', '大汝山'],
 };
-
-/** No peak list confirms these positions to within the summit radius. */
-export const UNCONFIRMED_POSITION_IDS = ['ben-nevis', 'kilimanjaro', 'rainier', 'snowdon'];

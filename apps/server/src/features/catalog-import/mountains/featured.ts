@@ -3,11 +3,7 @@ import type { NamedEntity } from '@hiking/domain/locale';
 import { createLocalEntity } from '../names/localize-name';
 import { KOREA_SUMMIT_NAME_BY_ID, KOREA_TOP100_ROWS } from './featured-korea';
 import type { FeaturedRow, NameRow } from './featured-row';
-import {
-  UNCONFIRMED_POSITION_IDS,
-  WORLD_ROWS_BY_COUNTRY_CODE,
-  WORLD_SUMMIT_NAME_BY_ID,
-} from './featured-world';
+import { WORLD_ROWS_BY_COUNTRY_CODE, WORLD_SUMMIT_NAME_BY_ID } from './featured-world';
 import type { Peak } from './peak';
 
 const MIN_FEATURED_FAME = 80;
@@ -31,7 +27,6 @@ function toPeak(row: FeaturedRow, countryCode: string, listTags: MountainTag[]):
     lon,
     elevM,
     tags: [...listTags, ...seasonTags],
-    isPositionExact: !UNCONFIRMED_POSITION_IDS.includes(id),
   };
 }
 

@@ -32,8 +32,6 @@ export interface Peak extends PeakNames, LatLon {
   tags?: MountainTag[];
   /** Set when the source itself says that the mountain is famous. */
   fame?: number;
-  /** False for a featured position that no peak list has within the summit radius. */
-  isPositionExact?: boolean;
 }
 
 /** Parses "835.6", "835,6 m", "1,947" or "4000 ft". Returns null for an implausible value. */
