@@ -118,8 +118,9 @@ export class Phone {
     return this.runInSimulator(({ eventLog }, value) => eventLog.listTexts(value), type);
   }
 
-  /** Kills the app and launches it again. */
+  /** Kills the app and launches it again, after the writes that it has already started. */
   async relaunchApp() {
+    await this.runInSimulator(({ waitForFileOperations }) => waitForFileOperations());
     await this.runInSimulator(({ databases }) => databases.flushWrites());
     await this.page.reload();
     this.pendingRequests.clear();

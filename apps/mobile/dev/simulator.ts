@@ -1,3 +1,4 @@
+import { waitForFileOperations } from './device/browser-file-system';
 import { BrowserSpeechSynthesizer } from './device/browser-speech-synthesizer';
 import { BrowserDatabases, browserSecureStorage } from './device/browser-storage';
 import { EventLog } from './device/event-log';
@@ -47,6 +48,7 @@ export function createSimulator() {
     purchaseService,
     speechSession: new SimulatedSpeechSession(),
     speechSynthesizer: new BrowserSpeechSynthesizer(eventLog),
+    waitForFileOperations,
     walkSimulator: new WalkSimulator(clock, locationProvider),
   };
 }

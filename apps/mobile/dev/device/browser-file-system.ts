@@ -4,6 +4,23 @@ import type { FileEntry, FileSystem } from '../../src/platform/file-system';
 
 // Files live in the browser's origin private file system, so each profile has its own.
 
+let pendingOperationCount = 0;
+
+/** Resolves when no operation is running, and none has started as the continuation of another. */
+export async function waitForFileOperations(): Promise<void> {
+  do await new Promise((resolve) => setTimeout(resolve));
+  while (pendingOperationCount > 0);
+}
+
+function trackOperation<Arguments extends unknown[], Result>(
+  operation: (...args: Arguments) => Promise<Result>,
+) {
+  return (...args: Arguments) => {
+    pendingOperationCount++;
+    return operation(...args).finally(() => pendingOperationCount--);
+  };
+}
+
 async function openDirectory(path: string, create: boolean): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
   for (const name of path.split('/').filter(Boolean)) {
@@ -51,6 +68,11 @@ async function copyFile(sourcePath: string, destinationPath: string): Promise<vo
   await writeBlob(destinationPath, await readBlob(sourcePath));
 }
 
+async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+  await copyFile(sourcePath, destinationPath);
+  await removePath(sourcePath);
+}
+
 async function listDirectory(path: string): Promise<FileEntry[]> {
   if (!(await exists(path))) return [];
   const entries: FileEntry[] = [];
@@ -77,22 +99,19 @@ export function createBrowserFileSystem(fetch: FetchFunction): FileSystem {
   return {
     documentDirectory: '/documents',
     cacheDirectory: '/cache',
-    exists,
-    copyFile,
-    removePath,
+    exists: trackOperation(exists),
+    copyFile: trackOperation(copyFile),
+    moveFile: trackOperation(moveFile),
+    removePath: trackOperation(removePath),
     listDirectory,
     readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
     readText: async (path) => (await readBlob(path)).text(),
-    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
-    writeText: (path, text) => writeBlob(path, new Blob([text])),
+    writeBytes: trackOperation((path, bytes) => writeBlob(path, new Blob([bytes.slice()]))),
+    writeText: trackOperation((path, text) => writeBlob(path, new Blob([text]))),
     getFileUri: async (path) => URL.createObjectURL(await readBlob(path)),
     async appendBytes(path, bytes) {
       const existingContent = (await exists(path)) ? await readBlob(path) : '';
       await writeBlob(path, new Blob([existingContent, bytes.slice()]));
-    },
-    async moveFile(sourcePath, destinationPath) {
-      await copyFile(sourcePath, destinationPath);
-      await removePath(sourcePath);
     },
     async createNoBackupDirectory(path) {
       await openDirectory(path, true);
