@@ -1,5 +1,6 @@
 import { deleteMessageEndpoint } from '@hiking/api/messages';
 import { createAccount } from '../support/account';
+import { findMountain } from '../support/catalog';
 import {
   acceptContentTerms,
   getComposer,
@@ -7,7 +8,6 @@ import {
   sendFromComposer,
   uploadPhoto,
 } from '../support/chat';
-import { findMountain } from '../support/catalog';
 import { createCrew } from '../support/crews';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
 

@@ -5,7 +5,7 @@ import { updateProfileEndpoint } from '@hiking/api/users';
 
 export const TIME_ZONE = 'Asia/Seoul';
 
-export function createApi(sessionToken = null) {
+function createApi(sessionToken = null) {
   return createApiClient({
     baseUrl: process.env.E2E_BASE_URL,
     fetch,

@@ -6,7 +6,7 @@ const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const GRANTED_PERMISSIONS = { location: 'granted', notifications: 'granted', camera: 'granted' };
 
 /** One browser profile that runs the app, with the controls of its simulated device. */
-export class Phone {
+class Phone {
   page: Page;
   /** `{ api, sessionToken, user }`, or undefined when the phone started signed out. */
   account;

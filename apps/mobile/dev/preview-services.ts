@@ -3,15 +3,15 @@ import localityTableUrl from '../src/generated/localities.json?url';
 import type { Services } from '../src/platform/services';
 import { BrowserAudioPlayer } from './device/browser-audio-player';
 import { browserDocumentPicker } from './device/browser-document-picker';
-import { BrowserDateTimePicker } from './device/BrowserDateTimePicker';
-import { BrowserVideoView } from './device/BrowserVideoView';
 import { createBrowserFileSystem } from './device/browser-file-system';
 import { browserPasskeyAuthenticator } from './device/browser-passkey-authenticator';
 import { browserPhotoPicker } from './device/browser-photo-picker';
 import { createBrowserShareSheet } from './device/browser-share-sheet';
 import { browserSecureStorage } from './device/browser-storage';
-import { createSimulatedSocketFactory } from './device/simulated-socket';
 import { browserViewCapture } from './device/browser-view-capture';
+import { BrowserDateTimePicker } from './device/BrowserDateTimePicker';
+import { BrowserVideoView } from './device/BrowserVideoView';
+import { createSimulatedSocketFactory } from './device/simulated-socket';
 import type { Simulator } from './simulator';
 
 export function createPreviewServices(simulator: Simulator): Services {

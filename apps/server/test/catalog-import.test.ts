@@ -7,12 +7,6 @@ import { getBoundsAround } from '@hiking/domain/geo';
 import { beforeAll, describe, expect, onTestFinished } from 'vitest';
 import { SAMPLE_REGION_CENTER, writeSampleRegion } from '../dev/sample-region';
 import { encodeOsmPbf } from '../dev/sample-region/osm-pbf';
-import {
-  buildCatalogBundle,
-  buildFeaturedBundle,
-} from '../src/features/catalog-import/build-bundle';
-import { importCatalog, isCatalogCurrent } from '../src/features/catalog-import/import-catalog';
-import { listFeaturedPeaks } from '../src/features/catalog-import/mountains/featured';
 import { listMapFeatures } from '../src/features/catalog/map-feature-repository';
 import {
   getCatalogInfo,
@@ -20,6 +14,12 @@ import {
   listTrails,
 } from '../src/features/catalog/repository';
 import { getMountain, getMountainContent, listForestTrails } from '../src/features/catalog/service';
+import {
+  buildCatalogBundle,
+  buildFeaturedBundle,
+} from '../src/features/catalog-import/build-bundle';
+import { importCatalog, isCatalogCurrent } from '../src/features/catalog-import/import-catalog';
+import { listFeaturedPeaks } from '../src/features/catalog-import/mountains/featured';
 import { test } from './support/fixtures';
 import { createTestDatabase } from './support/test-database';
 

@@ -4,8 +4,8 @@ import { CameraSection } from './CameraSection';
 import { DeviceSection } from './DeviceSection';
 import { EventSection } from './EventSection';
 import { InboxSection } from './InboxSection';
-import { StoreSection } from './StoreSection';
 import { PushSection } from './PushSection';
+import { StoreSection } from './StoreSection';
 import { WalkSection } from './WalkSection';
 
 export function Panel({ simulator, runtime }: { simulator: Simulator; runtime: AppRuntime }) {

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { AlbumScreen } from '../features/albums/AlbumScreen';
-import { ArFinderScreen } from '../features/ar/ArFinderScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
 import { PasskeysScreen } from '../features/account/PasskeysScreen';
+import { AlbumScreen } from '../features/albums/AlbumScreen';
+import { ArFinderScreen } from '../features/ar/ArFinderScreen';
 import { AudiobooksScreen } from '../features/audiobooks/library/AudiobooksScreen';
 import { AudiobookPlayerScreen } from '../features/audiobooks/player/AudiobookPlayerScreen';
 import { CrewChatScreen } from '../features/crew/CrewChatScreen';

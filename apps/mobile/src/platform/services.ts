@@ -16,8 +16,8 @@ import type { LocalNotifier } from './local-notifier';
 import type { LocationProvider } from './location-provider';
 import type { MapView } from './map-view';
 import type { NetworkMonitor } from './network-monitor';
-import type { PasskeyAuthenticator } from './passkey-authenticator';
 import type { OrientationSensor } from './orientation-sensor';
+import type { PasskeyAuthenticator } from './passkey-authenticator';
 import type { PermissionService } from './permission-service';
 import type { PhotoPicker } from './photo-picker';
 import type { PurchaseService } from './purchase-service';
@@ -27,8 +27,8 @@ import type { ShareSheet } from './share-sheet';
 import type { SocketFactory } from './socket';
 import type { SpeechSession } from './speech-session';
 import type { SpeechSynthesizer } from './speech-synthesizer';
-import type { ViewCapture } from './view-capture';
 import type { VideoView } from './video-view';
+import type { ViewCapture } from './view-capture';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
 export interface Services {

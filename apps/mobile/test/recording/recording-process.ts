@@ -1,6 +1,6 @@
 // Records until it is killed. Each output line is the number of fixes handed to the recorder.
-import { writeSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
+import { writeSync } from 'node:fs';
 import { offsetPosition } from '@hiking/domain/geo';
 import { TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import { openAccountDatabase } from '../../src/database/open-account-database';

@@ -21,7 +21,7 @@ import { uploadPhoto } from './upload-photo';
 
 export const START_MS = Date.parse('2026-10-24T07:30+09:00');
 
-export const MEETUP_INPUT = {
+const MEETUP_INPUT = {
   mountainId: 'test-mountain',
   trailId: 'test-trail',
   title: 'Autumn ridge',

@@ -1,9 +1,9 @@
-import { userSchema } from '@hiking/api/users';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApiClient } from '@hiking/api/client';
+import { userSchema } from '@hiking/api/users';
 import * as v from 'valibot';
 import { createFakeStoreGateway } from '../../dev/fake-store-gateway';
 import { createSamplePlantIdentifier } from '../../dev/sample-plant-identifier';

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { buildPolyline, TRACK_ORIGIN, TRACK_STARTED_AT as NOW_MS } from '../../test/track-builder';
+import { computeDistanceM, offsetPosition, toLatLon } from '../geo';
+import { createRoute, getPointAtDistance } from '../route';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 import {
   computeRouteFlags,
   FixSelector,
@@ -11,10 +15,6 @@ import {
   STALE_AGE_MS,
   trackRoute,
 } from '.';
-import { buildPolyline, TRACK_ORIGIN, TRACK_STARTED_AT as NOW_MS } from '../../test/track-builder';
-import { computeDistanceM, offsetPosition, toLatLon } from '../geo';
-import { createRoute, getPointAtDistance } from '../route';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 function buildRoute(...offsets) {
   return { ...createRoute(buildPolyline(offsets)), version: 1 };

@@ -32,7 +32,7 @@ export function createRanges(limits: readonly number[]): NumberRange[] {
   return [0, ...limits].map((min, index) => ({ min, max: limits[index] ?? null }));
 }
 
-export function hasTrailCriteria(filter: MountainFilter): boolean {
+function hasTrailCriteria(filter: MountainFilter): boolean {
   return filter.distanceM !== null || filter.estDurationMin !== null || filter.elevGainM !== null;
 }
 

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from './coordinates';
 
 // Web Mercator coordinates are normalized to [0, 1], with the origin at the north-west corner.
 
-export const MAX_MERCATOR_LAT = 85.051129;
+const MAX_MERCATOR_LAT = 85.051129;
 
 /** The width of the world at zoom 0, in density-independent pixels. */
 export const TILE_SIZE_PX = 256;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { encodeLocalityTable, findNearestLocality } from '.';
 import { computeDistanceM } from '../geo';
+import { encodeLocalityTable, findNearestLocality } from '.';
 
 function buildLocality(position) {
   return { name: 'Goyang', names: { ko: '고양' }, countryCode: 'KR', ...position };

@@ -1,6 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { buildTrackPoints } from '../../test/track-builder';
+import { computeDistanceM } from '../geo';
+import { analyzeTrack } from '../track';
 import {
   computeTotals,
   computeTrackHash,
@@ -13,9 +16,6 @@ import {
   normalizeTitle,
   summarizeTrack,
 } from '.';
-import { buildTrackPoints } from '../../test/track-builder';
-import { computeDistanceM } from '../geo';
-import { analyzeTrack } from '../track';
 
 const WALK = [{ durationSec: 600, speedMps: 1, climbM: 60 }];
 const IMPORT_CONTEXT = {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { computeSunTimes, findNextSunEvent, getStartAdvice, isDaylight } from '.';
 import { MINUTE_MS } from '../time';
+import { computeSunTimes, findNextSunEvent, getStartAdvice, isDaylight } from '.';
 
 const SEOUL = { lat: 37.5665, lon: 126.978 };
 const ARCTIC = { lat: 80, lon: 0 };

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { buildForecast, buildSeoulSeries, buildWeatherSteps } from '../../test/weather';
+import { DAY_MS, HOUR_MS } from '../time';
 import {
   compactSeries,
   computeFireDays,
@@ -7,8 +9,6 @@ import {
   mergeSteps,
   summarizeDays,
 } from '.';
-import { buildForecast, buildSeoulSeries, buildWeatherSteps } from '../../test/weather';
-import { DAY_MS, HOUR_MS } from '../time';
 
 const MIDNIGHT_MS = Date.parse('2026-05-01T00:00+09:00');
 const getDryWeather = () => ({ temperatureC: 25, humidityPercent: 25, windMps: 2 });

@@ -2,6 +2,10 @@ import { computeDistanceM, getBoundsAround, toLatLon } from '@hiking/domain/geo'
 import { buildPolyline, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { buildGrid } from '../../test/grids';
+import { projectPoint, sampleLine } from '../camera';
+import { sampleElevation } from '../grid';
+import { createSeededNoise } from '../math';
 import { runSteps } from '../steps';
 import {
   buildApproximateGrids,
@@ -13,10 +17,6 @@ import {
   planFlight,
   planFlightArea,
 } from '.';
-import { buildGrid } from '../../test/grids';
-import { projectPoint, sampleLine } from '../camera';
-import { sampleElevation } from '../grid';
-import { createSeededNoise } from '../math';
 
 const TIMING = { durationSec: 18, departureSec: 2, arrivalSec: 14 };
 const VIEWPORT = { width: 390, height: 844, topFraction: 0.2, bottomFraction: 0.72 };

@@ -29,10 +29,6 @@ export function toGridRow({ bounds, rowCount }: ElevationGrid, lat: number): num
   return ((bounds.north - lat) / (bounds.north - bounds.south)) * (rowCount - 1);
 }
 
-export function getRowSpacingM({ bounds, rowCount }: ElevationGrid): number {
-  return ((bounds.north - bounds.south) * METERS_PER_DEGREE) / (rowCount - 1);
-}
-
 /** Interpolates bilinearly at a fractional `column` and `row`, which must be in range. */
 export function sampleHeightmap(heightmap: Heightmap, column: number, row: number): number {
   const { columnCount, rowCount, elevations } = heightmap;

@@ -2,8 +2,8 @@ import { computeDistanceM, getBoundsAround } from '@hiking/domain/geo';
 import { expect, test } from 'vitest';
 import { buildGrid } from '../../test/grids';
 import { runSteps } from '../steps';
-import { estimateSnowLineM, getRegionalPalette } from './climate';
 import { buildLandform, createScene } from '.';
+import { estimateSnowLineM, getRegionalPalette } from './climate';
 
 test.each([
   ['Bukhansan', 37.7, 836, false],

@@ -1,15 +1,15 @@
-import { LENGTH_UNITS } from '@hiking/domain/format';
 import { SEASON_TAGS } from '@hiking/domain/catalog';
 import { createRanges, type MountainFilter, type NumberRange } from '@hiking/domain/filter';
+import { LENGTH_UNITS } from '@hiking/domain/format';
 import type { UnitSystem } from '@hiking/domain/locale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
 import { Chip } from '../../ui';
 import { HorizontalList } from '../catalog/HorizontalList';
+import { OptionSheet, type Option } from '../catalog/OptionSheet';
 import { SEASON_APPEARANCES } from '../catalog/seasons';
 import { useCatalogText } from '../catalog/use-catalog-text';
-import { OptionSheet, type Option } from '../catalog/OptionSheet';
 
 const RANGE_CRITERIA = ['distanceM', 'estDurationMin', 'elevGainM'] as const;
 type RangeCriterion = (typeof RANGE_CRITERIA)[number];

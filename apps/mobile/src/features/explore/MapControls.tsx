@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '../../ui';
+import { OptionSheet } from '../catalog/OptionSheet';
 import type { MapLayer } from '../map/TopoMap';
 import { WeatherChip } from '../weather/WeatherChip';
-import { OptionSheet } from '../catalog/OptionSheet';
 
 const LAYER_OPTIONS = [
   { value: 'topographic', icon: MountainIcon },

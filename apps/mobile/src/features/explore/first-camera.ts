@@ -4,7 +4,7 @@ import type { MapCamera } from '../../platform/map-view';
 import type { MountainLookup } from '../catalog/mountain-lookup';
 
 /** Shows a mountain with its neighboring peaks. */
-export const MOUNTAIN_ZOOM = 12.4;
+const MOUNTAIN_ZOOM = 12.4;
 /** Shows South Korea. */
 export const OVERVIEW_CAMERA: MapCamera = { center: { lat: 36.3, lon: 127.8 }, zoom: 6.5 };
 

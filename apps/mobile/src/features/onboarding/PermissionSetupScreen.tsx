@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMutation } from '@tanstack/react-query';
 import { useAppRuntime } from '../../runtime/runtime-context';
 import { EmptyState, ErrorState, Screen, SummitIllustration } from '../../ui';
 import { LocationExplainer, usePermission } from '../permissions';

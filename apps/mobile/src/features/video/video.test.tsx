@@ -1,5 +1,5 @@
-import { getVideoEndpoint, requestVideoEndpoint } from '@hiking/api/videos';
 import { downloadContentEndpoint } from '@hiking/api/media';
+import { getVideoEndpoint, requestVideoEndpoint } from '@hiking/api/videos';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';

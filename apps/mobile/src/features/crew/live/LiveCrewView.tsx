@@ -12,9 +12,9 @@ import { CrewMap } from './CrewMap';
 import { CrewMenuButton } from './CrewMenuButton';
 import { CrewSheetContent } from './CrewSheetContent';
 import { MapControls } from './MapControls';
-import { PositionAlertNotice } from './PositionAlertNotice';
 import { MemberSheet } from './MemberSheet';
 import { PinButton } from './PinButton';
+import { PositionAlertNotice } from './PositionAlertNotice';
 import { useCrewCamera } from './use-crew-camera';
 import { useSheetLayout } from './use-sheet-layout';
 

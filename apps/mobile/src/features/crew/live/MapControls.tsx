@@ -1,7 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
-import { useMutation } from '@tanstack/react-query';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import {
   Button,

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { MapSheetHandle } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
-import { useIsShortScreen } from './use-is-short-screen';
 import type { MemberView } from '../state/member-views';
+import { useIsShortScreen } from './use-is-short-screen';
 
 const COLLAPSED_HEIGHT = 76;
 const RESTING_FRACTION = 0.5;

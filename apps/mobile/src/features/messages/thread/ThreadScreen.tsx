@@ -15,8 +15,8 @@ import {
 } from '../../../ui';
 import { ChatIllustration } from './ChatIllustration';
 import { Composer } from './Composer';
-import { MessageList } from './MessageList';
 import { SystemMessage } from './markers';
+import { MessageList } from './MessageList';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useThread, type ThreadView } from './use-thread';
 

@@ -18,6 +18,7 @@ import { createChangePuller, type ChangePuller } from '../../../sync/change-pull
 import { coalesceRuns } from '../../../sync/coalesce-runs';
 import type { Outbox } from '../../../sync/outbox';
 import { isEntryOf } from '../../../sync/outbox-entry';
+import type { PointRepository } from './point-repository';
 import {
   deleteRecordOperation,
   mergeUnsentEdits,
@@ -25,7 +26,6 @@ import {
   uploadRecordOperation,
   type RecordWrite,
 } from './record-operations';
-import type { PointRepository } from './point-repository';
 import type { RecordRepository } from './record-repository';
 import { recordsTable } from './tables';
 import type { TrackStore } from './track-store';

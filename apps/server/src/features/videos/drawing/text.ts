@@ -47,7 +47,7 @@ function applyStyle(
   context.textAlign = align;
 }
 
-export function measureWidth(context: SKRSContext2D, text: string, style: TextStyle): number {
+function measureWidth(context: SKRSContext2D, text: string, style: TextStyle): number {
   applyStyle(context, style);
   return context.measureText(text).width;
 }
