@@ -3,7 +3,7 @@ import { consumeUseEndpoint } from '@hiking/api/quotas';
 import { createAccount } from './support/account';
 import { openTrail } from './support/catalog';
 import { expect, test } from './support/fixtures';
-import { openPreview, scrubTo } from './support/trail-preview';
+import { openPreview, scrubToFraction } from './support/trail-preview';
 
 // The shader runs in software here, so its cost grows with the viewport.
 test.use({ phoneOptions: { viewport: { width: 320, height: 568 } } });
@@ -21,7 +21,7 @@ test('narrates the flight to the summit', async ({ hiker }) => {
   await openPreview(hiker);
   await expect(hiker.getText(/This route on Sample Mountain/)).toBeVisible();
 
-  await scrubTo(hiker, 1);
+  await scrubToFraction(hiker, 1);
   await hiker.tapButton('Speed: 1×');
   await hiker.tapButton('Speed: 2×');
   await hiker.tapButton('Play');

@@ -3,8 +3,9 @@ import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
 test('audiobooks', async ({ hiker }) => {
   const { page } = hiker;
-  const t = (key, values?) => hiker.t(`audiobooks:${key}`, values);
-  const getStory = (storyId) => page.getByRole('button', { name: t(`stories.${storyId}.summary`) });
+  const translateKey = (key, values?) => hiker.t(`audiobooks:${key}`, values);
+  const getStory = (storyId) =>
+    page.getByRole('button', { name: translateKey(`stories.${storyId}.summary`) });
   const scrollToStory = (storyId) => getStory(storyId).evaluate((card) => card.scrollIntoView());
 
   await hiker.openScreen('Audiobooks');
@@ -13,12 +14,12 @@ test('audiobooks', async ({ hiker }) => {
   await captureScreen(hiker, 'audiobooks-library-middle');
 
   await getStory('ulsan-rock').click();
-  await hiker.tapButton(t('player.pause'));
+  await hiker.tapButton(translateKey('player.pause'));
   await page.getByRole('slider').click();
   await captureScreen(hiker, 'audiobooks-player');
 
-  await hiker.tapButton(t('player.minimize'));
-  await hiker.tapButton(t('player.play'));
+  await hiker.tapButton(translateKey('player.minimize'));
+  await hiker.tapButton(translateKey('player.play'));
   await scrollToStory('fuji-contest');
   await captureScreen(hiker, 'audiobooks-library-playing');
 

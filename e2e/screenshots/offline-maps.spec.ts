@@ -8,15 +8,15 @@ const DOWNLOAD_TIMEOUT_MS = 300_000;
 test('offline maps', async ({ hiker }) => {
   test.setTimeout(2 * DOWNLOAD_TIMEOUT_MS);
   const { page } = hiker;
-  const t = (key) => hiker.t(`offlineMaps:${key}`);
+  const translateKey = (key) => hiker.t(`offlineMaps:${key}`);
   const closeSheet = () => hiker.tapButton(hiker.t('common:actions.close'));
-  const downloadButton = page.getByRole('button', { name: t('actions.download') });
+  const downloadButton = page.getByRole('button', { name: translateKey('actions.download') });
 
   await hiker.openScreen('OfflineMaps');
   await captureScreen(hiker, 'offline-maps-empty');
 
   await openMountain(hiker, SMALL_MOUNTAIN_NAME);
-  await hiker.tapButton(t('button.save'));
+  await hiker.tapButton(translateKey('button.save'));
   await captureScreen(hiker, 'offline-maps-offer');
 
   await downloadButton.click();
@@ -24,7 +24,10 @@ test('offline maps', async ({ hiker }) => {
   await hiker.setOnline(false);
   await captureScreen(hiker, 'offline-maps-waiting');
   await hiker.setOnline(true);
-  await hiker.getText(t('phases.saved')).last().waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await hiker
+    .getText(translateKey('phases.saved'))
+    .last()
+    .waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
   await captureScreen(hiker, 'offline-maps-saved');
   await closeSheet();
 
@@ -32,7 +35,7 @@ test('offline maps', async ({ hiker }) => {
     navigator.storage.estimate = async () => ({ quota: 60_000_000, usage: 0 });
   });
   await openMountain(hiker, 'Mont Blanc');
-  await hiker.tapButton(t('button.save'));
+  await hiker.tapButton(translateKey('button.save'));
   await downloadButton.click();
   await captureScreen(hiker, 'offline-maps-storage-full');
   await closeSheet();

@@ -13,11 +13,11 @@ function refuseNextScan({ page }, status, code) {
 }
 
 async function captureProgress(hiker) {
-  const heldRoute = new Promise((resolve) =>
+  const interceptedRoutePromise = new Promise((resolve) =>
     hiker.page.route(IDENTIFICATION_URL, resolve, { times: 1 }),
   );
   await hiker.tapButton(hiker.t('photos:chooser.camera'));
-  const route = await heldRoute;
+  const route = await interceptedRoutePromise;
   hiker.pendingRequests.delete(route.request());
   await captureScreen(hiker, 'plants-progress');
   await route.continue();

@@ -1,13 +1,13 @@
 import { openTrail } from '../support/catalog';
-import { openPreview, scrubTo } from '../support/trail-preview';
+import { openPreview, scrubToFraction } from '../support/trail-preview';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
 async function captureFlight(hiker, name) {
   await openPreview(hiker);
   await captureScreen(hiker, `${name}-start`);
-  await scrubTo(hiker, 0.6);
+  await scrubToFraction(hiker, 0.6);
   await captureScreen(hiker, `${name}-middle`);
-  await scrubTo(hiker, 1);
+  await scrubToFraction(hiker, 1);
   await captureScreen(hiker, `${name}-end`);
   await hiker.tapButton(hiker.t('common:actions.close'));
 }
@@ -31,7 +31,7 @@ test('3D preview that the phone shades', async ({ hiker }) => {
   await hiker.page.route('**/texture?*', (route) => route.abort());
   await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
   await openPreview(hiker);
-  await scrubTo(hiker, 1);
+  await scrubToFraction(hiker, 1);
   await hiker.tapButton(hiker.t('preview3d:controls.play'));
   await hiker.getButton(hiker.t('preview3d:controls.replay')).waitFor();
   await captureScreen(hiker, 'preview-3d-phone-shaded');

@@ -23,7 +23,7 @@ async function captureMountain(hiker, mountainId, name) {
 }
 
 test('weather states', async ({ hiker }) => {
-  const respondWith = (mountainId, response) =>
+  const stubForecastResponse = (mountainId, response) =>
     hiker.page.route(`**/api/mountains/${mountainId}/forecast`, (route) => route.fulfill(response));
 
   await captureScreen(hiker, 'weather-chip');
@@ -38,13 +38,13 @@ test('weather states', async ({ hiker }) => {
   await captureMountain(hiker, 'bukhansan', 'weather-summit');
 
   const forecast = buildForecast(Date.now() - 2 * DAY_MS, getSevereWeather);
-  await respondWith('seoraksan', { json: { forecast } });
+  await stubForecastResponse('seoraksan', { json: { forecast } });
   await captureMountain(hiker, 'seoraksan', 'weather-severe-outdated');
 
-  await respondWith('coma-pedrosa', { json: { forecast: null } });
+  await stubForecastResponse('coma-pedrosa', { json: { forecast: null } });
   await captureMountain(hiker, 'coma-pedrosa', 'weather-not-covered');
 
-  await respondWith('dobongsan', { status: 503 });
+  await stubForecastResponse('dobongsan', { status: 503 });
   await captureMountain(hiker, 'dobongsan', 'weather-failed');
 
   await hiker.setOnline(false);

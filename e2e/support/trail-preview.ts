@@ -8,7 +8,7 @@ export async function openPreview(phone) {
   await getScrubBar(phone).waitFor({ timeout: 60_000 });
 }
 
-export async function scrubTo(phone, routeFraction) {
+export async function scrubToFraction(phone, routeFraction) {
   const { x, y, width, height } = await getScrubBar(phone).boundingBox();
   const { mouse } = phone.page;
   await mouse.move(x + Math.min(routeFraction, 0.9) * width, y + height / 2);

@@ -41,7 +41,7 @@ function buildCrew(createdAt) {
   };
 }
 
-/** The phone of Hiker A, who leads a crew with Hiker B, and the server that it talks to. */
+/** The phone of Hiker A, who leads a crew with Hiker B, and the server that it connects to. */
 export class CrewPhone {
   server = new FakeApiServer();
   serverClock = new FakeClock();
@@ -144,7 +144,7 @@ export class CrewPhone {
   }
 
   /** Delivers one fix at each distance north of the trailhead. */
-  async walkThrough(distancesM, intervalMs = 30_000) {
+  async emitFixesAtDistances(distancesM, intervalMs = 30_000) {
     for (const northM of distancesM) {
       this.advanceTime(intervalMs);
       const position = offsetPosition(TRACK_ORIGIN, 0, northM);

@@ -104,7 +104,7 @@ export class OfflineMapPhone {
     this.onTileRequest = undefined;
   }
 
-  loseSignalAtTileRequest(requestCount) {
+  disconnectAtTileRequest(requestCount) {
     this.tileRequestCount = 0;
     this.onTileRequest = (count) => (count === requestCount ? this.setOnline(false) : undefined);
   }

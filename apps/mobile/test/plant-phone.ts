@@ -73,9 +73,11 @@ export async function launchPlantPhone(services = createPlantTestServices()) {
     refuseScans: (code) =>
       server.setHandler(identifyPlantEndpoint, () => new ApiError(code, 'Refused')),
     waitForPlant: (plantId, predicate) =>
-      new Promise((resolve, error) => {
-        const next = (plant) => plant !== null && predicate(plant) && resolve(plant);
-        addCleanup(plants.repository.observePlant(plantId)({ next, error }));
+      new Promise((resolve, reject) => {
+        const checkPlant = (plant) => {
+          if (plant !== null && predicate(plant)) resolve(plant);
+        };
+        addCleanup(plants.repository.observePlant(plantId)({ next: checkPlant, error: reject }));
       }),
     async startScan({ recordId = null, byteCount = 4 } = {}) {
       const path = `${fileSystem.cacheDirectory}/plant.jpg`;

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withProgressBar } from '../src/cli/progress-bar';
+import { runWithProgressBar } from '../src/cli/progress-bar';
 import type { BaseConfig } from '../src/config';
 import { downloadRegion, runDownloads } from '../src/features/data-download/download-data';
 import { downloadOpenPeaks } from '../src/features/data-download/open-peaks';
@@ -22,7 +22,7 @@ async function hasCatalogFiles(directory: string): Promise<boolean> {
 
 /** Throws when the region cannot be downloaded; the other files are optional. */
 async function downloadStarterData(outputDirectory: string, sources: Sources): Promise<void> {
-  const failureMessages = await withProgressBar(async (onProgress) => {
+  const failureMessages = await runWithProgressBar(async (onProgress) => {
     const context = { sources, outputDirectory, idleTimeoutMs: IDLE_TIMEOUT_MS, onProgress };
     await downloadRegion(context, STARTER_REGION_ID);
     return runDownloads(context, [downloadOpenPeaks, downloadPlantModel]);

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createProductionAdapters } from '../src/adapters/production-adapters';
 import { buildApp } from '../src/app';
-import { withProgressBar } from '../src/cli/progress-bar';
+import { runWithProgressBar } from '../src/cli/progress-bar';
 import { runCommand } from '../src/cli/run-command';
 import { loadConfig, loadEnvironment, type Config } from '../src/config';
 import type { Database } from '../src/database/database';
@@ -35,7 +35,7 @@ const OPTIONS = {
 
 async function importCatalogIfChanged(database: Database, directory: string): Promise<void> {
   if (await isCatalogCurrent(database, directory)) return;
-  const { mountainCount, trailCount } = await withProgressBar((onProgress) =>
+  const { mountainCount, trailCount } = await runWithProgressBar((onProgress) =>
     importCatalog(database, directory, onProgress),
   );
   console.log(`Imported ${mountainCount} mountains and ${trailCount} trails.`);

@@ -186,7 +186,7 @@ describe('job', () => {
     ).not.toContain(user.id);
   });
 
-  test('hands the crew over to another member', async ({ server, hiker }) => {
+  test('transfers the crew to another member', async ({ server, hiker }) => {
     const { crewId, crewMember } = await populateAccount(server, hiker.api);
 
     await hiker.api.request(deleteAccountEndpoint);

@@ -193,7 +193,7 @@ describe('alerts', () => {
     expect(pushes).toMatchObject([{ title: 'Hiker B is OK' }]);
   });
 
-  test('alarms nobody when the withdrawal arrives before its SOS', async ({
+  test('raises no alert when the withdrawal arrives before its SOS', async ({
     sharedServer,
     group,
   }) => {

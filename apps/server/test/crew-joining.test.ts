@@ -38,14 +38,14 @@ describe('joining', () => {
   test('gives the same error for an expired PIN as for a wrong one', async ({
     sharedServer,
     group,
-    outsider,
+    nonMember,
   }) => {
-    const wrongPinError = await outsider
+    const wrongPinError = await nonMember
       .joinCrew({ pin: await findUnusedPin(sharedServer) })
       .catch((error) => error);
     sharedServer.clock.advanceTime(PIN_TTL_MS);
 
-    await expect(outsider.joinCrew(group.crew)).rejects.toMatchObject({
+    await expect(nonMember.joinCrew(group.crew)).rejects.toMatchObject({
       code: 'notFound',
       message: wrongPinError.message,
     });
@@ -54,12 +54,12 @@ describe('joining', () => {
   test('admits hikers with a renewed PIN after the first has expired', async ({
     sharedServer,
     group,
-    outsider,
+    nonMember,
   }) => {
     sharedServer.clock.advanceTime(PIN_TTL_MS);
     await group.leader.api.request(endpoints.renewCrewPinEndpoint, { params: group.params });
 
-    const { crew } = await outsider.joinCrew((await group.leader.getSnapshot()).crew);
+    const { crew } = await nonMember.joinCrew((await group.leader.getSnapshot()).crew);
 
     expect(crew.members).toHaveLength(3);
   });
@@ -78,8 +78,14 @@ describe('joining', () => {
     expect((await leader.getSnapshot()).crew.members).toHaveLength(MAX_CREW_SIZE);
   });
 
-  test('keeps a user in one active crew under concurrent requests', async ({ group, outsider }) => {
-    const errorCodes = await listErrorCodes([outsider.joinCrew(group.crew), outsider.createCrew()]);
+  test('keeps a user in one active crew under concurrent requests', async ({
+    group,
+    nonMember,
+  }) => {
+    const errorCodes = await listErrorCodes([
+      nonMember.joinCrew(group.crew),
+      nonMember.createCrew(),
+    ]);
 
     expect(errorCodes).toEqual(['alreadyInCrew']);
   });
@@ -87,14 +93,14 @@ describe('joining', () => {
   test('refuses even the right PIN after too many failures of a user', async ({
     sharedServer,
     group,
-    outsider,
+    nonMember,
   }) => {
     const pin = await findUnusedPin(sharedServer);
     await listErrorCodes(
-      Array.from({ length: USER_PIN_LIMIT.maxAttempts }, () => outsider.joinCrew({ pin })),
+      Array.from({ length: USER_PIN_LIMIT.maxAttempts }, () => nonMember.joinCrew({ pin })),
     );
 
-    await expect(outsider.joinCrew(group.crew)).rejects.toMatchObject({ code: 'rateLimited' });
+    await expect(nonMember.joinCrew(group.crew)).rejects.toMatchObject({ code: 'rateLimited' });
   });
 
   test('limits the failures of many users at one address', async ({ sharedServer }) => {
@@ -123,32 +129,34 @@ describe('invitations', () => {
     return { params: { crewId: crew.id } };
   }
 
-  test('admits an invited hiker to a crew on a trail', async ({ sharedServer, outsider }) => {
+  test('admits an invited hiker to a crew on a trail', async ({ sharedServer, nonMember }) => {
     const trail = buildTrail();
     await insertCatalog(sharedServer.database, { mountains: [buildMountain()], trails: [trail] });
-    const input = await inviteHiker(sharedServer, outsider, { trailId: trail.id });
+    const input = await inviteHiker(sharedServer, nonMember, { trailId: trail.id });
 
-    const { crew } = await outsider.api.request(endpoints.acceptCrewInvitationEndpoint, input);
+    const { crew } = await nonMember.api.request(endpoints.acceptCrewInvitationEndpoint, input);
 
     expect(crew.route).toMatchObject({ name: trail.name, distanceM: trail.distanceM });
   });
 
-  test('notifies an invited hiker', async ({ sharedServer, outsider }) => {
-    const token = await registerPushToken(outsider.api);
+  test('notifies an invited hiker', async ({ sharedServer, nonMember }) => {
+    const token = await registerPushToken(nonMember.api);
 
-    await inviteHiker(sharedServer, outsider);
+    await inviteHiker(sharedServer, nonMember);
     await sharedServer.runPendingJobs();
 
     expect(sharedServer.pushSender.listPushes(token)).toMatchObject([{ title: 'Autumn meetup' }]);
-    expect((await outsider.api.request(endpoints.listCrewsEndpoint)).invitingCrews).toHaveLength(1);
+    expect((await nonMember.api.request(endpoints.listCrewsEndpoint)).invitingCrews).toHaveLength(
+      1,
+    );
   });
 
-  test('no longer lists a declined invitation', async ({ sharedServer, outsider }) => {
-    await outsider.api.request(
+  test('no longer lists a declined invitation', async ({ sharedServer, nonMember }) => {
+    await nonMember.api.request(
       endpoints.declineCrewInvitationEndpoint,
-      await inviteHiker(sharedServer, outsider),
+      await inviteHiker(sharedServer, nonMember),
     );
 
-    expect((await outsider.api.request(endpoints.listCrewsEndpoint)).invitingCrews).toEqual([]);
+    expect((await nonMember.api.request(endpoints.listCrewsEndpoint)).invitingCrews).toEqual([]);
   });
 });

@@ -58,11 +58,11 @@ describe('access', () => {
     );
   }
 
-  test('answers notFound to another user', async ({ group, outsider }) => {
+  test('returns notFound to another user', async ({ group, nonMember }) => {
     const endpointList = [...LEADER_ENDPOINTS, ...MEMBER_ENDPOINTS];
 
     const errorCodes = await listErrorCodes(
-      sendRequests(outsider, endpointList, await buildInput(group)),
+      sendRequests(nonMember, endpointList, await buildInput(group)),
     );
 
     expect(errorCodes).toEqual(endpointList.map(() => 'notFound'));
@@ -78,13 +78,13 @@ describe('access', () => {
 
   test('does not return a crew to another user who creates one with its id', async ({
     group,
-    outsider,
+    nonMember,
   }) => {
-    await expect(outsider.createCrew(group.crew.id)).rejects.toMatchObject({ code: 'gone' });
+    await expect(nonMember.createCrew(group.crew.id)).rejects.toMatchObject({ code: 'gone' });
   });
 
-  test('denies the channel to another user', async ({ sharedServer, group, outsider }) => {
-    const socket = await openTestSocket(sharedServer, outsider.sessionToken);
+  test('denies the channel to another user', async ({ sharedServer, group, nonMember }) => {
+    const socket = await openTestSocket(sharedServer, nonMember.sessionToken);
 
     expect(await socket.subscribe(crewChannel, group.crew.id)).toBe('denied');
   });
@@ -126,7 +126,7 @@ describe('leading', () => {
     expect((await leader.getSnapshot()).crew.route.name).toBe('Ridge');
   });
 
-  test('hands the leadership to a member', async ({ group: { leader, member, params } }) => {
+  test('transfers the leadership to a member', async ({ group: { leader, member, params } }) => {
     await leader.api.request(endpoints.setCrewLeaderEndpoint, {
       params,
       body: { memberId: member.user.id },

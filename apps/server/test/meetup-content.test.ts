@@ -249,7 +249,7 @@ describe('account deletion', () => {
     expect(await participant.listPhotos()).toMatchObject([{ id }]);
   });
 
-  test('frees the spot of a participant', async ({ server, host, participant }) => {
+  test('releases the capacity that a participant used', async ({ server, host, participant }) => {
     await deleteAccount(server, participant);
 
     expect((await host.getMeetup()).participantCount).toBe(1);

@@ -111,9 +111,9 @@ describe('sending', () => {
 describe('access', () => {
   test('hides the thread from another user', async ({ sharedServer }) => {
     const { addUser } = await createTestThread(sharedServer);
-    const outsider = await addUser({ hasAccess: false });
+    const nonMember = await addUser({ hasAccess: false });
 
-    await expect(outsider.listChanges()).rejects.toMatchObject({ code: 'notFound' });
+    await expect(nonMember.listChanges()).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('denies its channel to another user', async ({ sharedServer }) => {
@@ -132,9 +132,9 @@ describe('access', () => {
 
   test('reveals no message to another user who repeats its id', async ({ sharedServer }) => {
     const { id } = await (await createTestThread(sharedServer)).author.sendMessage('Private');
-    const { author: outsider } = await createTestThread(sharedServer);
+    const { author: nonMember } = await createTestThread(sharedServer);
 
-    await expect(outsider.sendMessage('Text', { messageId: id })).rejects.toMatchObject({
+    await expect(nonMember.sendMessage('Text', { messageId: id })).rejects.toMatchObject({
       code: 'conflict',
     });
   });

@@ -58,9 +58,9 @@ test('does not count a failed operation', async ({ hiker }) => {
 });
 
 test('frees the reservations of operations that never end', async ({ hiker, sharedServer }) => {
-  const startEndlessScan = () =>
+  const startStalledScan = () =>
     new Promise((resolve) => hiker.runScan(() => new Promise(() => resolve())));
-  await countSuccesses(3, startEndlessScan);
+  await countSuccesses(3, startStalledScan);
 
   sharedServer.clock.advanceTime(RESERVATION_TTL_MS);
 

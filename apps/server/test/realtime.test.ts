@@ -147,7 +147,7 @@ describe('channels', () => {
     expect(services.realtime.hasLocalSubscribers(testChannel, channelId)).toBe(false);
   });
 
-  test('forgets a channel when its last socket closes', async ({ sharedServer }) => {
+  test('removes a channel when its last socket closes', async ({ sharedServer }) => {
     const { socket, channelId } = await subscribeUser(sharedServer);
 
     socket.webSocket.close();

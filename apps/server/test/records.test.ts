@@ -105,7 +105,7 @@ test('stores an import without times as a route', async ({ hiker }) => {
   ]);
 });
 
-test('accepts a time zone that the server does not know', async ({ hiker }) => {
+test('accepts a time zone that the server does not support', async ({ hiker }) => {
   await hiker.createRecord({ timeZone: 'Asia/Nowhere' });
 
   expect((await hiker.listChanges()).records).toMatchObject([{ timeZone: 'Asia/Seoul' }]);
@@ -200,7 +200,7 @@ test('a deletion with the id of a photo keeps the photo', async ({ hiker, shared
   });
 });
 
-test('a deletion wins over writes that arrive after it', async ({ hiker }) => {
+test('a deletion overrides writes that arrive after it', async ({ hiker }) => {
   const recordId = await hiker.uploadTrack();
 
   await hiker.deleteRecord(recordId);

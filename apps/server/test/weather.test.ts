@@ -28,9 +28,9 @@ function buildLocationforecast(startsAt, symbolCode = 'clearsky_day') {
   return { properties: { meta: { updated_at: new Date(startsAt) }, timeseries } };
 }
 
-/** `met` is the weather service with an empty cache, on the real adapter and a local MET server. */
+/** `metNorway` is the weather service with an empty cache, on the real adapter and a local MET server. */
 const test = serverTest.extend({
-  async met({ sharedServer: server }, use) {
+  async metNorway({ sharedServer: server }, use) {
     const { clock, config, database, services } = server;
     await database.deleteFrom('forecastCache').execute();
     await database.deleteFrom('attemptCounters').execute();
@@ -69,87 +69,87 @@ describe('endpoints', () => {
 });
 
 describe('MET Norway requests', () => {
-  test('sends the summit altitude and 4 decimals', async ({ met, sharedServer }) => {
+  test('sends the summit altitude and 4 decimals', async ({ metNorway, sharedServer }) => {
     const mountain = buildMountain({ lat: 37.658712, lon: 126.978012, summitElevM: 836 });
     await insertCatalog(sharedServer.database, { mountains: [mountain] });
 
-    await met.service.getMountainForecast(mountain.id, CLIENT_ADDRESS);
+    await metNorway.service.getMountainForecast(mountain.id, CLIENT_ADDRESS);
 
-    expect(met.requests[0].url.search).toBe('?lat=37.6587&lon=126.9780&altitude=836');
+    expect(metNorway.requests[0].url.search).toBe('?lat=37.6587&lon=126.9780&altitude=836');
   });
 
-  test('identifies the operator in User-Agent', async ({ met }) => {
-    await met.getForecast();
+  test('identifies the operator in User-Agent', async ({ metNorway }) => {
+    await metNorway.getForecast();
 
-    expect(met.requests[0].headers['user-agent']).toBe(
+    expect(metNorway.requests[0].headers['user-agent']).toBe(
       'HikingMapGPS/1 (https://hiking.example.com)',
     );
   });
 
-  test('sends one request for concurrent nearby positions', async ({ met }) => {
-    await Promise.all([SEOUL, { lat: 37.61, lon: 127.02 }].map(met.getForecast));
+  test('sends one request for concurrent nearby positions', async ({ metNorway }) => {
+    await Promise.all([SEOUL, { lat: 37.61, lon: 127.02 }].map(metNorway.getForecast));
 
-    expect(met.requests.map(({ url }) => url.search)).toEqual(['?lat=37.6000&lon=127.0000']);
+    expect(metNorway.requests.map(({ url }) => url.search)).toEqual(['?lat=37.6000&lon=127.0000']);
   });
 
-  test('sends no request before Expires', async ({ met }) => {
-    await met.getForecast();
-    met.clock.advanceTime(CACHE_DURATION_MS - 1);
+  test('sends no request before Expires', async ({ metNorway }) => {
+    await metNorway.getForecast();
+    metNorway.clock.advanceTime(CACHE_DURATION_MS - 1);
 
-    await met.getForecast();
+    await metNorway.getForecast();
 
-    expect(met.requests).toHaveLength(1);
+    expect(metNorway.requests).toHaveLength(1);
   });
 
-  test('revalidates with If-Modified-Since after Expires', async ({ met }) => {
-    const expectedForecast = await met.getForecast();
-    met.clock.advanceTime(CACHE_DURATION_MS);
-    met.reply.status = 304;
+  test('revalidates with If-Modified-Since after Expires', async ({ metNorway }) => {
+    const expectedForecast = await metNorway.getForecast();
+    metNorway.clock.advanceTime(CACHE_DURATION_MS);
+    metNorway.reply.status = 304;
 
-    expect(await met.getForecast()).toEqual(expectedForecast);
-    expect(met.requests[1].headers['if-modified-since']).toBe(LAST_MODIFIED);
+    expect(await metNorway.getForecast()).toEqual(expectedForecast);
+    expect(metNorway.requests[1].headers['if-modified-since']).toBe(LAST_MODIFIED);
   });
 
-  test('sends at most 10 requests in one second', async ({ met }) => {
+  test('sends at most 10 requests in one second', async ({ metNorway }) => {
     await Promise.allSettled(
-      Array.from({ length: 15 }, (_, lat) => met.getForecast({ lat, lon: 0 })),
+      Array.from({ length: 15 }, (_, lat) => metNorway.getForecast({ lat, lon: 0 })),
     );
 
-    expect(met.requests).toHaveLength(10);
+    expect(metNorway.requests).toHaveLength(10);
   });
 
-  test('pauses all requests after status 429', async ({ met }) => {
-    met.reply.status = 429;
+  test('pauses all requests after status 429', async ({ metNorway }) => {
+    metNorway.reply.status = 429;
 
-    await expect(met.getForecast()).rejects.toMatchObject({ code: 'unavailable' });
-    await expect(met.getForecast({ lat: 0, lon: 0 })).rejects.toMatchObject({
+    await expect(metNorway.getForecast()).rejects.toMatchObject({ code: 'unavailable' });
+    await expect(metNorway.getForecast({ lat: 0, lon: 0 })).rejects.toMatchObject({
       code: 'unavailable',
     });
 
-    expect(met.requests).toHaveLength(1);
+    expect(metNorway.requests).toHaveLength(1);
   });
 });
 
 describe('MET Norway responses', () => {
-  test('serves the expired forecast during an outage', async ({ met }) => {
-    const expectedForecast = await met.getForecast();
-    met.clock.advanceTime(DAY_MS);
-    met.reply.status = 503;
+  test('serves the expired forecast during an outage', async ({ metNorway }) => {
+    const expectedForecast = await metNorway.getForecast();
+    metNorway.clock.advanceTime(DAY_MS);
+    metNorway.reply.status = 503;
 
-    expect(await met.getForecast()).toEqual(expectedForecast);
+    expect(await metNorway.getForecast()).toEqual(expectedForecast);
   });
 
-  test('returns null for a position outside the coverage', async ({ met }) => {
-    met.reply.status = 422;
+  test('returns null for a position outside the coverage', async ({ metNorway }) => {
+    metNorway.reply.status = 422;
 
-    expect(await met.getForecast()).toBeNull();
+    expect(await metNorway.getForecast()).toBeNull();
   });
 
-  test('treats a response with no complete step as an outage', async ({ met }) => {
-    met.reply.body = buildLocationforecast(met.clock.getTimeMs());
-    met.reply.body.properties.timeseries = [{ time: '2026-10-17T00:00:00Z', data: {} }];
+  test('treats a response with no complete step as an outage', async ({ metNorway }) => {
+    metNorway.reply.body = buildLocationforecast(metNorway.clock.getTimeMs());
+    metNorway.reply.body.properties.timeseries = [{ time: '2026-10-17T00:00:00Z', data: {} }];
 
-    await expect(met.getForecast()).rejects.toMatchObject({ code: 'unavailable' });
+    await expect(metNorway.getForecast()).rejects.toMatchObject({ code: 'unavailable' });
   });
 
   test.for([
@@ -157,17 +157,17 @@ describe('MET Norway responses', () => {
     ['lightrainshowers_day', 'lightRain'],
     ['heavysnow', 'snow'],
     ['lightssleetshowersandthunder_night', 'thunderstorm'],
-  ])('maps %s to %s', async ([symbolCode, expectedCondition], { met }) => {
-    met.reply.body = buildLocationforecast(met.clock.getTimeMs(), symbolCode);
+  ])('maps %s to %s', async ([symbolCode, expectedCondition], { metNorway }) => {
+    metNorway.reply.body = buildLocationforecast(metNorway.clock.getTimeMs(), symbolCode);
 
-    expect((await met.getForecast()).periods[0].condition).toBe(expectedCondition);
+    expect((await metNorway.getForecast()).periods[0].condition).toBe(expectedCondition);
   });
 
-  test('raises the fire risk as dry days accumulate across forecasts', async ({ met }) => {
+  test('raises the fire risk as dry days accumulate across forecasts', async ({ metNorway }) => {
     const risks = [];
     for (let dayIndex = 0; dayIndex < 14; dayIndex++) {
-      risks.push((await met.getForecast()).days[0].fireRisk);
-      met.clock.advanceTime(DAY_MS);
+      risks.push((await metNorway.getForecast()).days[0].fireRisk);
+      metNorway.clock.advanceTime(DAY_MS);
     }
 
     expect([risks[0], risks[13]]).toEqual(['moderate', 'high']);
@@ -184,16 +184,19 @@ describe('MET Norway responses', () => {
       { lat: 39.9, lon: 116.4 },
       { minTemperatureC: 23.8, maxTemperatureC: 33.8, rainMm: 0 },
     ],
-  ])('summarizes the recorded response %s', async ([fileName, position, expectedDay], { met }) => {
-    const recording = JSON.parse(
-      await readFile(join(FIXTURE_DIRECTORY, 'weather', fileName), 'utf8'),
-    );
-    met.reply.body = recording.data;
-    met.clock.setTime(Date.parse(recording.headers.Date));
+  ])(
+    'summarizes the recorded response %s',
+    async ([fileName, position, expectedDay], { metNorway }) => {
+      const recording = JSON.parse(
+        await readFile(join(FIXTURE_DIRECTORY, 'weather', fileName), 'utf8'),
+      );
+      metNorway.reply.body = recording.data;
+      metNorway.clock.setTime(Date.parse(recording.headers.Date));
 
-    const { periods, days } = await met.getForecast(position);
+      const { periods, days } = await metNorway.getForecast(position);
 
-    expect(periods).toHaveLength(81);
-    expect(days[1]).toMatchObject({ date: '2020-07-21', ...expectedDay });
-  });
+      expect(periods).toHaveLength(81);
+      expect(days[1]).toMatchObject({ date: '2020-07-21', ...expectedDay });
+    },
+  );
 });

@@ -28,7 +28,7 @@ const recordInputSchema = v.object({
   trailId: v.nullable(catalogIdSchema),
   startedAt: v.nullable(timeMsSchema),
   endedAt: v.nullable(timeMsSchema),
-  // Any name is accepted, because the phone may know a zone that the server does not.
+  // Any name is accepted, because the phone may support a zone that the server does not.
   timeZone: createTextSchema(1, MAX_TIME_ZONE_LENGTH),
   createdAt: timeMsSchema,
 });

@@ -101,7 +101,7 @@ export class NativePurchaseService implements PurchaseService {
   private connection: Promise<boolean> | null = null;
 
   async fetchOffer(): Promise<StoreOffer> {
-    const products = await this.runConnected(() =>
+    const products = await this.runWithConnection(() =>
       fetchProducts({ skus: [PREMIUM_PRODUCT_ID], type: 'subs' }),
     );
     const product = products?.[0];
@@ -127,12 +127,12 @@ export class NativePurchaseService implements PurchaseService {
   }
 
   async listPurchases(): Promise<StorePurchase[]> {
-    return (await this.runConnected(() => getAvailablePurchases())).flatMap(toStorePurchases);
+    return (await this.runWithConnection(() => getAvailablePurchases())).flatMap(toStorePurchases);
   }
 
   async restorePurchases(): Promise<StorePurchase[] | 'canceled'> {
     try {
-      await this.runConnected(restorePurchases);
+      await this.runWithConnection(restorePurchases);
     } catch (error) {
       if (isUserCancelledError(error)) return 'canceled';
       throw error;
@@ -145,7 +145,7 @@ export class NativePurchaseService implements PurchaseService {
   }
 
   openManagement(): Promise<void> {
-    return this.runConnected(() =>
+    return this.runWithConnection(() =>
       deepLinkToSubscriptions({ skuAndroid: PREMIUM_PRODUCT_ID, packageNameAndroid: APP_ID }),
     );
   }
@@ -159,7 +159,7 @@ export class NativePurchaseService implements PurchaseService {
   }
 
   /** Connects again after any failure, because Play can drop the connection at any time. */
-  private async runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
+  private async runWithConnection<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
       this.storeSubscription ??= this.subscribeToStore();
       this.connection ??= initConnection();

@@ -67,7 +67,7 @@ const accountScreens = (
     <Stack.Screen name="MountainPoints" component={MountainPointsScreen} />
     <Stack.Screen name="TrailComparison" component={TrailComparisonScreen} />
     <Stack.Screen name="TrailDetail" component={TrailDetailScreen} />
-    {/* A swipe back would compete with a drag along the scrub bar. */}
+    {/* A swipe back would conflict with a drag along the scrub bar. */}
     <Stack.Screen
       name="TrailPreview"
       component={TrailPreviewScreen}

@@ -12,7 +12,7 @@ export interface AccountStateDefinition<State> {
   defaultState: State;
 }
 
-const subscribeToNothing = () => () => {};
+const skipSubscription = () => () => {};
 
 /**
  * Keeps a convenience state, such as the last map camera, in the account's directory. `state` is
@@ -32,9 +32,7 @@ export function useAccountState<State>({ fileName, ...options }: AccountStateDef
     staleTime: Infinity,
   });
   const store = persistentStore?.store;
-  const state = useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
-    store?.getState(),
-  );
+  const state = useSyncExternalStore(store?.subscribe ?? skipSubscription, () => store?.getState());
 
   function updateState(update: (state: State) => State): void {
     persistentStore?.updateState(update).catch(() => undefined);

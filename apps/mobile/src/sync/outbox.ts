@@ -72,12 +72,12 @@ export class Outbox {
     const { database, networkMonitor } = this.dependencies;
     this.isStarted = true;
     this.initialLoad = new Promise((resolve, reject) => {
-      const next = (entries: OutboxEntry[]) => {
+      const handleEntries = (entries: OutboxEntry[]) => {
         this.setEntries(entries);
         resolve();
       };
       this.subscriptions = [
-        database.observeRows(outboxTable)({ next, error: reject }),
+        database.observeRows(outboxTable)({ next: handleEntries, error: reject }),
         networkMonitor.subscribe((isOnline) => {
           if (isOnline) void this.resume();
         }),

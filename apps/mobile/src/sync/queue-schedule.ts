@@ -51,9 +51,9 @@ export class QueueSchedule {
     this.failureCountsByEntryId.set(entry.id, this.getFailureCount(entry) + 1);
     const failureCount = (this.backoff?.failureCount ?? 0) + 1;
     const maxBackoffMs = MAX_BACKOFF_MS[this.queue];
-    const ceilingMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), maxBackoffMs);
+    const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), maxBackoffMs);
     // The jitter spreads the retries of many phones after a server outage.
-    const jitteredMs = ceilingMs * (0.5 + Math.random() / 2);
+    const jitteredMs = maxDelayMs * (0.5 + Math.random() / 2);
     const durationMs = Math.min(Math.max(jitteredMs, retryAfterMs), maxBackoffMs);
     this.backoff = { startedAtMs: nowMs, durationMs, failureCount };
   }

@@ -56,7 +56,10 @@ export function computeDrainage(elevations: Float32Array): Drainage {
   const cells: number[] = [];
   const downstreamCells = new Int32Array(CELL_COUNT).fill(-1);
   const downstreamDistancesM = new Float32Array(CELL_COUNT);
-  const queue = new TinyQueue<number>([], (a, b) => elevations[a]! - elevations[b]!);
+  const queue = new TinyQueue<number>(
+    [],
+    (firstCell, secondCell) => elevations[firstCell]! - elevations[secondCell]!,
+  );
   for (let cell = COLUMN_COUNT + 1; cell < CELL_COUNT - COLUMN_COUNT - 1; cell++) {
     if (elevations[cell]! > 0) continue;
     if (NEIGHBOR_STEPS.some((step) => elevations[cell + step.cellStep]! > 0)) queue.push(cell);

@@ -13,7 +13,10 @@ export function findRoute(
 ): number[] {
   const costs = new Float64Array(CELL_COUNT).fill(Infinity);
   const previousCells = new Int32Array(CELL_COUNT);
-  const queue = new TinyQueue([{ cell: startCell, cost: 0 }], (a, b) => a.cost - b.cost);
+  const queue = new TinyQueue(
+    [{ cell: startCell, cost: 0 }],
+    (first, second) => first.cost - second.cost,
+  );
   costs[startCell] = 0;
 
   for (let entry = queue.pop(); entry?.cell !== endCell; entry = queue.pop()) {

@@ -5,7 +5,7 @@ import { downloadPlantModel } from '../features/data-download/plant-model';
 import { loadSources } from '../features/data-download/sources';
 import { downloadWikidataPeaks } from '../features/data-download/wikidata';
 import { UsageError } from '../usage-error';
-import { withProgressBar } from './progress-bar';
+import { runWithProgressBar } from './progress-bar';
 import { runCommand } from './run-command';
 
 // A Wikidata query can run for 60 s before its first byte.
@@ -23,7 +23,7 @@ runCommand(async () => {
   const sources = loadSources(environment);
   const outputDirectory = loadBaseConfig(environment).dataDirectory;
 
-  const failureMessages = await withProgressBar(async (onProgress) => {
+  const failureMessages = await runWithProgressBar(async (onProgress) => {
     const context = { sources, outputDirectory, idleTimeoutMs: IDLE_TIMEOUT_MS, onProgress };
     for (const regionId of regionIds) await downloadRegion(context, regionId);
     return runDownloads(context, [downloadOpenPeaks, downloadPlantModel, downloadWikidataPeaks]);

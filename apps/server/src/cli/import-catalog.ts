@@ -3,7 +3,7 @@ import { loadBaseConfig } from '../config';
 import { openDatabase } from '../database/open-database';
 import { importCatalog } from '../features/catalog-import/import-catalog';
 import { UsageError } from '../usage-error';
-import { withProgressBar } from './progress-bar';
+import { runWithProgressBar } from './progress-bar';
 import { runCommand } from './run-command';
 
 runCommand(async () => {
@@ -16,7 +16,7 @@ runCommand(async () => {
   }
 
   const database = await openDatabase(config.databaseUrl);
-  const { mountainCount, trailCount, poiCount } = await withProgressBar((onProgress) =>
+  const { mountainCount, trailCount, poiCount } = await runWithProgressBar((onProgress) =>
     importCatalog(database, directory, onProgress),
   );
   await database.destroy();

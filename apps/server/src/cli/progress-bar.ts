@@ -10,7 +10,7 @@ function formatProgress({ stage, completedCount, totalCount }: Progress): string
 }
 
 /** Draws the progress of `task` on standard error. A log file gets one line per stage instead. */
-export async function withProgressBar<Result>(
+export async function runWithProgressBar<Result>(
   task: (onProgress: ProgressListener) => Promise<Result>,
 ): Promise<Result> {
   const output = process.stderr;

@@ -4,7 +4,7 @@ import { test as serverTest } from './fixtures';
 
 export const test = serverTest.extend({
   group: async ({ sharedServer }, use) => use(await createTestCrew(sharedServer)),
-  outsider: async ({ sharedServer }, use) => use(await signInHiker(sharedServer)),
+  nonMember: async ({ sharedServer }, use) => use(await signInHiker(sharedServer)),
 });
 
 export async function listSystemEvents({ api }, { id: threadId }) {

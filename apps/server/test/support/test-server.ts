@@ -73,7 +73,7 @@ export async function createTestServer({ environment = {}, ...adapters } = {}) {
 
   function createClient(sessionToken, baseUrl = url) {
     const client = createApiClient({ baseUrl, fetch, getSessionToken: () => sessionToken });
-    // The app's own timeout is too short for a loaded CI machine.
+    // The app's own timeout is too short under CPU contention.
     return {
       request: (endpoint, input = {}) => client.request(endpoint, input, { timeoutMs: 60_000 }),
     };

@@ -29,7 +29,7 @@ const CHARACTER_BY_ENTITY: Record<string, string> = {
   '&quot;': '"',
 };
 
-/** More than a point has. It bounds the work that is wasted on a track or a segment. */
+/** Exceeds the token count of a point. It bounds the work discarded for a track or a segment. */
 const MAX_TOKEN_COUNT = 200;
 
 export interface XmlTag {

@@ -208,7 +208,7 @@ describe('badges', () => {
     expect(findBadgeAt(earnedProgress)).toBe(TRACK_STARTED_AT);
   });
 
-  test('keeps a badge that a rule change spared when a later hike is deleted', () => {
+  test('keeps a badge retained across a rule change when a later hike is deleted', () => {
     const afterRuleChange = updateProgress(earnedProgress, withoutSummit, withoutSummit.values);
     const afterNewHike = updateProgress(afterRuleChange, withSummit, withSummit.values);
 

@@ -56,7 +56,7 @@ function computeRemainderAfter(route, positions) {
 }
 
 describe('projectOntoRoute', () => {
-  test('returns a point of the route that no other point of it beats', () => {
+  test('returns the nearest point of the route', () => {
     fc.assert(
       fc.property(polylineArbitrary, offsetArbitrary, (polyline, offset) => {
         const route = createRoute(polyline);
@@ -94,20 +94,23 @@ describe('projectOntoRoute', () => {
 
 describe('matchRouteProgress', () => {
   describe.each(Object.entries(ROUTES))('on the %s route', (_name, route) => {
-    test.each([5, 35])('stays within 100 m of the truth with a noisy fix every %i m', (stepM) => {
-      for (let seed = 0; seed < 5; seed++) {
-        const positions = addNoise(walkRoute(route, 0, route.lengthM, stepM), {
-          seed,
-          horizontalM: 5,
-        });
+    test.each([5, 35])(
+      'stays within 100 m of the expected progress with a noisy fix every %i m',
+      (stepM) => {
+        for (let seed = 0; seed < 5; seed++) {
+          const positions = addNoise(walkRoute(route, 0, route.lengthM, stepM), {
+            seed,
+            horizontalM: 5,
+          });
 
-        const errorsM = matchPositions(route, positions).map(({ alongM }, index) =>
-          Math.abs(alongM - positions[index].alongM),
-        );
+          const errorsM = matchPositions(route, positions).map(({ alongM }, index) =>
+            Math.abs(alongM - positions[index].alongM),
+          );
 
-        expect(Math.max(...errorsM)).toBeLessThan(100);
-      }
-    });
+          expect(Math.max(...errorsM)).toBeLessThan(100);
+        }
+      },
+    );
 
     test('finds the remainder of a hiker who joins at 70%', () => {
       const positions = walkRoute(route, 0.7 * route.lengthM, 0.7 * route.lengthM + 200);
@@ -143,7 +146,7 @@ describe('matchRouteProgress', () => {
     }
   });
 
-  test('puts a climbing member 2 km behind the descending leader at the same place', () => {
+  test('puts a climbing member 2 km behind the descending leader at the same position', () => {
     const route = ROUTES.outAndBack;
 
     const leader = matchPositions(route, walkRoute(route, 0, 6000, 35)).at(-1);

@@ -87,13 +87,14 @@ export function getVertexAtDistance(route: Route, distanceM: number): RouteVerte
   const start = route.vertices[index]!;
   const end = route.vertices[index + 1]!;
   const fraction = route.lengthM === 0 ? 0 : (alongM - start.alongM) / (end.alongM - start.alongM);
-  const interpolate = (from: number, to: number) => from + (to - from) * fraction;
+  const interpolateValue = (from: number, to: number) => from + (to - from) * fraction;
   return {
     ...interpolatePosition(start, end, fraction),
-    elevM: start.elevM === null || end.elevM === null ? null : interpolate(start.elevM, end.elevM),
+    elevM:
+      start.elevM === null || end.elevM === null ? null : interpolateValue(start.elevM, end.elevM),
     alongM,
-    gainM: interpolate(start.gainM, end.gainM),
-    lossM: interpolate(start.lossM, end.lossM),
+    gainM: interpolateValue(start.gainM, end.gainM),
+    lossM: interpolateValue(start.lossM, end.lossM),
   };
 }
 

@@ -18,18 +18,20 @@ export function simplifyPositions<Position extends LatLon>(
   const origin = positions[0];
   if (origin === undefined) return [];
   const metersPerLonDegree = getMetersPerLonDegree(origin.lat);
-  const xs = positions.map(({ lon }) => wrapDegrees(lon - origin.lon) * metersPerLonDegree);
-  const ys = positions.map(({ lat }) => (lat - origin.lat) * METERS_PER_DEGREE);
+  const eastOffsetsM = positions.map(
+    ({ lon }) => wrapDegrees(lon - origin.lon) * metersPerLonDegree,
+  );
+  const northOffsetsM = positions.map(({ lat }) => (lat - origin.lat) * METERS_PER_DEGREE);
   const keptPositions = [origin];
 
   function findFarthestIndex(firstIndex: number, lastIndex: number): number | null {
-    const deltaX = xs[lastIndex]! - xs[firstIndex]!;
-    const deltaY = ys[lastIndex]! - ys[firstIndex]!;
+    const deltaX = eastOffsetsM[lastIndex]! - eastOffsetsM[firstIndex]!;
+    const deltaY = northOffsetsM[lastIndex]! - northOffsetsM[firstIndex]!;
     let farthestIndex: number | null = null;
     let maxDistanceSquared = toleranceM * toleranceM;
     for (let index = firstIndex + 1; index < lastIndex; index++) {
-      const startX = xs[firstIndex]! - xs[index]!;
-      const startY = ys[firstIndex]! - ys[index]!;
+      const startX = eastOffsetsM[firstIndex]! - eastOffsetsM[index]!;
+      const startY = northOffsetsM[firstIndex]! - northOffsetsM[index]!;
       const fraction = projectOriginOntoSegment(startX, startY, deltaX, deltaY);
       const x = startX + fraction * deltaX;
       const y = startY + fraction * deltaY;

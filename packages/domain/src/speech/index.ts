@@ -6,7 +6,7 @@ const SENTENCE_PAUSE_SEC = 0.5;
 
 const SENTENCE_PATTERN = /\S.*?(?:[。！？]+[」』]?|[.!?]+["”’]?(?=\s)|$)/gm;
 
-/** Splits at sentence-final punctuation and at line ends. It knows no abbreviations. */
+/** Splits at sentence-final punctuation and at line ends. Abbreviations are not detected. */
 export function splitSentences(text: string): string[] {
   return text.match(SENTENCE_PATTERN) ?? [];
 }

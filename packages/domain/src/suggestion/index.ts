@@ -1,4 +1,4 @@
 export * from './nearby-mountains';
-export * from './outing';
+export * from './return-leg';
 export * from './seasonal-picks';
 export * from './trail-suggestions';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { buildMountain, buildTrail } from '../../test/catalog';
 import {
-  estimateOutingDurationMin,
+  estimateTotalDurationMin,
   getCurrentSeasonTag,
   getInitialGroup,
   listSeasonTags,
@@ -128,13 +128,13 @@ describe('suggestTrails', () => {
   });
 });
 
-describe('estimateOutingDurationMin', () => {
+describe('estimateTotalDurationMin', () => {
   test('adds the descent to a one-way summit route', () => {
-    expect(estimateOutingDurationMin(buildTrail())).toBe(105 + 45);
+    expect(estimateTotalDurationMin(buildTrail())).toBe(105 + 45);
   });
 
   test('adds nothing to a loop', () => {
-    expect(estimateOutingDurationMin(buildTrail({ shape: 'loop' }))).toBe(105);
+    expect(estimateTotalDurationMin(buildTrail({ shape: 'loop' }))).toBe(105);
   });
 
   test('adds nothing to a traverse that descends on the other side', () => {
@@ -143,7 +143,7 @@ describe('estimateOutingDurationMin', () => {
       [36.02, 131, 150],
     ];
 
-    expect(estimateOutingDurationMin(buildTrail({ source: 'course', previewPolyline }))).toBe(105);
+    expect(estimateTotalDurationMin(buildTrail({ source: 'course', previewPolyline }))).toBe(105);
   });
 
   test('adds the way back to a traverse that ends 500 m above its start', () => {
@@ -153,7 +153,7 @@ describe('estimateOutingDurationMin', () => {
     ];
     const trail = buildTrail({ source: 'course', elevGainM: 1200, previewPolyline });
 
-    expect(estimateOutingDurationMin(trail)).toBe(165 + 115);
+    expect(estimateTotalDurationMin(trail)).toBe(165 + 115);
   });
 });
 

@@ -1,5 +1,5 @@
 import { estimateDurationMin, type TrailSummary } from '../catalog';
-import { estimateOutingDurationMin } from './outing';
+import { estimateTotalDurationMin } from './return-leg';
 
 export const SUGGESTION_GROUPS = ['short', 'long', 'popular'] as const;
 export type SuggestionGroup = (typeof SUGGESTION_GROUPS)[number];
@@ -50,14 +50,14 @@ export function suggestTrails(
   isListed: (trail: TrailSummary) => boolean = () => true,
 ): TrailSuggestions {
   const shortLimitMin = computeShortLimitMin(trails);
-  const usualDurationMin = computeUsualDurationMin(history);
+  const typicalDurationMin = computeTypicalDurationMin(history);
   const hikedTrailIds = new Set(history.map((hike) => hike.trailId));
   const superlativeByTrailId = findSuperlatives(trails);
 
   const listedTrails = trails.filter(isListed);
   const suggestions = listedTrails.map((trail): TrailSuggestion => {
     if (hikedTrailIds.has(trail.id)) return { trail, reason: 'hikedBefore' };
-    if (hasSimilarEffort(trail, usualDurationMin)) return { trail, reason: 'similarEffort' };
+    if (hasSimilarEffort(trail, typicalDurationMin)) return { trail, reason: 'similarEffort' };
     return { trail, reason: superlativeByTrailId.get(trail.id) ?? null };
   });
 
@@ -107,17 +107,17 @@ function computeMedian(values: readonly number[]): number | null {
   return [...values].sort((first, second) => first - second)[(values.length - 1) >> 1] ?? null;
 }
 
-function computeUsualDurationMin(history: readonly PastHike[]): number | null {
+function computeTypicalDurationMin(history: readonly PastHike[]): number | null {
   const hikes = history.filter((hike) => hike.distanceM >= MIN_HISTORY_DISTANCE_M);
   if (hikes.length < MIN_HISTORY_HIKE_COUNT) return null;
   return computeMedian(hikes.map((hike) => estimateDurationMin(hike.distanceM, hike.elevGainM)));
 }
 
 /** A recorded hike includes the descent, so a one-way trail is compared as a round trip. */
-function hasSimilarEffort(trail: TrailSummary, usualDurationMin: number | null): boolean {
-  if (usualDurationMin === null || trail.elevGainM === null) return false;
-  const differenceMin = Math.abs(estimateOutingDurationMin(trail) - usualDurationMin);
-  return differenceMin <= usualDurationMin * SIMILAR_EFFORT_TOLERANCE;
+function hasSimilarEffort(trail: TrailSummary, typicalDurationMin: number | null): boolean {
+  if (typicalDurationMin === null || trail.elevGainM === null) return false;
+  const differenceMin = Math.abs(estimateTotalDurationMin(trail) - typicalDurationMin);
+  return differenceMin <= typicalDurationMin * SIMILAR_EFFORT_TOLERANCE;
 }
 
 function findSuperlatives(trails: readonly TrailSummary[]): Map<string, SuggestionReason> {

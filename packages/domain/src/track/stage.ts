@@ -40,16 +40,16 @@ export abstract class WindowStage<Input, Output> implements Stage<Input, Output>
 
   push(input: Input, emit: Emit<Output>): void {
     this.inputs.push(input);
-    if (this.inputs.length - this.nextIndex > this.radius) emit(this.transformNext());
+    if (this.inputs.length - this.nextIndex > this.radius) emit(this.transformNextInput());
   }
 
   flush(emit: Emit<Output>): void {
-    while (this.nextIndex < this.inputs.length) emit(this.transformNext());
+    while (this.nextIndex < this.inputs.length) emit(this.transformNextInput());
     this.inputs = [];
     this.nextIndex = 0;
   }
 
-  private transformNext(): Output {
+  private transformNextInput(): Output {
     const output = this.transformInput(this.inputs, this.nextIndex);
     if (this.nextIndex < this.radius) this.nextIndex++;
     else this.inputs.shift();

@@ -32,7 +32,8 @@ export class StopDetector {
   }
 
   private addToMean(position: LatLon, t: number): void {
-    const mean = (this.currentMean ??= { position, fixCount: 0, startedAt: t, endedAt: t });
+    this.currentMean ??= { position, fixCount: 0, startedAt: t, endedAt: t };
+    const mean = this.currentMean;
     mean.fixCount++;
     mean.position = interpolatePosition(mean.position, position, 1 / mean.fixCount);
     mean.endedAt = t;

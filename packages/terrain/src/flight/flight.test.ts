@@ -12,7 +12,7 @@ import {
   getFlightView,
   getPassingTimeSec,
   getRouteFraction,
-  isHiddenByGround,
+  isOccludedByTerrain,
   loadAreaGrids,
   planFlight,
   planFlightArea,
@@ -123,7 +123,7 @@ describe('timing', () => {
   });
 });
 
-describe('isHiddenByGround', () => {
+describe('isOccludedByTerrain', () => {
   // A ridge, 300 m high and 400 m wide, runs from west to east through the origin.
   const elevations = Float32Array.from({ length: 101 * 101 }, (_, index) =>
     Math.abs(Math.floor(index / 101) - 50) <= 5 ? 300 : 0,
@@ -136,7 +136,9 @@ describe('isHiddenByGround', () => {
     ['just behind the ridge', 400, true],
     ['far behind the ridge', 1900, false],
   ])('for a point %s', ([, northM, isHidden]) => {
-    expect(isHiddenByGround({ eastM: 0, northM, elevationM: 0 }, camera, occluder)).toBe(isHidden);
+    expect(isOccludedByTerrain({ eastM: 0, northM, elevationM: 0 }, camera, occluder)).toBe(
+      isHidden,
+    );
   });
 });
 

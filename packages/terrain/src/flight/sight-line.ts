@@ -5,7 +5,7 @@ import type { Landform } from '../scene';
 const HEIGHT_TOLERANCE = 0.6;
 const STEP_GROWTH = 1.3;
 
-/** The part of a landform that `isHiddenByGround` reads, small enough to copy to another thread. */
+/** The part of a landform that `isOccludedByTerrain` reads, small enough to copy to another thread. */
 export interface Occluder {
   elevations: Float32Array;
   sideLength: number;
@@ -26,7 +26,7 @@ export function createOccluder({ layers, baseElevationM, heightM }: Landform): O
 }
 
 /** Walks from `target` toward `viewpoint` in growing steps. It runs for each route point of each frame. */
-export function isHiddenByGround(
+export function isOccludedByTerrain(
   target: ScenePoint,
   viewpoint: ScenePoint,
   occluder: Occluder,

@@ -83,7 +83,7 @@ describe('fillVoids', () => {
     expect(sampleElevation(grid, CENTER)).toBeCloseTo(550, -1);
   });
 
-  test('invents no elevation far from the data', () => {
+  test('extrapolates no elevation far from the data', () => {
     const grid = buildGrid(BOUNDS, 101, ({ lat }) => (lat > 40.95 ? 500 : NaN));
 
     fillVoids(grid);

@@ -111,8 +111,8 @@ function paintGround(rays: Ray[], step: RayStep, scene: Scene): void {
       painter.endGradient();
       continue;
     }
-    const lowness = clamp(1 - (baseY - groundY) * heightFractionPerRow, 0, 1);
-    const totalHaze = haze + valleyHaze * lowness * lowness * lowness;
+    const valleyFactor = clamp(1 - (baseY - groundY) * heightFractionPerRow, 0, 1);
+    const totalHaze = haze + valleyHaze * valleyFactor * valleyFactor * valleyFactor;
     let color = mixColors(groundColor, scene.hazeColor, totalHaze);
     if (horizonFade > 0) color = mixColors(color, horizonColor, horizonFade);
     painter.paintSpan(groundY, color, depthM);

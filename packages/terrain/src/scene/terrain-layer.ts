@@ -31,7 +31,7 @@ export function toLayerRow({ radiusM, spacingM }: TerrainLayer, northM: number):
 }
 
 /** Raises the sea floor to sea level, and sets missing data to the lowest elevation. */
-function levelGaps(elevations: Float32Array): void {
+function clampToFloorElevation(elevations: Float32Array): void {
   let minElevationM = Infinity;
   for (let index = 0; index < elevations.length; index++) {
     if (elevations[index]! < minElevationM) minElevationM = elevations[index]!;
@@ -58,7 +58,7 @@ export function createTerrainLayer(
     offsetsM.map((southM) => toGridRow(grid, origin.lat - southM / METERS_PER_DEGREE)),
     B_SPLINE_KERNEL,
   );
-  levelGaps(elevations);
+  clampToFloorElevation(elevations);
   const colors = new Int32Array(elevations.length);
   return { columnCount: sideLength, rowCount: sideLength, radiusM, spacingM, elevations, colors };
 }

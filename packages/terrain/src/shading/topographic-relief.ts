@@ -34,7 +34,7 @@ function computeContourOpacity(elevationM: number, risePerPixelM: number, interv
   const isIndexContour = level % CONTOURS_PER_INDEX_CONTOUR === 0;
   const { halfWidthPx, opacity } = isIndexContour ? INDEX_CONTOUR : CONTOUR;
   const distancePx = Math.abs(elevationM - level * intervalM) / risePerPixelM;
-  // On a cliff, ordinary contours would merge into a smear.
+  // On a cliff, intermediate contours would overlap.
   const spacingFade = isIndexContour ? 1 : smoothstep(2, 5, intervalM / risePerPixelM);
   return clamp(halfWidthPx + 0.5 - distancePx, 0, 1) * opacity * spacingFade;
 }

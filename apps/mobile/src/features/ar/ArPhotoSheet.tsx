@@ -26,7 +26,7 @@ const LABEL_MARGINS = { left: 36, right: 64 };
 const SCRIM = [0, 0, 0, 0, 0, 0, 0.55];
 
 /** The camera's image, and the state of the viewfinder when the shutter was pressed. */
-export interface ArShot {
+export interface ArSnapshot {
   photo: Photo;
   uri: string;
   orientation: CameraOrientation;
@@ -40,8 +40,8 @@ function scaleToLength({ widthPx, heightPx }: Photo, length: number): ViewSize {
 }
 
 /** The photo is wider than the cropped viewfinder, so its labels are laid out again. */
-function PhotoLabels({ shot, length }: { shot: ArShot; length: number }) {
-  const { photo, orientation, peaks, viewSize } = shot;
+function PhotoLabels({ snapshot, length }: { snapshot: ArSnapshot; length: number }) {
+  const { photo, orientation, peaks, viewSize } = snapshot;
   const viewLength = Math.max(viewSize.width, viewSize.height);
   const rollDeg = computePhotoRollDeg(orientation.rollDeg, photo.widthPx > photo.heightPx);
   const size = scaleToLength(photo, viewLength);
@@ -65,8 +65,8 @@ function PhotoLabels({ shot, length }: { shot: ArShot; length: number }) {
   });
 }
 
-/** Draws the labels on `shot`, saves the result to the gallery and offers to share it. */
-export function ArPhotoSheet({ shot, onClose }: { shot: ArShot; onClose: () => void }) {
+/** Draws the labels on `snapshot`, saves the result to the gallery and offers to share it. */
+export function ArPhotoSheet({ snapshot, onClose }: { snapshot: ArSnapshot; onClose: () => void }) {
   const { t } = useTranslation(['ar', 'common']);
   const { gallery } = useAccountRuntime();
   const { target, exportImage, isExporting, shareImage } = useImageExport(t('photo.title'));
@@ -107,16 +107,16 @@ export function ArPhotoSheet({ shot, onClose }: { shot: ArShot; onClose: () => v
       onClose={closeUnlessSaving}
       footer={footer}
     >
-      <View style={{ height: shot.viewSize.height * PREVIEW_FRACTION_OF_VIEW }}>
+      <View style={{ height: snapshot.viewSize.height * PREVIEW_FRACTION_OF_VIEW }}>
         <CaptureFrame
           target={target}
-          size={scaleToLength(shot.photo, length)}
+          size={scaleToLength(snapshot.photo, length)}
           label={t('photo.title')}
           isLoading={false}
         >
-          <CaptureImage uri={shot.uri} style={StyleSheet.absoluteFill} />
+          <CaptureImage uri={snapshot.uri} style={StyleSheet.absoluteFill} />
           <Scrim opacities={SCRIM} />
-          <PhotoLabels shot={shot} length={length} />
+          <PhotoLabels snapshot={snapshot} length={length} />
           <View style={styles.wordmark}>
             <Wordmark color="onImageOverlay" />
           </View>

@@ -62,7 +62,7 @@ export function ArViewfinder({ onReady, onCameraError }: ArViewfinderProps) {
   const { width, height } = useWindowDimensions();
   const { measuredSize, onLayout } = useMeasuredSize();
   const viewfinder = useViewfinder(measuredSize ?? { width, height });
-  const { cameraRef, shot, isCapturing, takePhoto, closeShot } = useShutter(viewfinder);
+  const { cameraRef, snapshot, isCapturing, takePhoto, closeSnapshot } = useShutter(viewfinder);
   const [isHintOpen, setIsHintOpen] = useState(true);
   const [isListOpen, setIsListOpen] = useState(false);
   const { isActive, orientation, peaks, status } = viewfinder;
@@ -78,7 +78,7 @@ export function ArViewfinder({ onReady, onCameraError }: ArViewfinderProps) {
     <View style={styles.screen} onLayout={onLayout}>
       <ScreenStatusBar content="light" />
       {isActive && <CameraView ref={cameraRef} isZoomEnabled={false} onError={onCameraError} />}
-      {isActive && !shot && <LabelOverlay viewfinder={viewfinder} />}
+      {isActive && !snapshot && <LabelOverlay viewfinder={viewfinder} />}
       <FloatingHeader
         leading={<CloseButton variant="floating" />}
         actions={
@@ -107,7 +107,7 @@ export function ArViewfinder({ onReady, onCameraError }: ArViewfinderProps) {
         />
       </View>
       {isListOpen && <PeakListSheet peaks={peaks} onClose={() => setIsListOpen(false)} />}
-      {shot && <ArPhotoSheet shot={shot} onClose={closeShot} />}
+      {snapshot && <ArPhotoSheet snapshot={snapshot} onClose={closeSnapshot} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CameraViewHandle } from '../../platform/camera-view';
 import { useServices } from '../../platform/services-context';
 import { useOverlays } from '../../ui';
-import { AR_PHOTO_LENGTH_PX, type ArShot } from './ArPhotoSheet';
+import { AR_PHOTO_LENGTH_PX, type ArSnapshot } from './ArPhotoSheet';
 import type { Viewfinder } from './use-viewfinder';
 
 export function useShutter(viewfinder: Viewfinder) {
@@ -13,7 +13,7 @@ export function useShutter(viewfinder: Viewfinder) {
   const { showError, showToast } = useOverlays();
   const cameraRef = useRef<CameraViewHandle>(null);
 
-  async function captureShot(): Promise<ArShot | undefined> {
+  async function captureSnapshot(): Promise<ArSnapshot | undefined> {
     const orientation = viewfinder.orientation.get();
     if (cameraRef.current === null || orientation === null) return undefined;
     haptics.playFeedback('selection');
@@ -23,20 +23,20 @@ export function useShutter(viewfinder: Viewfinder) {
   }
 
   const {
-    data: shot,
+    data: snapshot,
     isPending,
     mutate,
     reset,
   } = useMutation({
-    mutationFn: captureShot,
+    mutationFn: captureSnapshot,
     onError: () => showToast({ tone: 'danger', message: t('photo.failed') }),
   });
 
-  // The gallery keeps the labeled image, so the camera's file lasts only as long as its shot.
+  // The gallery keeps the labeled image, so the camera's file lasts only as long as its snapshot.
   useEffect(() => {
-    if (shot === undefined) return undefined;
-    return () => void fileSystem.removePath(shot.photo.path).catch(showError);
-  }, [fileSystem, shot, showError]);
+    if (snapshot === undefined) return undefined;
+    return () => void fileSystem.removePath(snapshot.photo.path).catch(showError);
+  }, [fileSystem, snapshot, showError]);
 
-  return { cameraRef, shot, isCapturing: isPending, takePhoto: mutate, closeShot: reset };
+  return { cameraRef, snapshot, isCapturing: isPending, takePhoto: mutate, closeSnapshot: reset };
 }

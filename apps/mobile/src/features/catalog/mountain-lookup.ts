@@ -122,7 +122,8 @@ export class MountainLookup {
 
   /** Lists the mountains of a region that `query` names first. The first call builds the index. */
   async searchByName(query: string, options: SearchOptions): Promise<Mountain[]> {
-    const findRowIndexes = await (this.rowSearchPromise ??= this.buildRowSearch());
+    this.rowSearchPromise ??= this.buildRowSearch();
+    const findRowIndexes = await this.rowSearchPromise;
     return findRowIndexes(query, options).map((rowIndex) => getMountainAt(this.index, rowIndex));
   }
 

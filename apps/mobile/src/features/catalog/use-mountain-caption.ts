@@ -8,7 +8,7 @@ import { joinDetails, useCatalogText } from './use-catalog-text';
 
 /**
  * Returns the local name and the location: "북한산 · Seoul". A lesser-known mountain also gets the
- * nearest locality, which distinguishes namesakes: "국사봉 · Near Naju · South Korea".
+ * nearest locality, which distinguishes duplicate names: "국사봉 · Near Naju · South Korea".
  */
 export function useMountainCaption(mountain: Mountain): string {
   const { t } = useTranslation('catalog');

@@ -18,7 +18,7 @@ async function renderSharingCrew(phone = new CrewPhone()) {
   await renderCrewTab(phone);
   await act(async () => {
     await phone.setConsent(true);
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
   });
   return phone;
 }

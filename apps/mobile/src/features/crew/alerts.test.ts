@@ -26,7 +26,7 @@ describe('sending an SOS', () => {
       () => void alertCountsAtUpload.push(phone.alerts.length),
     );
     await phone.setOnline(false);
-    await phone.walkThrough(Array.from({ length: 40 }, (_, index) => index * 20));
+    await phone.emitFixesAtDistances(Array.from({ length: 40 }, (_, index) => index * 20));
     await phone.sendSos();
 
     await phone.setOnline(true);
@@ -44,12 +44,12 @@ describe('sending an SOS', () => {
       statusDuringUpload = phone.ownSos.status;
     });
 
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
 
     expect(statusDuringUpload).toBe('sent');
   });
 
-  test('says so when the crew has no other member', async () => {
+  test('reports that the crew has no other member', async () => {
     const phone = await launchPhone();
     phone.crew.members.pop();
     await phone.refreshCrew();
@@ -61,7 +61,7 @@ describe('sending an SOS', () => {
 
   test('stays not sent across a restart, and then states its age', async () => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
     await phone.setOnline(false);
     phone.advanceTime(20 * MINUTE_MS);
     await phone.sendSos();
@@ -77,11 +77,11 @@ describe('sending an SOS', () => {
     expect(phone.ownSos.status).toBe('sent');
   });
 
-  test('goes without a fix, and shares the first one that follows', async () => {
+  test('is sent without a fix, and shares the first one that follows', async () => {
     const phone = await launchPhone();
 
     await phone.sendSos();
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
 
     expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([{ fix: null }]);
     expect(phone.listBodies(reportPositionEndpoint)).toHaveLength(1);
@@ -210,7 +210,7 @@ describe('receiving an SOS', () => {
     const phone = await launchSharingPhone();
     phone.alerts.push(phone.buildAlert());
 
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
     await waitForAlert(phone);
 
     expect(phone.state.snapshot.alerts).toEqual(phone.alerts);
@@ -253,7 +253,7 @@ describe('on a full disk', () => {
     expect(phone.ownSos.status).toBe('notSent');
 
     await phone.setOnline(true);
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
     await waitForAlert(phone);
 
     expect(phone.ownSos.status).toBe('sent');
@@ -286,7 +286,7 @@ describe('a position alert', () => {
     ['noFix', true, []],
   ])('reports the outcome %s', async (expectedOutcome, isOnline, distancesM) => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough(distancesM);
+    await phone.emitFixesAtDistances(distancesM);
     await phone.setOnline(isOnline);
 
     expect(await phone.account.crew.alerts.sendPositionAlert()).toBe(expectedOutcome);

@@ -9,7 +9,7 @@ describe('sharing', () => {
   test('neither watches nor uploads before consent', async () => {
     const phone = await launchPhone();
 
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
 
     expect(phone.services.locationProvider.watches).toEqual([]);
     expect(phone.listBodies(reportPositionEndpoint)).toEqual([]);
@@ -18,7 +18,7 @@ describe('sharing', () => {
   test('uploads the first fix at once and then one every 30 s', async () => {
     const phone = await launchSharingPhone();
 
-    await phone.walkThrough([0, 10, 20, 30, 40, 50, 60], 10 * SECOND_MS);
+    await phone.emitFixesAtDistances([0, 10, 20, 30, 40, 50, 60], 10 * SECOND_MS);
 
     expect(phone.listBodies(reportPositionEndpoint).map(({ progress }) => progress.alongM)).toEqual(
       [0, 30, 60],
@@ -27,7 +27,7 @@ describe('sharing', () => {
 
   test('uploads at once over a socket that has connected', async () => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough([0], SECOND_MS);
+    await phone.emitFixesAtDistances([0], SECOND_MS);
     const socket = phone.services.sockets.latestSocket;
     const command = new Promise((resolve) => {
       const { sendText } = socket;
@@ -54,7 +54,7 @@ describe('sharing', () => {
   test('deletes the position instead of sending a queued one after sharing stops', async () => {
     const phone = await launchSharingPhone();
     await phone.setOnline(false);
-    await phone.walkThrough([0]);
+    await phone.emitFixesAtDistances([0]);
 
     await phone.setConsent(false);
     await phone.setOnline(true);
@@ -85,10 +85,10 @@ describe('sharing', () => {
   test('reports the way back after a turnaround offline and a restart', async () => {
     const phone = await launchSharingPhone();
     await phone.setOnline(false);
-    await phone.walkThrough([1000, 1500, 2000, 1600], 4 * MINUTE_MS);
+    await phone.emitFixesAtDistances([1000, 1500, 2000, 1600], 4 * MINUTE_MS);
     await phone.restartApp();
 
-    await phone.walkThrough([1500]);
+    await phone.emitFixesAtDistances([1500]);
     await phone.setOnline(true);
 
     expect(phone.listBodies(reportPositionEndpoint)).toMatchObject([
@@ -127,7 +127,7 @@ describe('statuses', () => {
 
   test('lists the member who is furthest behind first', async () => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough([1000]);
+    await phone.emitFixesAtDistances([1000]);
     const userId = randomUUID();
     phone.crew.members.push({ userId, displayName: 'Hiker C' });
     phone.addMemberPosition(0, 400);
@@ -140,7 +140,7 @@ describe('statuses', () => {
 
   test('lists the most urgent of 20 members first', async () => {
     const phone = await launchSharingPhone();
-    await phone.walkThrough([1000]);
+    await phone.emitFixesAtDistances([1000]);
     const offsetsM = [
       ...Array.from({ length: 16 }, () => [0, 900]),
       [0, 100],

@@ -89,10 +89,10 @@ describe('Map home', () => {
   });
 
   test('lists the mountains of a cluster that zooming cannot split', async () => {
-    const twins = ['A', 'B'].map((id) =>
+    const colocatedMountains = ['A', 'B'].map((id) =>
       buildMountain({ id, name: `Twin ${id}`, ...offsetPosition(mountain, 3000, 0) }),
     );
-    await startApp({ mountains: [mountain, ...twins] });
+    await startApp({ mountains: [mountain, ...colocatedMountains] });
 
     await pressControl('2 mountains');
     await pressControl('2 mountains');

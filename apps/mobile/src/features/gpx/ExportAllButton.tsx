@@ -15,7 +15,7 @@ export function ExportAllButton({ records }: { records: readonly HikeRecord[] })
   const [completedCount, setCompletedCount] = useState(0);
   const cancelExport = () => controller?.abort();
 
-  function exportAll(): Promise<void> {
+  function exportAllRecords(): Promise<void> {
     const newController = new AbortController();
     setController(newController);
     setCompletedCount(0);
@@ -30,7 +30,7 @@ export function ExportAllButton({ records }: { records: readonly HikeRecord[] })
           label: t('export.all'),
           description: t('export.allDescription'),
           icon: FolderArchive,
-          onPress: exportAll,
+          onPress: exportAllRecords,
         },
       ],
     });

@@ -140,7 +140,9 @@ describe('artwork', () => {
 
     const polylines = buildRoutePolylines('track', runs, themes.light.colors);
 
-    const sortedIds = polylines.sort((a, b) => a.zIndex - b.zIndex).map(({ id }) => id);
+    const sortedIds = polylines
+      .sort((first, second) => first.zIndex - second.zIndex)
+      .map(({ id }) => id);
     expect(sortedIds).toEqual(['track/0/casing', 'track/1/casing', 'track/0', 'track/1']);
   });
 

@@ -138,7 +138,7 @@ describe('download', () => {
   });
 
   test('is not saved after a lost signal and a restart', async () => {
-    phone.loseSignalAtTileRequest(20);
+    phone.disconnectAtTileRequest(20);
     await phone.saveMountain();
 
     await phone.launchApp();
@@ -147,7 +147,7 @@ describe('download', () => {
   });
 
   test('continues after a restart without repeating the completed tiles', async () => {
-    phone.loseSignalAtTileRequest(20);
+    phone.disconnectAtTileRequest(20);
     await phone.saveMountain();
     await phone.launchApp();
     const { content, completedTileCount } = phone.download;
@@ -233,7 +233,7 @@ describe('a saved mountain', () => {
   beforeEach(() => phone.saveMountain());
 
   test('keeps its tiles and its trail when an update is canceled', async () => {
-    phone.loseSignalAtTileRequest(20);
+    phone.disconnectAtTileRequest(20);
     await phone.saveMountain();
 
     await phone.offlineMaps.cancelDownload(mountain.id);
@@ -278,7 +278,7 @@ describe('cache', () => {
   });
 
   test('excludes the tiles of an unfinished download', async () => {
-    phone.loseSignalAtTileRequest(20);
+    phone.disconnectAtTileRequest(20);
     await phone.saveMountain();
     const { content, completedTileCount } = phone.download;
 

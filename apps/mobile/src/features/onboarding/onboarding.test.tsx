@@ -145,7 +145,7 @@ test('refuses a blank display name', async () => {
 });
 
 describe('permission setup', () => {
-  async function answerLocationPrompt(status) {
+  async function respondToLocationPrompt(status) {
     services.permissionService.setStatus('location', 'requestable');
     services.permissionService.setStatus('notifications', 'requestable');
     services.permissionService.promptResult = status;
@@ -155,7 +155,7 @@ describe('permission setup', () => {
   }
 
   test('asks for notifications after location is granted', async () => {
-    await answerLocationPrompt('granted');
+    await respondToLocationPrompt('granted');
 
     expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
   });
@@ -163,7 +163,7 @@ describe('permission setup', () => {
   test.each(['blocked', 'approximate'])(
     'links to the settings when location is %s',
     async (status) => {
-      await answerLocationPrompt(status);
+      await respondToLocationPrompt(status);
 
       await pressButton('Open settings');
 
@@ -172,7 +172,7 @@ describe('permission setup', () => {
   );
 
   test('continues when location is granted in the settings', async () => {
-    await answerLocationPrompt('blocked');
+    await respondToLocationPrompt('blocked');
     await screen.findByText('Location is turned off');
 
     await act(async () => services.permissionService.setStatus('location', 'granted'));

@@ -37,18 +37,18 @@ export function MemberActions({ paywall }: { paywall: Paywall }) {
   const { t } = useTranslation(['premium', 'common']);
   const navigation = useNavigation();
   const billingStore = paywall.subscription?.store ?? paywall.storeName;
-  const isManagedHere = billingStore === paywall.storeName;
+  const isManagedByDeviceStore = billingStore === paywall.storeName;
 
   return (
     <>
-      {!isManagedHere && (
+      {!isManagedByDeviceStore && (
         <Text variant="label" color="textSecondary" align="center">
           {t('member.otherStore', { store: t(`stores.${billingStore}`) })}
         </Text>
       )}
       <Column>
         <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
-        {isManagedHere && (
+        {isManagedByDeviceStore && (
           <Button
             variant="plain"
             size="small"

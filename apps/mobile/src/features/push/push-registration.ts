@@ -17,7 +17,7 @@ interface PushRegistrationDependencies extends Pick<Services, 'networkMonitor' |
 
 /**
  * Registers the phone's push token with the current session. Without a session it deletes the
- * token, because the server does not learn of a sign-out that happened offline.
+ * token, because the server is not notified of a sign-out that happened offline.
  */
 export function startPushRegistration(dependencies: PushRegistrationDependencies): Unsubscribe {
   const { api, networkMonitor, permissions, pushService, session: sessionStore } = dependencies;

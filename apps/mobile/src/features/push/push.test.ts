@@ -41,7 +41,7 @@ test('registers the token again for a new session', async () => {
   expect((await registration).token).toBe('token-b');
 });
 
-test('deletes the token on a sign-out that the server does not learn of', async () => {
+test('deletes the token on a sign-out that the server does not receive', async () => {
   const { pushService, session } = await launchRegisteredPhone();
   const deletion = new Promise((resolve) => {
     pushService.deleteToken = async () => resolve('deleted');

@@ -1,10 +1,10 @@
 import type { Clock } from '@hiking/domain/time';
 
-/** A timeout that `checkDeadline` can also fire, because timers stop in the background. */
+/** A timeout that `checkDeadline` can also trigger, because timers stop in the background. */
 export class DeadlineTimer {
   private readonly clock: Clock;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private deadline: { timeMs: number; fire: () => void } | null = null;
+  private deadline: { timeMs: number; runCallback: () => void } | null = null;
 
   constructor(clock: Clock) {
     this.clock = clock;
@@ -12,17 +12,18 @@ export class DeadlineTimer {
 
   /** Replaces the scheduled callback. */
   schedule(delayMs: number, callback: () => void): void {
-    const fire = () => {
+    const runCallback = () => {
       this.cancel();
       callback();
     };
     this.cancel();
-    this.timer = setTimeout(fire, delayMs);
-    this.deadline = { timeMs: this.clock.getTimeMs() + delayMs, fire };
+    this.timer = setTimeout(runCallback, delayMs);
+    this.deadline = { timeMs: this.clock.getTimeMs() + delayMs, runCallback };
   }
 
   checkDeadline(): void {
-    if (this.deadline && this.clock.getTimeMs() >= this.deadline.timeMs) this.deadline.fire();
+    if (this.deadline && this.clock.getTimeMs() >= this.deadline.timeMs)
+      this.deadline.runCallback();
   }
 
   cancel(): void {

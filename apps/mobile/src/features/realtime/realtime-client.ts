@@ -149,10 +149,10 @@ export class RealtimeClient {
 
   private scheduleReconnection(): void {
     this.disconnect();
-    const ceilingMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+    const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
     this.failureCount += 1;
     // The jitter spreads the reconnections of many phones after a server restart.
-    this.reconnectTimer.schedule(ceilingMs * (0.5 + Math.random() / 2), () => this.connect());
+    this.reconnectTimer.schedule(maxDelayMs * (0.5 + Math.random() / 2), () => this.connect());
   }
 
   private handleChannelFrame(frame: ChannelFrame): void {

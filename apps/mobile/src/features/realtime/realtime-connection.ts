@@ -90,7 +90,7 @@ export class RealtimeConnection {
   }
 
   private handleText(text: string): void {
-    // A newer server may send frame types that this version does not know.
+    // A newer server may send frame types that this version does not support.
     const result = v.safeParse(frameTextSchema, text);
     if (result.success) this.handleFrame(result.output);
   }

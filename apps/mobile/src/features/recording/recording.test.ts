@@ -215,7 +215,7 @@ describe('a full disk', () => {
     expect(phone.getDistanceM()).toBeCloseTo(100);
   });
 
-  test('writes the held points once there is room', async () => {
+  test('writes the buffered points once disk space is free', async () => {
     const phone = await walkWithFullDisk();
 
     phone.isDiskFull = false;

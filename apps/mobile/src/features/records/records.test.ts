@@ -175,10 +175,12 @@ describe('stored records', () => {
     );
 
     const { recordRepository } = await relaunchPhone(firstPhone);
-    const recalculatedRecord = await new Promise((resolve, error) => {
+    const recalculatedRecord = await new Promise((resolve, reject) => {
       recordRepository.observeRecord(record.id)({
-        next: (row) => row.ruleVersion > 0 && resolve(row),
-        error,
+        next: (row) => {
+          if (row.ruleVersion > 0) resolve(row);
+        },
+        error: reject,
       });
     });
 
@@ -352,7 +354,7 @@ describe('sync', () => {
     ]);
   });
 
-  test("another phone's deletion wins over an unsent rename", async () => {
+  test("another phone's deletion overrides an unsent rename", async () => {
     const { record, ...phone } = await launchWithBackedUpHike();
     phone.server.setHandler(updateRecordEndpoint, () => new ApiError('unavailable', 'server down'));
     await phone.recordRepository.renameRecord(record.id, 'Renamed');

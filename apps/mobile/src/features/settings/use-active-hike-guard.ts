@@ -11,7 +11,7 @@ function findActivity({ crew, hike }: AccountRuntime): keyof typeof TAB_BY_ACTIV
   return hike.recorder.store.getState().recordId === null ? null : 'recording';
 }
 
-/** Returns a function that resolves with false, after saying why, during a recording or an SOS. */
+/** Returns a function that resolves with false, after showing why, during a recording or an SOS. */
 export function useActiveHikeGuard(): () => Promise<boolean> {
   const { t } = useTranslation('settings');
   const account = useAccountRuntime();

@@ -1,5 +1,5 @@
 import type { Trail, TrailDetail } from '@hiking/domain/catalog';
-import { estimateOutingDurationMin, needsReturnLeg } from '@hiking/domain/suggestion';
+import { estimateTotalDurationMin, needsReturnLeg } from '@hiking/domain/suggestion';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -33,7 +33,7 @@ export const TrailSheetContent = memo(function TrailSheetContent(props: TrailShe
   const { t } = useTranslation('trail');
   const { formatDuration } = useFormatter();
   const { formatName, formatRouteType } = useCatalogText();
-  const outingDurationMin = estimateOutingDurationMin(trail);
+  const totalDurationMin = estimateTotalDurationMin(trail);
   const hasElevation = trail.elevGainM !== null;
 
   return (
@@ -55,7 +55,7 @@ export const TrailSheetContent = memo(function TrailSheetContent(props: TrailShe
       {hasElevation ? (
         <>
           <ElevationChart profile={props.profile} onCursorChange={props.onCursorChange} />
-          <StartByNotice position={trail.trailhead} durationMin={outingDurationMin} />
+          <StartByNotice position={trail.trailhead} durationMin={totalDurationMin} />
         </>
       ) : (
         <Notice icon={Info} tone="warning" message={t('noElevation')} />
@@ -64,7 +64,7 @@ export const TrailSheetContent = memo(function TrailSheetContent(props: TrailShe
       {hasElevation && needsReturnLeg(trail) && (
         <Notice
           icon={Repeat}
-          message={t('returnLeg', { duration: formatDuration(outingDurationMin * 60) })}
+          message={t('returnLeg', { duration: formatDuration(totalDurationMin * 60) })}
         />
       )}
       <WaysidePoints points={props.waysidePoints} />

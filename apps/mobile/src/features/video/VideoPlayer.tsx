@@ -18,13 +18,13 @@ export function VideoPlayer(props: ReadyVideoProps) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const posterUri = usePosterUri(props);
-  const { uri, error, downloadAgain } = useVideoFile(props);
+  const { uri, error, redownloadVideo } = useVideoFile(props);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
   const { measuredSize, onLayout } = useMeasuredSize();
   const width = measuredSize ? Math.min(measuredSize.width, measuredSize.height * ASPECT_RATIO) : 0;
 
   function retryPlayback() {
-    downloadAgain().then(() => setHasPlaybackFailed(false), showError);
+    redownloadVideo().then(() => setHasPlaybackFailed(false), showError);
   }
 
   if (error || (hasPlaybackFailed && uri))

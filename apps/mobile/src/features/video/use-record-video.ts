@@ -78,11 +78,11 @@ export function useVideoFile(props: ReadyVideoProps) {
   const options = useFileQueryOptions(props);
   const { data, error } = useQuery(options);
 
-  async function downloadAgain() {
+  async function redownloadVideo() {
     await store.removeFile(props.video.videoId);
     await queryClient.resetQueries({ queryKey: options.queryKey });
   }
-  return { uri: data?.uri, error, downloadAgain };
+  return { uri: data?.uri, error, redownloadVideo };
 }
 
 export function useShareVideo(props: ReadyVideoProps) {

@@ -83,7 +83,7 @@ describe('WeatherSection', () => {
     expect(screen.getByLabelText(/^Sunset: 18:0\d$/)).toBeOnTheScreen();
   });
 
-  test('says when the region has no forecast', async () => {
+  test('shows a notice when the region has no forecast', async () => {
     const { server, renderSection } = createScenario();
     server.setHandler(getMountainForecastEndpoint, () => ({ forecast: null }));
 

@@ -71,12 +71,12 @@ export class NativeAudioPlayer implements AudioPlayer {
   }
 
   private createVideoProps(track: AudioTrack): ReactVideoProps {
-    const whileLoaded =
+    const guardTrackHandler =
       <Args extends unknown[]>(handler: (...args: Args) => void) =>
       (...args: Args) => {
         if (this.store.getState().track === track) handler(...args);
       };
-    const pauseForInterruption = whileLoaded(() => {
+    const pauseForInterruption = guardTrackHandler(() => {
       this.setPaused(true);
       track.onPausedChange(true);
     });
@@ -84,15 +84,15 @@ export class NativeAudioPlayer implements AudioPlayer {
 
     return {
       source: { uri, startPosition: Math.round(startSec * SECOND_MS), metadata: { title, artist } },
-      onLoad: whileLoaded(() => {
+      onLoad: guardTrackHandler(() => {
         this.setBuffering(false);
         this.setPaused(this.isPaused);
       }),
-      onProgress: whileLoaded(({ currentTime }) => track.onProgress(currentTime)),
-      onPlaybackStateChanged: whileLoaded(({ isPlaying, isSeeking }) => {
+      onProgress: guardTrackHandler(({ currentTime }) => track.onProgress(currentTime)),
+      onPlaybackStateChanged: guardTrackHandler(({ isPlaying, isSeeking }) => {
         if (isPlaying || !isSeeking) track.onPausedChange(!isPlaying);
       }),
-      onBuffer: whileLoaded(({ isBuffering }) => {
+      onBuffer: guardTrackHandler(({ isBuffering }) => {
         this.setBuffering(isBuffering);
         // Android first reports the start of buffering as a pause.
         if (isBuffering && !this.isPaused) track.onPausedChange(false);
@@ -102,8 +102,8 @@ export class NativeAudioPlayer implements AudioPlayer {
         if (!hasAudioFocus) pauseForInterruption();
       },
       onAudioBecomingNoisy: pauseForInterruption,
-      onEnd: whileLoaded(track.onEnd),
-      onError: whileLoaded(() => track.onFailure()),
+      onEnd: guardTrackHandler(track.onEnd),
+      onError: guardTrackHandler(() => track.onFailure()),
     };
   }
 }

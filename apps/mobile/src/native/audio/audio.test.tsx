@@ -55,7 +55,7 @@ describe('NativeSpeechSynthesizer', () => {
 
   beforeEach(() => Speech.speak.mockResolvedValue('utterance-1'));
 
-  test('does not take a Konkani voice for a Korean one', async () => {
+  test('does not select a Konkani voice for Korean', async () => {
     Speech.getAvailableVoices.mockResolvedValue([{ language: 'kok-IN' }]);
 
     expect(await createSynthesizer().hasVoice('ko')).toBe(false);

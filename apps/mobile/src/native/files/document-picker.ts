@@ -50,7 +50,10 @@ export class NativeDocumentPicker implements DocumentPicker {
 /** The size of a `content:` URI is unknown until it is copied to a file. */
 function createCopiedDocument(uri: string, name: string | null): PickedDocument {
   let pathPromise: Promise<string> | undefined;
-  const getPath = () => (pathPromise ??= transferToCache(toFilePath(uri)));
+  const getPath = () => {
+    pathPromise ??= transferToCache(toFilePath(uri));
+    return pathPromise;
+  };
   return {
     name: name ?? decodeURIComponent(uri.replace(/\?.*/, '')).replace(/.*[/:]/, ''),
     getByteCount: async () => getFileByteCount(await getPath()),

@@ -26,9 +26,9 @@ export function encodeGeoidGrid(getHeightM: (lat: number, lon: number) => number
 
 /** Returns the height of mean sea level above the WGS84 ellipsoid. */
 export function getGeoidHeightM(grid: GeoidGrid, { lat, lon }: LatLon): number {
-  const sample = interpolateAt((90 - lat) * SAMPLES_PER_DEGREE, (rowIndex) => {
+  const sample = interpolateAtIndex((90 - lat) * SAMPLES_PER_DEGREE, (rowIndex) => {
     const samples = fromBase64(grid[Math.min(rowIndex, ROW_COUNT - 1)]!);
-    return interpolateAt(
+    return interpolateAtIndex(
       (lon + 180) * SAMPLES_PER_DEGREE,
       (columnIndex) => samples[columnIndex % COLUMN_COUNT]!,
     );
@@ -36,7 +36,7 @@ export function getGeoidHeightM(grid: GeoidGrid, { lat, lon }: LatLon): number {
   return sample - HEIGHT_OFFSET_M;
 }
 
-function interpolateAt(fractionalIndex: number, getValue: (index: number) => number): number {
+function interpolateAtIndex(fractionalIndex: number, getValue: (index: number) => number): number {
   const index = Math.floor(fractionalIndex);
   const fraction = fractionalIndex - index;
   return getValue(index) * (1 - fraction) + getValue(index + 1) * fraction;

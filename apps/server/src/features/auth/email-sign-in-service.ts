@@ -9,7 +9,7 @@ import type { Database } from '../../database/database';
 import type { Logger } from '../../http/logging';
 import { deriveKey } from '../../signing';
 import type { AttemptLimit, AttemptLimiter } from '../attempts/attempt-limiter';
-import { withCurrentEntitlement } from '../users/entitlement';
+import { applyCurrentEntitlement } from '../users/entitlement';
 import { findOrInsertUser } from '../users/repository';
 import { buildDeletionEmail } from './deletion-email';
 import type { Email, EmailSender } from './email-sender';
@@ -122,7 +122,7 @@ export function createEmailSignInService(dependencies: EmailSignInDependencies) 
       const user = await findOrInsertUser(database, email, settings, clock.getTimeMs());
       return {
         sessionToken: await sessions.createSession(user.id, deviceName),
-        user: withCurrentEntitlement(user, clock.getTimeMs()),
+        user: applyCurrentEntitlement(user, clock.getTimeMs()),
       };
     },
 

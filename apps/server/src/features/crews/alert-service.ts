@@ -36,7 +36,7 @@ export class AlertService {
     });
   }
 
-  /** An unknown `alertId` is stored as withdrawn, so that an SOS still in transit alarms nobody. */
+  /** An unknown `alertId` is stored as withdrawn, so that an SOS still in transit sends no push. */
   withdrawSos(key: AlertKey): Promise<CrewAlert> {
     const tombstone = this.buildAlert(key, { type: 'sos', ageMs: 0, fix: null });
     const withdrawnAt = tombstone.t;

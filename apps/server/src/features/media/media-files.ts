@@ -26,7 +26,7 @@ export function createMediaFiles(storageDirectory: string) {
     getFilePath,
 
     /** Flushes `content` to a temporary file, which is removed after `consumeFile` settles. */
-    async withTemporaryFile(
+    async runWithTemporaryFile(
       content: AsyncIterable<Uint8Array>,
       consumeFile: (temporaryPath: string) => Promise<void>,
     ): Promise<void> {

@@ -81,7 +81,7 @@ export function createMediaStore({ config, database, clock }: MediaStoreDependen
         throw new ApiError('gone', `User ${media.userId} is deleted`);
       }
       await checkQuota(media);
-      await files.withTemporaryFile(checkByteCount(content, media.byteCount), (temporaryPath) =>
+      await files.runWithTemporaryFile(checkByteCount(content, media.byteCount), (temporaryPath) =>
         database.transaction().execute(async (transaction) => {
           if (await repository.insertMedia(transaction, media, clock.getTimeMs())) {
             await files.moveFile(temporaryPath, media.userId, media.id);

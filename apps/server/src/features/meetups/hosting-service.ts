@@ -35,7 +35,10 @@ function listRecipientIds(meetup: MeetupState): string[] {
 }
 
 /** The meetup must be locked. */
-export async function markCanceled(transaction: Database, meetup: MeetupState): Promise<void> {
+export async function markMeetupCanceled(
+  transaction: Database,
+  meetup: MeetupState,
+): Promise<void> {
   await repository.updateMeetup(transaction, meetup.id, { isCanceled: true });
   await notifyHikers(transaction, meetup, 'canceled', listRecipientIds(meetup));
 }
@@ -67,7 +70,7 @@ export class HostingService {
       checkHost(meetup, userId);
       if (meetup.isCanceled) return;
       checkActive(meetup);
-      await markCanceled(transaction, meetup);
+      await markMeetupCanceled(transaction, meetup);
     });
   }
 

@@ -1,7 +1,7 @@
 import { isActivePhase } from '@hiking/domain/meetup';
 import type { Database } from '../../database/database';
 import type { MeetupDependencies } from './dependencies';
-import { markCanceled } from './hosting-service';
+import { markMeetupCanceled } from './hosting-service';
 import { changeMeetup, getRole, type MeetupState } from './meetup-access';
 import { notifyHost } from './meetup-pushes';
 import { listHostedMeetupIds, updateMeetup } from './meetup-repository';
@@ -19,7 +19,7 @@ const ERASED_CONTENT = {
 async function eraseContent(transaction: Database, meetup: MeetupState): Promise<void> {
   await updateMeetup(transaction, meetup.id, ERASED_CONTENT);
   if (isActivePhase(meetup.phase))
-    await markCanceled(transaction, { ...meetup, ...ERASED_CONTENT });
+    await markMeetupCanceled(transaction, { ...meetup, ...ERASED_CONTENT });
 }
 
 /** Removes content for the operator and for account deletion. Each method is idempotent. */

@@ -18,7 +18,7 @@ import {
 import type { Config } from '../../config';
 import type { Database } from '../../database/database';
 import type { SessionService } from '../auth/session-service';
-import { withCurrentEntitlement } from '../users/entitlement';
+import { applyCurrentEntitlement } from '../users/entitlement';
 import { getUser } from '../users/repository';
 import { getRelyingParty } from './relying-party';
 import * as repository from './repository';
@@ -170,7 +170,7 @@ export class PasskeyService {
     await repository.recordPasskeyUse(database, passkey.id, authenticationInfo.newCounter, nowMs);
     return {
       sessionToken: await sessions.createSession(passkey.userId, deviceName),
-      user: withCurrentEntitlement(await getUser(database, passkey.userId), nowMs),
+      user: applyCurrentEntitlement(await getUser(database, passkey.userId), nowMs),
     };
   }
 

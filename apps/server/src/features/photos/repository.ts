@@ -31,7 +31,7 @@ export async function insertPhoto(database: Database, photo: StoredPhoto, nowMs:
 }
 
 /** Returns false unless `photoId` exists and belongs to `userId`. */
-export async function markAttached(database: Database, userId: string, photoId: string) {
+export async function markPhotoAttached(database: Database, userId: string, photoId: string) {
   const { numUpdatedRows } = await database
     .updateTable('photos')
     .set({ isAttached: true })

@@ -57,7 +57,7 @@ export class PhotoService {
 
   /** Keeps the photo until `deletePhotos`. Throws notFound unless it belongs to `userId`. */
   async attachPhoto(transaction: Database, userId: string, photoId: string): Promise<void> {
-    const isOwnPhoto = await repository.markAttached(transaction, userId, photoId);
+    const isOwnPhoto = await repository.markPhotoAttached(transaction, userId, photoId);
     if (!isOwnPhoto) throw createNotFoundError(photoId);
   }
 

@@ -11,7 +11,7 @@ function createGoneError({ plantId }: PlantKey): ApiError {
   return new ApiError('gone', `Plant ${plantId} was deleted`);
 }
 
-/** The saved plants. A deletion wins over any other write, whichever arrives first. */
+/** The saved plants. A deletion overrides any other write, whichever arrives first. */
 export class PlantCollectionService {
   private readonly database: Database;
   private readonly photos: PhotoService;

@@ -10,7 +10,7 @@ import {
 } from '@hiking/domain/quota';
 import { DAY_MS, MINUTE_MS, type Clock } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
-import { withCurrentEntitlement } from '../users/entitlement';
+import { applyCurrentEntitlement } from '../users/entitlement';
 import { getUser, lockUser } from '../users/repository';
 import * as repository from './repository';
 import type { QuotaUse } from './tables';
@@ -42,7 +42,7 @@ export class QuotaService {
     if (reservationId === null) return operation();
     try {
       const result = await operation();
-      await this.runLocked(use.userId, (transaction, { balances }) =>
+      await this.runWithLock(use.userId, (transaction, { balances }) =>
         this.countUse(transaction, use, balances[use.feature]),
       );
       return result;
@@ -53,7 +53,7 @@ export class QuotaService {
 
   /** Counts a use even above the limit, unless its period has ended or the user is premium. */
   addOfflineUse(userId: string, { periodStart, ...use }: OfflineUse): Promise<void> {
-    return this.runLocked(userId, async (transaction, { entitlement, balances }) => {
+    return this.runWithLock(userId, async (transaction, { entitlement, balances }) => {
       const balance = balances[use.feature];
       const hasPeriodEnded =
         periodStart !== null && balance.period !== null && periodStart < balance.period.periodStart;
@@ -70,7 +70,7 @@ export class QuotaService {
 
   private async readStatus(database: Database, userId: string): Promise<QuotaStatus> {
     const nowMs = this.clock.getTimeMs();
-    const user = withCurrentEntitlement(await getUser(database, userId), nowMs);
+    const user = applyCurrentEntitlement(await getUser(database, userId), nowMs);
     const counters = await repository.listCounters(database, userId);
 
     function getBalance(feature: PeriodicFeature): QuotaBalance {
@@ -93,7 +93,7 @@ export class QuotaService {
   }
 
   /** The lock on the user's row serializes that user's quota changes across server instances. */
-  private runLocked<Result>(
+  private runWithLock<Result>(
     userId: string,
     change: (transaction: Database, status: QuotaStatus) => Promise<Result>,
   ): Promise<Result> {
@@ -106,7 +106,7 @@ export class QuotaService {
   /** Returns the reservation id, or null when the use needs no counting. */
   private reserveUse(use: QuotaUse): Promise<string | null> {
     const { userId, feature } = use;
-    return this.runLocked(userId, async (transaction, { entitlement, balances, serverTime }) => {
+    return this.runWithLock(userId, async (transaction, { entitlement, balances, serverTime }) => {
       if (entitlement.isPremium || (await repository.hasUse(transaction, use))) return null;
       const reservedCount = await repository.countOtherReservations(transaction, use, serverTime);
       if (reservedCount >= getRemainingCount(feature, balances[feature])) {

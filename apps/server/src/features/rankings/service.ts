@@ -15,7 +15,7 @@ export interface RankingDependencies {
 async function readRanking(snapshot: Database, key: RankingKey, userId: string): Promise<Ranking> {
   const leaders = await repository.listLeaders(snapshot, key);
   const hiddenUserIds = await repository.listHiddenUserIds(snapshot, userId);
-  const own = await repository.findScore(snapshot, key, userId);
+  const ownScore = await repository.findScore(snapshot, key, userId);
   return {
     // A hidden hiker keeps their position, so that every viewer sees the same numbers.
     entries: leaders
@@ -26,8 +26,11 @@ async function readRanking(snapshot: Database, key: RankingKey, userId: string):
       .filter((leader) => !hiddenUserIds.has(leader.userId))
       .filter((leader) => !leader.isSuspended && !containsProhibitedText(leader.displayName)),
     hikerCount: await repository.countHigherScores(snapshot, key, 0),
-    own: own
-      ? { ...own, position: (await repository.countHigherScores(snapshot, key, own.score)) + 1 }
+    own: ownScore
+      ? {
+          ...ownScore,
+          position: (await repository.countHigherScores(snapshot, key, ownScore.score)) + 1,
+        }
       : null,
   };
 }

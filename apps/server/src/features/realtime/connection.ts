@@ -46,7 +46,7 @@ export class Connection {
   }
 
   private async handleFrame(frame: ClientFrame): Promise<void> {
-    if (frame.type === 'authenticate') return this.authenticate(frame.sessionToken);
+    if (frame.type === 'authenticate') return this.authenticateSocket(frame.sessionToken);
     if (this.subscriber === null) return this.socket.close('unauthorized');
 
     switch (frame.type) {
@@ -62,11 +62,11 @@ export class Connection {
         this.channelNames.delete(frame.channel);
         return this.dependencies.channels.removeSubscriber(frame.channel, this.subscriber);
       case 'command':
-        return this.answerCommand(frame, this.subscriber);
+        return this.respondToCommand(frame, this.subscriber);
     }
   }
 
-  private async authenticate(sessionToken: string): Promise<void> {
+  private async authenticateSocket(sessionToken: string): Promise<void> {
     if (this.hasSentToken) return this.socket.close('invalidFrame');
     this.hasSentToken = true;
     const session = await this.dependencies.sessionRegistry.addSocket(this.socket, sessionToken);
@@ -78,7 +78,7 @@ export class Connection {
     this.sendFrame({ type: 'authenticated' });
   }
 
-  private async answerCommand(frame: CommandFrame, subscriber: Subscriber): Promise<void> {
+  private async respondToCommand(frame: CommandFrame, subscriber: Subscriber): Promise<void> {
     const result = { type: 'commandResult', commandId: frame.commandId } as const;
     try {
       await this.runCommand(frame, subscriber);

@@ -42,7 +42,7 @@ export class RecordService {
           onFootRanges: input.onFootRanges,
         });
     } catch (error) {
-      // The phone has just uploaded the track, and learns of the deletion from the tombstone.
+      // The phone has just uploaded the track, and receives the deletion as a tombstone.
       if (hasErrorCode(error, 'gone')) await this.deleteRecord(userId, recordId);
       throw error;
     }

@@ -36,14 +36,14 @@ function measureTrack(
   context: TrackContext,
   summits: Summit[],
 ): TrackMeasurement {
-  const summarizeWith = (onFootRanges: TrackContext['onFootRanges']) =>
+  const summarizeWithRanges = (onFootRanges: TrackContext['onFootRanges']) =>
     summarizeTrack(
       analyzeTrack(points, getTrackOptions({ ...context, onFootRanges })),
       context,
       summits,
     );
-  const summary = summarizeWith(context.onFootRanges);
-  const rankedSummary = context.onFootRanges.length === 0 ? summary : summarizeWith([]);
+  const summary = summarizeWithRanges(context.onFootRanges);
+  const rankedSummary = context.onFootRanges.length === 0 ? summary : summarizeWithRanges([]);
   return {
     ...summary,
     rankedDistanceM: rankedSummary.distanceM,

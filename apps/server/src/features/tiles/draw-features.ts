@@ -36,7 +36,8 @@ export function projectFeatures(features: MapFeature[], tile: Tile): PathsByKind
   for (const { kind, lines } of features) {
     const path = new Path2D();
     for (const line of lines) appendLine(path, line, tile);
-    (pathsByKind[kind] ??= []).push(path);
+    pathsByKind[kind] ??= [];
+    pathsByKind[kind].push(path);
   }
   return pathsByKind;
 }

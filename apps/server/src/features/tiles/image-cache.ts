@@ -66,7 +66,8 @@ export function createImageCache({
   }
 
   async function loadImage(key: string, renderImage: RenderImage): Promise<Uint8Array | null> {
-    await (directoryScan ??= scanDirectory().catch(logDiskError));
+    directoryScan ??= scanDirectory().catch(logDiskError);
+    await directoryScan;
     const filePath = path.join(directory, createHash('sha256').update(key).digest('hex'));
     const storedImage = await readFile(filePath).catch(() => null);
     const image = storedImage ?? (await renderImage());

@@ -3,9 +3,9 @@ import { createRenderQueue } from './render-queue';
 
 test('refuses a rendering past maxPendingCount', async () => {
   const enqueueRender = createRenderQueue({ concurrency: 1, maxPendingCount: 1 });
-  const renderForever = () => new Promise(() => {});
-  enqueueRender(renderForever);
-  enqueueRender(renderForever);
+  const createPendingPromise = () => new Promise(() => {});
+  enqueueRender(createPendingPromise);
+  enqueueRender(createPendingPromise);
 
-  await expect(enqueueRender(renderForever)).rejects.toMatchObject({ code: 'unavailable' });
+  await expect(enqueueRender(createPendingPromise)).rejects.toMatchObject({ code: 'unavailable' });
 });

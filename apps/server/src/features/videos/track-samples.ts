@@ -46,13 +46,13 @@ function interpolateStep(
   fraction: number,
   startedAt: number | null,
 ): TrackSample {
-  const interpolate = (first: number | null, second: number | null) =>
+  const interpolateValue = (first: number | null, second: number | null) =>
     first === null || second === null ? null : lerp(first, second, fraction);
-  const timeMs = interpolate(from.t, to.t);
+  const timeMs = interpolateValue(from.t, to.t);
   return {
     lat: lerp(from.lat, to.lat, fraction),
     lon: from.lon + wrapDegrees(to.lon - from.lon) * fraction,
-    altM: interpolate(from.altM, to.altM),
+    altM: interpolateValue(from.altM, to.altM),
     distanceM: lerp(from.distanceM, to.distanceM, fraction),
     elapsedSec: timeMs === null || startedAt === null ? null : (timeMs - startedAt) / SECOND_MS,
     style,
@@ -80,7 +80,8 @@ export function sampleVisibleTrack(
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const alongM = index * spacingM;
     while (stepIndex < steps.length - 1 && stepStartM + steps[stepIndex]!.lengthM < alongM) {
-      stepStartM += steps[stepIndex++]!.lengthM;
+      stepStartM += steps[stepIndex]!.lengthM;
+      stepIndex++;
     }
     const step = steps[stepIndex]!;
     return interpolateStep(step, (alongM - stepStartM) / step.lengthM, path[0]!.t);

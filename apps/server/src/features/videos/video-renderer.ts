@@ -85,7 +85,7 @@ export function createVideoRenderer(dependencies: RendererDependencies): VideoRe
     const task = { source, ffmpegPath, frameRate, frameCount: VIDEO_DURATION_SEC * frameRate };
     let files: VideoFiles | undefined;
     // An MP4 that starts with its index can only be written to a seekable file.
-    await createMediaFiles(storageDirectory).withTemporaryFile(
+    await createMediaFiles(storageDirectory).runWithTemporaryFile(
       Readable.from([]),
       async (outputPath) => {
         const poster = await encodingPool.runTask({ ...task, outputPath }, { signal });

@@ -11,7 +11,7 @@ import type { MemberView } from '../state/member-views';
 import type { CrewCamera } from './use-crew-camera';
 import { useCrewMarkers } from './use-crew-markers';
 
-/** Peaks further from the route would only compete with the members' markers. */
+/** Peaks further from the route are omitted, so that they do not obscure the members' markers. */
 const MAX_SUMMIT_OFFSET_M = 300;
 const NO_REACHED_SUMMITS: readonly string[] = [];
 

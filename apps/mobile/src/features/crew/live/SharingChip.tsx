@@ -28,39 +28,39 @@ export function SharingChip() {
   const hasSos = useOwnSos() !== null;
   const appearance = useChipAppearance();
   const isFocused = useIsFocused();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConsentDialogOpen, setIsConsentDialogOpen] = useState(false);
 
-  function answerConsent(isGranted: boolean): void {
-    setIsAsking(false);
+  function submitConsent(isGranted: boolean): void {
+    setIsConsentDialogOpen(false);
     void sharer.setConsent(isGranted);
   }
 
   async function toggleSharing(): Promise<void> {
-    if (!isSharing) return setIsAsking(true);
+    if (!isSharing) return setIsConsentDialogOpen(true);
     if (hasSos) return showToast({ message: t('sharing.duringSos') });
     const isConfirmed = await requestConfirmation({
       title: t('sharing.stop.title'),
       message: t('sharing.stop.message'),
       confirmLabel: t('sharing.stop.label'),
     });
-    if (isConfirmed) answerConsent(false);
+    if (isConfirmed) submitConsent(false);
   }
 
   return (
     <>
       <Chip {...appearance} onPress={toggleSharing} />
       <Dialog
-        isOpen={isAsking || (isFocused && consent === 'undecided')}
+        isOpen={isConsentDialogOpen || (isFocused && consent === 'undecided')}
         title={t('sharing.consent.title')}
         message={t('sharing.consent.message')}
-        onClose={() => answerConsent(false)}
+        onClose={() => submitConsent(false)}
         actions={[
           {
             label: t('common:actions.notNow'),
             variant: 'secondary',
-            onPress: () => answerConsent(false),
+            onPress: () => submitConsent(false),
           },
-          { label: t('sharing.consent.label'), onPress: () => answerConsent(true) },
+          { label: t('sharing.consent.label'), onPress: () => submitConsent(true) },
         ]}
       />
     </>

@@ -80,7 +80,7 @@ export class CrewSync {
     }
   }
 
-  /** Forgets the crew once a request that leaves or ends it succeeds. */
+  /** Clears the stored crew once a request that leaves or ends it succeeds. */
   async exitCrew(request: Promise<void>): Promise<void> {
     this.isExiting = true;
     try {
@@ -92,7 +92,7 @@ export class CrewSync {
     }
   }
 
-  /** For a write that is pointless once the crew has ended or the user was removed. */
+  /** For a write that is obsolete once the crew has ended or the user was removed. */
   async ignoreLostMembership(request: Promise<unknown>): Promise<void> {
     try {
       await request;

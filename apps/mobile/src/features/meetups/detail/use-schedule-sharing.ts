@@ -1,7 +1,7 @@
 import type { Meetup } from '@hiking/api/meetups';
 import { writeCalendarFile } from '@hiking/domain/calendar';
 import { formatDecimalDegrees } from '@hiking/domain/rescue';
-import { estimateOutingDurationMin } from '@hiking/domain/suggestion';
+import { estimateTotalDurationMin } from '@hiking/domain/suggestion';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export function useScheduleSharing(meetup: Meetup): () => void {
       revision,
       startMs: date,
       timeZone,
-      durationMin: trail ? estimateOutingDurationMin(trail) : DEFAULT_DURATION_MIN,
+      durationMin: trail ? estimateTotalDurationMin(trail) : DEFAULT_DURATION_MIN,
       summary: title,
       description: formatSchedule(meetup),
       location: joinDetails([meetingPoint, formatName(mountain)]),

@@ -117,7 +117,7 @@ test.each([
   expect(screen.queryAllByText('New messages')).toHaveLength(expectedCount);
 });
 
-test('says when the thread is no longer available', async () => {
+test('shows a notice when the thread is no longer available', async () => {
   const server = new FakeThreadServer();
   server.setHandler(listThreadChangesEndpoint, () => new ApiError('notFound', 'No access'));
 

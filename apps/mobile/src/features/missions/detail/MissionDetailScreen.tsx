@@ -38,10 +38,11 @@ type MissionDetailProps = RootStackParamList['MissionDetail'] & { overview: Miss
 function RuleNotice({ series }: { series: MissionSeries }) {
   const { t } = useTranslation('missions');
   const { formatDistance } = useFormatter();
-  const formatUnbroken = (distanceM: number) => formatDistance(distanceM).replace(' ', '\u00a0');
+  const formatNonBreakingDistance = (distanceM: number) =>
+    formatDistance(distanceM).replace(' ', '\u00a0');
   const message = t(`series.${series}.rule`, {
-    summitRadius: formatUnbroken(SUMMIT_RADIUS_M),
-    countryDistance: formatUnbroken(MIN_COUNTRY_DISTANCE_M),
+    summitRadius: formatNonBreakingDistance(SUMMIT_RADIUS_M),
+    countryDistance: formatNonBreakingDistance(MIN_COUNTRY_DISTANCE_M),
     percent: COMPLETE_SECTION_SHARE * 100,
   });
   return <Notice icon={Info} tone="neutral" message={message} />;

@@ -22,7 +22,8 @@ export function createPlantSearch(plants: LocalPlant[]): (query: string) => Loca
   return (query) => {
     const queryWords = toSearchWords(query);
     if (queryWords.length === 0) return plants;
-    const texts = (searchTexts ??= plants.map(buildSearchText));
+    searchTexts ??= plants.map(buildSearchText);
+    const texts = searchTexts;
     return plants.filter((_, index) => queryWords.every((word) => texts[index]!.includes(word)));
   };
 }

@@ -70,7 +70,7 @@ export class PlantSync {
     for (const plantId of deletedPlantIds) await photos.removePhoto(plantId);
   }
 
-  /** Unsent local writes win. `photoUrl` expires, so PhotoStore requests its own. */
+  /** Unsent local writes take precedence. `photoUrl` expires, so PhotoStore requests its own. */
   private async mergePlant(transaction: Transaction, plant: Plant): Promise<void> {
     const { id, recordId, createdAt, customName, note, photoUrl, ...identification } = plant;
     const entries = await this.dependencies.outbox.getEntries(id);

@@ -13,7 +13,7 @@ import {
   getFlightView,
   getRouteFraction,
   getViewDepths,
-  isHiddenByGround,
+  isOccludedByTerrain,
   type Flight,
   type Occluder,
 } from '@hiking/terrain/flight';
@@ -73,7 +73,7 @@ function projectVisiblePoint(
   'worklet';
   const imagePoint = projectPoint(point, camera, model.flight.viewport);
   const isHidden =
-    imagePoint.depthM < MIN_DEPTH_M || isHiddenByGround(point, camera, model.occluder);
+    imagePoint.depthM < MIN_DEPTH_M || isOccludedByTerrain(point, camera, model.occluder);
   return isHidden ? null : imagePoint;
 }
 
@@ -121,7 +121,7 @@ function placeLabels(camera: Camera, model: FlightModel): LabelPlacement[] {
         Math.abs(other.labelX - labelX) < margin + peaks[index]!.labelWidth / 2 &&
         Math.abs(other.y - y) < LABEL_HEIGHT + LABEL_STEM_HEIGHT,
     );
-    const isVisible = isOnScreen && !isOverlapping && !isHiddenByGround(point, camera, occluder);
+    const isVisible = isOnScreen && !isOverlapping && !isOccludedByTerrain(point, camera, occluder);
     placements.push({ x, y, labelX, isVisible });
   }
   return placements;

@@ -69,8 +69,8 @@ float3 shadeGround(float3 ray, float depthM, float3 horizonColor) {
     color *= 1.0 + grainStrength * grain * (1.0 - smoothstep(0.3, 2.0, depthM / radiiM.x));
   }
   float clarity = exp(-pow(depthM / hazeDepthM, 1.7));
-  float lowness = saturate(1.0 - (point.z - baseElevationM) / heightM);
-  float valleyHaze = clarity * (1.0 - clarity * clarity) * lowness * lowness * lowness;
+  float valleyFactor = saturate(1.0 - (point.z - baseElevationM) / heightM);
+  float valleyHaze = clarity * (1.0 - clarity * clarity) * valleyFactor * valleyFactor * valleyFactor;
   color = mix(color, hazeColor, 1.0 - clarity + valleyHaze);
   return mix(color, horizonColor, smoothstep(0.1 * farDepthM, farDepthM, depthM));
 }

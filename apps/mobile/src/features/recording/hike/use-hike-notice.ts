@@ -27,7 +27,7 @@ function useAlertText() {
   };
 }
 
-/** Returns what endangers the recording. */
+/** Returns the notice for a condition that can interrupt the recording. */
 function useFailureNotice(locationErrorCode: LocationErrorCode | null): NoticeProps | null {
   const { t } = useTranslation(['recording', 'common']);
   const { locationWatch } = useAccountRuntime().hike;

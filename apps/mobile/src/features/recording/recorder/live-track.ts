@@ -67,7 +67,7 @@ export class LiveTrack {
     for (const point of this.analyzer.takeFinalPoints()) this.addFinalPoint(point);
   }
 
-  /** Forgets the current stop, so that the time of a pause does not count towards it. */
+  /** Resets the current stop, so that the time of a pause does not count towards it. */
   resetStop(): void {
     this.stopDetector = new StopDetector();
     this.isLongStop = false;

@@ -79,7 +79,7 @@ function updateConditions({
   }
 }
 
-/** Alerts the hiker to summits, long stops and anything that endangers the recording. */
+/** Alerts the hiker to summits, long stops and conditions that can interrupt the recording. */
 export function startRecordingAlerts(dependencies: AlertDependencies): Unsubscribe {
   const { batterySaver, locationWatch, recorder } = dependencies;
   const subscriptions = [

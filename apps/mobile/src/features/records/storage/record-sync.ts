@@ -145,7 +145,7 @@ export class RecordSync {
     for (const recordId of deletedRecordIds) await trackStore.removeTrack(recordId);
   }
 
-  /** Unsent local writes win. Sending one changes the record again, so a later pull brings it. */
+  /** Unsent local writes take precedence. Sending one changes the record, so it is pulled again. */
   private async mergeRecord(transaction: Transaction, record: HikeRecord): Promise<void> {
     const entries = await this.dependencies.outbox.getEntries(record.id);
     if (entries.some((entry) => isEntryOf(entry, deleteRecordOperation))) return;

@@ -121,7 +121,7 @@ export class RecordingRepository {
     );
   }
 
-  /** Deletes an unfinished record, of which the server knows nothing. */
+  /** Deletes an unfinished record, which was never uploaded. */
   async discardRecording(recordId: string): Promise<void> {
     await this.dependencies.database.write((transaction) =>
       transaction.deleteRow(recordsTable, recordId),

@@ -45,13 +45,13 @@ describe('mergePeaks', () => {
     );
   });
 
-  test('merges a namesake 900 m from a peak of the same source into the higher one', async () => {
+  test('merges a same-name peak 900 m from a peak of the same source into the higher one', async () => {
     const mountains = await mergeRecords([{ elevM: 218 }, { eastM: 900, elevM: 510 }]);
 
     expect(mountains).toMatchObject([{ summitElevM: 510 }]);
   });
 
-  test('keeps namesakes of different elevations apart', async () => {
+  test('keeps same-name peaks of different elevations apart', async () => {
     expect(await mergeRecords([{}, { source: 'wikidata', eastM: 3000, elevM: 2400 }])).toHaveLength(
       2,
     );

@@ -8,7 +8,7 @@ import { groupItems } from '../group-items';
 import type { MergedMountain } from '../mountains/merge-peaks';
 import type { StagedSources } from '../stage-sources';
 import { measureTrails } from './measure-trail';
-import { nameTrails, type ImportedTrail } from './name-trails';
+import { assignTrailNames, type ImportedTrail } from './name-trails';
 import { buildOsmNetwork, buildParkNetwork, type PathNetwork } from './path-network';
 import { selectPois } from './select-pois';
 import { selectTrails } from './select-trails';
@@ -19,7 +19,7 @@ const CELL_MARGIN_M = 10_000;
 const LANDMARK_CELL_SIZE_DEG = 0.004;
 
 /** Routes on the first network that reaches the summit. */
-function routeToSummit(mountain: MergedMountain, networks: PathNetwork[]): TrailDraft[] {
+function buildSummitTrailDrafts(mountain: MergedMountain, networks: PathNetwork[]): TrailDraft[] {
   if (!mountain.summitSupported) return [];
   for (const network of networks) {
     const drafts = findSummitRoutes(network, mountain);
@@ -49,7 +49,7 @@ export async function buildCellContent(
     expandBounds(summitBounds, MAX_MOUNTAIN_DISTANCE_M),
   );
   const drafts = [
-    ...mountains.flatMap((mountain) => routeToSummit(mountain, networks)),
+    ...mountains.flatMap((mountain) => buildSummitTrailDrafts(mountain, networks)),
     ...nearbyDrafts.filter((draft) => mountainById.has(draft.mountainId)),
   ];
   const measuredTrails = await measureTrails(drafts, mountainById, elevationReader);
@@ -59,7 +59,7 @@ export async function buildCellContent(
   const pois: Poi[] = [];
   for (const mountain of mountains) {
     const selectedTrails = selectTrails(trailsByMountainId.get(mountain.id) ?? []);
-    trails.push(...nameTrails(selectedTrails, { mountain, mountainGrid, landmarkGrid }));
+    trails.push(...assignTrailNames(selectedTrails, { mountain, mountainGrid, landmarkGrid }));
     pois.push(...selectPois(selectedTrails, mountain, landmarkGrid));
   }
   return { trails, pois };

@@ -73,10 +73,10 @@ function createUniqueName(
   trailByEnglishName: ReadonlyMap<string, MeasuredTrail>,
 ): Translations {
   const baseName = createBaseName(trail, context);
-  const namesake = trailByEnglishName.get(baseName.en);
-  if (namesake === undefined) return baseName;
+  const sameNameTrail = trailByEnglishName.get(baseName.en);
+  if (sameNameTrail === undefined) return baseName;
 
-  const sharedLabels = listViaLabels(namesake, context).map(({ en }) => en);
+  const sharedLabels = listViaLabels(sameNameTrail, context).map(({ en }) => en);
   const viaName = listViaLabels(trail, context)
     .filter(({ en }) => !sharedLabels.includes(en) && !baseName.en.includes(en))
     .map((label) => formatViaName(baseName, label))
@@ -89,7 +89,7 @@ function createUniqueName(
 }
 
 /** Gives each trail of one mountain a name that is unique on that mountain. */
-export function nameTrails(
+export function assignTrailNames(
   trails: readonly MeasuredTrail[],
   context: NamingContext,
 ): ImportedTrail[] {

@@ -8,7 +8,7 @@ const MAX_DIVERGENT_FRACTION = 0.2;
 const MAX_HEIGHT_ABOVE_SUMMIT_M = 80;
 
 /** True when at most MAX_DIVERGENT_FRACTION of `route` is away from `otherRoute`. */
-function runsAlong(route: Route, otherRoute: Route): boolean {
+function overlapsRoute(route: Route, otherRoute: Route): boolean {
   let divergentCount = 0;
   for (let sampleIndex = 0; sampleIndex < OVERLAP_SAMPLE_COUNT; sampleIndex++) {
     const alongM = (route.lengthM * (sampleIndex + 0.5)) / OVERLAP_SAMPLE_COUNT;
@@ -22,8 +22,8 @@ function runsAlong(route: Route, otherRoute: Route): boolean {
 function areNearDuplicates(first: MeasuredTrail, second: MeasuredTrail): boolean {
   return (
     first.reachesSummit === second.reachesSummit &&
-    runsAlong(first.route, second.route) &&
-    runsAlong(second.route, first.route)
+    overlapsRoute(first.route, second.route) &&
+    overlapsRoute(second.route, first.route)
   );
 }
 

@@ -13,7 +13,7 @@ const MIN_TRAILHEAD_SPACING_M = 400;
 const MAX_JUNCTION_STREET_LENGTH_M = 100;
 const MAX_ALTERNATIVE_LENGTH_RATIO = 1.6;
 
-/** Multiplies a route's length to rank it, so that a signed entrance beats a nearer roadside. */
+/** Multiplies a route's length to rank it, so that a signed entrance outranks a nearer roadside. */
 const PENALTY_BY_TRAILHEAD_KIND = { entrance: 1, servedJunction: 2, junction: 3 };
 
 /** True where a path that descends from the summit first meets a road. */

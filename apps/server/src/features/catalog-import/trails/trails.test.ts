@@ -209,7 +209,7 @@ describe('trail names', () => {
     expect(await listEnglishNames({ drafts: [SOUTH_COURSE] })).toEqual(['South route']);
   });
 
-  test('distinguishes namesakes by a landmark, then by a number', async () => {
+  test('distinguishes duplicate names by a landmark, then by a number', async () => {
     const landmarks = [SOUTH_VILLAGE, buildLandmark('temple', '도선사', [800, -1000])];
     const drafts = [
       SOUTH_COURSE,

@@ -9,7 +9,7 @@ const FADE_DURATION_SEC = 0.35;
 /** The start of each figure, and the end of the last, as fractions of the row's width. */
 const COLUMN_FRACTIONS = [0, 0.33, 0.71, 1.03];
 
-/** Something that is drawn over the terrain for part of the video. */
+/** An overlay that is drawn over the terrain for part of the video. */
 export interface Panel {
   startSec: number;
   endSec: number;

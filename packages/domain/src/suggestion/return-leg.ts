@@ -16,7 +16,7 @@ export function isAscent(trail: TrailSummary): boolean {
   // A routed trail ends at the summit.
   if (trail.source === 'routed') return true;
   const netAscentM = computeNetAscentM(trail);
-  // Without elevations, the longer outing is the safe assumption.
+  // Without elevations, the longer duration is the safe assumption.
   if (netAscentM === null || trail.elevGainM === null) return true;
   return netAscentM >= trail.elevGainM * MIN_NET_ASCENT_FRACTION;
 }
@@ -28,7 +28,7 @@ export function needsReturnLeg(trail: TrailSummary): boolean {
 }
 
 /** Returns the duration of `trail` plus that of its return leg, if it needs one. */
-export function estimateOutingDurationMin(trail: TrailSummary): number {
+export function estimateTotalDurationMin(trail: TrailSummary): number {
   if (!needsReturnLeg(trail)) return trail.estDurationMin;
   const elevGainM = trail.elevGainM ?? 0;
   const returnGainM = Math.max(0, elevGainM - (computeNetAscentM(trail) ?? elevGainM));
