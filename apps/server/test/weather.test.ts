@@ -28,7 +28,7 @@ function buildLocationforecast(startsAt, symbolCode = 'clearsky_day') {
   return { properties: { meta: { updated_at: new Date(startsAt) }, timeseries } };
 }
 
-/** `metNorway` is the weather service with an empty cache, on the real adapter and a local MET server. */
+/** `metNorway` is the weather service with an empty cache, the real adapter and a local server. */
 const test = serverTest.extend({
   async metNorway({ sharedServer: server }, use) {
     const { clock, config, database, services } = server;

@@ -61,7 +61,7 @@ export function isTimeZone(timeZone: string): boolean {
 }
 
 /**
- * Returns `timeZone` if this runtime supports it, else its substitute, else `fallbackZone`, else UTC.
+ * Returns `timeZone` if it is supported, else its substitute, else `fallbackZone`, else UTC.
  * A stored zone may come from a phone or a server with a newer time zone database.
  */
 export function resolveTimeZone(timeZone: string, fallbackZone = 'UTC'): string {

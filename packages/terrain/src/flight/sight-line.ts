@@ -5,7 +5,7 @@ import type { Landform } from '../scene';
 const HEIGHT_TOLERANCE = 0.6;
 const STEP_GROWTH = 1.3;
 
-/** The part of a landform that `isOccludedByTerrain` reads, small enough to copy to another thread. */
+/** The landform fields that `isOccludedByTerrain` reads, small enough to copy to another thread. */
 export interface Occluder {
   elevations: Float32Array;
   sideLength: number;

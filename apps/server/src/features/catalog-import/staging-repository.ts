@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { formatBox } from '../catalog/map-feature-repository';
 
-/** A temporary table with a spatial index, which keeps the items of a whole country out of memory. */
+/** A temporary table with a spatial index, which keeps a whole country's items out of memory. */
 export interface StagingTable<Item> {
   insertItems(items: readonly Item[]): Promise<void>;
   /** Returns the items that overlap `bounds`, in order of insertion. */

@@ -77,7 +77,7 @@ export class AlertSender {
     });
   }
 
-  /** Also withdraws an SOS that is marked as unsent, because only its response may have been lost. */
+  /** Also withdraws an SOS marked as unsent, because only its response may have been lost. */
   async withdrawSos(): Promise<void> {
     const { crewStore, database, outbox } = this.dependencies;
     const key = this.getOwnSos()?.key;
