@@ -1,4 +1,4 @@
-import { isInBounds, METERS_PER_DEGREE, type Bounds, type LatLon } from '@hiking/domain/geo';
+import { isInBounds, type Bounds, type LatLon } from '@hiking/domain/geo';
 import { lerp } from '../math/interpolation';
 
 /** Elevations in meters, in row-major order with the north row first. NaN means no data. */
