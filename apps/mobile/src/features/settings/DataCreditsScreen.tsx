@@ -20,6 +20,22 @@ const SOURCES = [
   { id: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/' },
   { id: 'korea', name: '산림청 · 국립공원공단', url: 'https://www.data.go.kr/' },
   { id: 'japan', name: '国土地理院', url: 'https://www.gsi.go.jp/' },
+  { id: 'japanLocalities', name: '日本郵便', url: 'https://www.post.japanpost.jp/zipcode/' },
+  {
+    id: 'timeZones',
+    name: 'Timezone Boundary Builder',
+    url: 'https://github.com/evansiroky/timezone-boundary-builder',
+  },
+  {
+    id: 'countries',
+    name: 'country-coder · Unicode CLDR',
+    url: 'https://github.com/rapideditor/country-coder',
+  },
+  {
+    id: 'earthModels',
+    name: 'NGA EGM96 · NOAA World Magnetic Model',
+    url: 'https://earth-info.nga.mil/',
+  },
   { id: 'weather', name: 'MET Norway', url: 'https://api.met.no/' },
   {
     id: 'plantModel',
@@ -27,6 +43,7 @@ const SOURCES = [
     url: 'https://www.kaggle.com/models/google/aiy/tfLite/vision-classifier-plants-v1/3',
   },
   { id: 'font', name: 'Pretendard', url: 'https://github.com/orioncactus/pretendard' },
+  { id: 'icons', name: 'Lucide', url: 'https://lucide.dev/license' },
 ] as const;
 
 export function DataCreditsScreen() {
