@@ -84,12 +84,13 @@ export class WalkSimulator {
 
     while (!signal.aborted) {
       const realIntervalMs = this.fixIntervalMs / this.store.getState().rate;
-      const batchSize = Math.min(
-        MAX_FIXES_PER_TASK,
-        Math.ceil(MIN_TIMER_DELAY_MS / realIntervalMs),
-      );
+      const fullBatchMs = MAX_FIXES_PER_TASK * realIntervalMs;
+      const delayMs = Math.max(realIntervalMs, Math.min(MIN_TIMER_DELAY_MS, fullBatchMs));
       const batchStartMs = this.clock.getTimeMs();
-      await new Promise((resolve) => setTimeout(resolve, batchSize * realIntervalMs));
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      // A timer that rendering delayed delivers more fixes, which keeps the rate.
+      const elapsedMs = Math.max(delayMs, this.clock.getTimeMs() - batchStartMs);
+      const batchSize = Math.round(Math.min(elapsedMs, fullBatchMs) / realIntervalMs);
       if (!signal.aborted) this.emitBatch(batchSize, batchStartMs);
     }
   }

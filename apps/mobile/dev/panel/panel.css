@@ -24,7 +24,7 @@ body {
   display: grid;
   align-content: start;
   gap: 12px;
-  width: 340px;
+  width: 370px;
   max-height: calc(100vh - 32px);
   overflow-y: auto;
 }
@@ -76,6 +76,7 @@ button {
   flex: 1 1 auto;
   padding-block: 8px;
   font-weight: 600;
+  white-space: nowrap;
   cursor: pointer;
 }
 

@@ -1,13 +1,12 @@
 import type { TrailDetail } from '@hiking/domain/catalog';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { getTrailQueryOptions } from '../../src/features/catalog/hooks';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import type { AppRuntime } from '../../src/runtime/app-runtime';
 import { createPersistentStore } from '../device/persistent-store';
 
-const selectionStore = createPersistentStore<{ trailId: string | null }>('selectedTrail', {
-  trailId: null,
-});
+const selectionStore = createPersistentStore('selectedTrail', { trailId: '' });
 
 navigationRef.addListener('state', () => {
   const params: object = navigationRef.getCurrentRoute()?.params ?? {};
@@ -16,15 +15,9 @@ navigationRef.addListener('state', () => {
   }
 });
 
-/** Returns the trail that was last opened in the app. */
-export function useSelectedTrail({ catalog }: AppRuntime): TrailDetail | null {
+/** Returns the trail that was last opened in the app. Both share one query, so they load together. */
+export function useSelectedTrail({ catalog, queryClient }: AppRuntime): TrailDetail | undefined {
   const { trailId } = useStore(selectionStore);
-  const [trailDetail, setTrailDetail] = useState<TrailDetail | null>(null);
-
-  useEffect(() => {
-    if (trailId !== null)
-      catalog.loadTrail(trailId).then(setTrailDetail, () => setTrailDetail(null));
-  }, [catalog, trailId]);
-
-  return trailDetail;
+  const queryOptions = { ...getTrailQueryOptions(catalog, trailId), enabled: trailId !== '' };
+  return useQuery(queryOptions, queryClient).data;
 }

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/runtime-context';
-import type { CatalogState } from './catalog';
+import type { Catalog, CatalogState } from './catalog';
 
 export function useCatalogState(): CatalogState {
   return useStore(useAppRuntime().catalog.store);
@@ -25,10 +25,11 @@ export function useMountainDetail(mountainId: string) {
 
 export function useTrail(trailId: string) {
   const { catalog } = useAppRuntime();
-  return useQuery({
-    queryKey: ['catalog', 'trail', trailId],
-    queryFn: () => catalog.loadTrail(trailId),
-  });
+  return useQuery(getTrailQueryOptions(catalog, trailId));
+}
+
+export function getTrailQueryOptions(catalog: Catalog, trailId: string) {
+  return { queryKey: ['catalog', 'trail', trailId], queryFn: () => catalog.loadTrail(trailId) };
 }
 
 export function useForestTrails() {
