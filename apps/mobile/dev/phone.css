@@ -51,6 +51,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A native line has exactly its `lineHeight`. In CSS, nested text of a smaller size increases it. */
+[dir='auto'] > span {
+  line-height: 0 !important;
+}
+
 /* Equivalent of the native `hangul-word` line break strategy. */
 html:lang(ko) {
   word-break: keep-all;
