@@ -16,7 +16,7 @@ export const en = {
   items: {
     map: 'Topographic map, light and dark',
     trails_one: '1 trail',
-    trails_other: 'All {{count}} trails',
+    trails_other: '{{count}} trails',
     points_one: '1 nearby point',
     points_other: '{{count}} nearby points',
     terrain: 'Terrain for 3D previews',

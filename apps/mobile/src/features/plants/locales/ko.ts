@@ -32,7 +32,7 @@ export const ko: Translation<typeof en> = {
   match: {
     species: { label: '유력한 후보', withName: '유력한 후보: {{name}}' },
     genus: {
-      label: '유력한 후보 · 속까지만 추정',
+      label: '유력한 후보 · 속(屬)까지만 추정',
       withName: '유력한 속: {{name}}',
       explanation: '이 사진으로는 정확한 종까지 알기 어려워요.',
     },
@@ -61,7 +61,7 @@ export const ko: Translation<typeof en> = {
     },
     unidentified: {
       tag: '식별 실패',
-      title: '식별하지 못했어요. 다른 사진으로 시도해 주세요',
+      title: '식별하지 못했어요. 다시 찍어 주세요',
       message:
         '스캔 횟수는 차감되지 않았어요. 버섯은 식별할 수 없고, 한국과 일본의 자생 식물은 모르는 종이 많아요.',
     },

@@ -22,7 +22,7 @@ export const ko: Translation<typeof en> = {
     time: '시간',
     speed: '속도',
     altitude: '고도',
-    gain: '누적 상승',
+    gain: '상승 고도',
     movingTime: '이동 시간',
     highest: '최고 고도',
   },
