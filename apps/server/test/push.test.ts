@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { deleteExpiredPushesJob } from '../src/features/push/push-jobs';
 import { enqueuePush } from '../src/features/push/push-queue';
+import { replaceToken } from '../src/features/push/repository';
 import { enqueueJob } from '../src/jobs/job';
 import { test } from './support/fixtures';
 import { registerPushToken } from './support/register-push-token';
@@ -126,4 +127,15 @@ test('deletes a push that has had no attempt for a day', async ({ sharedServer: 
   await server.runPendingJobs();
 
   expect(await server.database.selectFrom('pendingPushes').selectAll().execute()).toEqual([]);
+});
+
+test('does not move a token to a session that was just deleted', async ({
+  sharedServer: server,
+}) => {
+  const recipient = await createRecipient(server);
+
+  await replaceToken(server.database, randomUUID(), { provider: 'fcm', token: recipient.token });
+  await sendTestPush(server, [recipient]);
+
+  expect(server.pushSender.listPushes(recipient.token)).toHaveLength(1);
 });

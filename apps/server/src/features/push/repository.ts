@@ -11,6 +11,14 @@ export function replaceToken(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await sql`select pg_advisory_xact_lock(hashtext(${pushToken.token}))`.execute(transaction);
+    // A sign-out can delete the session after the request was authenticated.
+    const session = await transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (session === undefined) return;
     await deleteToken(transaction, pushToken.token);
     await transaction
       .insertInto('pushTokens')
