@@ -28,7 +28,7 @@ export const en = {
   devices: {
     title: 'Signed-in devices',
     explanation:
-      'Lost a phone, or don’t recognise one? Sign it out here, and delete its passkey too.',
+      'Lost a phone, or don’t recognize one? Sign it out here, and delete its passkey too.',
     current: 'This phone',
     signOut: 'Sign out',
     signOutTitle: 'Sign out {{deviceName}}?',
@@ -49,7 +49,7 @@ export const en = {
     },
     groups: {
       title: 'You leave your groups',
-      message: 'A crew you lead passes to another member. Meetups you host are cancelled.',
+      message: 'A crew you lead passes to another member. Meetups you host are canceled.',
     },
     billingTitle: 'Cancel Premium separately',
     billingMessage: 'If you subscribe, billing continues until you cancel in the store.',

@@ -220,7 +220,7 @@ export const en = {
     direction: '{{direction}} of you ({{degrees}}°)',
     pointNumber: 'National point number',
     oldOrigin: 'Measured from where you were at {{time}}',
-    koreaRescue: 'Korea’s rescue number is 119. Read this out to them.',
+    koreaRescue: 'For rescue in Korea, call 119 and read this out.',
     koreaFootnote: 'Rescue in Korea: 119 · Point no. {{pointNumber}}',
   },
   compass: {

@@ -64,7 +64,7 @@ export const ja: Translation<typeof en> = {
     gpsOff: '位置情報がオフのため、クルーに現在地が伝わりません。',
     foregroundOnly: '画面を消すと共有が止まることがあります。アプリを開き直してください。',
     consent: {
-      title: 'このクルーと位置を共有しますか？',
+      title: 'クルーと位置を共有しますか？',
       message:
         'アプリがバックグラウンドにある間も、30秒ごとに位置とバッテリー残量がメンバーに送られます。\n\nサーバーには最新の位置だけを保存し、共有の停止、退出、クルーの終了時に削除します。',
       label: '共有を開始',
@@ -173,7 +173,7 @@ export const ja: Translation<typeof en> = {
     signIn: 'ログイン',
     notSent: {
       title: 'SOS未送信',
-      message: '送信を試し続けています。電話やSMSのほうが早く届くことがあります。',
+      message: '再送信を続けています。電話やSMSのほうが早く届くことがあります。',
     },
     signInRequired: {
       title: 'SOS未送信',

@@ -75,7 +75,7 @@ export const ko: Translation<typeof en> = {
     },
   },
   status: {
-    ok: '정상',
+    ok: '이상 없음',
     lagging: '뒤처짐',
     offRoute: '코스 이탈',
     stale: '신호 없음',

@@ -43,7 +43,7 @@ export const en = {
       title: 'World hiker',
       goal_other: 'Hike in {{count}} countries',
       remainder: '{{amount}} to go',
-      rule: 'A country counts when you walk {{countryDistance}} there in one hike. Your own counts too.',
+      rule: 'A country counts when you walk {{countryDistance}} there in one hike. Your home country counts too.',
     },
   },
   lists: {

@@ -10,7 +10,7 @@ export const ja: Translation<typeof en> = {
   clearRecent: '消去',
   suggestions: '有名な山',
   noResults: {
-    title: '「{{query}}」は見つかりませんでした',
+    title: '「{{query}}」が見つかりません',
     message: 'つづりを確認するか、かなや現地の名前でお試しください。',
   },
   trailsOffline: 'オフラインのため、山のみ検索できます。',

@@ -55,9 +55,8 @@ export const ja: Translation<typeof en> = {
     failed: { title: '予報を読み込めませんでした', message: 'サービスが応答していません。' },
   },
   startAdvice: {
-    startToday: '日没前に戻るには<bold>{{time}}までに出発</bold>しましょう。',
-    startTomorrow:
-      '今日は日没までの時間が足りません。<bold>明日{{time}}までに出発</bold>しましょう。',
+    startToday: '日没前に戻るには<bold>{{time}}までに出発</bold>を。',
+    startTomorrow: '今日は日没までの時間が足りません。<bold>明日{{time}}までに出発</bold>を。',
     exceedsDaylight:
       '<bold>明るいうちに歩き切るのが難しいコースです。</bold>ヘッドライトを持つか、宿泊を計画しましょう。',
     polarNight: '<bold>この時期は太陽が昇らない地域です。</bold>ヘッドライトを持って行きましょう。',
