@@ -73,6 +73,11 @@ async function captureIncomingAlerts(hiker, crew, member) {
   await hiker.tapButton(hiker.t('crew:incoming.acknowledge'));
   await captureScreen(hiker, 'crew-sos-map');
   await member.api.request(withdrawSosEndpoint, { params: { crewId: crew.id, alertId: alert.id } });
+  const toast = hiker.getText(
+    hiker.t('crew:incoming.withdrawn', { name: member.user.displayName }),
+  );
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
   await sendAlert(member, crew, 'position', offsetPosition(member.position, -400, 100));
   await captureScreen(hiker, 'crew-position-alert');
 }

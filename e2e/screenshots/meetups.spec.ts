@@ -5,6 +5,7 @@ import {
 } from '@hiking/api/meetups';
 import { deleteAccountEndpoint } from '@hiking/api/users';
 import { HOUR_MS } from '@hiking/domain/time';
+import { PAST_SAMPLE } from '../../apps/server/dev/sample-meetups/samples';
 import { createAccount } from '../support/account';
 import { findTrail, openMountain } from '../support/catalog';
 import {
@@ -59,13 +60,12 @@ async function captureForm(hiker, mountainId) {
 }
 
 async function captureMemory(hiker) {
-  const { t } = hiker;
   await selectTab(hiker, 'past');
   await hiker.getText('Sample: ridge walk').click();
   await captureScreen(hiker, 'meetups-memory');
   await scrollDown(hiker, 560);
   await captureScreen(hiker, 'meetups-memory-album');
-  await hiker.tapButton(t('albums:seeAll', { photoCount: 4 }));
+  await hiker.openScreen('Album', { threadId: PAST_SAMPLE.id });
   await captureScreen(hiker, 'meetups-album');
 }
 
