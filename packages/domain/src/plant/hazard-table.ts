@@ -132,7 +132,7 @@ export const HAZARDS: Hazard[] = [
     level: 'toxic',
     text: {
       en: 'Some plants of this genus, or some of their parts, are poisonous if eaten.',
-      ko: '이 속에는 종류나 부위에 따라 먹으면 중독을 일으키는 식물이 있어요.',
+      ko: '같은 속 식물 중에는 종류나 부위에 따라 먹으면 중독을 일으키는 것이 있어요.',
       ja: 'この属には、種類や部位によって口にすると中毒を起こすものがあります。',
     },
     genera: `Acacia Ambrosia Artemisia Baccharis Berteroa Brassica Buddleja Chaerophyllum
@@ -185,7 +185,7 @@ export const HAZARDS: Hazard[] = [
     level: 'caution',
     text: {
       en: 'Some plants of this genus, or some of their parts, can make people or animals ill if eaten.',
-      ko: '이 속에는 종류나 부위에 따라 사람이나 동물이 먹으면 탈이 나는 식물이 있어요.',
+      ko: '같은 속 식물 중에는 종류나 부위에 따라 사람이나 동물이 먹으면 탈이 나는 것이 있어요.',
       ja: 'この属には、種類や部位によって人や動物が口にすると体調を崩すものがあります。',
     },
     genera: `Abutilon Acer Alisma Aloe Amorpha Anthoxanthum Arctostaphylos Atriplex Avena
