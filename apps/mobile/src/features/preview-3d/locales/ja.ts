@@ -19,7 +19,7 @@ export const ja: Translation<typeof en> = {
     altitude: '標高 {{elevation}}',
   },
   narration: {
-    intro: '距離{{distance}}、のぼり{{gain}}の{{mountain}}のコースです。',
+    intro: '{{mountain}}のコースです。距離は{{distance}}、登りは{{gain}}です。',
     climb: 'ここから一番の急登です。{{distance}}で{{height}}登ります。',
     descent: 'この先{{distance}}で{{height}}下ります。足元にご注意ください。',
     gentle: 'この先{{distance}}は、なだらかな道です。',

@@ -6,7 +6,7 @@ export const ja: Translation<typeof en> = {
   summary: '月間と通算の順位',
   period: '期間',
   periods: { thisMonth: '今月', lastMonth: '先月', allTime: '通算' },
-  metrics: { distance: '距離', elevGain: 'のぼり', summits: '登頂数' },
+  metrics: { distance: '距離', elevGain: '登り', summits: '登頂数' },
   summitCount_other: '{{count}}座',
   entry: '{{position}}位、{{name}}、{{score}}',
   own: {

@@ -22,7 +22,7 @@ export const ja: Translation<typeof en> = {
     time: '時間',
     speed: '速度',
     altitude: '標高',
-    gain: '累積標高',
+    gain: '登り',
     movingTime: '移動時間',
     highest: '最高地点',
   },
