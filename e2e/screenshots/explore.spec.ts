@@ -89,8 +89,8 @@ test('mountain detail', async ({ hiker }) => {
 test('trail detail', async ({ hiker }) => {
   const { page } = hiker;
   await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
-  await page.getByRole('slider').click({ position: { x: 190, y: 10 } });
   await captureScreen(hiker, 'explore-trail-detail');
   await dragToTop(hiker, page.getByRole('heading').first());
+  await page.getByRole('slider').click({ position: { x: 190, y: 10 } });
   await captureScreen(hiker, 'explore-trail-detail-sheet');
 });
