@@ -4,7 +4,7 @@ export const en = {
     respect: 'Treat other hikers with respect, and share only what’s yours to share.',
     prohibited: 'Harassment, hate, sexual content and spam aren’t tolerated.',
     enforcement: 'We review reports, remove what breaks these rules and may suspend its author.',
-    read: 'Read the terms of use',
+    read: 'Terms of use',
     accept: 'I agree',
   },
   report: {
