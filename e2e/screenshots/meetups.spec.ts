@@ -98,7 +98,7 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   await captureScreen(hiker, 'meetups-list');
   await hiker.setPosition(trail.trailhead);
   await selectTab(hiker, 'nearby');
-  await hiker.getText(content.title).first().waitFor();
+  await hiker.getText('Saturday ridge walk').first().waitFor();
   await captureScreen(hiker, 'meetups-list-nearby');
   await selectTab(hiker, 'mine');
   await captureScreen(hiker, 'meetups-list-empty');
