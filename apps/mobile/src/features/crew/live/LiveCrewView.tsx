@@ -16,6 +16,7 @@ import { MemberSheet } from './MemberSheet';
 import { PinButton } from './PinButton';
 import { PositionAlertNotice } from './PositionAlertNotice';
 import { useCrewCamera } from './use-crew-camera';
+import { useIsShortScreen } from './use-is-short-screen';
 import { useSheetLayout } from './use-sheet-layout';
 
 function CrewHeader({ crew }: { crew: Crew }) {
@@ -39,6 +40,9 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
   const sheet = useSheetLayout(members);
   const noticeTop = useSafeAreaInsets().top + sizes.header;
   const [noticeHeight, setNoticeHeight] = useState(0);
+  const isShortScreen = useIsShortScreen();
+  // On a short screen, the controls would cover the buttons of the notice.
+  const hasMapControls = !isShortScreen || noticeHeight === 0;
   const camera = useCrewCamera(members, {
     top: noticeTop + noticeHeight,
     bottom: sheet.coveredHeight,
@@ -66,7 +70,7 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
         <MapSheet
           {...sheet.sheetProps}
           hasFooter
-          accessory={<MapControls onShowOverview={camera.showOverview} />}
+          accessory={hasMapControls && <MapControls onShowOverview={camera.showOverview} />}
         >
           <CrewSheetContent crew={crew} members={members} onSelectMember={selectMember} />
         </MapSheet>
