@@ -73,7 +73,7 @@ export const en = {
     chooseTrail: 'Choose a trail',
     clearTrail: 'Remove the trail',
     meetingPoint: 'Meeting point (optional)',
-    meetingPointPlaceholder: 'In front of the visitor center',
+    meetingPointPlaceholder: 'By the visitor center',
     pin: 'Map pin (optional)',
     choosePin: 'Mark it on the map',
     clearPin: 'Remove the pin',
