@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { createThemedStyles, radii, sizes, spacing, type ColorName } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ export function ListRow({
   hasChevron = onPress !== undefined,
 }: ListRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {icon && (
@@ -50,7 +52,7 @@ export function ListRow({
           variant="rowTitle"
           weight={leading ? 'bold' : 'semiBold'}
           color={color}
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? 3 : 2}
         >
           {title}
         </Text>
