@@ -63,7 +63,7 @@ export const en = {
       tag: 'Not identified',
       title: 'Couldn’t identify, try another photo',
       message:
-        'This didn’t use a scan. We can’t recognise mushrooms, and many Korean and Japanese plants are unknown to us.',
+        'This didn’t use a scan. We can’t recognize mushrooms, and many Korean and Japanese plants are unknown to us.',
     },
     invalidPhoto: {
       tag: 'Not identified',

@@ -85,7 +85,7 @@ export const en = {
     title: 'Fast sections',
     total: '{{distance}} not counted',
     explanation:
-      'These look like a vehicle or bicycle, so they’re grey on the map and left out of your figures. Switch on any that you did on foot.',
+      'These look like a vehicle or bicycle, so they’re gray on the map and left out of your figures. Switch on any that you did on foot.',
     onFoot: 'I was on foot',
   },
   map: { fitTrack: 'Show the whole route' },
