@@ -75,3 +75,8 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* react-native-web replaces the `thumbColor` of a switch that is on with this teal. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: #fff !important;
+}
