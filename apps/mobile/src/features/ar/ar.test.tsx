@@ -3,7 +3,7 @@ import { consumeUseEndpoint } from '@hiking/api/quotas';
 import { encodeCatalogBundle } from '@hiking/domain/catalog';
 import { offsetPosition } from '@hiking/domain/geo';
 import { buildEncodedMountainIndex, buildMountain } from '@hiking/domain/test/catalog';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { createFakeOrientationSensor } from '../../../test/fakes';
 import { FakeApiServer } from '../../../test/fakes/api-server';
@@ -19,11 +19,8 @@ const VIEWPOINT = offsetPosition(MOUNTAIN, 0, -5000);
 const LABEL_PATTERN = /^Test Mountain · 700.m · 5\.0.km$/;
 /** Half of the window width of the Jest preset. */
 const CENTER_X = 375;
-
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] }),
-);
-afterEach(() => jest.useRealTimers());
+/** Exceeds the delay after which a try is counted. */
+const TRY_TIMEOUT_MS = 4000;
 
 /** Opens the finder with an unavailable server. */
 async function openFinder({ orientation, usedTryCount = 0, blockedPermission } = {}) {
@@ -46,21 +43,26 @@ async function openFinder({ orientation, usedTryCount = 0, blockedPermission } =
   return services;
 }
 
-function emitFix({ clock, locationProvider }, position = VIEWPOINT) {
-  return act(async () =>
+async function emitFix({ clock, locationProvider }, position = VIEWPOINT) {
+  await waitFor(() => expect([...locationProvider.watches]).not.toEqual([]));
+  await act(async () =>
     locationProvider.emitFix({ ...position, t: clock.getTimeMs(), altM: 100, accM: 5 }),
   );
 }
 
-const advancePastTimeouts = () => act(async () => jest.advanceTimersByTime(4000));
+/** Uses real time, because fake timers let a `findBy` query expire during real file I/O. */
+function waitPastTryTimeout() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, TRY_TIMEOUT_MS)));
+}
 
 test('corrects the magnetic heading by the declination', async () => {
   // In Seoul, true north is at a magnetic heading of about 9°.
   await emitFix(await openFinder({ orientation: { headingDeg: 9.1, pitchDeg: 0, rollDeg: 0 } }));
 
-  const { transform } = getAnimatedStyle(await screen.findByTestId(`peak/${MOUNTAIN.id}`));
-
-  expect(Math.abs(transform[0].translateX - CENTER_X)).toBeLessThan(4);
+  await waitFor(() => {
+    const { transform } = getAnimatedStyle(screen.getByTestId(`peak/${MOUNTAIN.id}`));
+    expect(Math.abs(transform[0].translateX - CENTER_X)).toBeLessThan(4);
+  });
 });
 
 test('tapping a label opens its mountain and turns the camera off', async () => {
@@ -86,9 +88,9 @@ test('the last try is counted offline and keeps the labels', async () => {
 test('counts no try without a fix', async () => {
   const services = await openFinder();
 
-  await advancePastTimeouts();
+  await waitPastTryTimeout();
 
-  expect(screen.getByText('Finding your position')).toBeOnTheScreen();
+  expect(await screen.findByText('Finding your position')).toBeOnTheScreen();
   expect(services.server.getRequests(consumeUseEndpoint)).toEqual([]);
 });
 
@@ -96,9 +98,9 @@ test('counts no try where there is no peak', async () => {
   const services = await openFinder();
   await emitFix(services, { lat: 10, lon: 10 });
 
-  await advancePastTimeouts();
+  await waitPastTryTimeout();
 
-  expect(screen.getByText('No peaks nearby')).toBeOnTheScreen();
+  expect(await screen.findByText('No peaks nearby')).toBeOnTheScreen();
   expect(services.server.getRequests(consumeUseEndpoint)).toEqual([]);
 });
 
@@ -106,16 +108,15 @@ test('counts no try when the camera fails to open', async () => {
   const services = await openFinder();
   await emitFix(services);
 
-  await fireEventAsync(screen.getByTestId('camera'), 'error');
-  await advancePastTimeouts();
+  await fireEventAsync(await screen.findByTestId('camera'), 'error');
+  await waitPastTryTimeout();
 
-  expect(screen.getByText('Can’t open the camera')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t open the camera')).toBeOnTheScreen();
   expect(services.server.getRequests(consumeUseEndpoint)).toEqual([]);
 });
 
 test('lists the direction of each peak on a phone without a compass', async () => {
   await emitFix(await openFinder({ orientation: null }));
-  await advancePastTimeouts();
   await screen.findByText('No compass found');
 
   await pressButton('Peaks around you');
