@@ -2,6 +2,7 @@ import path from 'node:path';
 import { expect, test } from '../../support/fixtures';
 import { REPOSITORY_DIRECTORY } from '../../support/stack';
 import { listAccessibilityViolations } from './accessibility';
+import { listTruncatedMessages } from './truncation';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const RENDER_DELAY_MS = 500;
@@ -20,7 +21,7 @@ async function expectIdle({ page, pendingRequests }) {
   expect(pendingRequests.size).toBe(0);
 }
 
-/** Waits for maps and images, writes `screenshots/<variant>/<name>.png` and checks accessibility. */
+/** Waits for maps and images, writes `screenshots/<variant>/<name>.png` and checks the screen. */
 export async function captureScreen(phone, name) {
   // A response often starts further requests, so the screen must be idle twice in a row.
   await expect(async () => {
@@ -30,4 +31,5 @@ export async function captureScreen(phone, name) {
   const variantName = test.info().project.name;
   await phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
   expect.soft(await listAccessibilityViolations(phone.page), name).toEqual([]);
+  expect.soft(await listTruncatedMessages(phone.page), name).toEqual([]);
 }

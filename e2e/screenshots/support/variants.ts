@@ -1,9 +1,12 @@
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
+const LARGE_TEXT_PHONE = { ...SMALL_PHONE, fontScale: 1.5 };
 
-/** Together these cover both themes, the three languages, both phone sizes and large text. */
+/** Each language appears in both themes, and with both normal and large text. */
 export const VARIANTS = {
   'en-light': { language: 'en', colorScheme: 'light' },
   'ko-dark': { language: 'ko', colorScheme: 'dark' },
-  'ja-small': { language: 'ja', colorScheme: 'light', viewport: SMALL_VIEWPORT },
-  'en-large': { language: 'en', colorScheme: 'dark', viewport: SMALL_VIEWPORT, fontScale: 1.5 },
+  'ja-small': { language: 'ja', colorScheme: 'light', ...SMALL_PHONE },
+  'en-large': { language: 'en', colorScheme: 'dark', ...LARGE_TEXT_PHONE },
+  'ko-large': { language: 'ko', colorScheme: 'light', ...LARGE_TEXT_PHONE },
+  'ja-large': { language: 'ja', colorScheme: 'dark', ...LARGE_TEXT_PHONE },
 };
