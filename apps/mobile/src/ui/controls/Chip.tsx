@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -15,6 +16,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Adds a chevron, for a chip that opens a list of options. */
   hasMenu?: boolean;
+  /** Replaces the text of `label`, which remains the accessible name. */
+  children?: ReactNode;
 }
 
 export function Chip({
@@ -24,15 +27,18 @@ export function Chip({
   variant = 'outlined',
   isSelected,
   hasMenu,
+  children,
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
   const pill = (
     <View style={[styles.pill, styles[variant], isSelected && styles.selected]}>
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {children ?? (
+        <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
       {hasMenu && <Icon icon={ChevronDown} size={16} color={color} />}
     </View>
   );
