@@ -16,6 +16,16 @@ export function EventSection({ simulator }: { simulator: Simulator }) {
           {notification.title}: {notification.body}
         </p>
       )}
+      {notification?.controls && (
+        <p>
+          <small>{notification.controls.title} (Android)</small>
+          {notification.controls.actions.map(({ id, label }) => (
+            <button key={id} onClick={() => simulator.backgroundTask.pressAction(id)}>
+              {label}
+            </button>
+          ))}
+        </p>
+      )}
       {events.length === 0 && <small>Notifications, vibrations and shares appear here.</small>}
       {events.slice(0, VISIBLE_EVENT_COUNT).map(({ id, type, text }) => (
         <p key={id}>

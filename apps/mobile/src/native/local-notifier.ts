@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, { AuthorizationStatus, type Notification } from 'react-native-notify-kit';
 import type { LocalNotifier } from '../platform/local-notifier';
-import { NOTIFICATION_COLOR, NOTIFICATION_ICON_NAME } from './notification-style';
+import { ANDROID_NOTIFICATION_OPTIONS } from './notification-style';
 
 /** Created, with its translated name, in NotificationChannels.kt. */
 const HIKE_ALERTS_CHANNEL_ID = 'hike_alerts';
@@ -26,12 +26,7 @@ export async function displayNotification(
     ...content,
     title: toNotificationText(content.title),
     body: toNotificationText(content.body),
-    android: {
-      channelId,
-      smallIcon: NOTIFICATION_ICON_NAME,
-      color: NOTIFICATION_COLOR,
-      pressAction: { id: 'default' },
-    },
+    android: { ...ANDROID_NOTIFICATION_OPTIONS, channelId },
     ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
   });
 }

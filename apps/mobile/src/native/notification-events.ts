@@ -1,4 +1,4 @@
-import notifee, { type Event } from 'react-native-notify-kit';
+import notifee, { EventType, type Event } from 'react-native-notify-kit';
 import { ListenerSet, type Unsubscribe } from '../platform/subscription';
 
 const backgroundListeners = new ListenerSet<Event>();
@@ -15,4 +15,15 @@ export function subscribeToNotificationEvents(listener: (event: Event) => void):
     removeBackgroundListener();
     removeForegroundListener();
   };
+}
+
+export function subscribeToNotificationActions(
+  notificationId: string,
+  listener: (actionId: string) => void,
+): Unsubscribe {
+  return subscribeToNotificationEvents(({ type, detail: { notification, pressAction } }) => {
+    if (type === EventType.ACTION_PRESS && notification?.id === notificationId && pressAction) {
+      listener(pressAction.id);
+    }
+  });
 }

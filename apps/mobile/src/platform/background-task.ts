@@ -1,6 +1,16 @@
+import type { Unsubscribe } from './subscription';
+
+/** Android shows these in a second notification, which a secure lock screen hides. */
+export interface NotificationControls {
+  title: string;
+  /** At most three. */
+  actions: readonly { id: string; label: string }[];
+}
+
 export interface BackgroundNotification {
   title: string;
   body: string;
+  controls?: NotificationControls | undefined;
 }
 
 /**
@@ -12,4 +22,6 @@ export interface BackgroundTask {
   start(notification: BackgroundNotification): Promise<void>;
   updateNotification(notification: BackgroundNotification): Promise<void>;
   stop(): Promise<void>;
+  /** Reports each pressed action of `controls`, also with no screen mounted. */
+  subscribeToActions(listener: (actionId: string) => void): Unsubscribe;
 }

@@ -5,6 +5,7 @@ import type {
   LocationProvider,
   LocationWatchOptions,
 } from '../../src/platform/location-provider';
+import { ListenerSet } from '../../src/platform/subscription';
 
 export class FakeLocationProvider implements LocationProvider {
   watches: LocationWatchOptions[] = [];
@@ -32,6 +33,8 @@ export class FakeBackgroundTask implements BackgroundTask {
   /** When set, `start` rejects with it. */
   startError: Error | null = null;
 
+  private readonly actionListeners = new ListenerSet<string>();
+
   get isRunning() {
     return this.notification !== null;
   }
@@ -48,5 +51,13 @@ export class FakeBackgroundTask implements BackgroundTask {
 
   async stop() {
     this.notification = null;
+  }
+
+  subscribeToActions(listener: (actionId: string) => void) {
+    return this.actionListeners.add(listener);
+  }
+
+  pressAction(actionId: string) {
+    this.actionListeners.emit(actionId);
   }
 }

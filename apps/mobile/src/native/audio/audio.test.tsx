@@ -143,9 +143,10 @@ describe('NativeSpeechSession', () => {
 
   test('reports the button of its notification', async () => {
     const { onInterrupted } = await startSession();
-    const [{ pressAction }] = notifee.displayNotification.mock.lastCall[0].android.actions;
+    const [notification] = notifee.displayNotification.mock.lastCall;
+    const detail = { notification, pressAction: notification.android.actions[0].pressAction };
 
-    emitEvent(notifee.onBackgroundEvent, { type: EventType.ACTION_PRESS, detail: { pressAction } });
+    emitEvent(notifee.onBackgroundEvent, { type: EventType.ACTION_PRESS, detail });
 
     expect(onInterrupted).toHaveBeenCalled();
   });

@@ -3,16 +3,14 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidVisibility,
-  EventType,
 } from 'react-native-notify-kit';
 import type { SpeechNotification, SpeechSession } from '../../platform/speech-session';
 import { createSerialQueue } from '../../sync/serial-queue';
-import { subscribeToNotificationEvents } from '../notification-events';
-import { NOTIFICATION_COLOR, NOTIFICATION_ICON_NAME } from '../notification-style';
+import { subscribeToNotificationActions } from '../notification-events';
+import { ANDROID_NOTIFICATION_OPTIONS } from '../notification-style';
 import NativeAudioFocus from '../specs/NativeAudioFocus';
 
 const NOTIFICATION_ID = 'playback';
-const PAUSE_ACTION_ID = 'pause_playback';
 
 /** Android runs notify-kit's foreground service, which is separate from the location service. */
 export class NativeSpeechSession implements SpeechSession {
@@ -26,10 +24,7 @@ export class NativeSpeechSession implements SpeechSession {
     NativeAudioFocus.onFocusLost(() => this.onInterrupted?.());
     if (Platform.OS !== 'android') return;
     notifee.registerForegroundService(() => this.serviceTask);
-    subscribeToNotificationEvents(({ type, detail }) => {
-      const isPause = type === EventType.ACTION_PRESS && detail.pressAction?.id === PAUSE_ACTION_ID;
-      if (isPause) this.onInterrupted?.();
-    });
+    subscribeToNotificationActions(NOTIFICATION_ID, () => this.onInterrupted?.());
   }
 
   isActive(): boolean {
@@ -69,16 +64,14 @@ export class NativeSpeechSession implements SpeechSession {
       title,
       body: featureName,
       android: {
+        ...ANDROID_NOTIFICATION_OPTIONS,
         channelId,
         asForegroundService: true,
         foregroundServiceTypes: [
           AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK,
         ],
-        smallIcon: NOTIFICATION_ICON_NAME,
-        color: NOTIFICATION_COLOR,
         visibility: AndroidVisibility.PUBLIC,
-        pressAction: { id: 'default' },
-        actions: [{ title: pauseLabel, pressAction: { id: PAUSE_ACTION_ID } }],
+        actions: [{ title: pauseLabel, pressAction: { id: 'pause' } }],
       },
     });
   }
