@@ -3,6 +3,7 @@ import { createDateFormatter } from './date-formatter';
 import { createDurationFormatter } from './duration-formatter';
 import { createQuantityFormatter } from './quantity-formatter';
 
+export * from './unit-breaks';
 export * from './units';
 
 /** Converts SI values and Unix milliseconds to text in one language and unit system. */

@@ -1,4 +1,10 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { preventUnitBreaks } from '@hiking/domain/format';
+import { Children } from 'react';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import {
   fonts,
   typography,
@@ -22,6 +28,17 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+}
+
+/** Returns the height of one line of `variant` at the system's text size. */
+export function useLineHeight(variant: TextVariant): number {
+  const { fontScale } = useWindowDimensions();
+  return typography[variant].lineHeight * Math.min(fontScale, getMaxFontScale(variant));
+}
+
+/** A number stays on one line with its unit, except in `selectable` text, which can be copied. */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -29,15 +46,15 @@ export function Text({
   align,
   isTabular,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
 
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
@@ -46,6 +63,10 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' && !textProps.selectable ? preventUnitBreaks(child) : child,
+      )}
+    </NativeText>
   );
 }
