@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Column, Row } from '../layout/Stack';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { createThemedStyles, radii, spacing, TRANSITION_DURATION_MS } from '../theme';
 import { ModalLayer } from './ModalLayer';
+import { OverlayScrollView } from './OverlayScrollView';
 
 interface DialogProps {
   isOpen: boolean;
@@ -17,8 +18,10 @@ interface DialogProps {
   onClose: () => void;
 }
 
+/** Long content scrolls, and `actions` stay visible below it. */
 export function Dialog({ isOpen, title, message, children, actions, onClose }: DialogProps) {
   const styles = useStyles();
+  const marginHorizontal = useHasLargeText() ? spacing.sm : spacing.xl;
 
   if (!isOpen) return null;
   return (
@@ -26,13 +29,9 @@ export function Dialog({ isOpen, title, message, children, actions, onClose }: D
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-        style={styles.panel}
+        style={[styles.panel, { marginHorizontal }]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <OverlayScrollView backgroundColor="surface" contentStyle={styles.content}>
           <Column gap="sm">
             <Text role="heading" variant="heading">
               {title}
@@ -40,12 +39,12 @@ export function Dialog({ isOpen, title, message, children, actions, onClose }: D
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
           </Column>
           {children}
-          <Row gap="sm" style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} flex={1} style={styles.action} {...action} />
-            ))}
-          </Row>
-        </ScrollView>
+        </OverlayScrollView>
+        <Row gap="sm" style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} flex={1} style={styles.action} {...action} />
+          ))}
+        </Row>
       </Animated.View>
     </ModalLayer>
   );
@@ -54,13 +53,13 @@ export function Dialog({ isOpen, title, message, children, actions, onClose }: D
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   panel: {
     flexShrink: 1,
-    marginHorizontal: spacing.xl,
     marginBottom: spacing.xxl,
+    paddingVertical: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.lg, padding: spacing.xl },
-  actions: { flexWrap: 'wrap-reverse', marginTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  actions: { flexWrap: 'wrap-reverse', marginTop: spacing.xs, paddingHorizontal: spacing.xl },
   action: { minWidth: '45%' },
 }));

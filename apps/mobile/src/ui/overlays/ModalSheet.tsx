@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   SlideInDown,
@@ -18,6 +18,7 @@ import { ActionBar } from '../layout/ActionBar';
 import { SheetHandle } from '../layout/SheetHandle';
 import { createThemedStyles, radii, spacing, TRANSITION_DURATION_MS } from '../theme';
 import { ModalLayer } from './ModalLayer';
+import { OverlayScrollView } from './OverlayScrollView';
 
 const CLOSE_DRAG_DISTANCE = 80;
 
@@ -78,13 +79,12 @@ function SheetPanel({ title, onClose, children, footer }: Omit<ModalSheetProps, 
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+        <OverlayScrollView
+          backgroundColor="background"
+          contentStyle={[styles.content, { paddingBottom }]}
         >
           {children}
-        </ScrollView>
+        </OverlayScrollView>
         {footer && <ActionBar>{footer}</ActionBar>}
       </Animated.View>
     </Animated.View>

@@ -1,6 +1,6 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform, ScrollView } from 'react-native';
 import * as v from 'valibot';
 import { FakeNetworkMonitor } from '../../../test/fakes';
 import { enterText, pressButton } from '../../../test/user-actions';
@@ -103,6 +103,31 @@ test('a dialog dismisses the keyboard when it opens', () => {
   renderOverlay(({ requestConfirmation }) => requestConfirmation(confirmation));
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+describe('a dialog that is higher than the screen', () => {
+  function renderLongDialog() {
+    renderOverlay(({ requestConfirmation }) => requestConfirmation(confirmation));
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 400 } } });
+    fireEvent(scrollView, 'contentSizeChange', 300, 700);
+    return scrollView;
+  }
+
+  test('renders its actions outside the scrolling content', () => {
+    const scrollView = renderLongDialog();
+
+    expect(within(scrollView).queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('indicates the overflow until the content is scrolled to its end', () => {
+    const scrollView = renderLongDialog();
+    expect(screen.getByTestId('overflow-indicator', { hidden: true })).toBeOnTheScreen();
+
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 300 } } });
+
+    expect(screen.queryByTestId('overflow-indicator', { hidden: true })).toBeNull();
+  });
 });
 
 describe('KeyboardInsetView', () => {
