@@ -3,7 +3,14 @@ import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text';
-import { createThemedStyles, radii, sizes, spacing, TRANSITION_DURATION_MS } from '../theme';
+import {
+  createThemedStyles,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  TRANSITION_DURATION_MS,
+} from '../theme';
 import { ActionBar } from './ActionBar';
 import { FloatingHeader } from './FloatingHeader';
 import { ScreenStatusBar } from './ScreenStatusBar';
@@ -63,7 +70,12 @@ export function HeroScreen({
       )}
       <FloatingHeader leading={leading} actions={actions}>
         {isCollapsed && (
-          <Text aria-hidden variant="rowTitle" numberOfLines={1}>
+          <Text
+            aria-hidden
+            variant="rowTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

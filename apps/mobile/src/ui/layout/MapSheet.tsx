@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLineHeight } from '../content/Text';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import { SheetHandle } from './SheetHandle';
+import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 /** Without a vertical threshold, the sheet takes the drags of a horizontal list on Android. */
 const DRAG_THRESHOLD_Y: [number, number] = [-8, 8];
@@ -32,6 +33,11 @@ interface MapSheetProps {
   isScrollable?: boolean;
   /** Called with the height of the sheet each time it stops at another snap index. */
   onHeightChange?: (height: number) => void;
+}
+
+/** Returns the snap point that shows a heading of two lines at the system's text size. */
+export function useCollapsedSheetHeight(): number {
+  return SHEET_HANDLE_HEIGHT + Math.ceil(2 * useLineHeight('heading')) + spacing.lg;
 }
 
 /** A draggable sheet. Render it after the map, in a parent that they both fill. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text';
-import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, sizes, spacing, useTheme } from '../theme';
 import { ActionBar } from './ActionBar';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { BackButton } from './NavigationButtons';
@@ -46,12 +46,22 @@ export function Screen({
         {leading}
         <View style={styles.titleContainer}>
           {title !== undefined && (
-            <Text role="heading" variant="heading" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
           )}
           {subtitle !== undefined && (
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}
@@ -90,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  titleContainer: { flex: 1, paddingHorizontal: spacing.xs },
+  titleContainer: { flex: 1, padding: spacing.xs },
   scrollContent: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii } from '../theme';
+
+export const SHEET_HANDLE_HEIGHT = 20;
 
 export function SheetHandle() {
   const styles = useStyles();
@@ -11,7 +13,7 @@ export function SheetHandle() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { alignItems: 'center', paddingVertical: spacing.sm },
+  container: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   indicator: {
     width: 36,
     height: 4,

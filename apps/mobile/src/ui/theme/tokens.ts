@@ -137,6 +137,9 @@ export const typography = {
   numeralLarge: { fontFamily: fonts.bold, fontSize: 60, lineHeight: 66, letterSpacing: -1.5 },
 } as const;
 
+/** A header does not scroll, so its text scales less than the content below it. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
+
 export type TextVariant = keyof typeof typography;
 
 /** The foreground and the tinted background of each status. */
