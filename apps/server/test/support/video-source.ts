@@ -19,7 +19,7 @@ export function buildVideoSource() {
   const { path, stats } = analyzeTrack(buildTrackPoints([...ASCENT_LEGS, DESCENT_LEG]));
   const { lat, lon } = buildTrackPoints(ASCENT_LEGS).at(-1);
   const summit = buildMountain({ lat, lon });
-  const samples = sampleVisibleTrack(path, [summit]);
+  const samples = sampleVisibleTrack(path, summit);
   return {
     samples,
     summit,

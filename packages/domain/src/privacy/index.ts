@@ -1,8 +1,7 @@
 import { computeDistanceM, offsetPosition, type LatLon } from '../geo';
 import { computeDistanceToStepM } from '../route/step-distance';
-import { SUMMIT_RADIUS_M } from '../summit';
 
-/** Nothing this near a private end of a track appears in a shared image or video. */
+/** Nothing this near either end of a track appears in a shared image or video. */
 export const HIDDEN_END_RADIUS_M = 200;
 
 /** Three cuts on one circle reveal its center, so the center is not the end of the track itself. */
@@ -23,23 +22,15 @@ function crossesZone(from: LatLon, to: LatLon, center: LatLon): boolean {
   return computeDistanceToStepM(center, from, to) < ZONE_RADIUS_M;
 }
 
-/** An end on one of the hike's `summits` is a public landmark, and needs no hiding. */
-export function isPrivateEnd(end: LatLon, summits: readonly LatLon[]): boolean {
-  return summits.every((summit) => computeDistanceM(end, summit) > SUMMIT_RADIUS_M);
-}
-
 /**
- * Removes every step near a private end of `runs`, including later passes, and splits a run where
+ * Removes every step near either end of `runs`, including later passes, and splits a run where
  * steps are missing. `runs` must be the whole track. The result may be empty.
  */
 export function hideTrackEnds<Run extends { positions: readonly LatLon[] }>(
   runs: readonly Run[],
-  summits: readonly LatLon[] = [],
 ): Run[] {
   const allPositions = runs.flatMap((run) => run.positions);
-  const centers = [...allPositions.slice(0, 1), ...allPositions.slice(-1)]
-    .filter((end) => isPrivateEnd(end, summits))
-    .map(getZoneCenter);
+  const centers = [...allPositions.slice(0, 1), ...allPositions.slice(-1)].map(getZoneCenter);
 
   return runs.flatMap((run) => {
     const parts: LatLon[][] = [];

@@ -23,12 +23,12 @@ function ShareRecord({ record }: { record: HikeRecord }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('card');
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const [draft, setDraft] = useState<ProofDraft | null>(null);
-  const summits = useRecordSummits(record);
+  const [summit] = useRecordSummits(record);
   const { data: track, error, refetch } = useRecordTrack(record);
   const { areEndsHidden } = settings;
   const sharedTrack = useMemo(
-    () => track && selectSharedTrack(track, summits, areEndsHidden),
-    [track, summits, areEndsHidden],
+    () => track && selectSharedTrack(track, areEndsHidden),
+    [track, areEndsHidden],
   );
 
   function renderPane() {
@@ -45,7 +45,7 @@ function ShareRecord({ record }: { record: HikeRecord }) {
       );
     }
     const props = {
-      hike: { ...sharedTrack, record, summit: summits[0] },
+      hike: { ...sharedTrack, record, summit },
       settings,
       onChangeSettings: setSettings,
     };

@@ -13,10 +13,10 @@ import type { StoredVideo } from './tables';
 import { getVideoContent, hashVideoContent } from './video-content';
 import { VideoError, type VideoRenderer } from './video-renderer';
 
-/** A video that kills its process is not started again forever. */
+/** Bounds the restarts of a rendering that crashes its process. */
 export const MAX_RENDER_ATTEMPTS = 3;
 
-export interface RenderJobDependencies {
+interface RenderJobDependencies {
   database: Database;
   logger: Logger;
   mediaStore: MediaStore;

@@ -2,7 +2,7 @@ import { toTimestamp } from '../../database/columns';
 import type { Database } from '../../database/database';
 import type { StoredVideo } from './tables';
 
-export type RenderOutcome =
+type RenderOutcome =
   | ({ videoState: 'ready' } & Pick<StoredVideo, 'videoId' | 'posterId' | 'contentHash'>)
   | ({ videoState: 'failed' } & Pick<StoredVideo, 'failure'>)
   | ({ videoState: 'queued' } & Pick<StoredVideo, 'attemptCount'>);

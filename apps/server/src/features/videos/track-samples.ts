@@ -17,44 +17,82 @@ export interface TrackSample extends LatLon {
   style: RouteStyle | null;
 }
 
+type TimedPoint = PathPoint & Pick<TrackSample, 'elapsedSec'>;
+
+interface Run {
+  style: RouteStyle | null;
+  points: readonly TimedPoint[];
+}
+
 interface Step {
-  from: PathPoint;
-  to: PathPoint;
+  from: TimedPoint;
+  to: TimedPoint;
   style: RouteStyle | null;
   lengthM: number;
 }
 
-function listVisibleSteps(path: readonly PathPoint[], summits: readonly LatLon[]): Step[] {
+/** Omits pauses, as the app's timer does. */
+function addElapsedTimes(path: readonly PathPoint[]): TimedPoint[] {
+  let elapsedMs = 0;
+  return path.map((point, index) => {
+    if (point.t === null) return { ...point, elapsedSec: null };
+    const previous = path[index - 1];
+    if (previous?.segmentIndex === point.segmentIndex)
+      elapsedMs += point.t - (previous.t ?? point.t);
+    return { ...point, elapsedSec: elapsedMs / SECOND_MS };
+  });
+}
+
+function listVisibleRuns(path: readonly TimedPoint[]): Run[] {
+  return hideTrackEnds(buildSpeedRuns(path))
+    .filter(({ speedClass }) => speedClass !== 'excluded')
+    .map(({ speedClass, positions }) => ({
+      style: speedClass === 'unknown' ? 'planned' : speedClass,
+      // The positions of a run are elements of `path`.
+      points: positions as TimedPoint[],
+    }));
+}
+
+export function findNearestIndex(positions: readonly LatLon[], target: LatLon): number {
+  const distancesM = positions.map((position) => computeDistanceM(position, target));
+  return distancesM.indexOf(distancesM.reduce((minM, distanceM) => Math.min(minM, distanceM)));
+}
+
+/** Where the track is hidden at `summit`, adds its public position with the figures reached there. */
+function addHiddenSummit(runs: Run[], path: readonly TimedPoint[], summit: LatLon): Run[] {
+  const nearestPoint = path[findNearestIndex(path, summit)]!;
+  if (runs.some((run) => run.points.includes(nearestPoint))) return runs;
+  const summitRun = {
+    style: null,
+    points: [{ ...nearestPoint, lat: summit.lat, lon: summit.lon }],
+  };
+  return [...runs, summitRun].sort(
+    (first, second) => first.points[0]!.distanceM - second.points[0]!.distanceM,
+  );
+}
+
+function listSteps(runs: readonly Run[]): Step[] {
   const steps: Step[] = [];
-  let from: PathPoint | undefined;
-  for (const { speedClass, positions } of hideTrackEnds(buildSpeedRuns(path), summits)) {
-    if (speedClass === 'excluded') continue;
-    const runStyle = speedClass === 'unknown' ? 'planned' : speedClass;
-    // The positions of a run are elements of `path`.
-    for (const [index, to] of (positions as PathPoint[]).entries()) {
+  let from: TimedPoint | undefined;
+  for (const { style, points } of runs) {
+    for (const [index, to] of points.entries()) {
       const lengthM = from ? computeDistanceM(from, to) : 0;
-      if (from && lengthM > 0)
-        steps.push({ from, to, lengthM, style: index === 0 ? null : runStyle });
+      if (from && lengthM > 0) steps.push({ from, to, lengthM, style: index === 0 ? null : style });
       from = to;
     }
   }
   return steps;
 }
 
-function interpolateStep(
-  { from, to, style }: Step,
-  fraction: number,
-  startedAt: number | null,
-): TrackSample {
+function interpolateStep({ from, to, style }: Step, fraction: number): TrackSample {
   const interpolateValue = (first: number | null, second: number | null) =>
     first === null || second === null ? null : lerp(first, second, fraction);
-  const timeMs = interpolateValue(from.t, to.t);
   return {
     lat: lerp(from.lat, to.lat, fraction),
     lon: from.lon + wrapDegrees(to.lon - from.lon) * fraction,
     altM: interpolateValue(from.altM, to.altM),
     distanceM: lerp(from.distanceM, to.distanceM, fraction),
-    elapsedSec: timeMs === null || startedAt === null ? null : (timeMs - startedAt) / SECOND_MS,
+    elapsedSec: interpolateValue(from.elapsedSec, to.elapsedSec),
     style,
   };
 }
@@ -64,14 +102,17 @@ function sumLengthsM(steps: readonly Step[]): number {
 }
 
 /**
- * Returns evenly spaced samples of the walked part of `path` without its private ends, or none when
- * too little remains. The camera and the terrain derive from these alone, so they reveal no end.
+ * Returns evenly spaced samples of the walked part of `path` without its ends, or none when too
+ * little remains. The camera and the terrain derive from these alone, so they reveal no end.
  */
 export function sampleVisibleTrack(
   path: readonly PathPoint[],
-  summits: readonly LatLon[],
+  summit: LatLon | null,
 ): TrackSample[] {
-  const steps = listVisibleSteps(path, summits);
+  const timedPath = addElapsedTimes(path);
+  const runs = listVisibleRuns(timedPath);
+  if (runs.length === 0) return [];
+  const steps = listSteps(summit ? addHiddenSummit(runs, timedPath, summit) : runs);
   if (sumLengthsM(steps.filter((step) => step.style !== null)) < MIN_VISIBLE_LENGTH_M) return [];
 
   const spacingM = sumLengthsM(steps) / (SAMPLE_COUNT - 1);
@@ -84,7 +125,7 @@ export function sampleVisibleTrack(
       stepIndex++;
     }
     const step = steps[stepIndex]!;
-    return interpolateStep(step, (alongM - stepStartM) / step.lengthM, path[0]!.t);
+    return interpolateStep(step, (alongM - stepStartM) / step.lengthM);
   });
 }
 

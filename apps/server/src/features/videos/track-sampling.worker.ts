@@ -11,14 +11,14 @@ export interface TrackFile {
 }
 
 export interface SamplingTask extends TrackFile {
-  summits: LatLon[];
+  summit: LatLon | null;
 }
 
 export default async function sampleTrackFile({
   filePath,
   options,
-  summits,
+  summit,
 }: SamplingTask): Promise<TrackSample[]> {
   const points = await decodeTrackFile(await readFile(filePath));
-  return sampleVisibleTrack(analyzeTrack(points, options).path, summits);
+  return sampleVisibleTrack(analyzeTrack(points, options).path, summit);
 }

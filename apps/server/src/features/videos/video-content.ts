@@ -2,6 +2,9 @@ import { createHash } from 'node:crypto';
 import type { Language, UnitSystem } from '@hiking/domain/locale';
 import { getWalkingDurationSec, type HikeRecord } from '@hiking/domain/record';
 
+/** Incrementing it marks every stored video as outdated. */
+const VIDEO_DESIGN_VERSION = 2;
+
 export type VideoContent = ReturnType<typeof getVideoContent>;
 
 /** Returns what a video shows besides the track, which never changes. */
@@ -21,5 +24,7 @@ export function getVideoContent(record: HikeRecord, user: { lang: Language; unit
 }
 
 export function hashVideoContent(content: VideoContent): string {
-  return createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  return createHash('sha256')
+    .update(JSON.stringify([VIDEO_DESIGN_VERSION, content]))
+    .digest('base64url');
 }

@@ -1,5 +1,6 @@
-import { computeDistanceM } from '@hiking/domain/geo';
+import { computeDistanceM, offsetPosition } from '@hiking/domain/geo';
 import { buildTrackPoints, TRACK_ORIGIN } from '@hiking/domain/test/track-builder';
+import { HOUR_MS } from '@hiking/domain/time';
 import { analyzeTrack } from '@hiking/domain/track';
 import { createCanvas } from '@napi-rs/canvas';
 import { describe, expect, test } from 'vitest';
@@ -8,12 +9,13 @@ import { sampleVisibleTrack } from './track-samples';
 
 const ASCENT = { durationSec: 1500, speedMps: 1, climbM: 400 };
 const DESCENT = { durationSec: 1000, speedMps: 1.5, bearingDeg: 180, climbM: -400 };
+const SUMMIT = offsetPosition(TRACK_ORIGIN, 30, 1500);
 
 describe('sampleVisibleTrack', () => {
-  const listDrawnSamples = (legs, summits = []) =>
-    sampleVisibleTrack(analyzeTrack(buildTrackPoints(legs)).path, summits).filter(
-      ({ style }) => style !== null,
-    );
+  const samplePoints = (points, summit = null) =>
+    sampleVisibleTrack(analyzeTrack(points).path, summit);
+  const listDrawnSamples = (legs, summit) =>
+    samplePoints(buildTrackPoints(legs), summit).filter(({ style }) => style !== null);
   const listDistancesM = (samples) =>
     samples.map((sample) => computeDistanceM(sample, TRACK_ORIGIN));
 
@@ -24,15 +26,44 @@ describe('sampleVisibleTrack', () => {
     expect(Math.min(...listDistancesM(samples))).toBeGreaterThan(200);
   });
 
-  test('reaches the summit at the end of a one-way hike', () => {
-    const summit = buildTrackPoints([ASCENT]).at(-1);
+  test('draws nothing within 200 m of an end on the summit', () => {
+    const samples = listDrawnSamples([ASCENT], SUMMIT);
 
-    const samples = listDrawnSamples([ASCENT], [summit]);
-
-    expect(computeDistanceM(samples.at(-1), summit)).toBeLessThan(20);
+    expect(Math.max(...listDistancesM(samples))).toBeLessThan(1300);
   });
 
-  test('leaves out a drive home', () => {
+  test('ends a one-way hike at the public position of its summit, with the final figures', () => {
+    expect(samplePoints(buildTrackPoints([ASCENT]), SUMMIT).at(-1)).toMatchObject({
+      lat: expect.closeTo(SUMMIT.lat, 6),
+      lon: expect.closeTo(SUMMIT.lon, 6),
+      distanceM: expect.closeTo(1500, 0),
+      elapsedSec: expect.closeTo(1500, 0),
+    });
+  });
+
+  test('starts a descent at the public position of its summit', () => {
+    const summit = offsetPosition(TRACK_ORIGIN, 30, 0);
+
+    const [firstSample] = samplePoints(buildTrackPoints([DESCENT]), summit);
+
+    expect(computeDistanceM(firstSample, summit)).toBeCloseTo(0);
+  });
+
+  test('adds no sample for a summit on the visible part', () => {
+    const points = buildTrackPoints([ASCENT, DESCENT]);
+
+    expect(samplePoints(points, SUMMIT)).toEqual(samplePoints(points));
+  });
+
+  test('omits a pause from the time', () => {
+    const points = buildTrackPoints([ASCENT]).map((point, index) =>
+      index < 700 ? point : { ...point, t: point.t + HOUR_MS, segmentIndex: 1 },
+    );
+
+    expect(samplePoints(points, SUMMIT).at(-1).elapsedSec).toBeCloseTo(1499, 0);
+  });
+
+  test('omits a part in a vehicle', () => {
     const samples = listDrawnSamples([ASCENT, { durationSec: 600, speedMps: 15 }]);
 
     expect(Math.max(...listDistancesM(samples))).toBeCloseTo(1500, -2);

@@ -65,7 +65,8 @@ export function createVideoRenderer(dependencies: RendererDependencies): VideoRe
     signal: AbortSignal,
   ): Promise<VideoSource> {
     const summits = await listMountainsByIds(database, content.summitIds);
-    const samples = await samplingPool.runTask({ ...track, summits }, { signal });
+    const summit = summits.sort((first, second) => second.fame - first.fame)[0] ?? null;
+    const samples = await samplingPool.runTask({ ...track, summit }, { signal });
     if (samples.length === 0) {
       throw new VideoError('trackTooShort', 'The track has no step outside its hidden ends');
     }
@@ -77,7 +78,7 @@ export function createVideoRenderer(dependencies: RendererDependencies): VideoRe
       area,
       grids: await loadFlightGrids(elevationReader, polyline, area),
       season: getSeason(content.startedAt ?? clock.getTimeMs(), area.origin.lat),
-      summit: summits.sort((first, second) => second.fame - first.fame)[0] ?? null,
+      summit,
     };
   }
 

@@ -60,7 +60,7 @@ export function PosterCard({ hike, format }: CardProps) {
               </CardText>
               {summit && <SummitTag summit={summit} isInverted />}
             </View>
-            <CardRoute runs={runs} size={ROUTE_SIZES[format]} color="onAccent" />
+            <CardRoute runs={runs} summit={summit} size={ROUTE_SIZES[format]} color="onAccent" />
           </Row>
         </View>
         <CardFigures record={record} color="onBrand" labelColor="accent" omitsDistance />

@@ -45,7 +45,7 @@ export function ProofOverlay({ hike, format }: CardProps) {
                 )}
               </Column>
             </Row>
-            <CardRoute runs={runs} size={ROUTE_SIZE} color="onImageOverlay" />
+            <CardRoute runs={runs} summit={summit} size={ROUTE_SIZE} color="onImageOverlay" />
           </Row>
           <View style={styles.rule} />
           <CardFigures record={record} color="onImageOverlay" />

@@ -38,7 +38,7 @@ export function ReliefCard({ hike, format, reliefUri, season }: ReliefCardProps)
         </View>
         {reliefUri === null && (
           <View style={styles.outline}>
-            <CardRoute runs={runs} size={OUTLINE_SIZES[format]} />
+            <CardRoute runs={runs} summit={summit} size={OUTLINE_SIZES[format]} />
           </View>
         )}
         <CardFigures record={record} color="onImageOverlay" />

@@ -19,16 +19,14 @@ export interface CardTile extends Tile {
   uri: string;
 }
 
-/** Frames only what is drawn, so that the center of the map does not reveal a hidden end. */
-export function fitMapCamera({ runs, summit }: SharedHike, format: CardFormat): MapCamera | null {
+export function fitMapCamera(hike: SharedHike, format: CardFormat): MapCamera | null {
   const margin = VERTICAL_MARGINS[format];
   const padding = {
     ...ROUTE_PADDING,
     top: ROUTE_PADDING.top + margin,
     bottom: ROUTE_PADDING.bottom + margin,
   };
-  const positions = [...runs.flatMap((run) => run.positions), ...(summit ? [summit] : [])];
-  return fitCardCamera(positions, CARD_SIZES[format], padding);
+  return fitCardCamera(hike, CARD_SIZES[format], padding);
 }
 
 async function loadTile(services: Services, tile: Tile): Promise<CardTile> {

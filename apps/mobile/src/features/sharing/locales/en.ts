@@ -4,8 +4,8 @@ export const en = {
   exportFailed: 'Couldn’t create the image. Check your phone’s storage and try again.',
   privacy: {
     title: 'Hide start and finish',
-    endsHidden: 'Hides {{distance}} at each end, except on a summit.',
-    allHidden: 'The whole route is within about {{distance}} of them.',
+    endsHidden: 'Hides {{distance}} at each end of your route.',
+    allHidden: 'This route is so short that all of it is hidden.',
     visible: 'Anyone can see where you set off.',
   },
   card: {

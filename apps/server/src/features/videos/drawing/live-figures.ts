@@ -56,7 +56,7 @@ export function createLiveFigures(context: SKRSContext2D, plan: VideoPlan): Pane
     const figures = [
       { label: messages.distance, value: formatter.formatLongDistance(distanceM) },
       {
-        label: messages.elapsedTime,
+        label: messages.time,
         value: elapsedSec === null ? UNKNOWN_VALUE : formatter.formatTimer(elapsedSec),
       },
       {

@@ -1,8 +1,9 @@
 import type { Language } from '@hiking/domain/locale';
 
+/** A test compares these with the app's labels. */
 const en = {
   distance: 'Distance',
-  elapsedTime: 'Elapsed',
+  time: 'Time',
   altitude: 'Altitude',
   movingTime: 'Moving time',
   estimatedTime: 'Estimated time',
@@ -17,22 +18,22 @@ export const MESSAGES_BY_LANGUAGE: Record<Language, VideoMessages> = {
   en,
   ko: {
     distance: '거리',
-    elapsedTime: '경과 시간',
+    time: '시간',
     altitude: '고도',
     movingTime: '이동 시간',
     estimatedTime: '예상 시간',
-    elevationGain: '누적 상승',
-    summitReached: '정상 도착',
+    elevationGain: '상승 고도',
+    summitReached: '정상 인증 완료',
     approximateTerrain: '추정 지형',
   },
   ja: {
     distance: '距離',
-    elapsedTime: '経過時間',
+    time: '時間',
     altitude: '標高',
     movingTime: '移動時間',
     estimatedTime: '予想時間',
-    elevationGain: '累積標高',
+    elevationGain: '登り',
     summitReached: '登頂しました',
-    approximateTerrain: '推定の地形',
+    approximateTerrain: '推定地形',
   },
 };

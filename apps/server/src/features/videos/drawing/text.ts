@@ -31,7 +31,7 @@ for (const weight of FONT_WEIGHTS) {
   if (!GlobalFonts.has(family)) GlobalFonts.registerFromPath(fontPath, family);
 }
 
-export interface TextStyle {
+interface TextStyle {
   size: number;
   weight: (typeof FONT_WEIGHTS)[number];
   color: string;
@@ -82,7 +82,7 @@ export function fitText(
   return { text, style, width: measureWidth(context, text, style) };
 }
 
-/** Splits "2 h 10 min" into small units and digits of equal width, so that a counter stands still. */
+/** Splits "2 h 10 min" into small units and digits of equal width, so that a counter does not jitter. */
 function layOutQuantity(context: SKRSContext2D, quantity: string, style: TextStyle) {
   const unitStyle = { ...style, size: Math.round(style.size * UNIT_SCALE) };
   return quantity.split(UNIT_PATTERN).flatMap((part, index) => {

@@ -1,7 +1,6 @@
 import { VIDEO_DURATION_SEC } from '@hiking/api/videos';
 import type { Mountain } from '@hiking/domain/catalog';
 import { createFormatter, type Formatter } from '@hiking/domain/format';
-import { computeDistanceM } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { toGroundPoint, type ScenePoint } from '@hiking/terrain/camera';
 import {
@@ -18,7 +17,7 @@ import type { ElevationGrid } from '@hiking/terrain/grid';
 import { createScene, sampleSceneElevation, type Scene } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import { runSteps } from '@hiking/terrain/steps';
-import { toSamplePolyline, type TrackSample } from '../track-samples';
+import { findNearestIndex, toSamplePolyline, type TrackSample } from '../track-samples';
 import type { VideoContent } from '../video-content';
 import { MESSAGES_BY_LANGUAGE, type VideoMessages } from './messages';
 
@@ -55,8 +54,7 @@ export interface VideoPlan {
 
 function planTiming({ samples, summit }: VideoSource): FlightTiming {
   if (summit === null) return TIMING;
-  const distancesM = samples.map((sample) => computeDistanceM(sample, summit));
-  const routeFraction = distancesM.indexOf(Math.min(...distancesM)) / (samples.length - 1);
+  const routeFraction = findNearestIndex(samples, summit) / (samples.length - 1);
   return { ...TIMING, rest: { routeFraction, durationSec: SUMMIT_REST_SEC } };
 }
 
