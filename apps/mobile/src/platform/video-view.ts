@@ -7,5 +7,5 @@ export interface VideoViewProps {
   onError: () => void;
 }
 
-/** Loops a silent video within its parent, with the system's controls. Other audio keeps playing. */
+/** Loops a silent video within its parent, without controls. Other audio keeps playing. */
 export type VideoView = ComponentType<VideoViewProps>;

@@ -85,3 +85,11 @@ test('downloads the video again after a playback error', async () => {
   const requests = server.getRequests(downloadContentEndpoint);
   expect(requests.filter(({ url }) => url.search === '?token=video')).toHaveLength(2);
 });
+
+test('pauses the video on a tap', async () => {
+  await renderWithVideo(READY_VIDEO, <VideoPlayer record={RECORD} video={READY_VIDEO} />);
+
+  await pressButton('Pause the video');
+
+  expect(screen.getByTestId('video').props.isPaused).toBe(true);
+});
