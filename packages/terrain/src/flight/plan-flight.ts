@@ -35,7 +35,7 @@ const CLEARANCE_PER_DISTANCE = 0.16;
 const HORIZON_OFFSET_FRACTION = 0.31;
 const OVERVIEW_ORBIT_DEG = 25;
 
-export interface FlightRequest {
+interface FlightRequest {
   /** Two or more evenly spaced points on the ground. */
   points: readonly ScenePoint[];
   sampleGround: GroundSampler;

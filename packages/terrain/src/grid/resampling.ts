@@ -8,7 +8,7 @@ import {
 } from './elevation-grid';
 
 /** A symmetric filter. Distances are in source samples. */
-export interface ResamplingKernel {
+interface ResamplingKernel {
   radius: number;
   getWeight: (distance: number) => number;
 }

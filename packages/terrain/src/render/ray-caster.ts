@@ -10,7 +10,7 @@ import type { Frame } from './frame';
 
 const SKY_SPAN_HEIGHT_PX = 4;
 
-export interface RenderOptions {
+interface RenderOptions {
   /** Ground nearer than this is not drawn. */
   nearDepthM: number;
   /** The depth at which haze hides about two thirds of the ground's color. */

@@ -5,7 +5,7 @@ import type { Texture, TextureSize } from './texture';
 const MAX_HEIGHT_CODE = 0xffff;
 
 /** The center of a texture's first pixel in an atlas, and the offset to that of its last pixel. */
-export type AtlasRegion = [x: number, y: number, width: number, height: number];
+type AtlasRegion = [x: number, y: number, width: number, height: number];
 
 /** An atlas holds its textures from top to bottom, aligned left. */
 export function listAtlasRegions(sizes: readonly TextureSize[]): AtlasRegion[] {

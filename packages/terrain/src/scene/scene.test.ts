@@ -30,18 +30,42 @@ test.each([
   expect(getFoliageColor('autumn') === getFoliageColor('summer')).toBe(expected);
 });
 
-test('gullies change a 300 m hill by less than 5 m', () => {
+/** Returns a cone that rises from 50 m to 350 m. */
+function buildHillSource(options) {
   const origin = { lat: 37, lon: 127 };
   const grid = buildGrid(getBoundsAround(origin, 1000), 65, (position) =>
     Math.max(50, 350 - 0.4 * computeDistanceM(origin, position)),
   );
-  const source = {
+  return {
     origin,
-    season: 'summer',
     sunAzimuthDeg: 270,
     layers: [{ grid, radiusM: 1000, sideLength: 129 }],
     skySize: { columnCount: 2, rowCount: 2 },
+    ...options,
   };
+}
+
+function computeMeanBlue(options) {
+  const [{ colors }] = createScene(buildHillSource(options)).layers;
+  return colors.reduce((sum, color) => sum + ((color >> 16) & 0xff), 0) / colors.length;
+}
+
+test('isKnownForSnow covers a hill below the snow line in winter', () => {
+  const bareBlue = computeMeanBlue({ season: 'winter' });
+
+  expect(computeMeanBlue({ season: 'winter', isKnownForSnow: true })).toBeGreaterThan(
+    1.5 * bareBlue,
+  );
+});
+
+test('isKnownForSnow has no effect in autumn', () => {
+  const bareBlue = computeMeanBlue({ season: 'autumn' });
+
+  expect(computeMeanBlue({ season: 'autumn', isKnownForSnow: true })).toBe(bareBlue);
+});
+
+test('gullies change a 300 m hill by less than 5 m', () => {
+  const source = buildHillSource({ season: 'summer' });
   const [{ elevations: smoothElevations }] = runSteps(buildLandform(source)).layers;
 
   const [{ elevations }] = createScene(source).layers;

@@ -20,6 +20,7 @@ import {
 import type { Texture, TextureSize } from './texture';
 
 const MIN_HEIGHT_M = 400;
+const SNOW_COVER_HEIGHT_M = 850;
 
 export interface LayerSource {
   /** Covers `radiusM` around the origin. */
@@ -33,6 +34,8 @@ export interface SceneSource {
   origin: LatLon;
   season: Season;
   sunAzimuthDeg: number;
+  /** In winter, covers at least SNOW_COVER_HEIGHT_M of the subject, whatever its latitude. */
+  isKnownForSnow?: boolean;
   /** At least one, in ascending order of `radiusM`. */
   layers: LayerSource[];
   /** Defaults to DETAILED_SKY_SIZE. */
@@ -95,12 +98,16 @@ export function* buildScene(source: SceneSource): Steps<Scene> {
   const style = SEASON_STYLES[season];
   const layers = yield* buildLayers(source);
   const range = measureElevationRange(layers[0]!);
+  const maxSnowLineM =
+    season === 'winter' && source.isKnownForSnow
+      ? range.baseElevationM + range.heightM - SNOW_COVER_HEIGHT_M
+      : Infinity;
   const surface: SurfaceOptions = {
     ...range,
     palette: getRegionalPalette(season, origin.lat),
     sun: createLightDirection(sunAzimuthDeg, style.sunAltitudeDeg),
     treeLineM: estimateTreeLineM(origin.lat),
-    snowLineM: estimateSnowLineM(season, origin.lat),
+    snowLineM: Math.min(estimateSnowLineM(season, origin.lat), maxSnowLineM),
   };
 
   for (const layer of layers) {

@@ -12,6 +12,8 @@ const SHADING_SLOPE_SCALE = 1.35;
 const FOREST_SNOW_VISIBILITY = 0.5;
 /** Rock beside snow looks darker. */
 const WET_ROCK_COLOR = parseColor('#6B696E');
+/** A forest in snow shows gray branches, not foliage. */
+const SNOWY_FOREST_COLOR = parseColor('#4A4F55');
 
 const noise = createSeededNoise(1);
 
@@ -37,6 +39,11 @@ interface Ground {
   grainNoise: number;
 }
 
+/** Low, flat ground is drawn as fields instead of forest. */
+function computeValleyFraction(slope: number, heightFraction: number): number {
+  return smoothstep(0.2, 0.03, slope) * smoothstep(0.3, 0.1, heightFraction);
+}
+
 function computeVegetationColor(ground: Ground, heightFraction: number, options: SurfaceOptions) {
   const { elevationM, slope, convexity, patchNoise, grainNoise } = ground;
   const { palette, treeLineM } = options;
@@ -47,11 +54,7 @@ function computeVegetationColor(ground: Ground, heightFraction: number, options:
     palette.accent,
     0.7 * smoothstep(0.2, 1, 0.5 * grainNoise - 0.7 * patchNoise),
   );
-  color = mixColors(
-    color,
-    palette.valley,
-    smoothstep(0.2, 0.03, slope) * smoothstep(0.3, 0.1, heightFraction),
-  );
+  color = mixColors(color, palette.valley, computeValleyFraction(slope, heightFraction));
   return mixColors(
     color,
     palette.meadow,
@@ -72,9 +75,16 @@ function computeGroundColor(ground: Ground, options: SurfaceOptions): Color {
     0.1 * (patchNoise + grainNoise);
   const snowHeightM = elevationM - snowLineM + 70 * patchNoise + 110 * grainNoise;
   const snowFraction = smoothstep(-650, 120, snowHeightM);
-  const treelessFraction = smoothstep(-500, 0, elevationM + 120 * patchNoise - treeLineM);
+  const treelessFraction = Math.max(
+    smoothstep(-500, 0, elevationM + 120 * patchNoise - treeLineM),
+    computeValleyFraction(slope, heightFraction),
+  );
   const forestVisibility = clamp(
-    FOREST_SNOW_VISIBILITY + 0.3 * (smoothstep(0, 600, snowHeightM) + convexity + grainNoise),
+    FOREST_SNOW_VISIBILITY +
+      0.4 * smoothstep(0, 700, snowHeightM) +
+      0.3 * convexity +
+      0.4 * grainNoise +
+      0.12 * patchNoise,
     0,
     1,
   );
@@ -83,7 +93,11 @@ function computeGroundColor(ground: Ground, options: SurfaceOptions): Color {
     lerp(forestVisibility, 1, treelessFraction) *
     smoothstep(1.02, 0.8, slope + 0.12 * convexity + 0.22 * grainNoise);
 
-  const vegetation = computeVegetationColor(ground, heightFraction, options);
+  const vegetation = mixColors(
+    computeVegetationColor(ground, heightFraction, options),
+    SNOWY_FOREST_COLOR,
+    0.75 * snowFraction * (1 - treelessFraction),
+  );
   const rock = mixColors(palette.rock, WET_ROCK_COLOR, snowFraction * treelessFraction);
   const bareColor = mixColors(vegetation, rock, smoothstep(1.08, 1.26, rockScore));
   return mixColors(bareColor, palette.snow, snowCover);

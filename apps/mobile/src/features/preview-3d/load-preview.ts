@@ -37,7 +37,7 @@ export async function loadPreview(
   const detail = await catalog.loadTrail(trailId);
   const { trail, mountain } = detail;
   const [terrainData, { pois }] = await Promise.all([
-    loadTerrain(services, trail),
+    loadTerrain(services, detail),
     // Without points, the narration only describes the climbs.
     catalog.loadMountainDetail(mountain.id).catch(() => ({ pois: [] })),
   ]);

@@ -49,6 +49,7 @@ const TRAIL = buildTrail({
     MOUNTAIN,
   ),
 });
+const TRAIL_DETAIL = { trail: TRAIL, mountain: MOUNTAIN };
 const TIMING = { durationSec: 60, departureSec: 5, arrivalSec: 55 };
 const GRID_BOUNDS = getBoundsAround(MOUNTAIN, 30_000);
 
@@ -136,20 +137,22 @@ describe('loadTerrain', () => {
       fine: GRID_BOUNDS,
     });
 
-    expect(await loadTerrain(services, TRAIL)).toMatchObject({
+    expect(await loadTerrain(services, TRAIL_DETAIL)).toMatchObject({
       isApproximate: false,
       textureBytes: null,
     });
   });
 
   test('approximates the terrain offline when nothing is saved', async () => {
-    expect(await loadTerrain(createTestServices(), TRAIL)).toMatchObject({ isApproximate: true });
+    expect(await loadTerrain(createTestServices(), TRAIL_DETAIL)).toMatchObject({
+      isApproximate: true,
+    });
   });
 
   test('approximates the terrain where the server has no elevation', async () => {
     const services = createTestServices({ fetch: async () => new Response(null, { status: 204 }) });
 
-    expect(await loadTerrain(services, TRAIL)).toMatchObject({ isApproximate: true });
+    expect(await loadTerrain(services, TRAIL_DETAIL)).toMatchObject({ isApproximate: true });
   });
 });
 
@@ -187,7 +190,7 @@ describe('the screen', () => {
   });
 
   test('opens the paywall at a limit that another phone reached', async () => {
-    await openPreview({ trail: TRAIL, mountain: MOUNTAIN });
+    await openPreview(TRAIL_DETAIL);
 
     expect(await screen.findByText('Hike without limits')).toBeOnTheScreen();
   });
@@ -197,7 +200,7 @@ describe('a frame', () => {
   const VIEWPORT = { width: 390, height: 844, topFraction: 0.2, bottomFraction: 0.72 };
 
   async function loadCoarseTerrain() {
-    const data = await loadTerrain(createTestServices({ fetch: fetchGridsOnly }), TRAIL);
+    const data = await loadTerrain(createTestServices({ fetch: fetchGridsOnly }), TRAIL_DETAIL);
     for (const layer of data.source.layers) layer.sideLength = 64;
     return data;
   }

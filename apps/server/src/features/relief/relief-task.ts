@@ -1,5 +1,6 @@
 import type { ReliefSize, RouteReliefFormat } from '@hiking/api/terrain';
-import { computeBounds, computeDistanceM, getBoundsCenter, type LatLon } from '@hiking/domain/geo';
+import type { Mountain } from '@hiking/domain/catalog';
+import { computeBounds, computeDistanceM, getBoundsCenter } from '@hiking/domain/geo';
 import {
   chooseMountainView,
   chooseRouteView,
@@ -10,7 +11,7 @@ import {
 } from '@hiking/terrain/camera';
 import { sampleElevation } from '@hiking/terrain/grid';
 import type { RouteRun } from '@hiking/terrain/route';
-import type { LayerSource } from '@hiking/terrain/scene';
+import type { LayerSource, SceneSource } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import type { ElevationReader } from '../elevation/elevation-reader';
 import { loadGridAround } from './load-grids';
@@ -40,8 +41,7 @@ const LAYER_SCALES = [
 
 async function loadTask(
   reader: ElevationReader,
-  origin: LatLon,
-  season: Season,
+  subject: Pick<SceneSource, 'origin' | 'season' | 'isKnownForSnow'>,
   picture: Omit<ReliefTask, 'source'>,
 ): Promise<ReliefTask | null> {
   const { view, size } = picture;
@@ -49,18 +49,18 @@ async function loadTask(
   for (const scale of LAYER_SCALES) {
     const radiusM = scale.radius * view.distanceM;
     const sideLength = Math.round(scale.sideLength * size.width);
-    const grid = await loadGridAround(reader, origin, radiusM, sideLength);
+    const grid = await loadGridAround(reader, subject.origin, radiusM, sideLength);
     if (grid === null) return null;
     layers.push({ grid, radiusM, sideLength });
   }
   const sunAzimuthDeg = view.camera.headingDeg + SUN_OFFSET_DEG;
-  return { ...picture, source: { origin, season, sunAzimuthDeg, layers } };
+  return { ...picture, source: { ...subject, sunAzimuthDeg, layers } };
 }
 
 /** Returns null where the elevation data has no land at the summit. */
 export async function prepareMountainTask(
   reader: ElevationReader,
-  summit: LatLon,
+  summit: Mountain,
   sizeName: ReliefSize,
   season: Season,
 ): Promise<ReliefTask | null> {
@@ -71,7 +71,8 @@ export async function prepareMountainTask(
 
   const size = MOUNTAIN_IMAGE_SIZES[sizeName];
   const view = chooseMountainView(summitElevationM, createGridSampler(grid, summit), size);
-  return loadTask(reader, summit, season, { view, size, runs: [] });
+  const isKnownForSnow = summit.tags.includes('season:snow');
+  return loadTask(reader, { origin: summit, season, isKnownForSnow }, { view, size, runs: [] });
 }
 
 /** Returns null where part of the route has no elevation, or it exceeds MAX_ROUTE_RADIUS_M. */
@@ -98,5 +99,5 @@ export async function prepareRouteTask(
   const points = positions.map((position) => toGroundPoint(position, origin, sampleGround));
   const size = ROUTE_IMAGE_SIZES[format];
   const view = chooseRouteView(points, sampleGround, size);
-  return loadTask(reader, origin, season, { view, size, runs });
+  return loadTask(reader, { origin, season }, { view, size, runs });
 }

@@ -15,7 +15,7 @@ import { prepareMountainTask, prepareRouteTask } from './relief-task';
 import type { ReliefTask } from './relief.worker';
 
 /** Part of every cache key. Increment it with any change to how an image looks. */
-const RELIEF_STYLE_VERSION = 3;
+const RELIEF_STYLE_VERSION = 4;
 const MAX_CACHE_BYTES = 1024 ** 3;
 const THREAD_COUNT = 2;
 const QUEUE_OPTIONS = { concurrency: THREAD_COUNT, maxPendingCount: 100 };
@@ -66,9 +66,13 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
     if (!trail) throw new ApiError('notFound', `trailId ${trailId} does not exist`);
     const area = planFlightArea(trail.polyline);
     if (getAreaKey(area) !== areaKey) return null;
+    const mountain = await findMountain(database, trail.mountainId);
+    const isKnownForSnow = mountain?.tags.includes('season:snow');
     return queues.hero(async () => {
       const grids = await loadFlightGrids(elevationReader, trail.polyline, area);
-      return grids && texturePool.runTask(toSceneSource(area, grids, season, SERVER_DETAIL));
+      if (grids === null) return null;
+      const source = toSceneSource(area, grids, season, SERVER_DETAIL);
+      return texturePool.runTask({ ...source, isKnownForSnow });
     });
   }
 

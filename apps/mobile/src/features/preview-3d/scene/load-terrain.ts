@@ -1,7 +1,7 @@
 import { NetworkError } from '@hiking/api/errors';
 import { getTrailTextureEndpoint } from '@hiking/api/trail-textures';
 import { buildPath } from '@hiking/api/url';
-import type { Trail } from '@hiking/domain/catalog';
+import type { TrailDetail } from '@hiking/domain/catalog';
 import { getBoundsAround } from '@hiking/domain/geo';
 import { SECOND_MS } from '@hiking/domain/time';
 import {
@@ -37,7 +37,7 @@ function ignoreNetworkError(error: unknown): null {
 /** Needs no network: it falls back to saved grids, and then to the trail's own elevations. */
 export async function loadTerrain(
   services: Pick<Services, 'clock' | 'fetch' | 'fileSystem' | 'serverUrl'>,
-  { id: trailId, polyline }: Trail,
+  { trail: { id: trailId, polyline }, mountain }: TrailDetail,
 ): Promise<TerrainData> {
   const area = planFlightArea(polyline);
   const season = getSeason(services.clock.getTimeMs(), area.origin.lat);
@@ -54,13 +54,12 @@ export async function loadTerrain(
       ignoreNetworkError,
     ),
   ]);
+  const sourceGrids = grids ?? (await runInSlices(buildApproximateGrids(polyline, area)));
   return {
-    source: toSceneSource(
-      area,
-      grids ?? (await runInSlices(buildApproximateGrids(polyline, area))),
-      season,
-      PHONE_DETAIL,
-    ),
+    source: {
+      ...toSceneSource(area, sourceGrids, season, PHONE_DETAIL),
+      isKnownForSnow: mountain.tags.includes('season:snow'),
+    },
     textureBytes: grids && textureBytes,
     isApproximate: grids === null,
   };
