@@ -145,13 +145,16 @@ export class CrewPhone {
 
   /** Delivers one fix at each distance north of the trailhead. */
   async emitFixesAtDistances(distancesM, intervalMs = 30_000) {
-    for (const northM of distancesM) {
-      this.advanceTime(intervalMs);
-      const position = offsetPosition(TRACK_ORIGIN, 0, northM);
-      const t = this.services.clock.timeMs;
-      this.services.locationProvider.emitFix({ ...position, t, accM: 8, altM: null });
-      await this.waitUntilIdle();
-    }
+    for (const northM of distancesM) await this.emitFix({ northM, delayMs: intervalMs });
+  }
+
+  /** Delivers one fix at an offset from the trailhead, `delayMs` from now. */
+  async emitFix({ eastM = 0, northM = 0, accM = 8, delayMs = 0 }) {
+    this.advanceTime(delayMs);
+    const position = offsetPosition(TRACK_ORIGIN, eastM, northM);
+    const t = this.services.clock.timeMs;
+    this.services.locationProvider.emitFix({ ...position, t, accM, altM: null });
+    await this.waitUntilIdle();
   }
 
   /** Stores a current position on the server. */

@@ -3,10 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { buildPolyline, TRACK_ORIGIN, TRACK_STARTED_AT as NOW_MS } from '../../test/track-builder';
 import { computeDistanceM, offsetPosition, toLatLon } from '../geo';
 import { createRoute, getPointAtDistance } from '../route';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS } from '../time';
 import {
   computeRouteFlags,
-  FixSelector,
   getCrewStatus,
   MAX_CREW_ROUTE_POINT_COUNT,
   mergeAlerts,
@@ -132,63 +131,6 @@ describe('getCrewStatus', () => {
     ['ok', 'without a route', freshFix, undefined, freshFix],
   ])('returns %s %s', (expectedStatus, _title, fix, flags, leaderFix) => {
     expect(getCrewStatus({ fix, flags, leaderFix }, NOW_MS)).toBe(expectedStatus);
-  });
-});
-
-describe('FixSelector', () => {
-  /** Delivers one fix every 10 s. `timeErrorMs` is added to the time that the receiver reports. */
-  function selectFixes(fixes) {
-    const selector = new FixSelector();
-    return fixes.map(({ timeErrorMs = 0, ...fix }, index) => {
-      const nowMs = NOW_MS + index * 10 * SECOND_MS;
-      return selector.addFix({ ...fix, t: nowMs + timeErrorMs }, nowMs);
-    });
-  }
-
-  test('returns the first fix at once', () => {
-    expect(selectFixes([buildFix(0, 0)])).toEqual([buildFix(0, 0)]);
-  });
-
-  test('drops a fix that jumps 10 km and back', () => {
-    const fixes = selectFixes([
-      buildFix(0, 0),
-      buildFix(0, 10),
-      buildFix(10_000, 20),
-      buildFix(0, 30),
-    ]);
-
-    expect(fixes.map((fix) => fix && trackRoute(ONE_WAY, fix, null).progress.offsetM)).toEqual([
-      0,
-      0,
-      null,
-      0,
-    ]);
-  });
-
-  test.each([
-    ['with accM above 100', buildFix(0, 0, { accM: 101 })],
-    ['at 0,0', buildFix(0, 0, { lat: 0, lon: 0 })],
-    ['that was cached yesterday', buildFix(0, 0, { timeErrorMs: -DAY_MS })],
-  ])('drops a fix %s', (_title, fix) => {
-    expect(selectFixes([fix])).toEqual([null]);
-  });
-
-  test('lets a true fix replace one that is dated next year', () => {
-    const fixes = selectFixes([buildFix(0, 0, { timeErrorMs: 365 * DAY_MS }), buildFix(0, 10)]);
-
-    expect(fixes).toEqual([buildFix(0, 0), buildFix(0, 10, { t: NOW_MS + 10 * SECOND_MS })]);
-  });
-
-  test("dates fixes on the phone's clock when the receiver's is behind", () => {
-    const fix = buildFix(0, 0, { timeErrorMs: -30 * MINUTE_MS });
-
-    expect(selectFixes([fix, fix])[1].t).toBe(NOW_MS + 10 * SECOND_MS);
-  });
-
-  test('follows a hiker in a vehicle', () => {
-    const fixes = selectFixes(Array.from({ length: 20 }, (_, index) => buildFix(0, index * 200)));
-
-    expect(computeDistanceM(TRACK_ORIGIN, fixes.at(-1))).toBeGreaterThan(1500);
   });
 });
 

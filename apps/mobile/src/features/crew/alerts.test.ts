@@ -89,16 +89,21 @@ describe('sending an SOS', () => {
 
   test('carries an imprecise fix when there is no other', async () => {
     const phone = await launchSharingPhone();
-    phone.services.locationProvider.emitFix({
-      lat: 37,
-      lon: 127,
-      accM: 900,
-      t: phone.services.clock.timeMs,
-    });
+    await phone.emitFix({ accM: 900 });
 
     await phone.sendSos();
 
     expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([{ fix: { accM: 900 } }]);
+  });
+
+  test('carries the first fix after a gap without waiting for a second', async () => {
+    const phone = await launchSharingPhone();
+    await phone.emitFixesAtDistances([0]);
+    await phone.emitFix({ eastM: 600, delayMs: 20 * MINUTE_MS });
+
+    await phone.sendSos();
+
+    expect(phone.listBodies(sendAlertEndpoint)).toMatchObject([{ fix: { ageMs: 0 } }]);
   });
 
   test('becomes seen when a member acknowledges it', async () => {

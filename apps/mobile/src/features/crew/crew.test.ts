@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deletePositionEndpoint, reportPositionEndpoint } from '@hiking/api/crew-events';
-import { STALE_AGE_MS } from '@hiking/domain/crew';
+import { FIX_GAP_MS, STALE_AGE_MS } from '@hiking/domain/crew';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { CrewPhone, launchPhone, launchSharingPhone } from '../../../test/crew-phone';
 import { getInitials } from './live/member-appearance';
@@ -94,6 +94,36 @@ describe('sharing', () => {
     expect(phone.listBodies(reportPositionEndpoint)).toMatchObject([
       { progress: { alongM: 2500 } },
     ]);
+  });
+});
+
+describe('a fix off the route after a restart and a gap', () => {
+  async function emitFixAfterGap() {
+    const phone = await launchSharingPhone();
+    await phone.emitFixesAtDistances([0]);
+    await phone.restartApp();
+    await phone.emitFix({ eastM: 600, delayMs: 20 * MINUTE_MS });
+    return phone;
+  }
+
+  function listReportedOffsetsM(phone) {
+    return phone.listBodies(reportPositionEndpoint).map(({ progress }) => progress.offsetM);
+  }
+
+  test('is not uploaded when the next fix is on the route', async () => {
+    const phone = await emitFixAfterGap();
+
+    await phone.emitFix({ northM: 500, delayMs: 10 * SECOND_MS });
+
+    expect(new Set(listReportedOffsetsM(phone))).toEqual(new Set([0]));
+  });
+
+  test('is uploaded when no accurate fix follows within FIX_GAP_MS', async () => {
+    const phone = await emitFixAfterGap();
+
+    await phone.emitFix({ accM: 900, delayMs: FIX_GAP_MS });
+
+    expect(listReportedOffsetsM(phone).at(-1)).toBe(600);
   });
 });
 

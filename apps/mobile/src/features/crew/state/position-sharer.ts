@@ -1,8 +1,10 @@
 import {
+  FIX_GAP_MS,
   FixSelector,
   POSITION_UPLOAD_INTERVAL_MS,
   toUnconfirmedFix,
   trackRoute,
+  type CrewFix,
 } from '@hiking/domain/crew';
 import { SECOND_MS } from '@hiking/domain/time';
 import { isValidPosition } from '@hiking/domain/track';
@@ -10,6 +12,7 @@ import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../../../platform/location-provider';
 import type { Unsubscribe } from '../../../platform/subscription';
 import { BackgroundLocationWatch } from '../../location/background-location-watch';
+import { DeadlineTimer } from '../../realtime/deadline-timer';
 import type { AlertSender } from './alert-sender';
 import type { CrewSync } from './crew-sync';
 import type { CrewDependencies } from './dependencies';
@@ -29,6 +32,7 @@ export class PositionSharer {
   readonly locationWatch: BackgroundLocationWatch;
 
   private readonly uploader: PositionUploader;
+  private readonly deferredFixTimer: DeadlineTimer;
   private fixSelector = new FixSelector();
   private lastFixTimeMs = -Infinity;
   private lastUploadAt = -Infinity;
@@ -36,13 +40,15 @@ export class PositionSharer {
   constructor(
     private readonly dependencies: CrewDependencies & { alerts: AlertSender; sync: CrewSync },
   ) {
-    const { alerts, outbox, realtime, sync } = dependencies;
+    const { alerts, clock, outbox, realtime, sync } = dependencies;
+    this.deferredFixTimer = new DeadlineTimer(clock);
     this.uploader = new PositionUploader(dependencies, () => this.isSharing);
     this.locationWatch = new BackgroundLocationWatch(dependencies, (fix) => {
       if (Math.abs(fix.t - this.lastFixTimeMs) < MIN_FIX_INTERVAL_MS) return;
       this.lastFixTimeMs = fix.t;
       this.addFix(fix);
       // Timers stop in the background, so fixes drive the periodic work.
+      this.deferredFixTimer.checkDeadline();
       realtime.checkConnection();
       sync.pollCrew();
       void alerts.sendUnstoredSos();
@@ -62,6 +68,7 @@ export class PositionSharer {
         if (this.isSharing) void this.uploader.enqueueUpload();
       }),
       this.locationWatch.start(),
+      () => this.deferredFixTimer.cancel(),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
@@ -76,15 +83,27 @@ export class PositionSharer {
     if (!isValidPosition(fix)) return;
     const nowMs = clock.getTimeMs();
     const unconfirmedFix = toUnconfirmedFix(fix, nowMs);
-    const ownFix = this.fixSelector.addFix(fix, nowMs);
-    if (ownFix === null) return crewStore.publishState({ unconfirmedFix });
+    const hadDeferredFix = this.fixSelector.hasDeferredFix;
+    const ownFix = this.fixSelector.addFix(fix, nowMs, crewStore.store.getState());
+    if (ownFix !== null) return this.storeFixes({ ownFix, unconfirmedFix });
 
+    crewStore.publishState({ unconfirmedFix });
+    if (this.fixSelector.hasDeferredFix && !hadDeferredFix) {
+      this.deferredFixTimer.schedule(FIX_GAP_MS, () => this.flushDeferredFix());
+    }
+  }
+
+  /** A fix that no other has contradicted may be the only evidence of a real move. */
+  private flushDeferredFix(): void {
+    const ownFix = this.fixSelector.flushDeferredFix();
+    if (ownFix !== null) this.storeFixes({ ownFix });
+  }
+
+  private storeFixes(fixes: { ownFix: CrewFix; unconfirmedFix?: CrewFix }): void {
+    const { clock, crewStore } = this.dependencies;
+    const nowMs = clock.getTimeMs();
     const { route, tracking } = crewStore.store.getState();
-    const changes = {
-      unconfirmedFix,
-      ownFix,
-      tracking: route && trackRoute(route, ownFix, tracking),
-    };
+    const changes = { ...fixes, tracking: route && trackRoute(route, fixes.ownFix, tracking) };
     const elapsedMs = Math.abs(nowMs - this.lastUploadAt);
     if (elapsedMs < POSITION_UPLOAD_INTERVAL_MS - UPLOAD_TOLERANCE_MS) {
       return crewStore.publishState(changes);
