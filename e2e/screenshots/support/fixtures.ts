@@ -12,8 +12,13 @@ export { expect, test };
 /** The mountain to show: a real one when there is real data. */
 export const MOUNTAIN_NAME = process.env.DATA_DIRECTORY ? 'Bukhansan' : 'Sample Mountain';
 
-async function expectIdle({ page, pendingRequests }) {
+async function expectIdle(phone) {
+  const { page, pendingRequests } = phone;
+  await phone.runInSimulator(({ waitForFileOperations }) => waitForFileOperations());
   await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map((image) => image.decode())),
+  );
   await page.evaluate(
     () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
   );

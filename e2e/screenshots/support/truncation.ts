@@ -1,3 +1,5 @@
+import { preventUnitBreaks } from '@hiking/domain/format';
+
 function listMessages(resource) {
   return typeof resource === 'string' ? [resource] : Object.values(resource).flatMap(listMessages);
 }
@@ -35,7 +37,8 @@ function listOverflowingTexts() {
 /** Returns the app's fixed messages that are truncated. Names and users' text may be truncated. */
 export async function listTruncatedMessages(page) {
   const resources = await page.evaluate(() => window.i18n.getDataByLanguage(window.i18n.language));
-  const messages = new Set(listMessages(resources));
-  const overflowingTexts = await page.evaluate(listOverflowingTexts);
-  return overflowingTexts.filter((text) => messages.has(text));
+  const overflowingTexts = new Set(await page.evaluate(listOverflowingTexts));
+  return listMessages(resources).filter(
+    (message) => overflowingTexts.has(message) || overflowingTexts.has(preventUnitBreaks(message)),
+  );
 }
