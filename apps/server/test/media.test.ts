@@ -9,6 +9,7 @@ import { UPLOAD_TTL_MS } from '../src/features/media/media-signer';
 import { MAX_STORED_BYTES_PER_USER } from '../src/features/media/media-store';
 import { insertMedia } from '../src/features/media/repository';
 import { test as serverTest } from './support/fixtures';
+import { listTemporaryFiles } from './support/partial-upload';
 
 const CONTENT = '0123456789';
 
@@ -66,7 +67,7 @@ describe('upload', () => {
 
       expect(response.status).toBe(expectedStatus);
       await expect(file.getDownloadUrl()).rejects.toMatchObject({ code: 'notFound' });
-      expect(await readdir(join(sharedServer.config.storageDirectory, 'uploads'))).toEqual([]);
+      expect(await listTemporaryFiles(sharedServer)).toEqual([]);
     },
   );
 

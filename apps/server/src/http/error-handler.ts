@@ -1,5 +1,6 @@
 import { ApiError, type ErrorCode, type ErrorResponse } from '@hiking/api/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { logRequestFailure } from './logging';
 
 type HttpError = Error & { statusCode?: number };
 
@@ -21,7 +22,7 @@ function toApiError(error: HttpError): ApiError {
 /** Responds in the one error format. The detail of an unexpected error goes only to the log. */
 export function sendError(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, retryAfterSec, httpStatus } = toApiError(error);
-  if (code === 'internal') request.log.error({ req: request, err: error }, 'request failed');
+  if (code === 'internal') logRequestFailure(error, request, reply);
   if (retryAfterSec !== undefined) reply.header('retry-after', retryAfterSec);
 
   const body: ErrorResponse = { error: { code, message, retryAfterSec } };

@@ -12,14 +12,38 @@ export interface LogStream {
   write(line: string): void;
 }
 
+/**
+ * Returns true for the error that a client causes by closing its connection. The code alone cannot
+ * tell, because a connection to PostgreSQL or to an outside service also fails with ECONNRESET.
+ */
+function isClientDisconnect(error: NodeJS.ErrnoException, reply: FastifyReply): boolean {
+  const isRequestAborted = error === reply.request.raw.errored;
+  const isResponseAborted = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+  return isRequestAborted || isResponseAborted;
+}
+
+/** A phone often loses its signal during a request, so a disconnect is not logged as an error. */
+export function logRequestFailure(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  if (isClientDisconnect(error, reply)) request.log.info({ req: request }, 'client disconnected');
+  else request.log.error({ req: request, err: error }, 'request failed');
+}
+
 /** Writes one line per request, where fastify's default is two. */
 class SingleLineLogController extends LogController {
   override incomingRequest(): void {}
 
   override requestCompleted(error: Error | null, request: FastifyRequest, reply: FastifyReply) {
-    const fields = { req: request, res: reply, durationMs: Math.round(reply.elapsedTime) };
-    if (error) request.log.error({ ...fields, err: error }, 'response failed');
-    else request.log.info(fields, 'request completed');
+    if (error) return logRequestFailure(error, request, reply);
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info({ req: request, res: reply, durationMs }, 'request completed');
+  }
+
+  override streamError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+    logRequestFailure(error, request, reply);
   }
 }
 

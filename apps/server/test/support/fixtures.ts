@@ -4,10 +4,12 @@ import { createTestServer } from './test-server';
 
 const PINO_ERROR_LEVEL = 50;
 
+export function listLoggedErrors({ logLines }) {
+  return logLines.map((line) => JSON.parse(line)).filter(({ level }) => level >= PINO_ERROR_LEVEL);
+}
+
 function printLoggedErrors(server) {
-  for (const entry of server.logLines.map((line) => JSON.parse(line))) {
-    if (entry.level >= PINO_ERROR_LEVEL) console.error(entry.err?.stack ?? entry.msg);
-  }
+  for (const entry of listLoggedErrors(server)) console.error(entry.err?.stack ?? entry.msg);
 }
 
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
