@@ -16,6 +16,7 @@ import { MAX_BATCH_SIZE } from '../src/features/missions/hike-measurer';
 import { findRecord } from '../src/features/records/repository';
 import { test as serverTest } from './support/fixtures';
 import { insertCatalog } from './support/insert-catalog';
+import { createTestServer } from './support/test-server';
 import { uploadRecord } from './support/upload-record';
 
 const WALK = { durationSec: 1200, speedMps: 1 };
@@ -281,4 +282,14 @@ describe('ranked figures', () => {
     expect(await hiker.getRankedDistanceM('thisMonth')).toBeUndefined();
     expect(await hiker.getRankedDistanceM('lastMonth')).toBeCloseTo(1200, -2);
   });
+});
+
+test('updates missions with a single database connection', async () => {
+  const server = await createTestServer({ poolSize: 1 });
+  onTestFinished(server.close);
+  const hiker = await signInHiker(server);
+
+  await hiker.uploadHike();
+
+  expect(await hiker.getRankedDistanceM()).toBeGreaterThan(0);
 });

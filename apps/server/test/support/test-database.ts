@@ -5,7 +5,7 @@ import { getDatabaseName, replaceDatabaseName, runAdminQuery } from '../../dev/p
 import { createDatabase } from '../../src/database/database';
 
 /** Clones the migrated, empty template database. */
-export async function createTestDatabase() {
+export async function createTestDatabase(poolSize = 5) {
   const templateUrl = inject('templateDatabaseUrl');
   const templateName = getDatabaseName(templateUrl);
   const name = `${templateName}_${randomBytes(6).toString('hex')}`;
@@ -14,7 +14,7 @@ export async function createTestDatabase() {
     sql`create database ${sql.id(name)} template ${sql.id(templateName)}`,
   );
   const databaseUrl = replaceDatabaseName(templateUrl, name);
-  const database = createDatabase(databaseUrl, 5);
+  const database = createDatabase(databaseUrl, poolSize);
 
   return {
     database,

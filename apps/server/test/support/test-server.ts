@@ -52,11 +52,11 @@ async function insertUser(
 
 /**
  * Starts the real app on a free port, with its own database and directories and with fake adapters.
- * `environment` overrides configuration variables; any other option replaces that adapter. Jobs
- * run only through `runPendingJobs`.
+ * `environment` overrides configuration variables and `poolSize` the connection count; any other
+ * option replaces that adapter. Jobs run only through `runPendingJobs`.
  */
-export async function createTestServer({ environment = {}, ...adapters } = {}) {
-  const { database, databaseUrl, close: closeDatabase } = await createTestDatabase();
+export async function createTestServer({ environment = {}, poolSize, ...adapters } = {}) {
+  const { database, databaseUrl, close: closeDatabase } = await createTestDatabase(poolSize);
   const directory = await mkdtemp(join(tmpdir(), 'hiking-test-'));
   const config = loadConfig({
     ...TEST_ENVIRONMENT,

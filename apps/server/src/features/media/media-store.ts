@@ -45,8 +45,12 @@ export function createMediaStore({ config, database, clock }: MediaStoreDependen
   const files = createMediaFiles(config.storageDirectory);
 
   /** Throws notFound unless `mediaId` is stored and belongs to `userId`. */
-  async function getMedia(userId: string, mediaId: string): Promise<Media & { filePath: string }> {
-    const media = await repository.findMedia(database, mediaId);
+  async function getMedia(
+    userId: string,
+    mediaId: string,
+    transaction = database,
+  ): Promise<Media & { filePath: string }> {
+    const media = await repository.findMedia(transaction, mediaId);
     if (media?.userId !== userId) throw new ApiError('notFound', `Media ${mediaId} does not exist`);
     return { ...media, filePath: files.getFilePath(userId, mediaId) };
   }

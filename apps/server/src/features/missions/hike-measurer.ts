@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@hiking/api/errors';
 import type { Clock } from '@hiking/domain/time';
+import type { Database } from '../../database/database';
 import { createWorkerPool } from '../../workers/worker-pool';
 import type { MediaStore } from '../media/media-store';
 import type { MeasuredRecord, OutdatedRecord } from './hike-repository';
@@ -21,13 +22,14 @@ export function createHikeMeasurer({ clock, mediaStore }: MeasurerDependencies) 
   );
 
   async function measureRecord(
+    transaction: Database,
     userId: string,
     record: OutdatedRecord,
     sections: ForestSection[],
   ): Promise<MeasuredRecord> {
     const receivedAt = record.receivedAt ?? clock.getTimeMs();
     if (record.startedAt === null) return { ...record, receivedAt, hikeJson: null };
-    const { filePath } = await mediaStore.getMedia(userId, record.id);
+    const { filePath } = await mediaStore.getMedia(userId, record.id, transaction);
     const hikedAt = Math.min(record.startedAt, receivedAt);
     return {
       ...record,
@@ -37,15 +39,20 @@ export function createHikeMeasurer({ clock, mediaStore }: MeasurerDependencies) 
   }
 
   return {
-    /** Measures up to MAX_BATCH_SIZE of `records`. One that fails does not hold back the others. */
-    async measureBatch(userId: string, records: OutdatedRecord[], sections: ForestSection[]) {
+    /** Measures up to MAX_BATCH_SIZE of `records`. A failure does not skip the others. */
+    async measureBatch(
+      transaction: Database,
+      userId: string,
+      records: OutdatedRecord[],
+      sections: ForestSection[],
+    ) {
       const measuredRecords: MeasuredRecord[] = [];
       const errors: unknown[] = [];
       for (const record of records) {
         if (measuredRecords.length === MAX_BATCH_SIZE)
           return { measuredRecords, errors, hasMore: true };
         try {
-          measuredRecords.push(await measureRecord(userId, record, sections));
+          measuredRecords.push(await measureRecord(transaction, userId, record, sections));
         } catch (error) {
           // notFound means that the record was deleted after it was listed.
           if (!hasErrorCode(error, 'notFound')) errors.push(error);

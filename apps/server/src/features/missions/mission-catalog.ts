@@ -13,7 +13,7 @@ export interface ForestSection {
 }
 
 /** The parts of the catalog on which missions depend. */
-export interface MissionCatalog {
+interface MissionCatalog {
   /** See `getProgressVersion`. */
   progressVersion: string;
   /** Changes with the rules and the sections, after which tracks must be measured again. */

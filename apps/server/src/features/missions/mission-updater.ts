@@ -33,6 +33,7 @@ export function createMissionUpdater(dependencies: MeasurerDependencies & { data
     const { progressVersion, hikeVersion, sections, top100Ids } = await loadCatalog(transaction);
     const records = await listOutdatedRecords(transaction, userId, hikeVersion);
     const { measuredRecords, errors, hasMore } = await measurer.measureBatch(
+      transaction,
       userId,
       records,
       sections,
