@@ -17,8 +17,9 @@ import { acceptContentTermsEndpoint } from '@hiking/api/moderation';
 import { MINUTE_MS } from '@hiking/domain/time';
 import { describe, expect } from 'vitest';
 import { ALERT_LIMIT } from '../src/features/crews/alert-service';
+import { SHARD_COUNT } from '../src/features/crews/position-broadcaster';
 import { listChangedPositions, upsertPositions } from '../src/features/crews/position-repository';
-import { createTestCrew, FIX_REPORT } from './support/crew-hiker';
+import { createTestCrew, FIX_REPORT, signInHiker } from './support/crew-hiker';
 import { test as serverTest } from './support/fixtures';
 import { registerPushToken } from './support/register-push-token';
 import { startSecondInstance } from './support/second-instance';
@@ -42,6 +43,12 @@ async function subscribeHiker(server, { sessionToken }, crew) {
   const socket = await openTestSocket(server, sessionToken);
   await socket.subscribe(crewChannel, crew.id);
   return socket;
+}
+
+async function broadcastEveryShard({ services }) {
+  for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
+    await services.crews.positionBroadcaster.broadcastNextShard();
+  }
 }
 
 describe('positions', () => {
@@ -116,6 +123,23 @@ describe('positions', () => {
     const later = await listChanges(afterCommit.nextCursor);
 
     expect([beforeCommit, afterCommit, later].map(({ crews }) => crews.length)).toEqual([0, 1, 0]);
+  });
+
+  test('broadcasts the positions of crews in different shards', async ({ sharedServer }) => {
+    const sockets = await Promise.all(
+      ['0', '1'].map(async (lastDigit) => {
+        const hiker = await signInHiker(sharedServer);
+        const crew = await hiker.createCrew(randomUUID().slice(0, -1) + lastDigit);
+        const socket = await subscribeHiker(sharedServer, hiker, crew);
+        await socket.sendCommand(crewChannel, crew.id, POSITION_REPORT);
+        return socket;
+      }),
+    );
+
+    await broadcastEveryShard(sharedServer);
+
+    const events = sockets.map((socket) => socket.waitForEvent(({ type }) => type === 'positions'));
+    expect((await Promise.all(events)).map(({ positions }) => positions.length)).toEqual([1, 1]);
   });
 });
 
@@ -263,7 +287,7 @@ describe('two instances', () => {
     );
 
     await memberSocket.sendCommand(crewChannel, crew.id, POSITION_REPORT);
-    await sharedServer.services.crews.positions.broadcastPositions();
+    await broadcastEveryShard(sharedServer);
 
     const { positions } = await leaderSocket.waitForEvent(({ type }) => type === 'positions');
     expect(positions).toMatchObject([{ userId: member.user.id, lat: POSITION_REPORT.lat }]);

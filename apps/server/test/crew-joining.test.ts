@@ -3,6 +3,7 @@ import * as endpoints from '@hiking/api/crews';
 import { MAX_CREW_SIZE, PIN_TTL_MS } from '@hiking/domain/crew';
 import { buildMountain, buildTrail } from '@hiking/domain/test/catalog';
 import { describe, expect } from 'vitest';
+import { updateCrew } from '../src/features/crews/crew-repository';
 import { ADDRESS_PIN_LIMIT, USER_PIN_LIMIT } from '../src/features/crews/membership-service';
 import { listErrorCodes, listSystemEvents, test } from './support/crew-fixtures';
 import { signInHiker } from './support/crew-hiker';
@@ -149,6 +150,18 @@ describe('invitations', () => {
     expect((await nonMember.api.request(endpoints.listCrewsEndpoint)).invitingCrews).toHaveLength(
       1,
     );
+  });
+
+  test('admits nobody through an invitation that outlasted its crew', async ({
+    sharedServer,
+    nonMember,
+  }) => {
+    const input = await inviteHiker(sharedServer, nonMember);
+    await updateCrew(sharedServer.database, input.params.crewId, { active: false });
+
+    await expect(
+      nonMember.api.request(endpoints.acceptCrewInvitationEndpoint, input),
+    ).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('no longer lists a declined invitation', async ({ sharedServer, nonMember }) => {

@@ -1,3 +1,4 @@
+import { albumChannel } from '@hiking/api/albums';
 import * as eventEndpoints from '@hiking/api/crew-events';
 import * as endpoints from '@hiking/api/crews';
 import { listThreadChangesEndpoint, threadChannel } from '@hiking/api/messages';
@@ -168,6 +169,15 @@ describe('leading', () => {
       expect(socket.frames.slice(-2).map(({ type }) => type)).toEqual(['denied', 'pong']);
     },
   );
+
+  test("ends a removed member's subscription to the album", async ({ sharedServer, group }) => {
+    const socket = await openTestSocket(sharedServer, group.member.sessionToken);
+    await socket.subscribe(albumChannel, group.crew.id);
+
+    await removeMember(group);
+
+    await expect.poll(() => socket.frames.at(-1).type).toBe('denied');
+  });
 
   test('deletes a crew once all of its members have left', async ({
     sharedServer,

@@ -100,6 +100,27 @@ describe('starting a crew', () => {
 });
 
 describe('comments and records', () => {
+  test("titles a comment's push with the mountain in the recipient's language", async ({
+    host,
+    createHiker,
+    meetupId,
+  }) => {
+    await host.saveMeetup({ title: '' });
+    const hiker = await createHiker({ lang: 'ko' });
+    await hiker.sendRequest();
+    await host.decideRequest(hiker, 'approved');
+
+    await host.api.request(sendMessageEndpoint, {
+      params: { threadId: meetupId, messageId: randomUUID() },
+      body: { text: 'Welcome', photoId: null },
+    });
+
+    expect((await hiker.listPushes()).at(-1)).toMatchObject({
+      title: '시험산',
+      body: 'Hiker A: Welcome',
+    });
+  });
+
   test('delivers a comment to a participant live', async ({
     server,
     host,

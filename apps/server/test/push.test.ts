@@ -6,6 +6,7 @@ import { deleteExpiredPushesJob } from '../src/features/push/push-jobs';
 import { enqueuePush } from '../src/features/push/push-queue';
 import { replaceToken } from '../src/features/push/repository';
 import { enqueueJob } from '../src/jobs/job';
+import { waitForBlockedQuery } from './support/database-connections';
 import { test } from './support/fixtures';
 import { registerPushToken } from './support/register-push-token';
 
@@ -14,18 +15,18 @@ async function createRecipient(server, profile) {
   return { ...account, token: await registerPushToken(account.api) };
 }
 
-function enqueueTestPush(
-  { database },
-  recipients,
-  createText = ({ lang }) => ({ title: 'Title', body: lang }),
-) {
-  const userIds = recipients.map(({ user }) => user.id);
-  const link = { type: 'crew', id: randomUUID() };
-  return enqueuePush(database, { userIds, category: 'sos', link, createText });
+function enqueueTestPush({ database }, recipients, overrides) {
+  return enqueuePush(database, {
+    userIds: recipients.map(({ user }) => user.id),
+    category: 'sos',
+    link: { type: 'crew', id: randomUUID() },
+    createText: ({ lang }) => ({ title: 'Title', body: lang }),
+    ...overrides,
+  });
 }
 
-async function sendTestPush(server, recipients, createText) {
-  await enqueueTestPush(server, recipients, createText);
+async function sendTestPush(server, recipients, overrides) {
+  await enqueueTestPush(server, recipients, overrides);
   await server.runPendingJobs();
 }
 
@@ -48,9 +49,36 @@ test("writes each push in its recipient's language", async ({ sharedServer: serv
 test('shortens a long body without splitting a character', async ({ sharedServer: server }) => {
   const recipient = await createRecipient(server);
 
-  await sendTestPush(server, [recipient], () => ({ title: 'Title', body: '𠮷'.repeat(1000) }));
+  await sendTestPush(server, [recipient], {
+    createText: () => ({ title: 'Title', body: '𠮷'.repeat(1000) }),
+  });
 
   expect(server.pushSender.listPushes(recipient.token)[0].body).toBe(`${'𠮷'.repeat(240)}…`);
+});
+
+test('sends an SOS before the pushes that are already queued', async ({ sharedServer: server }) => {
+  const recipient = await createRecipient(server);
+  await enqueueTestPush(server, [recipient], { category: 'updates' });
+
+  await sendTestPush(server, [recipient], { category: 'sos' });
+
+  expect(server.pushSender.listPushes(recipient.token)).toMatchObject([
+    { category: 'sos' },
+    { category: 'updates' },
+  ]);
+});
+
+test('sends a push while another recipient is signing out', async ({ sharedServer: server }) => {
+  const recipients = [await createRecipient(server), await createRecipient(server)];
+  const signOut = await server.database.startTransaction().execute();
+  await signOut.deleteFrom('sessions').where('userId', '=', recipients[1].user.id).execute();
+
+  await Promise.all([
+    sendTestPush(server, recipients),
+    waitForBlockedQuery(server.database).then(() => signOut.commit().execute()),
+  ]);
+
+  expect(countAttempts(server, recipients[0])).toBe(1);
 });
 
 test('sends no queued push after a sign-out', async ({ sharedServer: server }) => {

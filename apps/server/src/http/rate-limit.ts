@@ -5,15 +5,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 const MAX_TRACKED_CLIENTS = 100_000;
 
+/** The options of a route that `registerRateLimit` must not limit. */
+export const WITHOUT_RATE_LIMIT = { config: { rateLimit: false } } as const;
+
 /** Returns the IPv4 address or the IPv6 /64 network, since one subscriber controls a whole /64. */
 export function getClientAddress(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-/**
- * Limits requests on this instance per user, or per address on public routes. A route opts out
- * with `config: { rateLimit: false }`.
- */
+/** Limits requests on this instance per user, or per address on public routes. */
 export async function registerRateLimit(
   app: FastifyInstance,
   maxRequestsPerMinute: number,

@@ -32,6 +32,8 @@ interface EnqueueOptions {
   /** With `jobKey`, keeps the time of the replaced job, so that repeats cannot postpone it. */
   keepsRunTime?: boolean;
   delayMs?: number;
+  /** Starts before the waiting jobs of its runner. */
+  hasPriority?: boolean;
 }
 
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
@@ -53,7 +55,7 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { jobKey, keepsRunTime, delayMs = 0 }: EnqueueOptions = {},
+  { jobKey, keepsRunTime, delayMs = 0, hasPriority }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
@@ -61,6 +63,7 @@ export async function enqueueJob<Payload>(
       payload => ${JSON.stringify(payload)}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond',
       max_attempts => ${job.maxAttempts},
+      priority => ${hasPriority ? -1 : 0},
       job_key => ${jobKey === undefined ? null : `${job.name}:${jobKey}`},
       job_key_mode => ${keepsRunTime ? 'preserve_run_at' : 'replace'}
     )

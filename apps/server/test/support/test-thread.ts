@@ -31,7 +31,7 @@ export async function createTestThread(...instances) {
     services.messages.registerThreadKind(threadId, {
       hasAccess: async (userId) => memberIds.has(userId),
       getAudience: async () => ({
-        title: 'Sample crew',
+        getTitle: () => 'Sample crew',
         userIds: [...memberIds],
         link: { type: 'crewChat', id: threadId },
       }),

@@ -119,20 +119,20 @@ export function listEndedCrews(database: Database, userId: string): Promise<Crew
 }
 
 export function listInvitingCrews(database: Database, userId: string): Promise<CrewSummary[]> {
-  return selectSummaries(database, 'crewInvitations', userId).execute();
+  return selectSummaries(database, 'crewInvitations', userId).where('active', '=', true).execute();
 }
 
 /** Returns the active crews, or only `crewId`, with no position, alert or change after `sinceMs`. */
 export function listIdleCrews(database: Database, sinceMs: number, crewId?: string) {
   const since = toTimestamp(sinceMs);
-  const selectRecentCrewIds = (table: 'crewPositions' | 'alerts') =>
-    database.selectFrom(table).select('crewId').distinct().where('t', '>', since);
+  const hasNoRecentRow = (table: 'crewPositions' | 'alerts') =>
+    sql<boolean>`not exists (select from ${sql.table(table)} where crew_id = crews.id and t > ${since})`;
   const query = database
     .selectFrom('crews')
     .select('id')
     .where('active', '=', true)
     .where('changedAt', '<=', since)
-    .where('id', 'not in', selectRecentCrewIds('crewPositions'))
-    .where('id', 'not in', selectRecentCrewIds('alerts'));
+    .where(hasNoRecentRow('crewPositions'))
+    .where(hasNoRecentRow('alerts'));
   return (crewId === undefined ? query : query.where('id', '=', crewId)).execute();
 }

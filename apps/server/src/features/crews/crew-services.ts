@@ -9,7 +9,8 @@ import type { CrewDependencies } from './dependencies';
 import { LifecycleService } from './lifecycle-service';
 import { findMember } from './member-repository';
 import { MembershipService } from './membership-service';
-import { PositionRelay } from './position-relay';
+import { PositionBroadcaster } from './position-broadcaster';
+import { PositionWriter } from './position-writer';
 
 export const endIdleCrewsJob = defineJob({
   name: 'endIdleCrews',
@@ -26,12 +27,13 @@ export function createCrewServices(dependencies: CrewDependencies) {
   const { database, messages, realtime } = dependencies;
   const reader = new CrewReader(dependencies);
   const lifecycle = new LifecycleService({ ...dependencies, reader });
-  const positions = new PositionRelay(dependencies);
+  const positionWriter = new PositionWriter(dependencies);
 
   realtime.registerChannel(crewChannel, {
     canSubscribe: async (userId, crewId) =>
       (await findMember(database, { crewId, userId }))?.isCrewActive ?? false,
-    handleCommand: (userId, crewId, report) => positions.storePosition({ crewId, userId }, report),
+    handleCommand: (userId, crewId, report) =>
+      positionWriter.storePosition({ crewId, userId }, report),
   });
   messages.registerThreadKind('crew', {
     hasAccess: async (userId, crewId) =>
@@ -40,7 +42,7 @@ export function createCrewServices(dependencies: CrewDependencies) {
       const crew = await findCrew(database, crewId);
       if (crew === undefined) throw createCrewNotFoundError();
       const userIds = crew.members.map(({ userId }) => userId);
-      return { title: crew.name, userIds, link: { type: 'crewChat', id: crewId } };
+      return { getTitle: () => crew.name, userIds, link: { type: 'crewChat', id: crewId } };
     },
   });
 
@@ -49,7 +51,8 @@ export function createCrewServices(dependencies: CrewDependencies) {
     idleCrewsHandler: createJobHandler(endIdleCrewsJob, () => lifecycle.endIdleCrews()),
     lifecycle,
     membership: new MembershipService({ ...dependencies, reader }),
-    positions,
+    positionBroadcaster: new PositionBroadcaster(dependencies),
+    positionWriter,
     reader,
   };
 }

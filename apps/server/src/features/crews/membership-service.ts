@@ -1,7 +1,6 @@
 import { crewChannel } from '@hiking/api/crew-events';
 import type { CrewSnapshot } from '@hiking/api/crews';
 import { ApiError, hasErrorCode } from '@hiking/api/errors';
-import { threadChannel } from '@hiking/api/messages';
 import { MAX_CREW_SIZE } from '@hiking/domain/crew';
 import { MINUTE_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
@@ -62,10 +61,11 @@ export class MembershipService {
   }
 
   async acceptInvitation(member: MemberKey): Promise<CrewSnapshot> {
-    await changeCrew(this.dependencies, member.crewId, async (transaction) => {
+    await changeCrew(this.dependencies, member.crewId, async (transaction, crew) => {
       if (await repository.findMember(transaction, member)) return;
       const isInvited = await repository.deleteMemberRow(transaction, 'crewInvitations', member);
-      if (!isInvited) throw createCrewNotFoundError();
+      // A meetup's approval can add an invitation while the crew is ending.
+      if (!isInvited || !crew.active) throw createCrewNotFoundError();
       await this.admitMember(transaction, member);
     });
     return this.dependencies.reader.getSnapshot(member);
@@ -132,7 +132,7 @@ export class MembershipService {
   }
 
   private async deleteMember(transaction: Database, member: MemberKey): Promise<void> {
-    const { realtime } = this.dependencies;
+    const { messages, realtime } = this.dependencies;
     const { crewId, userId } = member;
     if (!(await repository.deleteMemberRow(transaction, 'crewMembers', member))) {
       throw createCrewNotFoundError();
@@ -140,7 +140,7 @@ export class MembershipService {
     // A former member could no longer withdraw them.
     await deleteSharedRecords(transaction, { threadId: crewId, userId });
     await realtime.revokeAccess(transaction, crewChannel, crewId, userId);
-    await realtime.revokeAccess(transaction, threadChannel, crewId, userId);
+    await messages.endSubscriptions(transaction, crewId, userId);
   }
 
   private async handleDeparture(transaction: Database, crew: CrewRow, userId: string) {

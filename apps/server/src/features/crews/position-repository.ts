@@ -4,6 +4,11 @@ import type { Database } from '../../database/database';
 
 export type StoredPosition = CrewPosition & { crewId: string };
 
+interface ChangedPositions {
+  crews: { crewId: string; positions: CrewPosition[] }[];
+  nextCursor: string;
+}
+
 // One JSON array for each crew is several times cheaper to parse than a row for each position.
 const positionsColumn = sql<CrewPosition[]>`json_agg(json_build_object(
   'userId', user_id, 'lat', lat, 'lon', lon, 'accM', acc_m,
@@ -58,16 +63,16 @@ export async function listChangedPositions(
   database: Database,
   crewIds: readonly string[],
   cursor: string | null,
-) {
-  const { nextCursor } = await database
-    .selectNoFrom(sql<string>`pg_current_snapshot()`.as('nextCursor'))
-    .executeTakeFirstOrThrow();
-  const crews = await database
-    .selectFrom('crewPositions')
-    .select(['crewId', positionsColumn])
-    .where(sql<boolean>`crew_id = any(${crewIds})`)
-    .where(sql<boolean>`pg_visible_in_snapshot(transaction_id, ${cursor}) is not true`)
-    .groupBy('crewId')
-    .execute();
-  return { crews, nextCursor };
+): Promise<ChangedPositions> {
+  const { rows } = await sql<ChangedPositions>`
+    select pg_current_snapshot() as next_cursor, coalesce(json_agg(crew), '[]') as crews
+    from (
+      select crew_id as "crewId", ${positionsColumn}
+      from crew_positions
+      where crew_id = any(${crewIds})
+        and pg_visible_in_snapshot(transaction_id, ${cursor}) is not true
+      group by crew_id
+    ) as crew
+  `.execute(database);
+  return rows[0]!;
 }

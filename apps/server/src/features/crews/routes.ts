@@ -1,11 +1,9 @@
 import * as eventEndpoints from '@hiking/api/crew-events';
 import * as endpoints from '@hiking/api/crews';
 import type { FastifyInstance } from 'fastify';
+import { WITHOUT_RATE_LIMIT } from '../../http/rate-limit';
 import { registerEndpoint } from '../../http/register-endpoint';
 import type { CrewServices } from './crew-services';
-
-/** Other traffic must not use up the allowance of an SOS. Alerts have ALERT_LIMIT instead. */
-const WITHOUT_RATE_LIMIT = { config: { rateLimit: false } } as const;
 
 function registerMemberRoutes(app: FastifyInstance, { membership, reader }: CrewServices): void {
   registerEndpoint(app, endpoints.getActiveCrewEndpoint, async ({ userId }) => ({
@@ -54,14 +52,15 @@ function registerLeaderRoutes(app: FastifyInstance, { lifecycle, membership }: C
 }
 
 function registerEventRoutes(app: FastifyInstance, crews: CrewServices): void {
-  const { alerts, membership, positions, reader } = crews;
+  const { alerts, membership, positionWriter, reader } = crews;
   registerEndpoint(app, eventEndpoints.reportPositionEndpoint, async ({ userId, params, body }) => {
     await reader.checkAccess({ userId, ...params });
-    await positions.storePosition({ userId, ...params }, body);
+    await positionWriter.storePosition({ userId, ...params }, body);
   });
   registerEndpoint(app, eventEndpoints.deletePositionEndpoint, ({ userId, params }) =>
     membership.deletePosition({ userId, ...params }),
   );
+  // Other requests must not cause an SOS to be refused. Alerts have ALERT_LIMIT instead.
   registerEndpoint(
     app,
     eventEndpoints.sendAlertEndpoint,
@@ -77,8 +76,9 @@ function registerEventRoutes(app: FastifyInstance, crews: CrewServices): void {
 }
 
 export function registerCrewRoutes(app: FastifyInstance, crews: CrewServices): void {
-  app.addHook('onListen', () => crews.positions.start());
-  app.addHook('onClose', () => crews.positions.stop());
+  app.addHook('onListen', () => crews.positionBroadcaster.start());
+  app.addHook('onClose', () => crews.positionBroadcaster.stop());
+  app.addHook('onClose', () => crews.positionWriter.waitForOpenBatch());
   registerMemberRoutes(app, crews);
   registerLeaderRoutes(app, crews);
   registerEventRoutes(app, crews);

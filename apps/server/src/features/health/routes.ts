@@ -2,6 +2,7 @@ import { ApiError } from '@hiking/api/errors';
 import { getHealthEndpoint } from '@hiking/api/health';
 import type { FastifyInstance } from 'fastify';
 import { pingDatabase, type Database } from '../../database/database';
+import { WITHOUT_RATE_LIMIT } from '../../http/rate-limit';
 import { registerEndpoint } from '../../http/register-endpoint';
 
 export function registerHealthRoutes(app: FastifyInstance, database: Database): void {
@@ -14,5 +15,5 @@ export function registerHealthRoutes(app: FastifyInstance, database: Database): 
     }
   }
 
-  registerEndpoint(app, getHealthEndpoint, getHealth, { config: { rateLimit: false } });
+  registerEndpoint(app, getHealthEndpoint, getHealth, WITHOUT_RATE_LIMIT);
 }

@@ -9,6 +9,7 @@ import {
   type UploadRequest,
 } from '@hiking/api/media';
 import type { FastifyInstance } from 'fastify';
+import { WITHOUT_RATE_LIMIT } from '../../http/rate-limit';
 import { registerEndpoint, registerRawEndpoint } from '../../http/register-endpoint';
 import type { MediaSigner } from './media-signer';
 import type { MediaStore } from './media-store';
@@ -39,15 +40,24 @@ function registerContentRoutes(app: FastifyInstance, store: MediaStore, signer: 
     return reply.code(204).send();
   });
 
-  registerRawEndpoint(app, downloadContentEndpoint, async ({ query }, reply) => {
-    const { id, userId } = signer.verifyDownloadToken(query.token);
-    const { contentType, filePath } = await store.getMedia(userId, id);
-    return reply
-      .type(contentType)
-      .header('cache-control', 'private, max-age=3600, immutable')
-      .header('x-content-type-options', 'nosniff')
-      .sendFile(basename(filePath), dirname(filePath), { contentType: false, cacheControl: false });
-  });
+  // The phones of a crew can share one address, and each loads up to a whole album's thumbnails.
+  registerRawEndpoint(
+    app,
+    downloadContentEndpoint,
+    async ({ query }, reply) => {
+      const { id, userId } = signer.verifyDownloadToken(query.token);
+      const { contentType, filePath } = await store.getMedia(userId, id);
+      return reply
+        .type(contentType)
+        .header('cache-control', 'private, max-age=3600, immutable')
+        .header('x-content-type-options', 'nosniff')
+        .sendFile(basename(filePath), dirname(filePath), {
+          contentType: false,
+          cacheControl: false,
+        });
+    },
+    WITHOUT_RATE_LIMIT,
+  );
 }
 
 export function registerMediaRoutes(

@@ -5,6 +5,7 @@ import type { ContentPolicy } from '../moderation/service';
 import type { MeetupDependencies } from './dependencies';
 import { HostingService } from './hosting-service';
 import { createMeetupNotFoundError, listParticipantIds } from './meetup-access';
+import { formatTitle } from './meetup-pushes';
 import { MeetupReader } from './meetup-reader';
 import { RemovalService } from './removal-service';
 import { RequestService } from './request-service';
@@ -23,7 +24,7 @@ function createThreadPolicy({ database }: MeetupDependencies, reader: MeetupRead
       const mountain = meetup && (await findMountain(database, meetup.mountainId));
       if (!meetup || !mountain) throw createMeetupNotFoundError(meetupId);
       return {
-        title: meetup.title || mountain.name,
+        getTitle: (language) => formatTitle(meetup, mountain, language),
         userIds: listParticipantIds(meetup),
         link: { type: 'meetupComments', id: meetupId },
       };

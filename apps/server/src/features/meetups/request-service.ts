@@ -1,7 +1,5 @@
-import { albumChannel } from '@hiking/api/albums';
 import { ApiError } from '@hiking/api/errors';
 import type { RequestDecision } from '@hiking/api/meetups';
-import { threadChannel } from '@hiking/api/messages';
 import { HOUR_MS } from '@hiking/domain/time';
 import type { Database } from '../../database/database';
 import type { AttemptLimit } from '../attempts/attempt-limiter';
@@ -117,10 +115,8 @@ export class RequestService {
     { id, crewId }: MeetupState,
     userId: string,
   ): Promise<void> {
-    const { realtime } = this.dependencies;
     await deleteSharedRecords(transaction, { threadId: id, userId });
     if (crewId !== null) await deleteMemberRow(transaction, 'crewInvitations', { crewId, userId });
-    await realtime.revokeAccess(transaction, threadChannel, id, userId);
-    await realtime.revokeAccess(transaction, albumChannel, id, userId);
+    await this.dependencies.messages.endSubscriptions(transaction, id, userId);
   }
 }

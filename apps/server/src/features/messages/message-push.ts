@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../../jobs/job';
 import { listBlockerIds } from '../moderation/repository';
-import { enqueuePush } from '../push/push-queue';
+import { enqueuePush, type PushRequest } from '../push/push-queue';
 import { findMessage } from './repository';
 import type { ThreadDirectory } from './thread-directory';
 import { listReaderIds } from './thread-repository';
@@ -15,7 +15,7 @@ const PHOTO_LABELS: Record<Language, string> = { en: 'Photo', ko: '사진', ja: 
 
 const pushMessageJob = defineJob({
   name: 'pushMessage',
-  runner: 'standard',
+  runner: 'urgent',
   maxAttempts: 4,
   payloadSchema: v.object({ messageId: v.string() }),
 });
@@ -37,15 +37,16 @@ export function createMessagePushHandler(database: Database, threads: ThreadDire
       ...(await listReaderIds(database, threadId, sequenceNumber)),
       ...(await listBlockerIds(database, userId)),
     ]);
-    await enqueuePush(database, {
+    const request: PushRequest = {
       userIds: audience.userIds.filter((id) => !excludedUserIds.has(id)),
       category: 'updates',
       link: audience.link,
       collapseKey: `thread:${threadId}`,
       createText: ({ lang }) => ({
-        title: audience.title,
+        title: audience.getTitle(lang),
         body: `${displayName}: ${text || PHOTO_LABELS[lang]}`,
       }),
-    });
+    };
+    await database.transaction().execute((transaction) => enqueuePush(transaction, request));
   });
 }

@@ -1,3 +1,4 @@
+import { albumChannel } from '@hiking/api/albums';
 import { ApiError } from '@hiking/api/errors';
 import {
   threadChannel,
@@ -87,7 +88,7 @@ export class MessageService {
   }
 
   async deleteThread(transaction: Database, threadId: string): Promise<void> {
-    const { photos, realtime } = this.dependencies;
+    const { photos } = this.dependencies;
     await threadRepository.lockThread(transaction, threadId);
     const messages = await repository.listMessageKeys(transaction, { threadId });
     await threadRepository.deleteThread(transaction, threadId);
@@ -95,7 +96,14 @@ export class MessageService {
       transaction,
       messages.flatMap(({ photoId }) => photoId ?? []),
     );
-    await realtime.revokeAccess(transaction, threadChannel, threadId);
+    await this.endSubscriptions(transaction, threadId);
+  }
+
+  /** Covers the thread and its album, for `userId` or else for every user, on commit. */
+  async endSubscriptions(transaction: Database, threadId: string, userId?: string): Promise<void> {
+    for (const channelKind of [threadChannel, albumChannel]) {
+      await this.dependencies.realtime.revokeAccess(transaction, channelKind, threadId, userId);
+    }
   }
 
   /** Subscribers receive the message when `transaction` commits. It causes no push. */

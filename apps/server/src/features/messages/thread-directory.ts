@@ -1,12 +1,13 @@
 import { ApiError } from '@hiking/api/errors';
 import type { PushLink } from '@hiking/api/push';
+import type { Language } from '@hiking/domain/locale';
 import type { Database } from '../../database/database';
 import type { ThreadKind } from './tables';
 import { findThread } from './thread-repository';
 
 /** Who gets a push for a new message, with its title and what it opens. */
 interface ThreadAudience {
-  title: string;
+  getTitle(language: Language): string;
   userIds: readonly string[];
   link: PushLink;
 }

@@ -51,5 +51,10 @@ export async function enqueuePush(
     return { sessionId, content: { ...options, title, body } };
   });
   const pushIds = await repository.insertPendingPushes(transaction, pushes);
-  await enqueueJob(transaction, sendPushesJob, { pushIds });
+  await enqueueJob(
+    transaction,
+    sendPushesJob,
+    { pushIds },
+    { hasPriority: options.category === 'sos' },
+  );
 }

@@ -32,7 +32,10 @@ export async function deleteToken(database: Database, token: string): Promise<vo
   await database.deleteFrom('pushTokens').where('token', '=', token).execute();
 }
 
-/** Returns each session of `userIds` that has a token, with its user's settings. */
+/**
+ * Returns each session of `userIds` that has a token, with its user's settings. The lock keeps a
+ * concurrent sign-out from failing the transaction that inserts a push for that session.
+ */
 export function listRecipients(database: Database, userIds: readonly string[]) {
   return database
     .selectFrom('pushTokens')
@@ -40,6 +43,7 @@ export function listRecipients(database: Database, userIds: readonly string[]) {
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['pushTokens.sessionId', 'users.lang', 'users.units', 'users.timeZone'])
     .where('users.id', 'in', userIds)
+    .forKeyShare('sessions')
     .execute();
 }
 
