@@ -1,9 +1,9 @@
 const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
 
-/** A number and its unit symbol, with an optional arrow: "61.0 km", "↑ 764 m" or "2 h 10 min". */
+/** The spaces of "61.0 km", "↑ 764 m" or "2 h 10 min". It starts at a last digit, to stay linear. */
 const SPACED_QUANTITY_PATTERN =
-  /(?:[↑↓] )?\d[\d.,]* (?:h \d+ min|km|mi|ft|mm|min|mph|[mhsd]|in|[KMG]B|[AP]M)\b/g;
+  /[↑↓] (?=\d)|\d (?:h \d+ min|km|mi|ft|mm|min|mph|[mhsd]|in|[KMG]B|[AP]M)\b/g;
 
 /** Korean and Japanese attach a unit or a counter to its number: "2시간 10분", "2時間" or "24座". */
 const ATTACHED_QUANTITY_PATTERN = /\d(?:(?:시간|時間)(?: ?\d+[분分])?|[가-힣一-龯])/g;

@@ -38,11 +38,9 @@ type MissionDetailProps = RootStackParamList['MissionDetail'] & { overview: Miss
 function RuleNotice({ series }: { series: MissionSeries }) {
   const { t } = useTranslation('missions');
   const { formatDistance } = useFormatter();
-  const formatNonBreakingDistance = (distanceM: number) =>
-    formatDistance(distanceM).replace(' ', '\u00a0');
   const message = t(`series.${series}.rule`, {
-    summitRadius: formatNonBreakingDistance(SUMMIT_RADIUS_M),
-    countryDistance: formatNonBreakingDistance(MIN_COUNTRY_DISTANCE_M),
+    summitRadius: formatDistance(SUMMIT_RADIUS_M),
+    countryDistance: formatDistance(MIN_COUNTRY_DISTANCE_M),
     percent: COMPLETE_SECTION_SHARE * 100,
   });
   return <Notice icon={Info} tone="neutral" message={message} />;
