@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
+import { VIGNETTE_HEIGHT } from '../illustrations/Vignette';
 import { useHasLargeText } from '../layout/use-has-large-text';
 import { spacing } from '../theme';
+
+const MIN_ILLUSTRATION_SCALE = 0.4;
 
 interface EmptyStateProps {
   /** Omit it where the state replaces only a section of a screen. */
@@ -21,12 +24,16 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
-  // With large text, the illustration would move the actions out of view.
+  // With large text, a full-size illustration would move the actions out of view.
   const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.container}>
-      {!hasLargeText && illustration}
+      {hasLargeText && illustration ? (
+        <FittedIllustration>{illustration}</FittedIllustration>
+      ) : (
+        illustration
+      )}
       <View style={styles.textColumn}>
         <Text role="heading" variant={illustration ? 'heading' : 'rowTitle'} align="center">
           {title}
@@ -47,6 +54,21 @@ export function EmptyState({
   );
 }
 
+/** Scales `children` to the height that its siblings leave, and omits them when that is too small. */
+function FittedIllustration({ children }: { children: ReactNode }) {
+  const [scale, setScale] = useState(0);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.height / VIGNETTE_HEIGHT)}
+      style={styles.illustrationFrame}
+    >
+      {scale >= MIN_ILLUSTRATION_SCALE && (
+        <View style={[styles.illustration, { transform: [{ scale }] }]}>{children}</View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
@@ -55,6 +77,15 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  illustrationFrame: {
+    flexGrow: 1,
+    maxHeight: VIGNETTE_HEIGHT,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -spacing.lg,
+  },
+  illustration: { position: 'absolute' },
   textColumn: { maxWidth: 320, gap: spacing.sm },
   actions: { minWidth: 200, gap: spacing.xs, marginTop: spacing.xs },
 });

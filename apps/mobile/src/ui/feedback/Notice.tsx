@@ -7,6 +7,7 @@ import { Text } from '../content/Text';
 import type { Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import {
   createThemedStyles,
   radii,
@@ -48,6 +49,23 @@ export function Notice({
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = toneColors[tone];
+  const hasLargeText = useHasLargeText();
+  const actionLink = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, hasLargeText ? styles.stackedAction : styles.inlineAction]}
+    >
+      <Text
+        variant="control"
+        weight="bold"
+        color={foreground}
+        align={hasLargeText ? 'left' : 'center'}
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View
@@ -71,20 +89,9 @@ export function Notice({
           {message}
         </Text>
         {children}
+        {hasLargeText && actionLink}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant="control"
-            weight="bold"
-            color={foreground}
-            align="center"
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!hasLargeText && actionLink}
       {onDismiss && (
         <IconButton
           icon={X}
@@ -110,10 +117,11 @@ const useStyles = createThemedStyles(({ shadows }) => ({
   textColumn: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
   dismissButton: { marginHorizontal: -spacing.sm },
 }));

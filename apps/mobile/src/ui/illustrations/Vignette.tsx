@@ -4,6 +4,8 @@ import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { usePalette } from './palette';
 import { Sky } from './scenery';
 
+export const VIGNETTE_HEIGHT = 190;
+
 interface VignetteProps {
   /** Drawn in the sky, behind the distant ridge. */
   sky?: ReactNode;
@@ -22,7 +24,7 @@ export function Vignette({ sky, peaks, children, foreground }: VignetteProps) {
 
   return (
     <View aria-hidden>
-      <Svg width={228} height={190} viewBox="0 0 240 200">
+      <Svg width={228} height={VIGNETTE_HEIGHT} viewBox="0 0 240 200">
         <Defs>
           <ClipPath id={clipId}>
             <Circle cx={120} cy={100} r={98} />
