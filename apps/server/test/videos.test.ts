@@ -144,10 +144,30 @@ describe('rendering', () => {
     expect((await server.app.inject(posterUrl)).body).toBe('poster');
   });
 
-  test('a failed video can be requested again', async ({ server, hike }) => {
-    await runRenderJob(server, () => Promise.reject(new Error('Disk is full')));
+  async function failRendering(server, attemptCount) {
+    const renderVideo = () => Promise.reject(new Error('Connection terminated unexpectedly'));
+    for (let count = 0; count < attemptCount; count++) {
+      await Promise.allSettled([runRenderJob(server, renderVideo)]);
+    }
+  }
+
+  test('renders a video again after an unexpected error', async ({ server, hike }) => {
+    await failRendering(server, 1);
+
+    await runRenderJob(server);
+
+    expect(await hike.getVideo()).toMatchObject({ videoState: 'ready' });
+  });
+
+  test('fails a video after MAX_RENDER_ATTEMPTS errors', async ({ server, hike }) => {
+    await failRendering(server, MAX_RENDER_ATTEMPTS);
 
     expect(await hike.getVideo()).toEqual({ videoState: 'failed', failure: 'renderError' });
+  });
+
+  test('a failed video can be requested again', async ({ server, hike }) => {
+    await failRendering(server, MAX_RENDER_ATTEMPTS);
+
     expect(await hike.requestVideo()).toEqual({ videoState: 'queued' });
   });
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineJob } from '../../jobs/job';
 
-/** A rendering error fails the video, not the job, so only an interruption leads to a retry. */
+/** `maxAttempts` exceeds MAX_RENDER_ATTEMPTS, because an attempt can fail before its claim. */
 export const renderVideoJob = defineJob({
   name: 'renderVideo',
   runner: 'slow',

@@ -13,7 +13,7 @@ import type { StoredVideo } from './tables';
 import { getVideoContent, hashVideoContent } from './video-content';
 import { VideoError, type VideoRenderer } from './video-renderer';
 
-/** Bounds the restarts of a rendering that crashes its process. */
+/** Counts the attempts that throw an unexpected error, and those whose process is killed. */
 export const MAX_RENDER_ATTEMPTS = 3;
 
 interface RenderJobDependencies {
@@ -74,9 +74,12 @@ export function createRenderHandler(dependencies: RenderJobDependencies): JobHan
         await enqueueJob(database, renderVideoJob, { recordId });
         return;
       }
+      // The account was deleted during the rendering.
+      if (hasErrorCode(error, 'gone')) return;
       const failure = error instanceof VideoError ? error.failure : 'renderError';
-      // `gone` means that the account was deleted during the rendering.
-      if (failure !== 'trackTooShort' && !hasErrorCode(error, 'gone')) {
+      // The cause may be temporary, such as a restart of PostgreSQL, so the job is retried.
+      if (failure === 'renderError' && video.attemptCount < MAX_RENDER_ATTEMPTS) throw error;
+      if (failure !== 'trackTooShort') {
         logger.error({ err: error, recordId }, 'video rendering failed');
       }
       await repository.releaseClaim(database, claimId, { videoState: 'failed', failure });
