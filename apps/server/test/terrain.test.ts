@@ -164,6 +164,16 @@ describe('route relief', () => {
     expect(redPixelCount).toBeGreaterThan(3000);
   });
 
+  test('counts the summit in the area of the image', async () => {
+    const { api } = await server.signIn();
+    const { body } = buildInput([offsetPosition(SUMMIT, 2500, 0), SUMMIT]);
+    const summit = offsetPosition(SUMMIT, 100_000, 0);
+
+    const response = await api.request(renderRouteReliefEndpoint, { body: { ...body, summit } });
+
+    expect(response).toEqual({ jpegBase64: null });
+  });
+
   test.each([
     [
       'leaves the elevation data',

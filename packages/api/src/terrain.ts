@@ -65,13 +65,11 @@ export const getElevationGridEndpoint = defineEndpoint({
   fileResponse: { contentTypes: ['application/octet-stream'], isOptional: true },
 });
 
+const positionSchema = v.object({ lat: latSchema, lon: lonSchema });
+
 const routeRunSchema = v.object({
   style: v.picklist(ROUTE_STYLES),
-  positions: v.pipe(
-    v.array(v.object({ lat: latSchema, lon: lonSchema })),
-    v.minLength(1),
-    v.readonly(),
-  ),
+  positions: v.pipe(v.array(positionSchema), v.minLength(1), v.readonly()),
 });
 
 export const renderRouteReliefEndpoint = defineEndpoint({
@@ -89,6 +87,8 @@ export const renderRouteReliefEndpoint = defineEndpoint({
         `runs must have at most ${MAX_RELIEF_POSITION_COUNT} positions in total`,
       ),
     ),
+    /** Marked, and kept in view with the route. */
+    summit: v.optional(positionSchema),
   }),
   /** `jpegBase64` is null where there is no elevation, or the route is too long for one view. */
   response: v.object({ jpegBase64: v.nullable(v.string()) }),

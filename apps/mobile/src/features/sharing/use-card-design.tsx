@@ -22,10 +22,10 @@ interface PreparedCard {
 /** Loads the background of `design`, and returns the card drawn with what is available. */
 export function useCardDesign(design: CardDesign, props: CardProps): PreparedCard {
   const { hike, format } = props;
-  const { record, runs } = hike;
+  const { record, runs, summit } = hike;
   const services = useServices();
   const season = getSeason(record.startedAt ?? record.createdAt, runs[0]?.positions[0]?.lat ?? 0);
-  const relief = useRouteRelief({ recordId: record.id, runs, season, format });
+  const relief = useRouteRelief({ recordId: record.id, runs, summit, season, format });
   const camera = fitMapCamera(hike, format);
   const { data: tiles = [], isPending: areTilesPending } = useQuery({
     queryKey: ['cardTiles', camera, format],

@@ -4,6 +4,7 @@ import {
   renderRouteReliefEndpoint,
   type RouteReliefFormat,
 } from '@hiking/api/terrain';
+import type { LatLon } from '@hiking/domain/geo';
 import { simplifyRuns, type RouteRun } from '@hiking/terrain/route';
 import type { Season } from '@hiking/terrain/season';
 import { useServices } from '../../platform/services-context';
@@ -17,22 +18,28 @@ const REQUEST_TIMEOUT_MS = 60_000;
 interface RouteReliefOptions {
   recordId: string;
   runs: readonly RouteRun[];
+  summit?: LatLon;
   season: Season;
   format: RouteReliefFormat;
 }
 
 /** Queries the URI of the record's relief image, which is null where there is no elevation. */
-export function useRouteRelief({ recordId, runs, season, format }: RouteReliefOptions) {
+export function useRouteRelief({ recordId, runs, summit, season, format }: RouteReliefOptions) {
   const services = useServices();
   const { api, userId } = useAccountRuntime();
   // A recalculated track has other runs, and so gets another file.
   const positionCount = runs.reduce((sum, run) => sum + run.positions.length, 0);
-  const fileName = `${format}-${season}-${runs.length}-${positionCount}.jpg`;
+  const fileName = `${format}-${season}-${runs.length}-${positionCount}${summit ? '-summit' : ''}.jpg`;
   const path = `${getRouteReliefDirectory(services, userId)}/${recordId}/${fileName}`;
 
   return useStoredImage(path, async () => {
     if (positionCount === 0) return;
-    const body = { season, format, runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT) };
+    const body = {
+      season,
+      format,
+      summit: summit && { lat: summit.lat, lon: summit.lon },
+      runs: simplifyRuns(runs, MAX_RELIEF_POSITION_COUNT),
+    };
     const { jpegBase64 } = await api.request(
       renderRouteReliefEndpoint,
       { body },

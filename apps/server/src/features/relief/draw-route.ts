@@ -1,3 +1,4 @@
+import type { LatLon } from '@hiking/domain/geo';
 import { projectPoint, type Camera, type ImagePoint } from '@hiking/terrain/camera';
 import { drapeLine, projectVisibleParts, type Frame } from '@hiking/terrain/render';
 import type { RouteRun, RouteStyle } from '@hiking/terrain/route';
@@ -9,6 +10,7 @@ const LINE_WIDTH_FRACTION = 4 / 390;
 const CASING_COLOR = '#FFFFFF';
 const HIDDEN_LINE_COLOR = 'rgba(255, 255, 255, 0.6)';
 const END_DOT_COLOR = '#17211B';
+const SUMMIT_COLOR = '#1F4D36';
 
 export const COLOR_BY_STYLE: Record<RouteStyle, string> = {
   planned: '#2457D6',
@@ -17,6 +19,11 @@ export const COLOR_BY_STYLE: Record<RouteStyle, string> = {
   fast: '#23A559',
   excluded: '#D5DAD6',
 };
+
+export interface DrawnRoute {
+  runs: readonly RouteRun[];
+  summit?: LatLon;
+}
 
 export function strokeLines(
   context: SKRSContext2D,
@@ -50,10 +57,23 @@ export function fillCircle(
   context.fill();
 }
 
+/** Draws the peak marker of the app's map: a triangle on a disc. */
+export function drawSummitDisc(context: SKRSContext2D, point: ImagePoint, radius: number): void {
+  const { x, y } = point;
+  fillCircle(context, point, radius, CASING_COLOR);
+  fillCircle(context, point, 0.84 * radius, SUMMIT_COLOR);
+  context.fillStyle = CASING_COLOR;
+  context.beginPath();
+  context.moveTo(x, y - 0.48 * radius);
+  context.lineTo(x + 0.46 * radius, y + 0.32 * radius);
+  context.lineTo(x - 0.46 * radius, y + 0.32 * radius);
+  context.fill();
+}
+
 /** Draws `runs` over a rendered frame. Where a ridge hides the route, only faint dots remain. */
 export function drawRoute(
   context: SKRSContext2D,
-  runs: readonly RouteRun[],
+  { runs, summit }: DrawnRoute,
   { scene, camera, frame }: { scene: Scene; camera: Camera; frame: Frame },
 ): void {
   const width = LINE_WIDTH_FRACTION * frame.width;
@@ -95,4 +115,6 @@ export function drawRoute(
   fillCircle(context, start, 0.85 * width, CASING_COLOR);
   fillCircle(context, end, 1.45 * width, CASING_COLOR);
   fillCircle(context, end, 0.9 * width, END_DOT_COLOR);
+  if (summit === undefined) return;
+  drawSummitDisc(context, projectPoint(drapeLine(scene, [summit])[0]!, camera, frame), 2.3 * width);
 }

@@ -10,10 +10,10 @@ import {
   type ImageSize,
 } from '@hiking/terrain/camera';
 import { sampleElevation } from '@hiking/terrain/grid';
-import type { RouteRun } from '@hiking/terrain/route';
 import type { LayerSource, SceneSource } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import type { ElevationReader } from '../elevation/elevation-reader';
+import type { DrawnRoute } from './draw-route';
 import { loadGridAround } from './load-grids';
 import type { ReliefTask } from './relief.worker';
 
@@ -72,19 +72,24 @@ export async function prepareMountainTask(
   const size = MOUNTAIN_IMAGE_SIZES[sizeName];
   const view = chooseMountainView(summitElevationM, createGridSampler(grid, summit), size);
   const isKnownForSnow = summit.tags.includes('season:snow');
-  return loadTask(reader, { origin: summit, season, isKnownForSnow }, { view, size, runs: [] });
+  return loadTask(
+    reader,
+    { origin: summit, season, isKnownForSnow },
+    { view, size, route: { runs: [] } },
+  );
 }
 
 /** Returns null where part of the route has no elevation, or it exceeds MAX_ROUTE_RADIUS_M. */
 export async function prepareRouteTask(
   reader: ElevationReader,
-  runs: readonly RouteRun[],
+  { runs, summit }: DrawnRoute,
   season: Season,
   format: RouteReliefFormat,
 ): Promise<ReliefTask | null> {
   // A drive home must not shrink the hike to a dot.
   const walkedRuns = runs.filter((run) => run.style !== 'excluded');
   const positions = (walkedRuns.length > 0 ? walkedRuns : runs).flatMap((run) => run.positions);
+  if (summit) positions.push(summit);
   const bounds = computeBounds(positions);
   if (bounds === null) return null;
   const origin = getBoundsCenter(bounds);
@@ -99,5 +104,5 @@ export async function prepareRouteTask(
   const points = positions.map((position) => toGroundPoint(position, origin, sampleGround));
   const size = ROUTE_IMAGE_SIZES[format];
   const view = chooseRouteView(points, sampleGround, size);
-  return loadTask(reader, { origin, season }, { view, size, runs });
+  return loadTask(reader, { origin, season }, { view, size, route: { runs, summit } });
 }

@@ -1,9 +1,8 @@
 import type { ImageSize, View } from '@hiking/terrain/camera';
 import { createFrame, renderScene } from '@hiking/terrain/render';
-import type { RouteRun } from '@hiking/terrain/route';
 import { createScene, type SceneSource } from '@hiking/terrain/scene';
 import { createCanvas, ImageData } from '@napi-rs/canvas';
-import { drawRoute } from './draw-route';
+import { drawRoute, type DrawnRoute } from './draw-route';
 
 const JPEG_QUALITY = 88;
 
@@ -11,11 +10,11 @@ export interface ReliefTask {
   source: SceneSource;
   view: View;
   size: ImageSize;
-  runs: readonly RouteRun[];
+  route: DrawnRoute;
 }
 
 /** Returns a JPEG. */
-export default function renderRelief({ source, view, size, runs }: ReliefTask): Uint8Array {
+export default function renderRelief({ source, view, size, route }: ReliefTask): Uint8Array {
   const { camera, distanceM } = view;
   const scene = createScene(source);
   const frame = createFrame(size);
@@ -28,6 +27,6 @@ export default function renderRelief({ source, view, size, runs }: ReliefTask): 
   const canvas = createCanvas(size.width, size.height);
   const context = canvas.getContext('2d');
   context.putImageData(new ImageData(new Uint8ClampedArray(frame.pixels.buffer), size.width), 0, 0);
-  drawRoute(context, runs, { scene, camera, frame });
+  drawRoute(context, route, { scene, camera, frame });
   return canvas.encodeSync('jpeg', JPEG_QUALITY);
 }

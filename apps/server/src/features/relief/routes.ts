@@ -24,7 +24,7 @@ export function registerReliefRoutes(app: FastifyInstance, relief: ReliefService
     app,
     renderRouteReliefEndpoint,
     async ({ body }) => {
-      const image = await relief.renderRouteImage(body.runs, body.season, body.format);
+      const image = await relief.renderRouteImage(body, body.season, body.format);
       return { jpegBase64: image && Buffer.from(image).toString('base64') };
     },
     { config: { rateLimit: { max: MAX_ROUTE_IMAGES_PER_MINUTE } } },

@@ -2,7 +2,6 @@ import path from 'node:path';
 import { ApiError } from '@hiking/api/errors';
 import type { ReliefSize, RouteReliefFormat } from '@hiking/api/terrain';
 import { getAreaKey, planFlightArea, SERVER_DETAIL, toSceneSource } from '@hiking/terrain/flight';
-import type { RouteRun } from '@hiking/terrain/route';
 import type { SceneSource } from '@hiking/terrain/scene';
 import type { Season } from '@hiking/terrain/season';
 import { createWorkerPool } from '../../workers/worker-pool';
@@ -10,6 +9,7 @@ import { findMountain, findTrail, getCatalogInfo } from '../catalog/repository';
 import { createImageCache } from '../tiles/image-cache';
 import { createRenderQueue } from '../tiles/render-queue';
 import type { RenderingDependencies } from '../tiles/service';
+import type { DrawnRoute } from './draw-route';
 import { loadFlightGrids } from './load-grids';
 import { prepareMountainTask, prepareRouteTask } from './relief-task';
 import type { ReliefTask } from './relief.worker';
@@ -28,7 +28,7 @@ export interface ReliefService {
     season: Season,
   ): Promise<Uint8Array | null>;
   renderRouteImage(
-    runs: readonly RouteRun[],
+    route: DrawnRoute,
     season: Season,
     format: RouteReliefFormat,
   ): Promise<Uint8Array | null>;
@@ -88,8 +88,8 @@ export function createReliefService(dependencies: RenderingDependencies): Relief
         );
       });
     },
-    renderRouteImage: (runs, season, format) =>
-      renderImage('hero', () => prepareRouteTask(elevationReader, runs, season, format)),
+    renderRouteImage: (route, season, format) =>
+      renderImage('hero', () => prepareRouteTask(elevationReader, route, season, format)),
     async getTrailTexture(trailId, season, areaKey) {
       const { version } = await getCatalogInfo(database);
       const key = [RELIEF_STYLE_VERSION, version, 'texture', trailId, season, areaKey].join('/');

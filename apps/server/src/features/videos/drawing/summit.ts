@@ -1,7 +1,7 @@
 import { projectPoint, type Camera } from '@hiking/terrain/camera';
 import { clamp, smoothstep } from '@hiking/terrain/math';
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { fillCircle } from '../../relief/draw-route';
+import { drawSummitDisc } from '../../relief/draw-route';
 import { drawPeakEmblem, fillRoundedRect, type Panel } from './panel';
 import { COLORS, drawText, fitText } from './text';
 import { SUMMIT_REST_SEC, VIDEO_SIZE, type VideoPlan } from './video-plan';
@@ -9,7 +9,7 @@ import { SUMMIT_REST_SEC, VIDEO_SIZE, type VideoPlan } from './video-plan';
 const BANNER = { x: 24, y: 96, width: VIDEO_SIZE.width - 48, height: 136 };
 const RING_DELAYS_SEC = [0, 0.35, 0.7];
 const RING_DURATION_SEC = 1.3;
-const MARKER_RADIUS = 14;
+const MARKER_RADIUS = 17;
 const STEM_HEIGHT = 56;
 const LABEL_HEIGHT = 52;
 
@@ -85,18 +85,13 @@ export function createSummitMarker(context: SKRSContext2D, summit: Summit) {
     const labelY = y - STEM_HEIGHT - LABEL_HEIGHT;
     context.save();
     drawRings(context, x, y, elapsedSec);
-    fillCircle(context, { x, y, depthM }, MARKER_RADIUS + 3, COLORS.white);
-    drawPeakEmblem(
-      context,
-      { x, y, radius: MARKER_RADIUS },
-      { disc: COLORS.brand, peaks: COLORS.white },
-    );
+    drawSummitDisc(context, { x, y, depthM }, MARKER_RADIUS);
     // The label fades out at the sides, and at the top, where the title is.
     context.globalAlpha =
       smoothstep(190, 230, labelY) * smoothstep(20, 60, Math.min(x, VIDEO_SIZE.width - x));
     fillRoundedRect(
       context,
-      [x - 1.5, y - STEM_HEIGHT, 3, STEM_HEIGHT - MARKER_RADIUS - 3],
+      [x - 1.5, y - STEM_HEIGHT, 3, STEM_HEIGHT - MARKER_RADIUS],
       0,
       COLORS.overlay,
     );
