@@ -11,7 +11,7 @@ export type MissionSeries = (typeof MISSION_SERIES)[number];
 export const MISSION_TIERS = ['green', 'bronze', 'silver', 'gold', 'diamond'] as const;
 export type MissionTier = (typeof MISSION_TIERS)[number];
 
-export interface Mission {
+interface Mission {
   /** Independent of `target`, so that a badge outlives a change of its target. */
   id: string;
   type: MissionType;

@@ -1,6 +1,6 @@
 import type { PathPoint } from '../track';
 
-export interface WalkedStep {
+interface WalkedStep {
   from: PathPoint;
   to: PathPoint;
   distanceM: number;

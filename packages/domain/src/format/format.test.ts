@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
-import { createFormatter } from './formatter';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { createFormatter } from '.';
 
 const metric = createFormatter({ language: 'en', units: 'metric' });
 const imperial = createFormatter({ language: 'en', units: 'imperial' });
