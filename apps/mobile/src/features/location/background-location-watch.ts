@@ -15,12 +15,12 @@ export interface BackgroundLocationDependencies {
   permissions: PermissionStore;
 }
 
-export interface LocationRequest {
+interface LocationRequest {
   intervalMs: number;
   notification: BackgroundNotification;
 }
 
-export interface BackgroundLocationState {
+interface BackgroundLocationState {
   /** Why no fixes arrive. An approximate grant is `permissionDenied`. */
   errorCode: LocationErrorCode | null;
   /** True when the task did not start, so fixes can stop while the screen is off. */

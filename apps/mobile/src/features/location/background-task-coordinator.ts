@@ -3,7 +3,7 @@ import { coalesceRuns } from '../../sync/coalesce-runs';
 
 /**
  * Shares the platform's single background task. It runs while anyone holds it, and its
- * notification has the first holder's title and every holder's body.
+ * notification has the first title, the first controls and every holder's body.
  */
 export class BackgroundTaskCoordinator {
   private readonly notificationsByHolder = new Map<object, BackgroundNotification>();
@@ -36,14 +36,17 @@ export class BackgroundTaskCoordinator {
       return;
     }
 
-    const { title } = notifications[0];
-    const body = notifications.map((notification) => notification.body).join(' · ');
+    const notification = {
+      title: notifications[0].title,
+      body: notifications.map(({ body }) => body).join(' · '),
+      controls: notifications.find(({ controls }) => controls)?.controls,
+    };
     if (shownNotification === null) {
-      await this.startTask({ title, body });
-    } else if (title !== shownNotification.title || body !== shownNotification.body) {
-      await this.backgroundTask.updateNotification({ title, body });
+      await this.startTask(notification);
+    } else if (JSON.stringify(notification) !== JSON.stringify(shownNotification)) {
+      await this.backgroundTask.updateNotification(notification);
     }
-    this.shownNotification = { title, body };
+    this.shownNotification = notification;
   }
 
   private async startTask(notification: BackgroundNotification): Promise<void> {

@@ -13,7 +13,8 @@ import type { RecordingRepository } from '../records/storage/recording-repositor
 import { Alerter, type Localization } from './recorder/alerter';
 import { BatterySaver } from './recorder/battery-saver';
 import { Recorder } from './recorder/recorder';
-import { buildStatusNotification, startRecordingAlerts } from './recorder/recording-notifications';
+import { startRecordingAlerts } from './recorder/recording-alerts';
+import { buildStatusNotification, runNotificationAction } from './recorder/status-notification';
 
 interface HikeServicesOptions extends Localization {
   userId: string;
@@ -25,7 +26,7 @@ interface HikeServicesOptions extends Localization {
   recordingRepository: RecordingRepository;
 }
 
-export interface HikeServices {
+interface HikeServices {
   recorder: Recorder;
   follower: RouteFollower;
   batterySaver: BatterySaver;
@@ -73,6 +74,9 @@ export function createHikeServices({
         updateLocationRequest();
       }),
       batterySaver.store.subscribe(updateLocationRequest),
+      services.backgroundTask.subscribeToActions((actionId) =>
+        runNotificationAction(actionId, { ...dependencies, recorder }),
+      ),
       locationWatch.start(),
       follower.start(),
       startRecordingAlerts({ ...dependencies, batterySaver, locationWatch, recorder }),

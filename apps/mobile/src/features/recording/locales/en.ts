@@ -36,8 +36,13 @@ export const en = {
     dark: 'After sunset',
   },
   summit: { title: 'Summit reached', top100: '{{number}} of the Top 100' },
-  notification: { recording: 'Recording your hike', paused: 'Hike paused' },
+  notification: {
+    recording: 'Recording your hike',
+    paused: 'Hike paused',
+    controls: 'Hike controls',
+  },
   alerts: {
+    saved: { title: 'Hike saved', message: 'You’ll find it in My records.' },
     longStop: {
       title: 'Taking a break?',
       message: 'You haven’t moved for {{minutes}} minutes. Recording goes on unless you pause it.',

@@ -35,8 +35,9 @@ export const ja: Translation<typeof en> = {
   },
   daylight: { remaining: '日没まで{{duration}}', sunrise: '日の出 {{time}}', dark: '日没後' },
   summit: { title: '登頂しました', top100: '韓国100名山 {{number}}座' },
-  notification: { recording: '山行を記録中', paused: '記録を一時停止中' },
+  notification: { recording: '山行を記録中', paused: '記録を一時停止中', controls: '記録の操作' },
   alerts: {
+    saved: { title: '山行を保存しました', message: '活動記録で確認できます。' },
     longStop: {
       title: '休憩中ですか？',
       message: '{{minutes}}分間移動していません。一時停止しない限り記録は続きます。',
@@ -68,7 +69,7 @@ export const ja: Translation<typeof en> = {
   vehicle: '歩く速さを超えているため、この区間は集計されません。',
   batterySaver: {
     title: '省電力モード',
-    description: '{{seconds}}秒ごとに位置を記録します。',
+    description: '{{seconds}}秒ごとに記録します。',
     enable: 'オンにする',
   },
   options: '山行のオプション',
@@ -85,6 +86,6 @@ export const ja: Translation<typeof en> = {
   },
   recoveryDialog: {
     title: '記録は残っています',
-    message: '山行の途中でアプリが終了しました。その時点までの記録はすべて保存されています。',
+    message: '途中でアプリが終了しましたが、そこまでの記録はすべて保存されています。',
   },
 };

@@ -35,8 +35,13 @@ export const ko: Translation<typeof en> = {
   },
   daylight: { remaining: '일몰까지 {{duration}}', sunrise: '일출 {{time}}', dark: '해가 졌어요' },
   summit: { title: '정상 인증 완료', top100: '100대 명산 중 {{number}}곳' },
-  notification: { recording: '산행 기록 중', paused: '산행 기록 일시정지' },
+  notification: {
+    recording: '산행 기록 중',
+    paused: '산행 기록 일시정지',
+    controls: '산행 기록 제어',
+  },
   alerts: {
+    saved: { title: '산행을 저장했어요', message: '내 기록에서 볼 수 있어요.' },
     longStop: {
       title: '쉬는 중인가요?',
       message: '{{minutes}}분 동안 움직임이 없었어요. 일시정지하지 않으면 계속 기록해요.',

@@ -9,13 +9,13 @@ export interface Localization {
   getFormatter: () => Formatter;
 }
 
-/** Gets the attention of a hiker whose phone is in a pocket. */
+/** Shows an alert as a notification with a vibration, so that it needs no visible screen. */
 export class Alerter {
   private readonly activeIds = new Set<string>();
 
   constructor(private readonly services: Pick<Services, 'haptics' | 'localNotifier'>) {}
 
-  /** The vibration and the screen carry the alert when the notification is refused or fails. */
+  /** A refused or failed notification is ignored, since the phone still vibrates. */
   showAlert(notification: LocalNotification): void {
     this.services.haptics.playAlertVibration();
     this.services.localNotifier.showNotification(notification).catch(() => undefined);

@@ -19,7 +19,7 @@ import {
   type RecorderStatus,
 } from './recorder-state';
 
-export interface RecorderDependencies {
+interface RecorderDependencies {
   clock: Clock;
   catalog: Pick<Catalog, 'findSummitsNear' | 'waitUntilLoaded'>;
   recordingRepository: RecordingRepository;

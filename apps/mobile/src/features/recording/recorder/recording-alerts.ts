@@ -1,13 +1,11 @@
 import { getLocalizedName } from '@hiking/domain/locale';
 import { LONG_STOP_MIN } from '@hiking/domain/track';
-import type { BackgroundNotification } from '../../../platform/background-task';
 import type { Unsubscribe } from '../../../platform/subscription';
 import type { Catalog } from '../../catalog/catalog';
 import type { BackgroundLocationWatch } from '../../location/background-location-watch';
 import type { Alerter, Localization } from './alerter';
 import type { BatterySaver } from './battery-saver';
 import type { Recorder } from './recorder';
-import { getElapsedSec, type RecorderState } from './recorder-state';
 
 interface AlertDependencies extends Localization {
   alerter: Alerter;
@@ -15,28 +13,6 @@ interface AlertDependencies extends Localization {
   catalog: Catalog;
   locationWatch: BackgroundLocationWatch;
   recorder: Recorder;
-}
-
-/** Returns the persistent notification, whose text changes about every 10 m. */
-export function buildStatusNotification(
-  state: RecorderState,
-  nowMs: number,
-  { i18n, getFormatter }: Localization,
-): BackgroundNotification {
-  const formatter = getFormatter();
-  const { distanceM, elevGainM } = state.track.stats;
-  return {
-    title: i18n.t(
-      state.status === 'recording'
-        ? 'recording:notification.recording'
-        : 'recording:notification.paused',
-    ),
-    body: [
-      formatter.formatLongDistance(distanceM),
-      formatter.formatDuration(getElapsedSec(state, nowMs)),
-      `↑ ${formatter.formatElevation(elevGainM)}`,
-    ].join(' · '),
-  };
 }
 
 function announceSummit(
