@@ -33,17 +33,23 @@ test('reports the distance and climb left', async () => {
   });
 });
 
-test('reports the arrival only at the end of a route that starts there too', async () => {
+test('reports no arrival at the start of an out-and-back route', async () => {
   const phone = await startFollowing();
+
   await phone.walkLegs([{ durationSec: 20 }]);
-  const initialStatus = getGuidance(phone).status;
+
+  expect(getGuidance(phone).status).toBe('onRoute');
+});
+
+test('reports the arrival at the end of an out-and-back route', async () => {
+  const phone = await startFollowing();
 
   await phone.walkLegs(
     [EAST, WEST].map((leg) => ({ ...leg, durationSec: 1000 })),
     50,
   );
 
-  expect([initialStatus, getGuidance(phone).status]).toEqual(['onRoute', 'arrived']);
+  expect(getGuidance(phone).status).toBe('arrived');
 });
 
 test('links the record to the followed trail', async () => {
@@ -94,7 +100,7 @@ test('warns once when the arrival falls after sunset', async () => {
   ]);
 });
 
-test('warns on an ascent when only the way back falls after sunset', async () => {
+test('warns on an ascent when only the return leg ends after sunset', async () => {
   const phone = await startFollowing(ASCENT);
   phone.services.clock.timeMs = Date.parse('2026-10-10T17:20:00+09:00');
 
@@ -105,7 +111,7 @@ test('warns on an ascent when only the way back falls after sunset', async () =>
   ]);
 });
 
-test('adds no way back once the hiker has turned around', async () => {
+test('adds no return leg once the hiker has turned around', async () => {
   const phone = await startFollowing(ASCENT);
 
   await phone.walkLegs(
@@ -119,7 +125,7 @@ test('adds no way back once the hiker has turned around', async () => {
   expect(getGuidance(phone).returnAt).toBeNull();
 });
 
-test('adds no way back to a climb that ends where the hike began', async () => {
+test('adds no return leg to a climb that ends where the hike began', async () => {
   const phone = await startHike();
   await phone.walkLegs([{ ...EAST, durationSec: 1000, climbM: -200 }], 100);
 

@@ -1,5 +1,6 @@
+import { buildPolyline } from '@hiking/domain/test/track-builder';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { addCleanup } from '../../../test/cleanup';
 import { setAppState } from '../../../test/native-environment';
 import { HikingPhone } from '../../../test/recording/hiking-phone';
@@ -85,6 +86,22 @@ test('does not repeat a dismissed pause prompt during the same stop', async () =
   await walkLegs(phone, [{ durationSec: 1800 }], 300);
 
   expect(screen.queryByText('Taking a break?')).toBeNull();
+});
+
+test('keeps the off-route warning on a small phone while battery saver is offered', async () => {
+  const defaultWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...defaultWindow, width: 360, height: 640, fontScale: 1 } });
+  addCleanup(() => act(async () => Dimensions.set({ window: defaultWindow })));
+  const phone = await renderHikeInProgress();
+  const polyline = buildPolyline([0, 1000].map((eastM) => [eastM, 0]));
+  await act(() =>
+    phone.account.hike.follower.followRoute({ name: 'East', trailId: null, polyline }),
+  );
+  phone.services.deviceInfo.batteryState = { levelPercent: 20, isCharging: false };
+
+  await walkLegs(phone, [WALK]);
+
+  expect(screen.getByText('Off route by 180 m')).toBeOnTheScreen();
 });
 
 test('offers no saving before the first fix', async () => {

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { Column, ErrorState, MenuButton, Screen } from '../../ui';
 import { useLocationStatus, type LocationStatus } from '../location/use-current-position';
+import { useMeasuredSize } from '../map/use-measured-size';
 import { LocationExplainer, usePermission } from '../permissions';
 import { HikeControls } from './hike/HikeControls';
 import { HikeHeader } from './hike/HikeHeader';
@@ -58,15 +59,24 @@ function HikeView() {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const camera = useHikeCamera(position, { top: headerHeight, bottom: sheetHeight });
+  const legend = useMeasuredSize();
+  const buttons = useMeasuredSize();
+  const controlSizes = { left: legend.measuredSize, right: buttons.measuredSize };
 
   return (
     <Column flex={1}>
       <Column flex={1}>
-        <HikeMap camera={camera} position={position} />
+        <HikeMap camera={camera} position={position} controlSizes={controlSizes} />
         <HikeHeader locationErrorCode={locationStatus.errorCode} onHeightChange={setHeaderHeight} />
         <HikeSheet
           locationStatus={locationStatus}
-          accessory={<MapControls camera={camera} />}
+          accessory={
+            <MapControls
+              camera={camera}
+              onLegendLayout={legend.onLayout}
+              onButtonsLayout={buttons.onLayout}
+            />
+          }
           onHeightChange={setSheetHeight}
         />
       </Column>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
-import { Stat, StatRow } from '../../ui';
+import { Stat, StatRow, useHasLargeText } from '../../ui';
 import { useElapsedSec, useRecorderState } from './use-recorder';
 
 /** The main figures of the hike in progress, at the size of a dialog. */
@@ -9,6 +9,7 @@ export function HikeTotals() {
   const { formatElevation, formatLongDistance, formatTimer } = useFormatter();
   const { stats } = useRecorderState().track;
   const elapsedSec = useElapsedSec();
+  const hasLargeText = useHasLargeText();
 
   return (
     <StatRow>
@@ -18,7 +19,9 @@ export function HikeTotals() {
         value={formatLongDistance(stats.distanceM)}
       />
       <Stat size="small" label={t('figures.time')} value={formatTimer(elapsedSec)} />
-      <Stat size="small" label={t('figures.gain')} value={formatElevation(stats.elevGainM)} />
+      {!hasLargeText && (
+        <Stat size="small" label={t('figures.gain')} value={formatElevation(stats.elevGainM)} />
+      )}
     </StatRow>
   );
 }

@@ -12,7 +12,7 @@ export const ja: Translation<typeof en> = {
   offRoute: {
     title: 'ルートを外れました',
     notification: '地図を確認してルートに戻ってください。',
-    distance: 'ルートから{{distance}}外れています',
+    distance: 'ルート外れ {{distance}}',
   },
   lateArrival: {
     title: '到着が日没後になりそうです',

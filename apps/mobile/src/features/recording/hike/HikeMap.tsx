@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapPolyline } from '../../../platform/map-view';
 import { useFollowerState } from '../../follow/use-follower-state';
-import { TopoMap } from '../../map/TopoMap';
+import { TopoMap, type ControlSizes } from '../../map/TopoMap';
 import { useMapArtwork } from '../../map/use-map-artwork';
 import { toRouteRuns } from '../route-runs';
 import { useRecorderState } from '../use-recorder';
@@ -20,7 +20,13 @@ function useRunPolylines(idPrefix: string, runs: readonly SpeedRun[]): MapPolyli
   );
 }
 
-export function HikeMap({ camera, position }: { camera: HikeCamera; position: LatLon | null }) {
+interface HikeMapProps {
+  camera: HikeCamera;
+  position: LatLon | null;
+  controlSizes: ControlSizes;
+}
+
+export function HikeMap({ camera, position, controlSizes }: HikeMapProps) {
   const artwork = useMapArtwork();
   const { track } = useRecorderState();
   const { route } = useFollowerState();
@@ -46,7 +52,12 @@ export function HikeMap({ camera, position }: { camera: HikeCamera; position: La
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={camera.onLayout}>
-      <TopoMap {...camera.mapProps} polylines={polylines} markers={markers} />
+      <TopoMap
+        {...camera.mapProps}
+        polylines={polylines}
+        markers={markers}
+        controlSizes={controlSizes}
+      />
     </View>
   );
 }

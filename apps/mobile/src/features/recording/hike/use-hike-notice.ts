@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import type { LocationErrorCode } from '../../../platform/location-provider';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import type { NoticeProps } from '../../../ui/feedback/Notice';
+import { useFollowerState } from '../../follow/use-follower-state';
 import type { en } from '../locales';
 import { useRecorderState } from '../use-recorder';
 import { useHikeLayout } from './use-hike-layout';
@@ -84,5 +85,8 @@ function useAdviceNotice(): NoticeProps | null {
 export function useHikeNotice(locationErrorCode: LocationErrorCode | null): NoticeProps | null {
   const failureNotice = useFailureNotice(locationErrorCode);
   const adviceNotice = useAdviceNotice();
-  return failureNotice ?? adviceNotice;
+  const isOffRoute = useFollowerState().guidance?.status === 'offRoute';
+  // In the smaller layouts a notice replaces the guidance, and so its off-route warning.
+  const hasRoomForAdvice = useHikeLayout() === 'regular' || !isOffRoute;
+  return failureNotice ?? (hasRoomForAdvice ? adviceNotice : null);
 }

@@ -1,24 +1,31 @@
 import { getLocalizedName } from '@hiking/domain/locale';
 import { useMemo } from 'react';
 import { useFormatter } from '../../../i18n';
-import type { MapMarker, MapViewport } from '../../../platform/map-view';
+import type { MapViewport } from '../../../platform/map-view';
 import { useCatalogState } from '../../catalog/hooks';
+import type { TopoMarker } from '../../map/TopoMap';
 import { useMapArtwork } from '../../map/use-map-artwork';
+import { sortByFame } from '../../records/default-title';
 
 const MIN_MARKER_ZOOM = 10;
 
-/** Labels the peaks in view, the best known first, and highlights those that were reached. */
+/** Returns the reached summits, which are highlighted, and then the best-known peaks in view. */
 export function useSummitMarkers(
   viewport: MapViewport | null,
   reachedIds: readonly string[],
-): MapMarker[] {
+): TopoMarker[] {
   const { mountains } = useCatalogState();
   const { createPeakMarker } = useMapArtwork();
   const { language } = useFormatter();
 
   return useMemo(() => {
     if (mountains === null || viewport === null || viewport.zoom < MIN_MARKER_ZOOM) return [];
-    return mountains.computeClusters(viewport).map(({ topItem: mountain }) =>
+    const reachedSummits = reachedIds.flatMap((id) => mountains.findById(id) ?? []);
+    const otherPeaks = mountains
+      .computeClusters(viewport)
+      .map(({ topItem }) => topItem)
+      .filter(({ id }) => !reachedIds.includes(id));
+    return [...sortByFame(reachedSummits), ...otherPeaks].map((mountain) =>
       createPeakMarker({
         id: mountain.id,
         position: mountain,
