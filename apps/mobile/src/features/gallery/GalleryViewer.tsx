@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n';
 import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useOverlays, type SheetAction } from '../../ui';
-import { joinDetails } from '../catalog/use-catalog-text';
 import { PhotoViewer } from '../photos';
 import { useUnsentEntryLookup } from './use-gallery-photos';
 
@@ -51,7 +50,7 @@ export function GalleryViewer(props: GalleryViewerProps) {
 
   function getCaption(photo: GalleryPhoto): string {
     const backupState = findUnsentEntry(photo)?.state ?? 'sent';
-    return joinDetails([formatFullDate(photo.createdAt), t(`backup.${backupState}`)]);
+    return `${formatFullDate(photo.createdAt)}\n${t(`backup.${backupState}`)}`;
   }
 
   return <PhotoViewer {...props} getCaption={getCaption} onShowActions={showActions} />;

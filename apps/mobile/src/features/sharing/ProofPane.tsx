@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../platform/photo-picker';
 import { useServices } from '../../platform/services-context';
 import { useAccountRuntime } from '../../runtime/runtime-context';
-import { Button, Chip, EmptyState, Row, SummitIllustration, Text } from '../../ui';
+import { Button, Chip, EmptyState, Row, SummitIllustration, Text, useHasLargeText } from '../../ui';
 import { getRecordFileStem } from '../gpx/file-names';
 import { usePhotoChooser } from '../photos';
 import { useImageExport } from './capture/use-image-export';
@@ -26,6 +26,7 @@ interface ProofPaneProps extends ImagePaneProps {
 function ProofEditor(props: ProofPaneProps & { draft: ProofDraft; onChoosePhoto: () => void }) {
   const { hike, settings, draft, setDraft, onChoosePhoto } = props;
   const { t } = useTranslation(['sharing', 'common']);
+  const hasLargeText = useHasLargeText();
   const { gallery } = useAccountRuntime();
   const { target, exportImage, isExporting, shareImage } = useImageExport(
     getRecordFileStem(hike.record),
@@ -48,14 +49,14 @@ function ProofEditor(props: ProofPaneProps & { draft: ProofDraft; onChoosePhoto:
       <Button
         flex={1}
         variant="secondary"
-        icon={isSaved ? Check : undefined}
+        icon={isSaved && !hasLargeText ? Check : undefined}
         label={isSaved ? t('proof.saved') : t('common:actions.save')}
         isDisabled={isSaved || isExporting}
         onPress={() => exportImage(saveImage)}
       />
       <Button
         flex={2}
-        icon={Share}
+        icon={hasLargeText ? undefined : Share}
         label={t('proof.share')}
         isLoading={isExporting}
         onPress={() => exportImage((image) => saveImage(image).then(() => shareImage(image)))}

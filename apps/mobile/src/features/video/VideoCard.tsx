@@ -22,7 +22,7 @@ import {
   useDescribeError,
   useTheme,
 } from '../../ui';
-import { PosterButton } from './PlayButtons';
+import { PosterButton } from './PosterButton';
 import { ShareVideoButton } from './ShareVideoButton';
 import { useRecordVideo } from './use-record-video';
 

@@ -16,10 +16,9 @@ export const ja: Translation<typeof en> = {
   },
   hint: {
     action: 'コンパスのヘルプ',
-    message:
-      '山名がずれるときは、ドラッグで合わせるか、端末を8の字に動かしてコンパスを調整してください。',
+    message: 'ずれたら山名をドラッグするか、端末を8の字に動かしてください。',
   },
-  alignment: { message: '手動で位置を調整しました', reset: 'リセット' },
+  alignment: { message: '手動で調整済み', reset: 'リセット' },
   status: {
     starting: { title: '準備しています', message: '端末を稜線に向けてください。' },
     noFix: { title: '現在地を取得しています', message: '空が開けた場所だと早く取得できます。' },
@@ -43,12 +42,12 @@ export const ja: Translation<typeof en> = {
   permissions: {
     openSettings: '設定を開く',
     camera: {
-      title: 'あの山の名前がわかります',
+      title: 'あの山の名前は？',
       message: 'カメラを許可して稜線に向けると、山名・標高・距離を表示します。',
       allow: 'カメラを許可',
     },
     location: {
-      title: '正確な位置情報が必要です',
+      title: '正確な現在地が必要です',
       message: 'どの山がどこに見えるかを、現在地から計算します。',
       allow: '位置情報を許可',
     },

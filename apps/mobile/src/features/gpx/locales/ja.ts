@@ -30,7 +30,7 @@ export const ja: Translation<typeof en> = {
   },
   export: {
     all: 'すべて書き出す',
-    allDescription: 'すべての山行とルートのGPXを1つのZIPにまとめます',
+    allDescription: 'すべての山行とルートのGPXをZIPにまとめます',
     inProgress: '書き出し中…',
     failed: '書き出せませんでした',
     trackMissing: '端末に未取得のトラックがあります。接続してから、もう一度お試しください。',

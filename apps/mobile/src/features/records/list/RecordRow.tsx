@@ -56,7 +56,7 @@ export const RecordRow = memo(function RecordRow({ record }: { record: HikeRecor
 
   const date = startedAt === null ? undefined : formatDate(startedAt, timeZone);
   const figures = [formatDistance(distanceM), formatDuration(getWalkingDurationSec(record))];
-  if (record.maxAltM !== null) figures.push(`↑\u00a0${formatElevation(elevGainM)}`);
+  if (record.maxAltM !== null) figures.push(`↑ ${formatElevation(elevGainM)}`);
 
   return (
     <Row>

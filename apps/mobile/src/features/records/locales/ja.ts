@@ -56,7 +56,7 @@ export const ja: Translation<typeof en> = {
       'バックアップは残り{{pendingCount}}件です。完了までアプリを開いたままにしてください。',
     pullFailed: 'バックアップを確認できないため、端末内の記録を表示しています。',
   },
-  totals: { distance: '累計距離', hikes: '山行', summits: '登った山', climb: '累積標高' },
+  totals: { distance: '累計距離', hikes: '山行', summits: '登った山', climb: '登り合計' },
   summary: {
     deleted: 'この記録は削除されました',
     imported: '読み込んだ記録',
@@ -87,7 +87,7 @@ export const ja: Translation<typeof en> = {
     total: '{{distance}}を除外',
     explanation:
       '乗り物や自転車での移動と判断し、地図では灰色で表示して集計から除いています。走った区間ならオンにしてください。',
-    onFoot: '自分の足で移動した',
+    onFoot: '歩いた・走った',
   },
   map: { fitTrack: 'ルート全体を表示' },
 };

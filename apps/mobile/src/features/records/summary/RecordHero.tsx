@@ -1,51 +1,63 @@
 import type { HikeRecord } from '@hiking/domain/record';
-import { useNavigation } from '@react-navigation/native';
-import MapIcon from 'lucide-react-native/icons/map';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii, Row, spacing } from '../../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  type Action,
+} from '../../../ui';
 import { RouteReliefImage } from '../../terrain/ReliefImage';
-import { VideoHeroButton } from '../../video/PlayButtons';
-import { HeroButton } from './HeroButton';
 import type { RecordTrack } from './use-record-track';
 
 const NO_RUNS = [] as const;
 
-export function RecordHero({
-  record,
-  track,
-}: {
+interface RecordHeroProps {
   record: HikeRecord;
   track: RecordTrack | undefined;
-}) {
-  const { t } = useTranslation('records');
-  const navigation = useNavigation();
+  /** Drawn as buttons in the bottom corners. */
+  actions: readonly Required<Action>[];
+}
+
+export function RecordHero({ record, track, actions }: RecordHeroProps) {
+  const styles = useStyles();
   return (
     <RouteReliefImage
       recordId={record.id}
       runs={track?.runs ?? NO_RUNS}
       startedAt={record.startedAt}
     >
-      <Row canWrap gap="sm" justify="space-between" style={styles.buttons}>
-        <VideoHeroButton record={record} />
-        {track?.bounds && (
-          <HeroButton
-            icon={MapIcon}
-            label={t('actions.openMap')}
-            onPress={() => navigation.navigate('RecordMap', { recordId: record.id })}
-          />
-        )}
+      <Row justify="space-between" style={styles.buttons}>
+        {actions.map(({ icon, label, onPress }) => (
+          <Touchable key={label} style={styles.button} onPress={() => onPress()}>
+            <Icon icon={icon} size={16} color="onImageOverlay" />
+            <Text variant="control" color="onImageOverlay">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
       </Row>
     </RouteReliefImage>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   buttons: {
     position: 'absolute',
-    flexDirection: 'row-reverse',
     left: spacing.lg,
     right: spacing.lg,
     bottom: radii.sheet + spacing.md,
   },
-});
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.imageOverlay,
+  },
+}));

@@ -45,14 +45,12 @@ function useTrackArtwork(record: HikeRecord, { runs }: RecordTrack, cursor: LatL
     end && artwork.createEndMarker(end),
     start && artwork.createStartMarker(start),
     cursor && artwork.createChartDotMarker(cursor),
-    // The summits of one ridge are too close together for more than one label.
-    ...summits.map((summit, index) =>
+    ...summits.map((summit) =>
       artwork.createPeakMarker({
         id: summit.id,
         position: summit,
         name: getLocalizedName(summit.summitName ?? summit, language),
         elevationM: summit.summitElevM,
-        hasLabel: index === 0,
       }),
     ),
   ].filter((marker) => marker !== undefined);

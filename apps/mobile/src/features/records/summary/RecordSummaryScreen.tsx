@@ -31,8 +31,11 @@ import { RecordHero } from './RecordHero';
 import { RecordLoader } from './RecordLoader';
 import { SummitCard } from './SummitCard';
 import { useRecordTrack, type RecordTrack } from './use-record-track';
+import { useViewActions } from './use-view-actions';
 
 const HERO_FRACTION_OF_WINDOW = 0.35;
+/** On a lower hero, buttons would cover the route. */
+const MIN_HERO_HEIGHT_FOR_BUTTONS = 260;
 const CHART_HEIGHT = 120;
 
 function RecordFooter({ record, track }: { record: HikeRecord; track: RecordTrack | undefined }) {
@@ -69,12 +72,17 @@ function RecordSummary({ record }: { record: HikeRecord }) {
   const { height: windowHeight } = useWindowDimensions();
   const { renameRecord, showRecordMenu } = useRecordActions(record, () => navigation.goBack());
   const { data: track, error, isPending, isPlaceholderData, refetch } = useRecordTrack(record);
+  const viewActions = useViewActions(record, track);
+  const heroHeight = Math.round(windowHeight * HERO_FRACTION_OF_WINDOW);
+  const hasHeroButtons = !useHasLargeText() && heroHeight >= MIN_HERO_HEIGHT_FOR_BUTTONS;
 
   return (
     <HeroScreen
       title={record.title}
-      hero={<RecordHero record={record} track={track} />}
-      heroHeight={Math.round(windowHeight * HERO_FRACTION_OF_WINDOW)}
+      hero={
+        <RecordHero record={record} track={track} actions={hasHeroButtons ? viewActions : []} />
+      }
+      heroHeight={heroHeight}
       actions={
         <IconButton
           variant="floating"
@@ -88,6 +96,13 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
+      {!hasHeroButtons && viewActions.length > 0 && (
+        <Row canWrap gap="sm">
+          {viewActions.map((action) => (
+            <Button key={action.label} {...action} flex={1} size="small" variant="secondary" />
+          ))}
+        </Row>
+      )}
       <SummitCard record={record} />
       {/* Its animation plays once, so it precedes the chart, which would push it off the screen. */}
       <BadgeCelebration recordId={record.id} />
