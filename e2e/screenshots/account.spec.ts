@@ -1,9 +1,11 @@
 import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@hiking/api/auth';
 import { PAGE_PATHS } from '@hiking/api/pages';
+import { deleteAccountEndpoint } from '@hiking/api/users';
 import { readSignInCode } from '../support/account';
+import { findTrail } from '../support/catalog';
 import { addVirtualAuthenticator } from '../support/passkeys';
 import { fillField, requestSignInCode } from '../support/sign-in';
-import { captureScreen, test } from './support/fixtures';
+import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
 async function buySubscription(phone, nextOutcome) {
   await phone.runInSimulator(
@@ -58,7 +60,10 @@ test('account', async ({ hiker }) => {
   await hiker.getText(t('account:passkeys.results.added')).waitFor({ state: 'hidden' });
   await captureScreen(hiker, 'account-passkeys');
 
+  await hiker.setOnline(false);
   await hiker.openScreen('Devices');
+  await captureScreen(hiker, 'account-devices-offline');
+  await hiker.setOnline(true);
   await captureScreen(hiker, 'account-devices');
 
   await hiker.openScreen('DeleteAccount');
@@ -79,4 +84,26 @@ test('account', async ({ hiker }) => {
     hiker.pendingRequests.clear();
     await captureScreen(hiker, `account-web-${path.slice(1)}`);
   }
+});
+
+test('account deleted on another device', async ({ hiker }) => {
+  const { account, t } = hiker;
+  const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await hiker.openTab(t('navigation.hike'));
+  await hiker.tapButton(t('recording:actions.start'));
+  await hiker.getButton(t('recording:actions.stop')).waitFor();
+  await hiker.walkPolyline(trail.polyline.slice(0, 20), { speedMps: 1, fixIntervalSec: 15 });
+  await account.api.request(deleteAccountEndpoint, {});
+  await hiker.tapButton(t('recording:actions.stop'));
+  await hiker.tapButton(t('recording:finishDialog.save'));
+  await hiker.tapButton(t('actions.back'));
+  await hiker.openTab(t('navigation.records'));
+  await captureScreen(hiker, 'account-deleted-elsewhere-bar');
+
+  await hiker.tapButton(new RegExp(t('account:deletedElsewhere.title')));
+  await captureScreen(hiker, 'account-deleted-elsewhere');
+  await hiker.tapButton(t('account:deletedElsewhere.erase'));
+  await captureScreen(hiker, 'account-deleted-elsewhere-confirmation');
+  await hiker.tapButton(t('account:deletion.confirmAction'));
+  await captureScreen(hiker, 'account-deleted-elsewhere-notice');
 });

@@ -2,10 +2,12 @@ import { createHmac, createSecretKey, type KeyObject } from 'node:crypto';
 import { SECOND_MS, type Clock } from '@hiking/domain/time';
 import jwt from 'jsonwebtoken';
 
+export type VerificationOptions = Pick<jwt.VerifyOptions, 'ignoreExpiration'>;
+
 export interface TokenSigner<Claims> {
   signToken(claims: Claims, expiresAt: number): string;
   /** Returns null for a token that is malformed, expired or signed for another purpose. */
-  verifyToken(token: string): Claims | null;
+  verifyToken(token: string, options?: VerificationOptions): Claims | null;
 }
 
 /** Derives an independent key from SECRET_KEY for each `purpose`. */
@@ -26,10 +28,14 @@ export function createTokenSigner<Claims extends object>(
       return jwt.sign({ ...claims, exp: toSeconds(expiresAt) }, key, { noTimestamp: true });
     },
 
-    verifyToken(token) {
+    verifyToken(token, options) {
       try {
         const clockTimestamp = toSeconds(clock.getTimeMs());
-        return jwt.verify(token, key, { algorithms: ['HS256'], clockTimestamp }) as Claims;
+        return jwt.verify(token, key, {
+          ...options,
+          algorithms: ['HS256'],
+          clockTimestamp,
+        }) as Claims;
       } catch {
         return null;
       }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { requestSignInCodeEndpoint } from '@hiking/api/auth';
+import { requestSignInCodeEndpoint, signOutEndpoint } from '@hiking/api/auth';
 import { getCrewEndpoint } from '@hiking/api/crews';
 import { createUploadEndpoint } from '@hiking/api/media';
 import {
@@ -11,7 +11,10 @@ import {
 } from '@hiking/api/users';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
+import { MIGRATIONS } from '../src/database/migration-list';
+import { SESSION_TTL_MS } from '../src/features/auth/session-service';
 import { UNREFERENCED_MEDIA_TTL_MS } from '../src/features/media/media-store';
+import { createTokenSigner } from '../src/signing';
 import {
   findTablesContaining,
   listColumns,
@@ -31,6 +34,7 @@ const TABLES_WITHOUT_CASCADE = {
   catalog_state: 'public data',
   crew_routes: 'belongs to the crew, and has no author',
   crews: 'handed over or deleted by a hook',
+  deleted_accounts: 'only the hash of a deleted id',
   elevation_cells: 'public data',
   elevation_chunks: 'public data',
   forecast_cache: 'public data',
@@ -66,8 +70,12 @@ const test = serverTest.extend({
   hiker: async ({ sharedServer }, use) => use(await sharedServer.signIn()),
 });
 
-async function isDeleted(server, { sessionToken }) {
-  return (await server.api.request(getAccountStatusEndpoint, { body: { sessionToken } })).isDeleted;
+function getAccountStatus(server, { sessionToken }) {
+  return server.api.request(getAccountStatusEndpoint, { body: { sessionToken } });
+}
+
+async function isDeleted(server, account) {
+  return (await getAccountStatus(server, account)).isDeleted;
 }
 
 describe('schema', () => {
@@ -160,6 +168,60 @@ describe('request', () => {
     });
 
     expect(response.status).toBe(410);
+  });
+});
+
+describe('deletion record', () => {
+  async function hasDeletionRecord(server, account) {
+    return (await getAccountStatus(server, account)).hasDeletionRecord;
+  }
+
+  test('remains after the job', async ({ server, hiker }) => {
+    await hiker.api.request(deleteAccountEndpoint);
+    await server.runPendingJobs();
+
+    expect(await hasDeletionRecord(server, hiker)).toBe(true);
+  });
+
+  test('is reported for an expired token', async ({ server, hiker }) => {
+    await hiker.api.request(deleteAccountEndpoint);
+    server.clock.advanceTime(SESSION_TTL_MS);
+
+    expect(await hasDeletionRecord(server, hiker)).toBe(true);
+  });
+
+  test('does not exist for a revoked session', async ({ server, hiker }) => {
+    await hiker.api.request(signOutEndpoint);
+
+    expect(await hasDeletionRecord(server, hiker)).toBe(false);
+  });
+
+  test('does not exist for an account that a restored database lacks', async ({
+    server,
+    hiker,
+  }) => {
+    await server.database.deleteFrom('users').where('id', '=', hiker.user.id).execute();
+
+    expect(await hasDeletionRecord(server, hiker)).toBe(false);
+  });
+
+  test('is not reported for a token of another SECRET_KEY', async ({ server, hiker }) => {
+    const sessionToken = createTokenSigner('another key', 'session', server.clock).signToken(
+      { sub: hiker.user.id },
+      server.clock.getTimeMs() + SESSION_TTL_MS,
+    );
+    await hiker.api.request(deleteAccountEndpoint);
+
+    expect(await hasDeletionRecord(server, { sessionToken })).toBe(false);
+  });
+
+  test('is created by the migration for a pending deletion', async ({ server, hiker }) => {
+    await hiker.api.request(deleteAccountEndpoint);
+    await sql`drop table deleted_accounts`.execute(server.database);
+
+    await MIGRATIONS['0022-deleted-accounts'].up(server.database);
+
+    expect(await hasDeletionRecord(server, hiker)).toBe(true);
   });
 });
 

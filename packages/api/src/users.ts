@@ -70,12 +70,17 @@ export const deleteAccountEndpoint = defineEndpoint({
   summary: 'Revoke all access to the account and queue the deletion of its data',
 });
 
-/** A phone that was refused a deletion as unauthorized learns here whether it already happened. */
+/** A phone whose session is refused as unauthorized learns here whether the account still exists. */
 export const getAccountStatusEndpoint = defineEndpoint({
   method: 'POST',
   path: '/api/account-status',
   summary: 'Report whether the account of a revoked session token has been deleted',
   isPublic: true,
   body: v.object({ sessionToken: v.string() }),
-  response: v.object({ isDeleted: v.boolean() }),
+  response: v.object({
+    /** True when the account does not exist, including in an empty or restored database. */
+    isDeleted: v.boolean(),
+    /** True only when this server has recorded a deletion request for the account. */
+    hasDeletionRecord: v.optional(v.boolean(), false),
+  }),
 });

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { DeletedAccountScreen } from '../features/account/DeletedAccountScreen';
 import { DevicesScreen } from '../features/account/DevicesScreen';
 import { PasskeysScreen } from '../features/account/PasskeysScreen';
 import { AlbumScreen } from '../features/albums/AlbumScreen';
@@ -128,6 +129,7 @@ const accountScreens = (
     <Stack.Screen name="Passkeys" component={PasskeysScreen} />
     <Stack.Screen name="Devices" component={DevicesScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="DeletedAccount" component={DeletedAccountScreen} />
   </>
 );
 
@@ -135,6 +137,7 @@ const accountScreens = (
 export function RootStack() {
   const session = useSession();
   const step = getOnboardingStep(session);
+  const canSignIn = session === null || (session.isExpired && !session.isDeleted);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -148,7 +151,7 @@ export function RootStack() {
           {accountScreens}
         </Stack.Group>
       )}
-      {(session === null || session.isExpired) && (
+      {canSignIn && (
         <>
           <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
           <Stack.Screen name="SignInCode" component={SignInCodeScreen} />

@@ -73,6 +73,7 @@ export type RootStackParamList = {
   Passkeys: undefined;
   Devices: undefined;
   DeleteAccount: undefined;
+  DeletedAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

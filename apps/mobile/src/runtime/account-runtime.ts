@@ -1,4 +1,5 @@
 import { openAccountDatabase } from '../database/open-account-database';
+import { createDeletionMonitor } from '../features/account/deletion-monitor';
 import { AlbumStore } from '../features/albums/album-store';
 import { AudiobookPlayer } from '../features/audiobooks/playback/audiobook-player';
 import { createCrewServices } from '../features/crew/crew-services';
@@ -13,7 +14,7 @@ import { startProfileSync } from '../features/session/profile-sync';
 import { createSessionApi } from '../features/session/session-api';
 import { Outbox } from '../sync/outbox';
 import type { DeviceRuntime } from './app-runtime';
-import { subscribeToSyncTriggers } from './sync-triggers';
+import { subscribeToForegrounding, subscribeToTokenChange } from './sync-triggers';
 
 export type AccountRuntime = ReturnType<typeof createAccountRuntime>;
 
@@ -34,6 +35,13 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
   const plants = createPlantServices({ ...messaging, services, api, database, outbox, quotas });
   const purchases = new PurchaseSync({ ...device, ...services, userId, api });
   const audiobookPlayer = new AudiobookPlayer({ ...device, ...services, userId, api });
+  const deletionMonitor = createDeletionMonitor({
+    ...device,
+    userId,
+    api,
+    database,
+    recordingRepository,
+  });
   const profileSync = startProfileSync({ ...services, api, session, preferences });
 
   function resumeSync(): void {
@@ -46,11 +54,13 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     void quotas.refreshStatus();
     void plants.synchronize();
     void purchases.synchronize();
+    void deletionMonitor.checkAccount();
   }
 
   outbox.start();
   const stopFunctions = [
-    subscribeToSyncTriggers(session, resumeSync),
+    subscribeToForegrounding(resumeSync),
+    subscribeToTokenChange(session, resumeSync),
     messaging.realtime.start(),
     messaging.moderation.start(),
     records.start(),
@@ -60,6 +70,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     plants.start(),
     purchases.start(),
     audiobookPlayer.start(),
+    deletionMonitor.start(),
     profileSync.stop,
     () => outbox.stop(),
   ];
@@ -80,6 +91,7 @@ export function createAccountRuntime(device: DeviceRuntime, userId: string) {
     plants,
     purchases,
     audiobookPlayer,
+    deletionMonitor,
     stop() {
       for (const stop of stopFunctions) stop();
     },

@@ -1,24 +1,31 @@
 import { AppState } from 'react-native';
 import type { SessionStore } from '../features/session/session-store';
+import type { NetworkMonitor } from '../platform/network-monitor';
 import type { Unsubscribe } from '../platform/subscription';
 
-/** Calls `listener` when the app enters the foreground and when the account gets a new token. */
-export function subscribeToSyncTriggers(
+export function subscribeToForegrounding(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (status === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+export function subscribeToReconnection(
+  networkMonitor: NetworkMonitor,
+  listener: () => void,
+): Unsubscribe {
+  return networkMonitor.subscribe((isOnline) => {
+    if (isOnline) listener();
+  });
+}
+
+/** Calls `listener` when the signed-in account gets a new token. */
+export function subscribeToTokenChange(
   sessionStore: SessionStore,
   listener: () => void,
 ): Unsubscribe {
-  const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') listener();
+  return sessionStore.store.subscribe(({ session }, { session: previousSession }) => {
+    const isSameUser = session?.user.id === previousSession?.user.id;
+    if (isSameUser && session?.token !== previousSession?.token) listener();
   });
-  const unsubscribeFromSession = sessionStore.store.subscribe(
-    ({ session }, { session: previousSession }) => {
-      const isSameUser = session?.user.id === previousSession?.user.id;
-      if (isSameUser && session?.token !== previousSession?.token) listener();
-    },
-  );
-
-  return () => {
-    appStateSubscription.remove();
-    unsubscribeFromSession();
-  };
 }

@@ -20,6 +20,7 @@ import * as jobs from './migrations/0018-jobs';
 import * as meetups from './migrations/0019-meetups';
 import * as albums from './migrations/0020-albums';
 import * as missions from './migrations/0021-missions';
+import * as deletedAccounts from './migrations/0022-deleted-accounts';
 
 /** Applied in key order. The list is static so that the production bundle includes it. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0019-meetups': meetups,
   '0020-albums': albums,
   '0021-missions': missions,
+  '0022-deleted-accounts': deletedAccounts,
 };

@@ -7,14 +7,14 @@ export function AccountDeletedDialog() {
   const { t } = useTranslation(['account', 'common']);
   const { session } = useAppRuntime();
   const { showError } = useOverlays();
-  const isOpen = useStore(session.store, (state) => state.hasDeletionNotice);
+  const { hasDeletionNotice, wasDeletedElsewhere } = useStore(session.store);
   const closeDialog = () => session.dismissDeletionNotice().catch(showError);
 
   return (
     <Dialog
-      isOpen={isOpen}
+      isOpen={hasDeletionNotice}
       title={t('deletion.doneTitle')}
-      message={t('deletion.doneMessage')}
+      message={t(wasDeletedElsewhere ? 'deletedElsewhere.doneMessage' : 'deletion.doneMessage')}
       onClose={closeDialog}
       actions={[{ label: t('common:actions.ok'), onPress: closeDialog }]}
     />

@@ -29,22 +29,26 @@ async function deleteServerAccount(api: ApiClient, sessionToken: string): Promis
     await api.request(deleteAccountEndpoint, {});
   } catch (error) {
     if (!hasErrorCode(error, 'unauthorized')) throw error;
-    const { isDeleted } = await api.request(getAccountStatusEndpoint, { body: { sessionToken } });
-    if (!isDeleted) throw error;
+    const status = await api.request(getAccountStatusEndpoint, { body: { sessionToken } });
+    if (!status.isDeleted && !status.hasDeletionRecord) throw error;
   }
 }
 
-/** Deletes the signed-in account. The phone's copy is erased only after the server has confirmed. */
-export async function deleteAccount({
-  api,
-  services,
-  session,
-}: DeletionDependencies): Promise<void> {
-  const currentSession = session.store.getState().session;
-  if (currentSession === null) return;
-  await deleteServerAccount(api, currentSession.token);
-  await session.endDeletedAccount(currentSession.user.id);
-  await eraseLocalData(services, currentSession.user.id);
+/** Signs out of `userId`, whose deletion the server has confirmed, and erases this phone's copy. */
+export async function eraseAccount(
+  { services, session }: DeletionDependencies,
+  userId: string,
+): Promise<void> {
+  await session.endDeletedAccount(userId);
+  await eraseLocalData(services, userId);
+}
+
+/** Deletes the signed-in account on the server, and then on this phone. */
+export async function deleteAccount(dependencies: DeletionDependencies): Promise<void> {
+  const { session } = dependencies.session.store.getState();
+  if (session === null) return;
+  await deleteServerAccount(dependencies.api, session.token);
+  await eraseAccount(dependencies, session.user.id);
 }
 
 /** Erases each deleted account again at launch, in case of a crash or a write that finished late. */

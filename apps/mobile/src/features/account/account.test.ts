@@ -10,6 +10,7 @@ import { AccountPhone } from '../../../test/account-phone';
 import { buildUser } from '../../../test/test-session';
 import { getAccountDirectory } from '../../database/account-directory';
 import { openAccountDatabase } from '../../database/open-account-database';
+import { plantsTable } from '../plants/storage/tables';
 import { SESSION_STORAGE_KEY } from '../session/session-store';
 import { deleteAccount } from './account-deletion';
 
@@ -151,5 +152,71 @@ describe('deletion', () => {
     await deleteAccount(phone.runtime);
 
     expect(await checkLocalData()).toEqual(NO_DATA);
+  });
+
+  describe('on another device', () => {
+    const DELETED_STATUS = { isDeleted: true, hasDeletionRecord: true };
+
+    async function receiveAccountStatus(accountStatus) {
+      refuseSession(accountStatus);
+      await phone.runtime.session.expireToken('token-a');
+      await phone.account.deletionMonitor.checkAccount();
+    }
+
+    function startRecording() {
+      const { recordingRepository } = phone.account.records;
+      return recordingRepository.createRecording({ trailId: null, startedAt: 0 });
+    }
+
+    async function finishRecording() {
+      const { recordingRepository } = phone.account.records;
+      await recordingRepository.finishRecording(await startRecording(), 1000);
+    }
+
+    function saveUnidentifiedPlant() {
+      const plant = { id: 'plant-a', status: 'unidentified', identification: null, isDraft: false };
+      return phone.account.database.write((transaction) =>
+        transaction.insertRow(plantsTable, plant),
+      );
+    }
+
+    test('erases the copy when the server has a deletion record', async () => {
+      await receiveAccountStatus(DELETED_STATUS);
+
+      expect(await checkLocalData()).toEqual(NO_DATA);
+    });
+
+    test('repeats a failed check on reconnection', async () => {
+      phone.setOnline(false);
+      await receiveAccountStatus(DELETED_STATUS);
+
+      phone.setOnline(true);
+
+      await waitFor(async () => expect(await checkLocalData()).toEqual(NO_DATA));
+    });
+
+    test.each([
+      ['a revoked session', { isDeleted: false, hasDeletionRecord: false }],
+      ['a database that lacks the account', { isDeleted: true, hasDeletionRecord: false }],
+      ['a server without deletion records', { isDeleted: true }],
+    ])('erases nothing for %s', async (_name, accountStatus) => {
+      await receiveAccountStatus(accountStatus);
+
+      expect(await checkLocalData()).toEqual(ALL_DATA);
+      expect(phone.session.isDeleted).toBe(false);
+    });
+
+    test.each([
+      ['a recording in progress', startRecording],
+      ['a hike that is not backed up', finishRecording],
+      ['an unidentified plant', saveUnidentifiedPlant],
+    ])('leaves the erasure to the user when the phone has %s', async (_name, createContent) => {
+      await createContent();
+
+      await receiveAccountStatus(DELETED_STATUS);
+
+      expect(await checkLocalData()).toEqual(ALL_DATA);
+      expect(phone.session.isDeleted).toBe(true);
+    });
   });
 });

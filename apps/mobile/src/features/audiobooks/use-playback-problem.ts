@@ -5,7 +5,7 @@ import { usePlayerState } from './use-audiobooks';
 /** Returns the explanation of why the story stopped, or null. */
 export function usePlaybackProblem() {
   const { t } = useTranslation('audiobooks');
-  const describeSpeechProblem = useDescribeSpeechProblem();
+  const describeSpeechProblem = useDescribeSpeechProblem({ canShowAction: true });
   const { edition, problem } = usePlayerState();
 
   if (edition === null || problem === null) return null;

@@ -1,25 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
-import { CompactBar, useIsOnline, useHasLargeText } from '../../ui';
-import { useSession } from '../session/use-session';
+import { CompactBar, useHasLargeText, useIsOnline } from '../../ui';
+import { useSessionProblem } from './use-session-problem';
 
-/** Offers a new sign-in while the session is expired and the device is online. */
+/** Offers the next step while the session is expired and the device is online. */
 export function ExpiredSessionBar() {
-  const { t } = useTranslation('onboarding');
-  const navigation = useNavigation();
-  const session = useSession();
+  const problem = useSessionProblem();
   const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
 
-  if (!session?.isExpired || !isOnline) return null;
+  if (problem === null || !isOnline) return null;
   return (
     <CompactBar
-      icon={CloudOff}
+      icon={problem.icon}
       tone="warning"
-      title={t('expired.title')}
-      detail={hasLargeText ? undefined : t('expired.action')}
-      onPress={() => navigation.navigate('SignInEmail')}
+      title={problem.title}
+      detail={hasLargeText ? undefined : problem.action.label}
+      onPress={problem.action.onPress}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@hiking/api/client';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
+import { subscribeToReconnection } from '../../runtime/sync-triggers';
 import type { QuotaTracker } from '../quota/quota-tracker';
 import { isPlantEntry } from './storage/plant-operations';
 import { PlantRepository, type PlantStorageDependencies } from './storage/plant-repository';
@@ -27,9 +28,7 @@ export function createPlantServices({ services, ...account }: PlantServicesOptio
     const stopFunctions = [
       puller.stop,
       scanner.start(),
-      services.networkMonitor.subscribe((isOnline) => {
-        if (isOnline) void synchronize();
-      }),
+      subscribeToReconnection(services.networkMonitor, synchronize),
     ];
     void synchronize();
     // After a failure, the entries stay rejected and the collection offers Retry.

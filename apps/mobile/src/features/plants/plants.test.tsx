@@ -57,7 +57,7 @@ describe('a scan', () => {
     ['quotaExceeded', 'limitReached'],
     ['internal', 'waiting'],
     ['unauthorized', 'waiting'],
-  ])('turns error code %s into status %s', async (code, expectedStatus) => {
+  ])('maps error code %s to status %s', async (code, expectedStatus) => {
     const phone = await launchPlantPhone();
     phone.refuseScans(code);
 
@@ -73,7 +73,7 @@ describe('a scan', () => {
     expect(phone.listBodies(storePhotoEndpoint)).toEqual([]);
   });
 
-  test('joins the collection when the app is killed on its result', async () => {
+  test('is saved to the collection when the app is killed on its result', async () => {
     const phone = await launchPlantPhone();
     const { id } = await phone.scanPlant();
 
@@ -103,17 +103,27 @@ describe('a photo taken offline', () => {
     ]);
   });
 
-  test('waits at the free limit, and is identified when the limit resets', async () => {
+  async function scanAtFreeLimit() {
     const { phone, plantId } = await scanOffline();
     phone.refuseScans('quotaExceeded');
     await phone.connect();
     await phone.setScanCount(3);
+    return { phone, plantId };
+  }
+
+  test('stays in the collection at the free limit', async () => {
+    const { phone, plantId } = await scanAtFreeLimit();
+
     expect(await phone.repository.findPlant(plantId)).toMatchObject({
       status: 'limitReached',
       isDraft: false,
     });
+  });
 
+  test('is identified when the free limit resets', async () => {
+    const { phone, plantId } = await scanAtFreeLimit();
     phone.server.setHandler(identifyPlantEndpoint, () => IDENTIFICATION);
+
     await phone.setScanCount(0);
 
     expect(await phone.waitForPlant(plantId, ({ identification }) => identification)).toMatchObject(
@@ -225,6 +235,15 @@ describe('a result', () => {
 
     expect(screen.getByText(PLANT_DISCLAIMER[language])).toBeOnTheScreen();
     expect(services.speechSynthesizer.utterances.at(-1).text).toContain(PLANT_DISCLAIMER[language]);
+  });
+
+  test('explains how to install a missing voice', async () => {
+    const { services } = await renderMatch(IDENTIFICATION);
+    services.speechSynthesizer.hasVoice = async () => false;
+
+    await pressButton('Read aloud');
+
+    expect(await screen.findByText(/^Add one in your phone’s settings/)).toBeOnTheScreen();
   });
 
   test('follows a language change without a connection', async () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../ui';
 import type { Paywall } from './use-paywall';
 
-/** Explains a purchase or a restore that did not activate premium. A cancellation needs no words. */
+/** Explains a purchase or a restore that did not activate premium. A cancellation shows no dialog. */
 export function OutcomeDialog({ paywall }: { paywall: Paywall }) {
   const { t } = useTranslation(['premium', 'common']);
   const { isPremium, outcome, dismissOutcome } = paywall;

@@ -40,7 +40,7 @@ describe('quotas', () => {
     phone.setOnline(false);
   }
 
-  test('follows a refusal by the server', async () => {
+  test('returns false for quotaExceeded', async () => {
     phone.server.setHandler(
       consumeUseEndpoint,
       () => new ApiError('quotaExceeded', 'At the limit'),

@@ -5,6 +5,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StorePurchase } from '../../platform/purchase-service';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
+import { subscribeToReconnection } from '../../runtime/sync-triggers';
 import { coalesceRuns } from '../../sync/coalesce-runs';
 import type { SessionStore } from '../session/session-store';
 
@@ -31,7 +32,7 @@ interface PurchaseSyncDependencies extends Pick<Services, 'networkMonitor' | 'pu
 }
 
 /**
- * Takes the store's purchases to the server. It needs no queue: the store keeps listing a purchase,
+ * Submits the store's purchases to the server. It needs no queue: the store keeps listing a purchase,
  * so one that was interrupted is sent at the next launch, foregrounding or reconnection.
  */
 export class PurchaseSync {
@@ -47,9 +48,7 @@ export class PurchaseSync {
     const { networkMonitor, purchaseService } = this.dependencies;
     const subscriptions = [
       purchaseService.subscribe((purchase) => void this.submitPurchase(purchase)),
-      networkMonitor.subscribe((isOnline) => {
-        if (isOnline) void this.synchronize();
-      }),
+      subscribeToReconnection(networkMonitor, this.synchronize),
     ];
     void this.synchronize();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

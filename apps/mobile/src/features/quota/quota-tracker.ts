@@ -23,6 +23,7 @@ import type { AccountDatabase } from '../../database/account-database';
 import { getAccountDirectory } from '../../database/account-directory';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
+import { subscribeToReconnection } from '../../runtime/sync-triggers';
 import { loadPersistentStore } from '../../storage/persistent-store';
 import { coalesceRuns } from '../../sync/coalesce-runs';
 import type { Outbox } from '../../sync/outbox';
@@ -87,9 +88,7 @@ export class QuotaTracker {
 
   start(): Unsubscribe {
     void this.refreshStatus();
-    return this.dependencies.networkMonitor.subscribe((isOnline) => {
-      if (isOnline) void this.refreshStatus();
-    });
+    return subscribeToReconnection(this.dependencies.networkMonitor, this.refreshStatus);
   }
 
   /** Fetches the balances and the entitlement. A failure keeps the last known ones. */

@@ -91,7 +91,7 @@ function EntryRow({ entry, metric }: EntryProps) {
   );
 }
 
-/** The first three hikers stand on a podium of peaks, unless there are fewer or one is blocked. */
+/** Renders the first three entries as a podium, unless there are fewer or one is blocked. */
 export function Leaderboard({
   entries,
   metric,

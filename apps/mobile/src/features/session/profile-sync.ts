@@ -8,6 +8,7 @@ import {
 } from '@hiking/api/users';
 import { MINUTE_MS } from '@hiking/domain/time';
 import type { NetworkMonitor } from '../../platform/network-monitor';
+import { subscribeToReconnection } from '../../runtime/sync-triggers';
 import type { PreferenceStore } from '../preferences/preference-store';
 import { getUnsentEdit, type CachedSession, type SessionStore } from './session-store';
 
@@ -74,9 +75,7 @@ export function startProfileSync({
   const subscriptions = [
     session.store.subscribe(syncProfile),
     preferences.store.subscribe(syncProfile),
-    networkMonitor.subscribe((isOnline) => {
-      if (isOnline) void syncProfile();
-    }),
+    subscribeToReconnection(networkMonitor, syncProfile),
   ];
   void syncProfile();
 

@@ -16,6 +16,8 @@ const cachedSessionSchema = v.object({
   unsentFields: v.optional(v.array(v.picklist(EDITABLE_FIELDS)), []),
   /** True after the server refused `token`. The account stays open, and only sync stops. */
   isExpired: v.optional(v.boolean(), false),
+  /** True once the server is known not to have the account. This alone erases nothing. */
+  isDeleted: v.optional(v.boolean(), false),
   /** True from a sign-in until the permission prompts have been answered. */
   isOnboarding: v.optional(v.boolean(), false),
   /** True from an e-mail sign-in until the user adds or declines a passkey. */
@@ -29,6 +31,8 @@ const sessionStateSchema = v.object({
   /** The deleted accounts that may still have data on this phone. */
   userIdsToErase: v.optional(v.array(v.string()), []),
   hasDeletionNotice: v.optional(v.boolean(), false),
+  /** Selects the text of the deletion notice. */
+  wasDeletedElsewhere: v.optional(v.boolean(), false),
 });
 
 export type CachedSession = v.InferOutput<typeof cachedSessionSchema>;
@@ -68,7 +72,7 @@ function applySignIn(
 ): SessionState {
   const session =
     state.session?.user.id === user.id
-      ? { ...mergeProfile(state.session, user), token, isExpired: false }
+      ? { ...mergeProfile(state.session, user), token, isExpired: false, isDeleted: false }
       : v.parse(cachedSessionSchema, { token, user, isOnboarding: true });
   return { ...state, session: { ...session, ...details }, hasDeletionNotice: false };
 }
@@ -85,6 +89,7 @@ function applyDeletion(state: SessionState, userId: string): SessionState {
     session: state.session?.user.id === userId ? null : state.session,
     userIdsToErase: [...state.userIdsToErase, userId],
     hasDeletionNotice: true,
+    wasDeletedElsewhere: state.session?.isDeleted ?? false,
   };
 }
 
@@ -126,7 +131,11 @@ export async function loadSessionStore(secureStorage: SecureStorage) {
     startSession: (token: string, user: User, details: SignInDetails = {}) =>
       updateState((state) => applySignIn(state, token, user, details)),
     endSession: () => updateState(applySignOut),
+    queueRevocation: (token: string) =>
+      updateState((state) => ({ ...state, tokensToRevoke: [...state.tokensToRevoke, token] })),
     confirmRevocation: (token: string) => removeItem('tokensToRevoke', token),
+    markAccountDeleted: (userId: string) =>
+      updateUserSession(userId, (session) => ({ ...session, isExpired: true, isDeleted: true })),
     endDeletedAccount: (userId: string) => updateState((state) => applyDeletion(state, userId)),
     confirmErasure: (userId: string) => removeItem('userIdsToErase', userId),
     dismissDeletionNotice: () => updateState((state) => ({ ...state, hasDeletionNotice: false })),

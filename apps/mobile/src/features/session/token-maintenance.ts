@@ -2,9 +2,9 @@ import { renewSessionEndpoint, signOutEndpoint } from '@hiking/api/auth';
 import { createApiClient, type ApiClient } from '@hiking/api/client';
 import { isRetryableError } from '@hiking/api/errors';
 import { DAY_MS } from '@hiking/domain/time';
-import { AppState } from 'react-native';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
+import { subscribeToForegrounding, subscribeToReconnection } from '../../runtime/sync-triggers';
 import { coalesceRuns } from '../../sync/coalesce-runs';
 import type { SessionStore } from './session-store';
 
@@ -46,14 +46,9 @@ export function startTokenMaintenance(
     await Promise.allSettled([revokeTokens(), renewToken()]);
   });
 
-  const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') void maintainTokens();
-  });
   const subscriptions = [
-    () => appStateSubscription.remove(),
-    networkMonitor.subscribe((isOnline) => {
-      if (isOnline) void maintainTokens();
-    }),
+    subscribeToForegrounding(maintainTokens),
+    subscribeToReconnection(networkMonitor, maintainTokens),
     sessionStore.store.subscribe(({ session }) => {
       if (session === null) void maintainTokens();
     }),

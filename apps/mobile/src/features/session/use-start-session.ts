@@ -6,8 +6,13 @@ export function useStartSession(method: 'email' | 'passkey') {
   const { preferences, services, session } = useAppRuntime();
 
   return async function startSession({ sessionToken, user }: Session): Promise<void> {
-    const isSignedIn = session.store.getState().session !== null;
-    if (!isSignedIn) await preferences.adoptAccountPreferences(user);
+    const currentUser = session.store.getState().session?.user;
+    if (currentUser && currentUser.id !== user.id) {
+      // The server no longer has the expired session's account. Switching would hide its hikes.
+      await session.queueRevocation(sessionToken);
+      return session.markAccountDeleted(currentUser.id);
+    }
+    if (!currentUser) await preferences.adoptAccountPreferences(user);
     await session.startSession(sessionToken, user, {
       renewedAt: services.clock.getTimeMs(),
       hasPasskeyOffer: method === 'email' && services.passkeyAuthenticator.isSupported(),

@@ -1,11 +1,11 @@
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@hiking/api/users';
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../runtime/runtime-context';
 import { Avatar, Button, IconButton, ListGroup, ListRow, Notice, useOverlays } from '../../ui';
+import { useSessionProblem } from '../onboarding/use-session-problem';
 import { useSession } from '../session/use-session';
 
 export function AccountSection() {
@@ -14,6 +14,7 @@ export function AccountSection() {
   const { editProfile } = useAppRuntime().session;
   const { requestText, showError } = useOverlays();
   const session = useSession();
+  const problem = useSessionProblem();
 
   if (session === null) return null;
   const { displayName, email, isPremium } = session.user;
@@ -55,18 +56,15 @@ export function AccountSection() {
           onPress={() => navigation.navigate('Paywall')}
         />
       </ListGroup>
-      {session.isExpired && (
+      {problem && (
         <>
           <Notice
-            icon={CloudOff}
+            icon={problem.icon}
             tone="warning"
-            title={t('onboarding:expired.title')}
-            message={t('onboarding:expired.message')}
+            title={problem.title}
+            message={problem.message}
           />
-          <Button
-            label={t('onboarding:expired.action')}
-            onPress={() => navigation.navigate('SignInEmail')}
-          />
+          <Button {...problem.action} />
         </>
       )}
     </>

@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAccountRuntime, useAppRuntime } from '../../runtime/runtime-context';
-import type { OutboxEntry } from '../../sync/outbox-entry';
 import { useOverlays } from '../../ui';
-import { addOfflineUseOperation } from '../quota/quota-tracker';
+import { countUnsentItems } from '../account/unsent-content';
 import { useActiveHikeGuard } from './use-active-hike-guard';
-
-function isUserContent({ queue, operationName }: OutboxEntry): boolean {
-  return queue !== 'position' && operationName !== addOfflineUseOperation.name;
-}
 
 /**
  * Returns a function that signs out after a confirmation, unless a hike is in progress. The
@@ -21,8 +16,7 @@ export function useSignOut(): () => Promise<void> {
   const checkNoActiveHike = useActiveHikeGuard();
 
   function confirmSignOut(): Promise<boolean> {
-    const entries = outbox.store.getState().entries.filter(isUserContent);
-    const count = new Set(entries.map(({ subjectId }) => subjectId)).size;
+    const count = countUnsentItems(outbox.store.getState().entries);
     return requestConfirmation({
       title: t('signOut.title'),
       message: count > 0 ? t('signOut.unsentMessage', { count }) : t('signOut.message'),

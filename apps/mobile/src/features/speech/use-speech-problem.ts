@@ -11,7 +11,8 @@ interface ProblemDescription {
   action?: Action;
 }
 
-export function useDescribeSpeechProblem() {
+/** Without `canShowAction`, a missing voice is described by its manual installation steps. */
+export function useDescribeSpeechProblem({ canShowAction }: { canShowAction: boolean }) {
   const { t } = useTranslation('speech');
   const { openVoiceInstaller } = useServices().speechSynthesizer;
   const { showToast } = useOverlays();
@@ -21,7 +22,7 @@ export function useDescribeSpeechProblem() {
       if (problem === 'failed') return { title: t('failed.title'), message: t('failed.message') };
       const title = t(`noVoice.title.${language}`);
       const manualDescription = { title, message: t('noVoice.settingsMessage') };
-      if (openVoiceInstaller === null) return manualDescription;
+      if (!canShowAction || openVoiceInstaller === null) return manualDescription;
       return {
         title,
         message: t('noVoice.installMessage'),
@@ -31,6 +32,6 @@ export function useDescribeSpeechProblem() {
         },
       };
     },
-    [t, openVoiceInstaller, showToast],
+    [t, canShowAction, openVoiceInstaller, showToast],
   );
 }

@@ -12,7 +12,7 @@ import { useDescribeSpeechProblem } from './use-speech-problem';
 export function useSpeech() {
   const { speaker, i18n } = useAppRuntime();
   const { showToast } = useOverlays();
-  const describeProblem = useDescribeSpeechProblem();
+  const describeProblem = useDescribeSpeechProblem({ canShowAction: false });
   const [isSpeaking, setIsSpeaking] = useState(false);
   const handleRef = useRef<SpeechHandle | null>(null);
 

@@ -1,5 +1,27 @@
+import { sql } from 'kysely';
 import { toTimestamp } from '../../database/columns';
 import type { Database } from '../../database/database';
+
+function hashUserId(userId: string) {
+  return sql<Buffer>`sha256(uuid_send(${userId}::uuid))`;
+}
+
+export async function insertDeletionRecord(database: Database, userId: string): Promise<void> {
+  await database
+    .insertInto('deletedAccounts')
+    .values({ userIdHash: hashUserId(userId) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function hasDeletionRecord(database: Database, userId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('deletedAccounts')
+    .select('userIdHash')
+    .where('userIdHash', '=', hashUserId(userId))
+    .executeTakeFirst();
+  return row !== undefined;
+}
 
 /** Ends all access to the account, and frees its e-mail address and purchases for a new account. */
 export async function deactivateUser(

@@ -15,6 +15,12 @@ export function registerAccountDeletionRoutes(
 
   registerEndpoint(app, getAccountStatusEndpoint, async ({ body }) => {
     const userId = sessions.readUserId(body.sessionToken);
-    return { isDeleted: userId !== null && (await accountDeletion.isDeleted(userId)) };
+    // A phone that was unused for longer than SESSION_TTL_MS must also learn of the deletion.
+    const signedUserId = sessions.readUserId(body.sessionToken, { ignoreExpiration: true });
+    return {
+      isDeleted: userId !== null && (await accountDeletion.isDeleted(userId)),
+      hasDeletionRecord:
+        signedUserId !== null && (await accountDeletion.hasDeletionRecord(signedUserId)),
+    };
   });
 }

@@ -43,6 +43,7 @@ export class AccountDeletionService {
     const { database, clock } = this.dependencies;
     return database.transaction().execute(async (transaction) => {
       await repository.deactivateUser(transaction, userId, clock.getTimeMs());
+      await repository.insertDeletionRecord(transaction, userId);
       await enqueueDeletion(transaction, userId);
     });
   }
@@ -56,6 +57,10 @@ export class AccountDeletionService {
 
   async isDeleted(userId: string): Promise<boolean> {
     return !(await isActiveUser(this.dependencies.database, userId));
+  }
+
+  hasDeletionRecord(userId: string): Promise<boolean> {
+    return repository.hasDeletionRecord(this.dependencies.database, userId);
   }
 
   /** Queues again each deletion whose job ran out of attempts or was interrupted by a crash. */

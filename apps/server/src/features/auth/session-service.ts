@@ -4,7 +4,7 @@ import { DAY_MS, type Clock } from '@hiking/domain/time';
 import type { Config } from '../../config';
 import type { Database } from '../../database/database';
 import type { SessionIdentity } from '../../http/authentication';
-import { createTokenSigner } from '../../signing';
+import { createTokenSigner, type VerificationOptions } from '../../signing';
 import * as repository from './session-repository';
 
 export const SESSION_TTL_MS = 180 * DAY_MS;
@@ -44,7 +44,8 @@ export function createSessionService({ config, database, clock }: SessionDepende
     },
 
     /** Also accepts a revoked token, so the result must not grant access. */
-    readUserId: (sessionToken: string) => signer.verifyToken(sessionToken)?.sub ?? null,
+    readUserId: (sessionToken: string, options?: VerificationOptions) =>
+      signer.verifyToken(sessionToken, options)?.sub ?? null,
 
     /** Returns a token of the same session that is valid for another SESSION_TTL_MS. */
     async renewSession({ userId, sessionId }: SessionIdentity): Promise<string> {

@@ -17,4 +17,6 @@ export interface UserTables {
     createdAt: number;
     deletionRequestedAt: number | null;
   };
+  /** The only data that remains after a deletion: the SHA-256 hash of each deleted user's id. */
+  deletedAccounts: { userIdHash: Buffer };
 }

@@ -40,7 +40,8 @@ export const en = {
     introduction: 'This can’t be undone. To keep your hikes, export them from Records first.',
     access: {
       title: 'You’re signed out at once',
-      message: 'Every device loses access, and your data is cleared from this phone.',
+      message:
+        'Your data is cleared from this phone now, and from your other signed-in phones when they next connect.',
     },
     data: {
       title: 'Your data is erased',
@@ -61,5 +62,18 @@ export const en = {
     doneTitle: 'Your account is deleted',
     doneMessage:
       'Your data leaves our server within 30 days. If you subscribed, remember to cancel in the store.',
+  },
+  deletedElsewhere: {
+    title: 'Account deleted',
+    review: 'Review',
+    message:
+      'This account is no longer on our server. This phone may have the only copy of your hikes, so nothing is erased until you choose.',
+    export: 'Export hikes',
+    erase: 'Erase from this phone',
+    confirmTitle: 'Erase this account’s data?',
+    confirmMessage:
+      'Its hikes, plants and photos will be gone for good. Export what you want to keep first.',
+    doneMessage:
+      'It’s no longer on our server, so its data is now cleared from this phone too. If you subscribed, remember to cancel in the store.',
   },
 } as const;

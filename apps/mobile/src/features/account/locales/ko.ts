@@ -41,7 +41,8 @@ export const ko: Translation<typeof en> = {
     introduction: '삭제하면 되돌릴 수 없어요. 산행 기록을 간직하려면 기록 탭에서 먼저 내보내세요.',
     access: {
       title: '바로 로그아웃돼요',
-      message: '모든 기기의 접근이 끊기고, 이 휴대폰의 내 데이터가 지워져요.',
+      message:
+        '이 휴대폰의 데이터는 바로 지워지고, 로그인한 다른 휴대폰에서는 다음에 접속할 때 지워져요.',
     },
     data: {
       title: '데이터가 삭제돼요',
@@ -58,8 +59,20 @@ export const ko: Translation<typeof en> = {
     confirmTitle: '계정을 삭제할까요?',
     confirmMessage: '{{email}} 계정과 모든 데이터가 영구히 삭제돼요.',
     confirmAction: '영구 삭제',
-    doneTitle: '계정을 삭제했어요',
+    doneTitle: '계정이 삭제됐어요',
     doneMessage:
       '데이터는 30일 안에 서버에서 지워져요. 구독 중이었다면 스토어에서 꼭 해지해 주세요.',
+  },
+  deletedElsewhere: {
+    title: '삭제된 계정이에요',
+    review: '확인하기',
+    message:
+      '이 계정은 서버에서 삭제됐어요. 이 휴대폰에만 남은 기록이 있을 수 있어서, 직접 지울 때까지 그대로 둘게요.',
+    export: '산행 기록 내보내기',
+    erase: '이 휴대폰에서 지우기',
+    confirmTitle: '이 계정의 데이터를 지울까요?',
+    confirmMessage: '산행 기록, 식물, 사진이 영구히 삭제돼요. 간직할 것은 먼저 내보내세요.',
+    doneMessage:
+      '서버에서 계정이 삭제되어 이 휴대폰의 데이터도 지웠어요. 구독 중이었다면 스토어에서 꼭 해지해 주세요.',
   },
 };

@@ -25,7 +25,7 @@ import { PlantLayout } from './PlantLayout';
 import { PlantLoader } from './PlantLoader';
 
 /** When and on which hike the plant was found, and the user's note. */
-function FindDetails({ plant }: { plant: LocalPlant }) {
+function ObservationDetails({ plant }: { plant: LocalPlant }) {
   const { t } = useTranslation('plants');
   const navigation = useNavigation();
   const { formatFullDate } = useFormatter();
@@ -94,7 +94,7 @@ function PlantDetail({ plant }: { plant: LocalPlant }) {
       }
       footer={footerAction && <Button {...footerAction} />}
     >
-      <FindDetails plant={plant} />
+      <ObservationDetails plant={plant} />
     </PlantLayout>
   );
 }

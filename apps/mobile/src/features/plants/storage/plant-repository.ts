@@ -9,16 +9,12 @@ import {
   savePlantOperation,
   updatePlantOperation,
 } from './plant-operations';
-import { plantsTable, type LocalPlant, type ScanState } from './tables';
+import { isSynchronized, plantsTable, type LocalPlant, type ScanState } from './tables';
 
 export interface PlantStorageDependencies {
   database: AccountDatabase;
   outbox: Outbox;
   photos: PhotoStore;
-}
-
-function isSynchronized(plant: LocalPlant): boolean {
-  return plant.status === 'identified' && !plant.isDraft;
 }
 
 /** The plants on this phone. Each change is committed together with its outbox entry. */

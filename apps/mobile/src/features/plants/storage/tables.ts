@@ -20,8 +20,12 @@ interface PlantFields extends PlantEdits {
   byteCount: number;
 }
 
-/** The server has a plant only once it is identified and no longer a draft. */
 export type LocalPlant = PlantFields & ScanState;
+
+/** A plant is sent to the server only once it is identified and no longer a draft. */
+export function isSynchronized(plant: LocalPlant): boolean {
+  return plant.status === 'identified' && !plant.isDraft;
+}
 
 export const plantsTable = defineTable<LocalPlant>('plants', {
   recordId: { type: 'string', isOptional: true },

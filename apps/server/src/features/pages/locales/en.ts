@@ -57,7 +57,7 @@ export const en = {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'Your position is deleted when you leave a crew or the crew ends. Everything else stays until you delete it or your account. Deleting your account ends access at once and removes your data from the server within 30 days. A route that you set for a crew stays with that crew, without your name.',
+          'Your position is deleted when you leave a crew or the crew ends. Everything else stays until you delete it or your account. Deleting your account ends access at once and removes your data from the server within 30 days. A route that you set for a crew stays with that crew, without your name. We keep only a one-way hash of the account’s ID, so that your other phones can learn of the deletion.',
         ],
       },
       {
@@ -71,7 +71,7 @@ export const en = {
   deletion: {
     title: 'Delete your account',
     consequences: [
-      'This signs you out everywhere at once. Your hikes, plants, photos, videos, messages and badges are removed from the server within 30 days, and can’t be brought back. To remove the copy on your phone, uninstall the app.',
+      'This signs you out everywhere at once. Your hikes, plants, photos, videos, messages and badges are removed from the server within 30 days, and can’t be brought back. A signed-in phone clears its copy when it next connects. On any other phone, uninstall the app.',
       'It does not cancel Premium. Cancel your subscription in the App Store or Google Play, or billing continues.',
     ],
     emailLabel: 'E-mail address of the account',
