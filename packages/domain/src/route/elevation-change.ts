@@ -1,7 +1,7 @@
 /** A rise or a fall counts, in full, once it reaches this height. Smaller ones are noise. */
 export const MIN_ELEVATION_CHANGE_M = 8;
 
-export interface ElevationChange {
+interface ElevationChange {
   gainM: number;
   lossM: number;
   /** The range of the elevations since the last counted one, which is included. */

@@ -1,6 +1,6 @@
 export * from './arrival';
 export * from './progress';
-export { projectOntoRoute, type RouteProjection } from './projection';
+export { projectOntoRoute } from './projection';
 export * from './remainder';
 export * from './return-route';
 export { createRoute, getPointAtDistance, type Route } from './route';

@@ -82,7 +82,7 @@ function rankHypotheses(
 
 /**
  * Returns the hiker's progress, given the result for the previous position. Where the route passes
- * one place several times, the nearest point is ambiguous, so this keeps the cheapest history that
+ * one position several times, the nearest point is ambiguous, so this keeps the cheapest history that
  * ends at each pass and direction (an online Viterbi search) and reports the best.
  */
 export function matchRouteProgress(

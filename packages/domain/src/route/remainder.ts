@@ -25,7 +25,7 @@ export function computeRouteRemainder(
 }
 
 /**
- * Returns the way back along the whole route when the hiker is heading for its top, where nobody
+ * Returns the return leg along the whole route when the hiker is heading for its top, where nobody
  * ends a hike. Returns null for a loop, a traverse, a descent and a route without elevation.
  */
 export function computeReturnLeg(route: Route, isReversed: boolean): RouteRemainder | null {

@@ -162,7 +162,7 @@ describe('matchRouteProgress', () => {
     expect(matchPositions(route, positions).at(-1).alongM).toBeCloseTo(6210, 0);
   });
 
-  test('counts the way back and its climb after a turnaround', () => {
+  test('counts the distance and climb to the start after a turnaround', () => {
     const route = ROUTES.oneWay;
     const positions = [...walkRoute(route, 0, 2800), ...walkRoute(route, 2800, 2500)];
 
