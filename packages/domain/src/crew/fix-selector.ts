@@ -11,14 +11,6 @@ export const FIX_GAP_MS = MINUTE_MS;
 
 const MAX_HIKING_SPEED_MPS = 4;
 
-const UNUSED_TRACK_FIELDS = {
-  index: 0,
-  altM: null,
-  hasAltitudeNoise: false,
-  speedMps: 0,
-  partStartedAt: null,
-};
-
 interface FixContext {
   /** The latest selected fix, which can precede a restart of the app. */
   ownFix: CrewFix | null;
@@ -40,7 +32,7 @@ function isPossibleJump(fix: CrewFix, { ownFix, route }: FixContext): boolean {
  * from the phone's, so each result is dated on the clock of `nowMs`.
  */
 export class FixSelector {
-  private jumpFilter = new JumpFilter();
+  private jumpFilter = new JumpFilter<CrewFix>();
   private previousTimeMs = -Infinity;
   /** A possible jump after a gap. The next fix replaces it, at any position. */
   private deferred: { fix: CrewFix; receiverTimeMs: number } | null = null;
@@ -79,11 +71,9 @@ export class FixSelector {
     this.previousTimeMs = fix.t;
 
     const isFirstOfSeries = intervalMs < 0 || intervalMs > STALE_AGE_MS;
-    if (isFirstOfSeries) this.jumpFilter = new JumpFilter();
+    if (isFirstOfSeries) this.jumpFilter = new JumpFilter<CrewFix>();
     const confirmedFixes: CrewFix[] = [];
-    this.jumpFilter.push({ ...fix, ...UNUSED_TRACK_FIELDS }, (output) =>
-      confirmedFixes.push(output),
-    );
+    this.jumpFilter.push(fix, (output) => confirmedFixes.push(output));
     const confirmedFix = confirmedFixes.at(-1);
     if (isFirstOfSeries) return isStale(fix, nowMs) ? null : toUnconfirmedFix(fix, nowMs);
     if (confirmedFix === undefined) return null;

@@ -1,7 +1,7 @@
 import { STALE_AGE_MS, type CrewFix } from './crew';
 import type { RouteFlags } from './route-flags';
 
-export type CrewStatus = 'ok' | 'lagging' | 'offRoute' | 'stale';
+type CrewStatus = 'ok' | 'lagging' | 'offRoute' | 'stale';
 
 interface StatusInput {
   fix: CrewFix;
