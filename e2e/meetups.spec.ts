@@ -1,8 +1,7 @@
-import sharp from 'sharp';
 import { openMountain, SAMPLE_MOUNTAIN_NAME } from './support/catalog';
 import { sendFromComposer } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { getFutureDate, openField } from './support/meetups';
+import { getFutureDate, openField, pickLibraryPhotos } from './support/meetups';
 import { listPushes, tapLatestPush } from './support/pushes';
 
 const listPushBodies = async (phone) => (await listPushes(phone)).map(({ body }) => body);
@@ -11,20 +10,6 @@ async function pickStartPart(phone, labelKey, value) {
   await openField(phone, labelKey);
   await phone.page.locator(`input[type=${labelKey}]`).fill(value);
   await phone.tapButton('Done');
-}
-
-async function pickPhotos(phone, colors) {
-  const files = colors.map(async (background) => ({
-    name: `${background}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer: await sharp({ create: { width: 800, height: 600, channels: 3, background } })
-      .jpeg()
-      .toBuffer(),
-  }));
-  await phone.tapButton('Add photos');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Choose from library');
-  await (await fileChooser).setFiles(await Promise.all(files));
 }
 
 test('two hikers create, join, discuss and photograph a meetup', async ({ createHiker }) => {
@@ -73,7 +58,8 @@ test('two hikers create, join, discuss and photograph a meetup', async ({ create
   });
 
   await test.step('photos appear live, and their owner deletes one', async () => {
-    await pickPhotos(guest, ['green', 'orange']);
+    await guest.tapButton('Add photos');
+    await pickLibraryPhotos(guest, ['green', 'orange']);
     await expect(host.getButton('Photo by Hiker B')).toHaveCount(2);
     await guest.getButton('Your photo').first().click();
     await guest.page.getByLabel('Photo viewer').getByLabel('More options').click();

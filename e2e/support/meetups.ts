@@ -7,6 +7,7 @@ import {
 import { toLocalDateTime } from '@hiking/domain/meetup';
 import { DAY_MS } from '@hiking/domain/time';
 import { getLocalDate } from '@hiking/domain/time-zone';
+import sharp from 'sharp';
 import { TIME_ZONE } from './account';
 import { acceptContentTerms } from './chat';
 
@@ -47,4 +48,18 @@ export async function addParticipant(host, meetup, account) {
 /** Opens the picker of a form field whose label has the key `labelKey`. */
 export async function openField(phone, labelKey) {
   await phone.page.getByRole('button', { name: `${phone.t(`meetups:form.${labelKey}`)}:` }).click();
+}
+
+/** In the open photo chooser, picks one generated JPEG of each color. */
+export async function pickLibraryPhotos(phone, colors) {
+  const files = colors.map(async (background) => ({
+    name: `${background}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await sharp({ create: { width: 800, height: 600, channels: 3, background } })
+      .jpeg()
+      .toBuffer(),
+  }));
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.tapButton(phone.t('photos:chooser.library'));
+  await (await fileChooser).setFiles(await Promise.all(files));
 }
