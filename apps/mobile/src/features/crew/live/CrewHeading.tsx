@@ -2,7 +2,7 @@ import type { Crew } from '@hiking/api/crews';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
-import { Column, Row, Tag, Text } from '../../../ui';
+import { Column, MAX_HEADER_FONT_SCALE, Row, Tag, Text, useHasLargeText } from '../../../ui';
 import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
 import { useDisconnectedDataTime } from '../hooks';
 import { SharingChip } from './SharingChip';
@@ -12,30 +12,33 @@ export function CrewHeading({ crew }: { crew: Crew }) {
   const { t } = useTranslation('crew');
   const { formatTime } = useFormatter();
   const { formatName } = useCatalogText();
+  const hasLargeText = useHasLargeText();
   const dataTimeMs = useDisconnectedDataTime();
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  const offlineTag = dataTimeMs !== null && (
+    <Tag icon={WifiOff} tone="warning" label={t('offline', { time: formatTime(dataTimeMs) })} />
+  );
 
   return (
-    <Row gap="sm">
-      <Column flex={1}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {crew.name}
-        </Text>
-        {dataTimeMs === null ? (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {joinDetails([
-              t('memberCount', { count: crew.members.length }),
-              crew.route && formatName(crew.route),
-            ])}
+    <Column>
+      <Row gap="sm">
+        <Column flex={1}>
+          <Text {...lineProps} role="heading" variant="heading">
+            {crew.name}
           </Text>
-        ) : (
-          <Tag
-            icon={WifiOff}
-            tone="warning"
-            label={t('offline', { time: formatTime(dataTimeMs) })}
-          />
-        )}
-      </Column>
-      <SharingChip />
-    </Row>
+          {!offlineTag && (
+            <Text {...lineProps} variant="label" color="textSecondary">
+              {joinDetails([
+                t('memberCount', { count: crew.members.length }),
+                crew.route && formatName(crew.route),
+              ])}
+            </Text>
+          )}
+          {!hasLargeText && offlineTag}
+        </Column>
+        <SharingChip />
+      </Row>
+      {hasLargeText && offlineTag}
+    </Column>
   );
 }

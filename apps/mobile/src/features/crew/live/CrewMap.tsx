@@ -1,6 +1,7 @@
 import { toLatLon } from '@hiking/domain/geo';
 import { projectOntoRoute } from '@hiking/domain/route';
 import { useMemo, useState } from 'react';
+import type { MapSize } from '../../../platform/map-camera';
 import type { MapViewport } from '../../../platform/map-view';
 import { toPlannedRun } from '../../catalog/trail-geometry';
 import { TopoMap } from '../../map/TopoMap';
@@ -10,19 +11,26 @@ import { useCrewState } from '../hooks';
 import type { MemberView } from '../state/member-views';
 import type { CrewCamera } from './use-crew-camera';
 import { useCrewMarkers } from './use-crew-markers';
+import { useIsShortScreen } from './use-is-short-screen';
 
 /** Peaks further from the route are omitted, so that they do not obscure the members' markers. */
 const MAX_SUMMIT_OFFSET_M = 300;
 const NO_REACHED_SUMMITS: readonly string[] = [];
 
+// These clear MapControls, which is a row at the bottom, or a column at the right of a short screen.
+const FIT_MARGIN = { bottom: 76 };
+const SHORT_SCREEN_FIT_MARGIN = { top: 16, right: 80, bottom: 32, left: 24 };
+
 interface CrewMapProps {
   camera: CrewCamera;
+  controlsSize: MapSize | null;
   members: readonly MemberView[];
   onSelectMember: (userId: string) => void;
 }
 
-export function CrewMap({ camera, members, onSelectMember }: CrewMapProps) {
+export function CrewMap({ camera, controlsSize, members, onSelectMember }: CrewMapProps) {
   const artwork = useMapArtwork();
+  const isShortScreen = useIsShortScreen();
   const { route, ownFix } = useCrewState();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const polylines = useMemo(
@@ -42,6 +50,8 @@ export function CrewMap({ camera, members, onSelectMember }: CrewMapProps) {
   return (
     <TopoMap
       {...camera.mapProps}
+      controlSizes={{ right: controlsSize }}
+      fitMargin={isShortScreen ? SHORT_SCREEN_FIT_MARGIN : FIT_MARGIN}
       polylines={polylines}
       markers={markers}
       onViewportChange={setViewport}

@@ -1,5 +1,6 @@
 import type { Crew } from '@hiking/api/crews';
 import { isStale } from '@hiking/domain/crew';
+import type { LatLon } from '@hiking/domain/geo';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
@@ -17,6 +18,7 @@ import { listUnsentWithdrawals } from '../state/own-sos';
 import { CrewHeading } from './CrewHeading';
 import { MemberRow } from './MemberRow';
 import { usePinInvitation } from './PinButton';
+import { PositionAlertNotice } from './PositionAlertNotice';
 import { StatusSummary } from './StatusSummary';
 
 function SharingProblemNotice() {
@@ -56,9 +58,15 @@ interface CrewSheetContentProps {
   crew: Crew;
   members: readonly MemberView[];
   onSelectMember: (userId: string) => void;
+  onShowPosition: (position: LatLon) => void;
 }
 
-export function CrewSheetContent({ crew, members, onSelectMember }: CrewSheetContentProps) {
+export function CrewSheetContent({
+  crew,
+  members,
+  onSelectMember,
+  onShowPosition,
+}: CrewSheetContentProps) {
   const { t } = useTranslation('crew');
   const { ownFix } = useCrewState();
   const serverNowMs = useServerTimeMs();
@@ -70,6 +78,7 @@ export function CrewSheetContent({ crew, members, onSelectMember }: CrewSheetCon
   return (
     <Column gap="sm">
       <CrewHeading crew={crew} />
+      <PositionAlertNotice onShowPosition={onShowPosition} />
       {isWithdrawing && (
         <Notice icon={CloudOff} tone="warning" message={t('sos.withdrawalNotSent')} />
       )}

@@ -2,9 +2,9 @@ import type { Crew } from '@hiking/api/crews';
 import type { LatLon } from '@hiking/domain/geo';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, FloatingHeader, MapSheet, MenuButton, sizes, spacing } from '../../../ui';
+import { Column, FloatingHeader, MapSheet, MenuButton, sizes } from '../../../ui';
+import { useMeasuredSize } from '../../map/use-measured-size';
 import { useForegroundFixes, useMembers } from '../hooks';
 import { SosFooter } from '../sos/SosFooter';
 import { ChatButton } from './ChatButton';
@@ -14,9 +14,7 @@ import { CrewSheetContent } from './CrewSheetContent';
 import { MapControls } from './MapControls';
 import { MemberSheet } from './MemberSheet';
 import { PinButton } from './PinButton';
-import { PositionAlertNotice } from './PositionAlertNotice';
 import { useCrewCamera } from './use-crew-camera';
-import { useIsShortScreen } from './use-is-short-screen';
 import { useSheetLayout } from './use-sheet-layout';
 
 function CrewHeader({ crew }: { crew: Crew }) {
@@ -38,13 +36,9 @@ function CrewHeader({ crew }: { crew: Crew }) {
 export function LiveCrewView({ crew }: { crew: Crew }) {
   const members = useMembers();
   const sheet = useSheetLayout(members);
-  const noticeTop = useSafeAreaInsets().top + sizes.header;
-  const [noticeHeight, setNoticeHeight] = useState(0);
-  const isShortScreen = useIsShortScreen();
-  // On a short screen, the controls would cover the buttons of the notice.
-  const hasMapControls = !isShortScreen || noticeHeight === 0;
+  const controls = useMeasuredSize();
   const camera = useCrewCamera(members, {
-    top: noticeTop + noticeHeight,
+    top: useSafeAreaInsets().top + sizes.header,
     bottom: sheet.coveredHeight,
   });
   const [selectedUserId, selectMember] = useState<string | null>(null);
@@ -60,19 +54,25 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
   return (
     <Column flex={1}>
       <Column flex={1} onLayout={sheet.onParentLayout}>
-        <CrewMap camera={camera} members={members} onSelectMember={selectMember} />
-        <View
-          onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
-          style={[styles.notice, { top: noticeTop }]}
-        >
-          <PositionAlertNotice onShowPosition={showPosition} />
-        </View>
+        <CrewMap
+          camera={camera}
+          controlsSize={controls.measuredSize}
+          members={members}
+          onSelectMember={selectMember}
+        />
         <MapSheet
           {...sheet.sheetProps}
           hasFooter
-          accessory={hasMapControls && <MapControls onShowOverview={camera.showOverview} />}
+          accessory={
+            <MapControls onLayout={controls.onLayout} onShowOverview={camera.showOverview} />
+          }
         >
-          <CrewSheetContent crew={crew} members={members} onSelectMember={selectMember} />
+          <CrewSheetContent
+            crew={crew}
+            members={members}
+            onSelectMember={selectMember}
+            onShowPosition={showPosition}
+          />
         </MapSheet>
         <CrewHeader crew={crew} />
       </Column>
@@ -88,7 +88,3 @@ export function LiveCrewView({ crew }: { crew: Crew }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-});

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import {
   Button,
@@ -39,13 +40,17 @@ function SharePositionButton({ isCompact }: { isCompact: boolean }) {
   return <Button {...buttonProps} variant="secondary" size="small" style={styles.floatingButton} />;
 }
 
-export function MapControls({ onShowOverview }: { onShowOverview: () => void }) {
+interface MapControlsProps extends Pick<ViewProps, 'onLayout'> {
+  onShowOverview: () => void;
+}
+
+export function MapControls({ onLayout, onShowOverview }: MapControlsProps) {
   const { t } = useTranslation('crew');
   const styles = useStyles();
   const isCompact = useIsShortScreen();
   const Stack = isCompact ? Column : Row;
   return (
-    <Stack gap="sm" align="flex-end" justify="flex-end" style={styles.controls}>
+    <Stack gap="sm" style={styles.controls} onLayout={onLayout}>
       <SharePositionButton isCompact={isCompact} />
       <IconButton
         icon={Scan}
@@ -58,7 +63,12 @@ export function MapControls({ onShowOverview }: { onShowOverview: () => void }) 
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  // The margin clears the map's attribution.
-  controls: { marginBottom: spacing.xs, pointerEvents: 'box-none' },
+  // The padding clears the map's attribution.
+  controls: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   floatingButton: { flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadows.floating },
 }));

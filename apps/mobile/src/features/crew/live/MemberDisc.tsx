@@ -4,6 +4,8 @@ import { Disc, MarkerCanvas } from '../../map/markers/Disc';
 import type { MemberView } from '../state/member-views';
 import { APPEARANCE_BY_STATUS, getInitials } from './member-appearance';
 
+export const MEMBER_MARKER_RADIUS = 16.5;
+
 /** A member's initials on the color of their status, in the list and on the map. */
 export function MemberDisc({ member, isMarker }: { member: MemberView; isMarker?: boolean }) {
   const { colors } = useTheme();
@@ -15,7 +17,7 @@ export function MemberDisc({ member, isMarker }: { member: MemberView; isMarker?
     <MarkerCanvas>
       {isMarker ? (
         <Disc
-          radius={16.5}
+          radius={MEMBER_MARKER_RADIUS}
           color={color}
           ringColor={colors.onBrand}
           ringWidth={2}

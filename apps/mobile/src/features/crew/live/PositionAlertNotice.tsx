@@ -25,7 +25,6 @@ export function PositionAlertNotice({
   const name = findMemberName(state, alert.fromUserId) ?? t('member.unknown');
   return (
     <Notice
-      isFloating
       icon={MapPin}
       tone="info"
       message={joinDetails([t('positionAlert.received', { name }), formatTime(fix.t)])}

@@ -16,16 +16,6 @@ const OVERVIEW_MARGIN_M = 100;
 const MEMBER_ZOOM = 15;
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 110 }, zoom: 2 };
 
-/** The share of the overview's height that is added below it, to clear the map controls. */
-const CONTROL_MARGIN_FRACTION = 0.2;
-
-function addControlMargin(bounds: Bounds): Bounds {
-  return {
-    ...bounds,
-    south: bounds.south - (bounds.north - bounds.south) * CONTROL_MARGIN_FRACTION,
-  };
-}
-
 /** Keeps the route and every member in view, or during an SOS its sender, until the user pans. */
 export function useCrewCamera(
   members: readonly MemberView[],
@@ -51,7 +41,7 @@ export function useCrewCamera(
   function showOverview(): void {
     isFollowingRef.current = true;
     fittedBoundsRef.current = bounds;
-    if (bounds !== null) mapRef.current?.fitBounds(addControlMargin(bounds));
+    if (bounds !== null) mapRef.current?.fitBounds(bounds);
   }
 
   const restartOverview = useEffectEvent(showOverview);
@@ -78,7 +68,7 @@ export function useCrewCamera(
     mapProps: {
       ref: mapRef,
       padding,
-      initialView: bounds ? addControlMargin(bounds) : WORLD_CAMERA,
+      initialView: bounds ?? WORLD_CAMERA,
       onPan(): void {
         isFollowingRef.current = false;
       },

@@ -1,12 +1,12 @@
 import { getAlertFix } from '@hiking/domain/crew';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
-import type { MapMarker } from '../../../platform/map-view';
 import { useTheme } from '../../../ui';
 import { MARKER_SIZE, MarkerCanvas } from '../../map/markers/Disc';
+import type { TopoMarker } from '../../map/TopoMap';
 import { usePositionAlerts } from '../hooks';
 import type { MemberView } from '../state/member-views';
-import { MemberDisc } from './MemberDisc';
+import { MEMBER_MARKER_RADIUS, MemberDisc } from './MemberDisc';
 
 /** Above every marker of `useMapArtwork`. */
 const BASE_Z_INDEX = 10;
@@ -31,11 +31,11 @@ function PinArtwork() {
 export function useCrewMarkers(
   members: readonly MemberView[],
   onSelect: (userId: string) => void,
-): MapMarker[] {
+): TopoMarker[] {
   const { t } = useTranslation('crew');
   const { scheme } = useTheme();
 
-  const alertMarkers = usePositionAlerts().flatMap((alert): MapMarker[] => {
+  const alertMarkers = usePositionAlerts().flatMap((alert): TopoMarker[] => {
     const position = getAlertFix(alert);
     const name = members.find(({ userId }) => userId === alert.fromUserId)?.displayName;
     if (position === null || name === undefined) return [];
@@ -53,7 +53,7 @@ export function useCrewMarkers(
     ];
   });
 
-  const memberMarkers = members.flatMap((member, rank): MapMarker[] => {
+  const memberMarkers = members.flatMap((member, rank): TopoMarker[] => {
     const { userId, displayName, fix, status, isSelf } = member;
     if (fix === null || isSelf) return [];
     return [
@@ -62,6 +62,7 @@ export function useCrewMarkers(
         id: userId,
         position: fix,
         anchor: { x: 0.5, y: 0.5 },
+        radius: MEMBER_MARKER_RADIUS,
         content: <MemberDisc isMarker member={member} />,
         contentKey: JSON.stringify([scheme, status, displayName]),
         zIndex: BASE_Z_INDEX + members.length - rank,

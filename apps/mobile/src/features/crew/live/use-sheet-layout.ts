@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { MapSheetHandle } from '../../../ui';
+import { useCollapsedSheetHeight, type MapSheetHandle } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
 import type { MemberView } from '../state/member-views';
 import { useIsShortScreen } from './use-is-short-screen';
 
-const COLLAPSED_HEIGHT = 76;
 const RESTING_FRACTION = 0.5;
 const SHORT_SCREEN_RESTING_FRACTION = 0.45;
 const RESTING_SNAP_INDEX = 1;
@@ -18,7 +17,11 @@ export function useSheetLayout(members: readonly MemberView[]) {
   const [height, setHeight] = useState<number | null>(null);
   const fraction = useIsShortScreen() ? SHORT_SCREEN_RESTING_FRACTION : RESTING_FRACTION;
   const restingHeight = Math.round((measuredSize ?? windowSize).height * fraction);
-  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, '100%'], [restingHeight]);
+  const collapsedHeight = useCollapsedSheetHeight();
+  const snapPoints = useMemo(
+    () => [collapsedHeight, restingHeight, '100%'],
+    [collapsedHeight, restingHeight],
+  );
 
   function revealMap(): void {
     if (height !== null && height > restingHeight) ref.current?.snapToIndex(RESTING_SNAP_INDEX);

@@ -5,13 +5,21 @@ import { useFormatter } from '../../../i18n';
 import { Card, Column, Divider, Text } from '../../../ui';
 import { joinDetails } from '../../catalog/use-catalog-text';
 
+/** Keeps a coordinate pair on one line of a 360 pt screen. */
+const MAX_VALUE_FONT_SCALE = 1.2;
+
 function LabeledValue({ label, value }: { label: string; value: string }) {
   return (
     <Column>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <Text selectable isTabular variant="numeralSmall">
+      <Text
+        selectable
+        isTabular
+        variant="numeralSmall"
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      >
         {value}
       </Text>
     </Column>
