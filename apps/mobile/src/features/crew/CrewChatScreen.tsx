@@ -6,13 +6,13 @@ import { useCrew } from './queries';
 export function CrewChatScreen({ route }: RootScreenProps<'CrewChat'>) {
   const { t } = useTranslation('crew');
   const { crewId } = route.params;
-  const { crew } = useCrew(crewId);
+  const { summary } = useCrew(crewId);
 
   return (
     <ThreadScreen
       threadId={crewId}
-      title={crew?.name ?? t('chat.title')}
-      subtitle={crew && t('memberCount', { count: crew.members.length })}
+      title={summary?.name ?? t('chat.title')}
+      subtitle={summary && t('memberCount', { count: summary.memberCount })}
       emptyMessage={t('chat.empty')}
     />
   );

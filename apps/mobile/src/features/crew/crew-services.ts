@@ -11,7 +11,7 @@ type CrewServicesOptions = Omit<CrewDependencies, keyof Services | 'crewStore'> 
   services: Services;
 };
 
-export interface CrewServices {
+interface CrewServices {
   crewStore: CrewStore;
   sync: CrewSync;
   alerts: AlertSender;

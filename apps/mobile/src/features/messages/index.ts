@@ -1,2 +1,3 @@
 export { ThreadScreen } from './thread/ThreadScreen';
-export { useUnreadCount } from './use-unread-count';
+export { ThreadLink } from './ThreadLink';
+export { formatUnreadCount, useUnreadCount } from './use-unread-count';

@@ -12,14 +12,15 @@ interface OutlineThumbnailProps {
   height?: number;
 }
 
+export function useOutlineRuns(outline: readonly number[]): RouteRun[] {
+  return useMemo(() => [{ style: 'planned', positions: decodeOutline(outline) }], [outline]);
+}
+
 export function OutlineThumbnail({
   outline,
   width = DEFAULT_SIZE,
   height = DEFAULT_SIZE,
 }: OutlineThumbnailProps) {
-  const runs = useMemo(
-    (): RouteRun[] => [{ style: 'planned', positions: decodeOutline(outline) }],
-    [outline],
-  );
+  const runs = useOutlineRuns(outline);
   return <RouteThumbnail runs={runs} width={width} height={height} />;
 }

@@ -18,6 +18,7 @@ import {
   SkeletonList,
   Tag,
   Text,
+  useIsOnline,
 } from '../../ui';
 import { useMountain } from '../catalog/hooks';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
@@ -64,7 +65,7 @@ function SharedRecordRow({ record, onUnshare }: { record: SharedRecord; onUnshar
         {joinDetails([
           formatDistance(record.distanceM),
           formatDuration(record.movingSec),
-          `↑\u00a0${formatElevation(record.elevGainM)}`,
+          `↑ ${formatElevation(record.elevGainM)}`,
         ])}
       </Text>
       {summitId !== undefined && <SummitTag summitId={summitId} />}
@@ -77,7 +78,9 @@ export function SharedRecordsSection({ threadId }: { threadId: string }) {
   const { t } = useTranslation('sharedRecords');
   const { query, shareRecord, unshareRecord, isSaving } = useSharedRecords(threadId);
   const [isPicking, setIsPicking] = useState(false);
-  const records = query.data?.records ?? [];
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = query;
+  const records = data?.records ?? [];
 
   function selectRecord({ id }: HikeRecord): void {
     setIsPicking(false);
@@ -87,9 +90,9 @@ export function SharedRecordsSection({ threadId }: { threadId: string }) {
   return (
     <Column gap="sm">
       <SectionHeader title={t('title')} />
-      {query.isPending && <SkeletonList rowCount={1} />}
-      {query.error && <ErrorNotice error={query.error} onRetry={query.refetch} />}
-      {query.isSuccess && records.length === 0 && <Text color="textSecondary">{t('empty')}</Text>}
+      {!data && !error && <SkeletonList rowCount={1} />}
+      {error && (isOnline || !data) && <ErrorNotice error={error} onRetry={refetch} />}
+      {data && records.length === 0 && <Text color="textSecondary">{t('empty')}</Text>}
       <Column>
         {records.map((record) => (
           <SharedRecordRow

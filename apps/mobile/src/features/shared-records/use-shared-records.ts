@@ -5,19 +5,24 @@ import {
   shareRecordEndpoint,
   unshareRecordEndpoint,
 } from '@hiking/api/shared-records';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccountRuntime } from '../../runtime/runtime-context';
+import { useStoredQuery } from '../../storage/use-stored-query';
 import { useOverlays } from '../../ui';
+
+export function getSharedRecordsQueryKey(threadId: string): string[] {
+  return ['sharedRecords', threadId];
+}
 
 export function useSharedRecords(threadId: string) {
   const { t } = useTranslation('sharedRecords');
   const { api } = useAccountRuntime();
   const { showError, showToast } = useOverlays();
-  const query = useQuery({
-    queryKey: ['sharedRecords', threadId],
-    queryFn: () => api.request(listSharedRecordsEndpoint, { params: { threadId } }),
-    staleTime: 0,
+  const query = useStoredQuery({
+    queryKey: getSharedRecordsQueryKey(threadId),
+    schema: listSharedRecordsEndpoint.response,
+    fetchData: () => api.request(listSharedRecordsEndpoint, { params: { threadId } }),
   });
 
   function showShareError(error: unknown): void {

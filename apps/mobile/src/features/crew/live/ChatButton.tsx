@@ -3,9 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, IconButton, radii, spacing, Text } from '../../../ui';
-import { useUnreadCount } from '../../messages';
-
-const MAX_SHOWN_COUNT = 99;
+import { formatUnreadCount, useUnreadCount } from '../../messages';
 
 export function ChatButton({ crewId }: { crewId: string }) {
   const { t } = useTranslation('crew');
@@ -24,7 +22,7 @@ export function ChatButton({ crewId }: { crewId: string }) {
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
           <Text variant="caption" weight="bold" color="onDanger" allowFontScaling={false}>
-            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+            {formatUnreadCount(count)}
           </Text>
         </View>
       )}

@@ -12,6 +12,7 @@ export const en = {
     message: 'Create a crew, or join one with its 6-digit PIN.',
     create: 'Create a crew',
     join: 'Join with a PIN',
+    offline: 'You’re offline. Creating or joining a crew needs a signal.',
     map: { title: 'Everyone on one map', message: 'With distance, battery and group chat' },
     flags: { title: 'Nobody left behind', message: 'See who is behind or off the route' },
     sos: { title: 'One-tap SOS', message: 'Keeps trying until it reaches your crew' },
@@ -52,7 +53,7 @@ export const en = {
     askLeader: 'Ask the leader to renew the PIN.',
   },
   sharing: {
-    on: 'Sharing on',
+    on: 'Sharing',
     off: 'Sharing off',
     noLocation: 'Location off',
     interrupted: 'Your crew can’t see your position',
@@ -241,6 +242,8 @@ export const en = {
   },
   memories: {
     title: 'Memories',
+    cardTitle: 'Our day together',
+    members: 'Hikers',
     description: 'The photos and hikes that members have shared',
     leaveMessage:
       'You lose its chat and memories, and the hikes that you shared are removed from it.',

@@ -10,9 +10,10 @@ export const ja: Translation<typeof en> = {
   notificationsOff: '通知がオフのため、SOSを見逃すおそれがあります。',
   start: {
     title: 'みんなで登って、みんなで下山',
-    message: 'クルーを作るか、6桁のPINで参加。',
+    message: 'クルーを作るか、6桁のPINで参加しましょう。',
     create: 'クルーを作る',
     join: 'PINで参加',
+    offline: 'オフラインです。クルーの作成と参加には通信が必要です。',
     map: { title: '全員をひとつの地図に', message: '距離やバッテリーの確認、チャットも' },
     flags: { title: 'はぐれない登山', message: '遅れやルート外れがひと目でわかります' },
     sos: { title: 'ワンタップでSOS', message: 'クルーに届くまで送り続けます' },
@@ -54,7 +55,7 @@ export const ja: Translation<typeof en> = {
     askLeader: 'リーダーにPINの再発行を頼んでください。',
   },
   sharing: {
-    on: '位置共有中',
+    on: '共有中',
     off: '共有オフ',
     noLocation: '位置情報オフ',
     interrupted: 'クルーに位置が伝わっていません',
@@ -216,7 +217,7 @@ export const ja: Translation<typeof en> = {
   location: {
     noFix: 'GPSの位置はまだありません。取得できしだい表示されます。',
     fixTime: '{{time}}時点の位置',
-    direction: '現在地から{{direction}}（{{degrees}}°）',
+    direction: '{{direction}}の方向（{{degrees}}°）',
     pointNumber: '国家地点番号',
     oldOrigin: '{{time}}時点の自分の位置が基準です',
     koreaRescue: '韓国の救助要請は119番です。この地点番号を伝えてください。',
@@ -230,6 +231,8 @@ export const ja: Translation<typeof en> = {
   },
   memories: {
     title: '思い出',
+    cardTitle: 'みんなで歩いた一日',
+    members: 'メンバー',
     description: 'メンバーが共有した写真と山行記録',
     leaveMessage: 'チャットと思い出は見られなくなり、あなたが共有した記録もクルーから外れます。',
   },

@@ -13,6 +13,7 @@ export const ko: Translation<typeof en> = {
     message: '크루를 만들거나 6자리 PIN으로 참여하세요.',
     create: '크루 만들기',
     join: 'PIN으로 참여',
+    offline: '오프라인 상태예요. 크루를 만들거나 참여하려면 신호가 필요해요.',
     map: { title: '일행을 한 지도에', message: '거리와 배터리 확인, 크루 채팅까지' },
     flags: { title: '낙오 없는 산행', message: '뒤처지거나 코스를 벗어난 일행을 표시해요' },
     sos: { title: '한 번에 보내는 SOS', message: '크루에 전달될 때까지 계속 시도해요' },
@@ -27,7 +28,7 @@ export const ko: Translation<typeof en> = {
   },
   join: {
     title: '크루 PIN을 입력하세요',
-    message: '크루원의 크루 탭 맨 위에서 확인할 수 있어요.',
+    message: 'PIN은 일행의 크루 탭 맨 위에 있어요.',
     pinLabel: '6자리 PIN',
     action: '참여하기',
   },
@@ -53,7 +54,7 @@ export const ko: Translation<typeof en> = {
     askLeader: '대장에게 PIN 재발급을 요청하세요.',
   },
   sharing: {
-    on: '위치 공유 중',
+    on: '공유 중',
     off: '공유 꺼짐',
     noLocation: '위치 꺼짐',
     interrupted: '크루가 내 위치를 볼 수 없어요',
@@ -89,7 +90,7 @@ export const ko: Translation<typeof en> = {
     leader: '대장',
     distance: '{{distance}} 거리',
     behind: '{{distance}} 뒤처짐',
-    lastSeen: '마지막 수신 {{time}}',
+    lastSeen: '마지막\u00a0수신\u00a0{{time}}',
     noPosition: '공유 꺼짐 또는 GPS 대기 중',
     battery: '배터리 {{percent}}%',
     marker: '{{name}} 님의 위치',
@@ -216,7 +217,7 @@ export const ko: Translation<typeof en> = {
   location: {
     noFix: '아직 GPS 위치가 없어요. 위치가 잡히면 바로 표시돼요.',
     fixTime: '{{time}} 기준 위치',
-    direction: '내 위치에서 {{direction}} ({{degrees}}°)',
+    direction: '{{direction}} 방향 ({{degrees}}°)',
     pointNumber: '국가지점번호',
     oldOrigin: '{{time}}의 내 위치 기준',
     koreaRescue: '산악 구조 신고는 119예요. 이 국가지점번호를 알려 주세요.',
@@ -239,6 +240,8 @@ export const ko: Translation<typeof en> = {
   },
   memories: {
     title: '추억',
+    cardTitle: '함께 걸은 하루',
+    members: '함께한 크루원',
     description: '크루원이 공유한 사진과 산행 기록',
     leaveMessage: '채팅과 추억을 볼 수 없게 되고, 내가 공유한 산행도 크루에서 빠져요.',
   },

@@ -1,59 +1,42 @@
-import { leaveCrewEndpoint, type Crew } from '@hiking/api/crews';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { Crew, CrewSummary } from '@hiking/api/crews';
 import Crown from 'lucide-react-native/icons/crown';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { useAccountRuntime } from '../../../runtime/runtime-context';
 import {
   Column,
-  IconButton,
-  ListGroup,
-  ListRow,
+  HeroScreen,
+  OfflineBanner,
+  RidgeIllustration,
   Row,
-  Screen,
-  spacing,
+  SectionHeader,
   Tag,
   Text,
-  useOverlays,
 } from '../../../ui';
 import { AlbumSection } from '../../albums/AlbumSection';
 import { QueryFallback } from '../../catalog/QueryFallback';
 import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
-import { useUnreadCount } from '../../messages';
+import { ThreadLink } from '../../messages';
+import { MemoryCard } from '../../shared-records/MemoryCard';
+import { useOutlineRuns } from '../../shared-records/OutlineThumbnail';
 import { SharedRecordsSection } from '../../shared-records/SharedRecordsSection';
-import { CREW_LIST_QUERY_KEY, useCrew } from '../queries';
-import { CrewPicture } from '../start/CrewSummaryRow';
+import { RouteReliefImage } from '../../terrain/ReliefImage';
+import { useCrew } from '../queries';
+import { LeaveEndedCrewButton } from './LeaveEndedCrewButton';
 
-const PICTURE_HEIGHT = 180;
+const NO_OUTLINE: readonly number[] = [];
 
-function CrewOverview({ crew }: { crew: Crew }) {
+function CrewHero({ summary: { id, createdAt, route } }: { summary: CrewSummary }) {
+  const runs = useOutlineRuns(route?.outline ?? NO_OUTLINE);
+  if (route === null) return <RidgeIllustration seed={id} season="summer" />;
+  return <RouteReliefImage recordId={`${id}-${route.version}`} runs={runs} startedAt={createdAt} />;
+}
+
+function MembersSection({ crew: { members, ownerId } }: { crew: Crew }) {
   const { t } = useTranslation('crew');
-  const { formatDistance, formatFullDate } = useFormatter();
-  const { formatName } = useCatalogText();
-  const { width } = useWindowDimensions();
-  const { name, createdAt, members, ownerId, route } = crew;
-
   return (
-    <Column gap="md">
-      <CrewPicture crew={crew} width={width - 2 * spacing.lg} height={PICTURE_HEIGHT} />
-      <Column>
-        <Text role="heading" variant="title">
-          {name}
-        </Text>
-        <Text color="textSecondary">
-          {joinDetails([formatFullDate(createdAt), t('memberCount', { count: members.length })])}
-        </Text>
-        {route && (
-          <Text color="textSecondary">
-            {joinDetails([formatName(route), formatDistance(route.distanceM)])}
-          </Text>
-        )}
-      </Column>
+    <Column gap="sm">
+      <SectionHeader title={t('memories.members')} />
       <Row gap="xs" canWrap>
         {members.map(({ userId, displayName }) => (
           <Tag key={userId} icon={userId === ownerId ? Crown : undefined} label={displayName} />
@@ -63,70 +46,46 @@ function CrewOverview({ crew }: { crew: Crew }) {
   );
 }
 
-function ChatRow({ crewId }: { crewId: string }) {
+/** The chat, album, shared hikes and members of an active or ended crew. */
+export function CrewMemoryScreen({ navigation, route: { params } }: RootScreenProps<'CrewMemory'>) {
   const { t } = useTranslation('crew');
-  const navigation = useNavigation();
-  const count = useUnreadCount(crewId);
+  const { formatDistance, formatFullDate } = useFormatter();
+  const { formatName } = useCatalogText();
+  const { crew, summary, query } = useCrew(params.crewId);
+
+  if (summary === undefined) return <QueryFallback query={query} title={t('memories.title')} />;
+  const { id, name, createdAt, memberCount, route } = summary;
   return (
-    <ListGroup>
-      <ListRow
-        icon={MessageCircle}
-        title={t('chat.title')}
-        trailing={count > 0 && <Tag tone="accent" label={t('chat.unread', { count })} />}
-        onPress={() => navigation.navigate('CrewChat', { crewId })}
-      />
-    </ListGroup>
-  );
-}
-
-function LeaveEndedCrewButton({ crewId }: { crewId: string }) {
-  const { t } = useTranslation('crew');
-  const { api } = useAccountRuntime();
-  const { requestConfirmation, showError } = useOverlays();
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => api.request(leaveCrewEndpoint, { params: { crewId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CREW_LIST_QUERY_KEY }),
-    onError: showError,
-  });
-
-  async function leaveCrew(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('actions.leave.title'),
-      message: t('memories.leaveMessage'),
-      confirmLabel: t('actions.leave.label'),
-      isDestructive: true,
-    });
-    if (isConfirmed) mutate(undefined, { onSuccess: () => navigation.goBack() });
-  }
-
-  return (
-    <IconButton
-      icon={LogOut}
-      label={t('actions.leave.label')}
-      isLoading={isPending}
-      onPress={leaveCrew}
-    />
-  );
-}
-
-/** What remains of a crew: its members, its chat and the photos and hikes that they shared. */
-export function CrewMemoryScreen({ route }: RootScreenProps<'CrewMemory'>) {
-  const { t } = useTranslation('crew');
-  const { crewId } = route.params;
-  const { crew, query } = useCrew(crewId);
-
-  if (crew === undefined) return <QueryFallback query={query} title={t('memories.title')} />;
-  return (
-    <Screen
-      title={t('memories.title')}
-      actions={!crew.active && <LeaveEndedCrewButton crewId={crewId} />}
+    <HeroScreen
+      title={name}
+      hero={<CrewHero summary={summary} />}
+      actions={!crew?.active && <LeaveEndedCrewButton crewId={id} />}
     >
-      <CrewOverview crew={crew} />
-      <ChatRow crewId={crewId} />
-      <AlbumSection threadId={crewId} />
-      <SharedRecordsSection threadId={crewId} />
-    </Screen>
+      <Column>
+        <Text role="heading" variant="title">
+          {name}
+        </Text>
+        {route && (
+          <Text color="textSecondary">
+            {joinDetails([formatName(route), formatDistance(route.distanceM)])}
+          </Text>
+        )}
+      </Column>
+      <OfflineBanner />
+      <MemoryCard
+        threadId={id}
+        dateText={formatFullDate(createdAt)}
+        title={t('memories.cardTitle')}
+        hikerCount={memberCount}
+      />
+      <ThreadLink
+        threadId={id}
+        title={t('chat.title')}
+        onPress={() => navigation.navigate('CrewChat', params)}
+      />
+      <AlbumSection threadId={id} />
+      <SharedRecordsSection threadId={id} />
+      {crew && <MembersSection crew={crew} />}
+    </HeroScreen>
   );
 }

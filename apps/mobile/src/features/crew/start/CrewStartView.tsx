@@ -10,10 +10,12 @@ import {
   ErrorNotice,
   MenuButton,
   Notice,
+  OfflineBanner,
   Row,
   Screen,
   SectionHeader,
   SkeletonList,
+  useIsOnline,
 } from '../../../ui';
 import { LocationExplainer, usePermission } from '../../permissions';
 import { useCrewState, useForegroundFixes, useOwnSos } from '../hooks';
@@ -83,9 +85,11 @@ function EndedCrewList({ crews }: { crews: readonly CrewSummary[] }) {
 
 /** The Crew tab of a user who has no active crew. */
 export function CrewStartView() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'crew']);
   const { isGranted } = usePermission('location');
-  const { data, error, isPending, refetch } = useCrewList();
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = useCrewList();
+  const isPending = !data && !error;
   const { invitingCrews = [], endedCrews = [] } = data ?? {};
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sos = useOwnSos();
@@ -94,7 +98,7 @@ export function CrewStartView() {
   useForegroundFixes(sos !== null);
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
-  function onRefresh(): void {
+  function refreshList(): void {
     setIsRefreshing(true);
     void refetch().finally(() => setIsRefreshing(false));
   }
@@ -109,11 +113,12 @@ export function CrewStartView() {
   return (
     <Screen
       {...screenProps}
-      refresh={{ isRefreshing, onRefresh }}
+      refresh={{ isRefreshing, onRefresh: refreshList }}
       footer={<StartButtons isDisabled={!isGranted} />}
     >
       <DepartureNotice />
-      {error && <ErrorNotice error={error} onRetry={refetch} />}
+      <OfflineBanner message={t('crew:start.offline')} />
+      {isOnline && error && <ErrorNotice error={error} onRetry={refetch} />}
       {invitingCrews.map((crew) => (
         <InvitationCard key={crew.id} crew={crew} />
       ))}

@@ -1,5 +1,6 @@
 import { isParticipantRole, type Meetup } from '@hiking/api/meetups';
 import { isActivePhase } from '@hiking/domain/meetup';
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,12 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { Column, Notice, SectionHeader, Text } from '../../../ui';
 import { AlbumSection } from '../../albums/AlbumSection';
 import { TrailRow } from '../../catalog/TrailRow';
+import { useCatalogText } from '../../catalog/use-catalog-text';
+import { ThreadLink } from '../../messages';
 import { NotificationsOffNotice } from '../../push';
+import { MemoryCard } from '../../shared-records/MemoryCard';
 import { SharedRecordsSection } from '../../shared-records/SharedRecordsSection';
 import { getMeetupStatus } from '../MeetupTags';
-import { CommentsRow } from './CommentsRow';
+import { useMeetupText } from '../use-meetup-text';
 import { HikersSection } from './HikersSection';
-import { MemoryCard } from './MemoryCard';
 import { PlanCard } from './PlanCard';
 import { RequestsSection } from './RequestsSection';
 
@@ -28,6 +31,19 @@ function StatusNotice({ meetup }: { meetup: Meetup }) {
     default:
       return null;
   }
+}
+
+function CommentsRow({ meetupId }: { meetupId: string }) {
+  const { t } = useTranslation('meetups');
+  const navigation = useNavigation();
+  return (
+    <ThreadLink
+      threadId={meetupId}
+      title={t('comments.title')}
+      subtitle={t('comments.subtitle')}
+      onPress={() => navigation.navigate('MeetupComments', { meetupId })}
+    />
+  );
 }
 
 function HikeDescription({ meetup: { description, trail } }: { meetup: Meetup }) {
@@ -69,9 +85,18 @@ function MeetupPlan({ meetup }: { meetup: Meetup }) {
 }
 
 function MeetupMemory({ meetup }: { meetup: Meetup }) {
+  const { t } = useTranslation('meetups');
+  const { formatName } = useCatalogText();
+  const { formatStart } = useMeetupText();
+
   return (
     <>
-      <MemoryCard meetup={meetup} />
+      <MemoryCard
+        threadId={meetup.id}
+        dateText={formatStart(meetup)}
+        title={t('memoryTitle', { mountain: formatName(meetup.mountain) })}
+        hikerCount={meetup.participantCount}
+      />
       <AlbumSection threadId={meetup.id} />
       <SharedRecordsSection threadId={meetup.id} />
       <CommentsRow meetupId={meetup.id} />

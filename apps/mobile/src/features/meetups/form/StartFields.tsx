@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import { useServices } from '../../../platform/services-context';
-import { Column, FieldError, Row, Text } from '../../../ui';
+import { Column, FieldError, Row, Text, useHasLargeText } from '../../../ui';
 import { useMeetupText } from '../use-meetup-text';
 import { SelectField } from './SelectField';
 import type { MeetupFormState } from './use-meetup-form';
@@ -16,6 +16,8 @@ export function StartFields({ form }: { form: MeetupFormState }) {
   const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatter();
   const { formatTimeZoneNote } = useMeetupText();
+  const isStacked = useHasLargeText();
+  const Stack = isStacked ? Column : Row;
   const { control, nowMs, startProblem, timeZone } = form;
   const { field } = useController({ control, name: 'localStart' });
   const [mode, setMode] = useState<'date' | 'time' | null>(null);
@@ -25,22 +27,22 @@ export function StartFields({ form }: { form: MeetupFormState }) {
 
   return (
     <Column gap="sm">
-      <Row gap="md" align="flex-start">
+      <Stack gap="md" align="stretch">
         <SelectField
-          flex={4}
+          flex={isStacked ? undefined : 4}
           icon={CalendarDays}
           label={t('form.date')}
           value={formatDate(wallClockMs, 'UTC')}
           onPress={() => setMode('date')}
         />
         <SelectField
-          flex={3}
+          flex={isStacked ? undefined : 3}
           icon={Clock}
           label={t('form.time')}
           value={formatTime(wallClockMs, 'UTC')}
           onPress={() => setMode('time')}
         />
-      </Row>
+      </Stack>
       {startProblem && <FieldError message={t(`form.startProblems.${startProblem}`)} />}
       {timeZoneNote && (
         <Text variant="label" color="textSecondary">

@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../../i18n';
-import { EmptyState, ErrorNotice, ErrorState, spacing } from '../../../ui';
+import {
+  EmptyState,
+  ErrorNotice,
+  ErrorState,
+  OfflineBanner,
+  spacing,
+  useIsOnline,
+} from '../../../ui';
 import { CrewIllustration } from '../../crew/start/CrewIllustration';
 import { useMeetupList, type MeetupFilter } from '../queries';
 import { MeetupCard, MeetupCardSkeleton } from './MeetupCard';
@@ -39,6 +46,7 @@ function EmptyList({ filter: { scope, mountainId }, userPosition }: MeetupListPr
 
 export function MeetupList({ filter, userPosition }: MeetupListProps) {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const { meetups, query } = useMeetupList(filter);
   const { error, isFetchNextPageError, fetchNextPage, refetch } = query;
   const pullRefresh = useMutation({ mutationFn: () => refetch() });
@@ -79,7 +87,7 @@ export function MeetupList({ filter, userPosition }: MeetupListProps) {
       ListHeaderComponent={
         error && !isFetchNextPageError && meetups.length > 0 ? (
           <View style={styles.header}>
-            <ErrorNotice error={error} onRetry={refetch} />
+            {isOnline ? <ErrorNotice error={error} onRetry={refetch} /> : <OfflineBanner />}
           </View>
         ) : null
       }

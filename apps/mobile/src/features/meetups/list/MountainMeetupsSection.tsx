@@ -11,7 +11,6 @@ import {
   Text,
   useIsOnline,
 } from '../../../ui';
-import { joinDetails } from '../../catalog/use-catalog-text';
 import { useMeetupList } from '../queries';
 import { useMeetupText } from '../use-meetup-text';
 import { DateBadge } from './DateBadge';
@@ -48,9 +47,13 @@ export function MountainMeetupsSection({ mountainId }: { mountainId: string }) {
             key={meetup.id}
             leading={<DateBadge meetup={meetup} />}
             title={formatTitle(meetup)}
-            subtitle={joinDetails([formatStart(meetup), formatAttendance(meetup)])}
+            subtitle={formatStart(meetup)}
             onPress={() => navigation.navigate('MeetupDetail', { meetupId: meetup.id })}
-          />
+          >
+            <Text variant="label" weight="medium">
+              {formatAttendance(meetup)}
+            </Text>
+          </ListRow>
         ))}
       </Column>
       <Button

@@ -117,16 +117,10 @@ export const en = {
       action: 'Browse meetups',
     },
   },
-  memory: {
-    title: 'Our day on {{mountain}}',
-    hikers: 'Hikers',
-    photos: 'Photos',
-    distance: 'Recorded in all',
-  },
+  memoryTitle: 'Our day on {{mountain}}',
   comments: {
     title: 'Comments',
     subtitle: 'Only the group can read them',
-    unread: '{{unreadCount}} new',
     empty: 'Say hello, ask a question or arrange a ride.',
   },
   requests: {
@@ -146,7 +140,7 @@ export const en = {
     withdraw: 'Withdraw request',
     startCrew: 'Start crew',
     openCrew: 'Open crew',
-    startCrewHint: 'Invites the group to see each other on the map.',
+    startCrewHint: 'Invites everyone to a live map.',
     cancel: {
       label: 'Cancel meetup',
       title: 'Cancel this meetup?',

@@ -66,7 +66,7 @@ export const ja: Translation<typeof en> = {
       tooDistant: '1年以内の日付を選んでください。',
     },
     capacity: '定員',
-    capacityHint: '自分を含む人数',
+    capacityHint: '自分を含む',
     decrease: '定員を減らす',
     increase: '定員を増やす',
     trail: 'コース（任意）',
@@ -116,16 +116,10 @@ export const ja: Translation<typeof en> = {
       action: 'イベントを探す',
     },
   },
-  memory: {
-    title: '{{mountain}}で過ごした一日',
-    hikers: '参加者',
-    photos: '写真',
-    distance: '記録の合計',
-  },
+  memoryTitle: '{{mountain}}で過ごした一日',
   comments: {
     title: 'コメント',
     subtitle: '参加者だけが読めます',
-    unread: '新着{{unreadCount}}件',
     empty: 'あいさつや質問、乗り合わせの相談にどうぞ。',
   },
   requests: {
@@ -145,7 +139,7 @@ export const ja: Translation<typeof en> = {
     withdraw: '申し込みを取り消す',
     startCrew: 'クルーを開始',
     openCrew: 'クルーを開く',
-    startCrewHint: '参加者を招待して、地図で位置を共有します。',
+    startCrewHint: '参加者をクルーに招待します。',
     cancel: {
       label: 'イベントを中止',
       title: 'イベントを中止しますか？',

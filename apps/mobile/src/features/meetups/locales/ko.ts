@@ -63,7 +63,7 @@ export const ko: Translation<typeof en> = {
       tooDistant: '1년 안의 날짜를 골라 주세요.',
     },
     capacity: '정원',
-    capacityHint: '나를 포함한 인원',
+    capacityHint: '나 포함',
     decrease: '정원 줄이기',
     increase: '정원 늘리기',
     trail: '코스 (선택)',
@@ -113,16 +113,10 @@ export const ko: Translation<typeof en> = {
       action: '모임 둘러보기',
     },
   },
-  memory: {
-    title: '{{mountain}}에서 함께한 하루',
-    hikers: '참가자',
-    photos: '사진',
-    distance: '기록 합계',
-  },
+  memoryTitle: '{{mountain}}에서 함께한 하루',
   comments: {
     title: '댓글',
     subtitle: '참가자만 볼 수 있어요',
-    unread: '새 댓글 {{unreadCount}}',
     empty: '인사를 나누거나, 궁금한 점과 이동 방법을 이야기해 보세요.',
   },
   requests: {
@@ -142,7 +136,7 @@ export const ko: Translation<typeof en> = {
     withdraw: '신청 취소',
     startCrew: '크루 시작',
     openCrew: '크루 열기',
-    startCrewHint: '참가자를 모두 초대해 지도에서 서로의 위치를 봐요.',
+    startCrewHint: '참가자를 크루 지도에 초대해요.',
     cancel: {
       label: '모임 취소',
       title: '모임을 취소할까요?',

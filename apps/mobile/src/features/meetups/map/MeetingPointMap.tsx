@@ -58,7 +58,7 @@ export function MeetingPointMap(props: MeetingPointMapProps) {
   const [initialView] = useState(() => getInitialView(props));
   const pois = useMountainDetail(mountain.id).data?.pois;
   const accessPoints = useMemo(() => pois?.filter(isRoadAccessible) ?? [], [pois]);
-  const { markers, onViewportChange } = usePoiMarkers(mountain, accessPoints, onSelect);
+  const markers = usePoiMarkers(mountain, accessPoints, onSelect);
   const polylines = useMemo(
     () =>
       trail ? artwork.createRoutePolylines('trail', [toPlannedRun(trail.previewPolyline)]) : [],
@@ -73,7 +73,6 @@ export function MeetingPointMap(props: MeetingPointMapProps) {
         markers={
           position ? [...markers, createPinMarker(position, t('detail.meetingPoint'))] : markers
         }
-        onViewportChange={onViewportChange}
         onPress={onSelect}
       />
     </Column>

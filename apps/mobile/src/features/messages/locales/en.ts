@@ -6,6 +6,7 @@ export const en = {
   deleted: 'Message deleted',
   emptyTitle: 'No messages yet',
   newMessages: 'New messages',
+  unread: '{{unreadCount}} new',
   loadOlder: 'Earlier messages',
   scrollToEnd: 'Go to the latest message',
   shareText: 'Copy or share',

@@ -9,6 +9,7 @@ export const ja: Translation<typeof en> = {
   deleted: '削除されたメッセージ',
   emptyTitle: 'メッセージはまだありません',
   newMessages: '新着メッセージ',
+  unread: '新着{{unreadCount}}件',
   loadOlder: '以前のメッセージ',
   scrollToEnd: '最新のメッセージへ移動',
   shareText: 'コピー・共有',

@@ -9,6 +9,7 @@ export const ko: Translation<typeof en> = {
   deleted: '삭제된 메시지예요',
   emptyTitle: '아직 메시지가 없어요',
   newMessages: '새 메시지',
+  unread: '안 읽음 {{unreadCount}}',
   loadOlder: '이전 메시지',
   scrollToEnd: '최근 메시지로 이동',
   shareText: '복사 또는 공유',

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useFormatter } from '../../../i18n';
+import { joinDetails } from '../../catalog/use-catalog-text';
 import { PhotoViewer } from '../../photos';
 import type { ThreadItem } from '../thread-items';
 import { usePhotoRefresher } from './use-photo-refresher';
@@ -30,9 +31,7 @@ export function ThreadPhotoViewer({
       photos={photos}
       initialIndex={photos.findIndex(({ item }) => item.id === initialItem.id)}
       refreshPhoto={refreshPhoto}
-      getCaption={({ item }) =>
-        [item.displayName, formatter.formatDateTime(item.t)].filter(Boolean).join(' · ')
-      }
+      getCaption={({ item }) => joinDetails([item.displayName, formatter.formatDateTime(item.t)])}
       onShowActions={({ item }) => onShowActions(item)}
       onClose={onClose}
     />

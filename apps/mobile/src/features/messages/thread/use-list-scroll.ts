@@ -5,6 +5,8 @@ import type { ThreadItem } from '../thread-items';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const END_THRESHOLD = 0.25;
+/** Scroll offsets are rounded to pixels. */
+const END_TOLERANCE = 2;
 /** With fewer unread items, the first of them is visible from the end of the list. */
 const MIN_UNREAD_COUNT_TO_SCROLL = 8;
 
@@ -23,6 +25,9 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
     const index = items.findIndex(({ id }) => id === firstUnreadId);
     return index >= 0 && items.length - index >= MIN_UNREAD_COUNT_TO_SCROLL ? index : undefined;
   });
+  const offsetYRef = useRef(0);
+  /** True from reaching the end of the list until the user scrolls up. */
+  const isFollowingRef = useRef(initialScrollIndex === undefined);
   const lastItem = items.at(-1);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [lastSeenId, setLastSeenId] = useState(lastItem?.id);
@@ -37,10 +42,18 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+    if (distanceToEnd <= END_TOLERANCE) isFollowingRef.current = true;
+    else if (contentOffset.y < offsetYRef.current) isFollowingRef.current = false;
+    offsetYRef.current = contentOffset.y;
   }
 
   function scrollToEnd(): void {
     ref.current?.scrollToEnd({ animated: false });
+  }
+
+  /** FlashList's own autoscroll misses a message that closely follows a tall one. */
+  function onContentSizeChange(): void {
+    if (isFollowingRef.current) scrollToEnd();
   }
 
   /** Keeps the last message visible when the keyboard or the composer takes space from the list. */
@@ -54,6 +67,7 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
       ref,
       initialScrollIndex,
       onScroll,
+      onContentSizeChange,
       maintainVisibleContentPosition: CONTENT_POSITION_OPTIONS,
     },
     isAtEnd,

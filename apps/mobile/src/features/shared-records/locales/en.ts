@@ -7,5 +7,10 @@ export const en = {
   noHikes: 'No hikes to share',
   noHikesMessage: 'Record a hike on the Hike tab, and it will appear here.',
   notBackedUp: 'This hike isn’t backed up yet. Try again once it is.',
+  totals: {
+    hikers: 'Hikers',
+    photos: 'Photos',
+    distance: 'Combined',
+  },
   limit: 'You can share up to {{maxCount}} hikes with one group.',
 } as const;

@@ -11,5 +11,10 @@ export const ja: Translation<typeof en> = {
   noHikes: '共有できる記録がありません',
   noHikesMessage: '登山を記録すると、ここに表示されます。',
   notBackedUp: 'この記録はまだバックアップされていません。完了後にもう一度お試しください。',
+  totals: {
+    hikers: '参加者',
+    photos: '写真',
+    distance: '記録の合計',
+  },
   limit: '1つのグループに共有できる記録は{{maxCount}}件までです。',
 };

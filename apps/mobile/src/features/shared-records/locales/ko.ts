@@ -10,5 +10,10 @@ export const ko: Translation<typeof en> = {
   noHikes: '공유할 산행이 없어요',
   noHikesMessage: '산행을 기록하면 여기에 나타나요.',
   notBackedUp: '아직 백업되지 않은 기록이에요. 백업이 끝난 뒤 다시 시도하세요.',
+  totals: {
+    hikers: '참가자',
+    photos: '사진',
+    distance: '기록 합계',
+  },
   limit: '한 곳에 최대 {{maxCount}}개까지 공유할 수 있어요.',
 };
