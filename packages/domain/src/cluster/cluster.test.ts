@@ -14,7 +14,6 @@ import {
   MARKER_BOX_WIDTH_PX,
   MAX_CLUSTER_COUNT,
   Quadtree,
-  removeOverlaps,
 } from './index';
 
 const SEOUL = { lat: 37.5665, lon: 126.978 };
@@ -187,21 +186,5 @@ describe('Quadtree', () => {
 
   test('returns every item when maxCount exceeds the item count', () => {
     expect(new Quadtree([SEOUL]).findNearest({ lat: -37, lon: -53 }, 5)).toEqual([SEOUL]);
-  });
-});
-
-describe('removeOverlaps', () => {
-  // At zoom 0, these are 128 px apart.
-  const items = [
-    { lat: 0, lon: -90 },
-    { lat: 0, lon: 90 },
-  ];
-
-  test('keeps labels that fit side by side', () => {
-    expect(removeOverlaps(items, 0, () => 120)).toEqual(items);
-  });
-
-  test('drops the later of two overlapping labels', () => {
-    expect(removeOverlaps(items, 0, () => 140)).toEqual([items[0]]);
   });
 });

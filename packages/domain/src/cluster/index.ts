@@ -1,3 +1,2 @@
 export * from './clusters';
-export * from './overlaps';
 export * from './quadtree';

@@ -1,11 +1,11 @@
 import type { Mountain } from '@hiking/domain/catalog';
 import { useMemo } from 'react';
-import type { MapMarker } from '../../platform/map-view';
+import type { TopoMarker } from '../map/TopoMap';
 import { useMapArtwork } from '../map/use-map-artwork';
 import { useCatalogText } from './use-catalog-text';
 
 /** Returns a marker that is labeled with the summit's own name, if it has one. */
-export function useSummitMarker(mountain: Mountain, { isLabelAbove = false } = {}): MapMarker {
+export function useSummitMarker(mountain: Mountain): TopoMarker {
   const artwork = useMapArtwork();
   const name = useCatalogText().formatName(mountain.summitName ?? mountain);
   return useMemo(
@@ -15,8 +15,7 @@ export function useSummitMarker(mountain: Mountain, { isLabelAbove = false } = {
         position: mountain,
         name,
         elevationM: mountain.summitElevM,
-        isLabelAbove,
       }),
-    [artwork, mountain, name, isLabelAbove],
+    [artwork, mountain, name],
   );
 }

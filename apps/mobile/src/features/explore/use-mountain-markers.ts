@@ -1,17 +1,17 @@
 import type { Mountain } from '@hiking/domain/catalog';
-import { removeOverlaps, type Cluster } from '@hiking/domain/cluster';
+import type { Cluster } from '@hiking/domain/cluster';
 import type { LatLon } from '@hiking/domain/geo';
 import MountainIcon from 'lucide-react-native/icons/mountain';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapMarker, MapViewport } from '../../platform/map-view';
+import type { MapViewport } from '../../platform/map-view';
 import { useOverlays } from '../../ui';
 import type { MountainLookup } from '../catalog/mountain-lookup';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
-import { estimatePeakLabelWidth } from '../map/peak-label';
+import type { TopoMarker } from '../map/TopoMap';
 import { useMapArtwork } from '../map/use-map-artwork';
 
-/** Below this zoom a marker stands for a whole country, so it shows a count, not its famous peak. */
+/** Below this zoom a marker represents a whole country, so it shows a count, not its famous peak. */
 const MIN_FAMOUS_PEAK_ZOOM = 5;
 const MAX_EXPANSION_ZOOM = 17;
 
@@ -26,7 +26,7 @@ function canZoomIn(zoom: number): boolean {
   return Math.round(zoom) < MAX_EXPANSION_ZOOM;
 }
 
-/** Featured mountains and the most famous one in view are drawn in place of their clusters. */
+/** Featured mountains and the most famous one in view are drawn instead of their clusters. */
 function listPeaks(clusters: readonly Cluster<Mountain>[], zoom: number): Mountain[] {
   const showsFamousPeaks = zoom >= MIN_FAMOUS_PEAK_ZOOM && canZoomIn(zoom);
   return clusters.flatMap(({ topItem, itemCount }, clusterIndex) => {
@@ -35,7 +35,7 @@ function listPeaks(clusters: readonly Cluster<Mountain>[], zoom: number): Mounta
   });
 }
 
-export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] {
+export function useMountainMarkers(options: MountainMarkerOptions): TopoMarker[] {
   const { mountains, viewport, openMountain } = options;
   const artwork = useMapArtwork();
   const { formatName } = useCatalogText();
@@ -46,9 +46,6 @@ export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] 
     const { zoom } = viewport;
     const clusters = mountains.computeClusters(viewport);
     const peaks = listPeaks(clusters, zoom);
-    const labeledPeaks = removeOverlaps(peaks, zoom, (peak) =>
-      estimatePeakLabelWidth(formatName(peak)),
-    );
 
     return clusters.map((cluster) => {
       const mountain = cluster.topItem;
@@ -66,7 +63,6 @@ export function useMountainMarkers(options: MountainMarkerOptions): MapMarker[] 
         name: formatName(mountain),
         elevationM: mountain.summitElevM,
         isFeatured: mountain.tags.includes('featured'),
-        hasLabel: labeledPeaks.includes(mountain),
         onPress: () => openMountain(mountain),
       });
     });

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type {
   EdgePadding,
+  MapCamera,
   MapViewHandle,
   MapViewport,
   MapViewProps,
@@ -9,12 +10,13 @@ import type {
 import { useServices } from '../../platform/services-context';
 import { useIsOnline, useTheme } from '../../ui';
 import { MapAttribution } from './MapAttribution';
+import { layOutMarkers, type ControlSizes, type TopoMarker } from './markers/marker-layout';
 import { FallbackMapView } from './static-map/FallbackMapView';
 import { useMapCamera, type MapTarget, type TopoMapHandle } from './use-map-camera';
 import { useMeasuredSize } from './use-measured-size';
 import { useTileOverlay } from './use-tile-overlay';
 
-export type { TopoMapHandle };
+export type { ControlSizes, TopoMapHandle, TopoMarker };
 export type MapLayer = 'topographic' | 'standard' | 'satellite';
 
 export const NATIVE_MAP_TIMEOUT_MS = 4000;
@@ -22,13 +24,17 @@ export const NATIVE_MAP_TIMEOUT_MS = 4000;
 const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const NO_ITEMS = [] as const;
 
-type ForwardedProp = 'polylines' | 'markers' | 'onViewportChange' | 'onPan' | 'onPress';
+type ForwardedProp = 'polylines' | 'onViewportChange' | 'onPan' | 'onPress';
 
 interface TopoMapProps extends Partial<Pick<MapViewProps, ForwardedProp>> {
   ref?: Ref<TopoMapHandle>;
   initialView: MapTarget;
-  /** The edges that other views cover. Camera moves and the attribution avoid them. */
+  /** In descending order of priority; see `layOutMarkers`. */
+  markers?: readonly TopoMarker[];
+  /** The edges that other views cover. Camera moves, labels and the attribution avoid them. */
   padding?: Partial<EdgePadding>;
+  /** The controls above `padding.bottom`. Labels and optional markers avoid them. */
+  controlSizes?: ControlSizes;
   /** The space inside `padding` that fitted bounds leave free, as for floating buttons. */
   fitMargin?: Partial<EdgePadding>;
   layer?: MapLayer;
@@ -54,7 +60,7 @@ export function TopoMap(props: TopoMapProps) {
     initialView,
     layer = 'topographic',
     polylines = NO_ITEMS,
-    markers = NO_ITEMS,
+    controlSizes = {},
   } = props;
   const padding = { ...NO_PADDING, ...props.padding };
   const { MapView } = useServices();
@@ -73,6 +79,14 @@ export function TopoMap(props: TopoMapProps) {
     padding,
     fitMargin: props.fitMargin,
   });
+  const [camera, setCamera] = useState<MapCamera>(initialCamera);
+  const markers = layOutMarkers(props.markers ?? NO_ITEMS, {
+    camera,
+    size,
+    padding,
+    controlSizes,
+    polylines,
+  });
 
   const sharedProps = {
     initialCamera,
@@ -81,6 +95,7 @@ export function TopoMap(props: TopoMapProps) {
     onPress: props.onPress,
     onViewportChange(viewport: MapViewport) {
       cameraRef.current = viewport;
+      setCamera(viewport);
       props.onViewportChange?.(viewport);
     },
   };

@@ -6,6 +6,14 @@ import type { Services } from '../../platform/services';
 
 // Every path at which a tile, a relief image or a saved mountain is stored.
 
+/** A stored image is never downloaded again, so a season whose look changes needs a new name. */
+const RELIEF_FILE_SUFFIXES: Record<Season, string> = {
+  spring: 'spring',
+  summer: 'summer',
+  autumn: 'autumn',
+  winter: 'winter-2',
+};
+
 export type StorageServices = Pick<Services, 'fileSystem' | 'serverUrl'>;
 
 /** A public file on the server, and the path of its copy on the phone. */
@@ -56,10 +64,24 @@ export function getMountainReliefFile(
   mountainId: string,
   query: { size: ReliefSize; season: Season },
 ): MapFile {
+  const fileName = `${query.size}-${RELIEF_FILE_SUFFIXES[query.season]}.jpg`;
   return {
     url: services.serverUrl + buildPath(getMountainReliefEndpoint.path, { mountainId }, query),
-    path: `${getMountainReliefDirectory(services, mountainId)}/${query.size}-${query.season}.jpg`,
+    path: `${getMountainReliefDirectory(services, mountainId)}/${fileName}`,
   };
+}
+
+/** Returns the path of the newest stored image of `size`, in any season. */
+export async function findStoredReliefPath(
+  services: StorageServices,
+  mountainId: string,
+  size: ReliefSize,
+): Promise<string | undefined> {
+  const directory = getMountainReliefDirectory(services, mountainId);
+  const [newestEntry] = (await services.fileSystem.listDirectory(directory))
+    .filter(({ name }) => name.startsWith(`${size}-`) && name.endsWith('.jpg'))
+    .sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+  return newestEntry?.path;
 }
 
 /** Holds the relief images of one account's records, in a subdirectory per record id. */

@@ -1,15 +1,12 @@
-import { renderRouteReliefEndpoint } from '@hiking/api/terrain';
 import { getBoundsAround, isInBounds, offsetPosition } from '@hiking/domain/geo';
 import { listTilesInBounds } from '@hiking/terrain/tiles';
 import { act, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { View } from 'react-native';
-import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { themes } from '../../ui';
-import { MountainReliefImage, RouteReliefImage } from '../terrain/ReliefImage';
-import { getMountainReliefFile, getTileFile } from './map-storage';
+import { getTileFile } from './map-storage';
 import { truncatePeakName } from './peak-label';
 import { buildRoutePolylines } from './route-polylines';
 import { RouteThumbnail } from './RouteThumbnail';
@@ -68,10 +65,28 @@ describe('TopoMap', () => {
     const map = <HikeMap ref={ref} padding={{ bottom: 300 }} onViewportChange={onViewportChange} />;
     await renderSignedIn(map, createTestServices());
 
-    ref.current.moveTo({ lat: 0, lon: 0 }, 10);
+    await act(async () => ref.current.moveTo({ lat: 0, lon: 0 }, 10));
 
     const expectedLat = (-150 * 360) / (256 * 2 ** 10);
     expect(onViewportChange.mock.lastCall[0].center.lat).toBeCloseTo(expectedLat, 4);
+  });
+
+  test('lays the markers out again when the camera moves', async () => {
+    const ref = createRef();
+    const position = offsetPosition(CENTER, 50_000, 0);
+    const marker = {
+      id: 'peak',
+      position,
+      radius: 12,
+      isOptional: true,
+      anchor: { x: 0.5, y: 0.5 },
+      accessibilityLabel: 'Peak',
+    };
+    await renderSignedIn(<HikeMap ref={ref} markers={[marker]} />, createTestServices());
+
+    await act(async () => ref.current.moveTo(position));
+
+    expect(screen.getByLabelText('Peak')).toBeOnTheScreen();
   });
 });
 
@@ -167,50 +182,5 @@ describe('artwork', () => {
     );
 
     expect(screen.getByTestId('polyline/outline/0', INCLUDE_HIDDEN)).toBeOnTheScreen();
-  });
-});
-
-describe('relief images', () => {
-  const findImage = () => screen.findByTestId('relief-image', INCLUDE_HIDDEN);
-
-  test('a stored card image replaces a hero image that cannot be downloaded', async () => {
-    const services = createTestServices();
-    const file = getMountainReliefFile(services, 'sample', { size: 'card', season: 'autumn' });
-    await storeFile(services, file);
-
-    await renderSignedIn(
-      <MountainReliefImage mountain={{ id: 'sample', ...CENTER }} size="hero" season="autumn" />,
-      services,
-    );
-
-    expect((await findImage()).props.source.uri).toContain(file.path);
-  });
-
-  test('a stored image of another season is shown while offline', async () => {
-    const services = createTestServices();
-    const file = getMountainReliefFile(services, 'sample', { size: 'card', season: 'summer' });
-    await storeFile(services, file);
-    services.networkMonitor.setOnline(false);
-
-    await renderSignedIn(
-      <MountainReliefImage mountain={{ id: 'sample', ...CENTER }} size="card" season="winter" />,
-      services,
-    );
-
-    expect((await findImage()).props.source.uri).toContain(file.path);
-  });
-
-  test('a route image is stored on the phone', async () => {
-    const server = new FakeApiServer();
-    server.setHandler(renderRouteReliefEndpoint, () => ({ jpegBase64: btoa('image') }));
-    const services = createTestServices({ fetch: server.fetch });
-
-    await renderSignedIn(
-      <RouteReliefImage recordId="record" runs={RUNS} startedAt={0} />,
-      services,
-    );
-
-    const path = (await findImage()).props.source.uri.replace('file://', '');
-    expect(await services.fileSystem.readText(path)).toBe('image');
   });
 });

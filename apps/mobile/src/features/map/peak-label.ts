@@ -1,9 +1,24 @@
+import type { Box } from './markers/box';
+
 export const PEAK_NAME_FONT_SIZE = 12.5;
+/** The space on each side of the text. */
+export const HALO_MARGIN = 3;
 
 const MAX_NAME_WIDTH = 140;
 /** Fits the longest elevation, "29,032 ft". */
 const MIN_LABEL_WIDTH = 60;
-const HALO_MARGIN = 8;
+const LABEL_HEIGHT = 28;
+const LABEL_GAP = 2;
+/** Distances from the summit that clear one marker on it, and a group of markers around it. */
+const FALLBACK_LABEL_OFFSETS = [26, 38];
+
+export interface LabelPosition {
+  side: 'below' | 'above' | 'right' | 'left';
+  /** The distance between the summit and `box`. */
+  offset: number;
+  /** Relative to the summit. */
+  box: Box;
+}
 
 /** Returns an upper estimate of the advance of `character` in Pretendard Bold, in em. */
 function estimateAdvance(character: string): number {
@@ -29,7 +44,19 @@ export function truncatePeakName(name: string): string {
 }
 
 /** A marker needs its size before it is laid out, so the text is not measured. */
-export function estimatePeakLabelWidth(name: string): number {
+function estimateLabelWidth(name: string): number {
   const nameWidth = Math.min(MAX_NAME_WIDTH, estimateTextWidth(name));
-  return Math.max(MIN_LABEL_WIDTH, Math.ceil(nameWidth) + HALO_MARGIN);
+  return Math.max(MIN_LABEL_WIDTH, Math.ceil(nameWidth) + 2 * HALO_MARGIN);
+}
+
+/** Lists the positions for the label of a disc of `radius`, in order of preference. */
+export function listLabelPositions(name: string, radius: number): LabelPosition[] {
+  const width = estimateLabelWidth(name);
+  const height = LABEL_HEIGHT;
+  return [radius + LABEL_GAP, ...FALLBACK_LABEL_OFFSETS].flatMap((offset): LabelPosition[] => [
+    { side: 'below', offset, box: { x: -width / 2, y: offset, width, height } },
+    { side: 'above', offset, box: { x: -width / 2, y: -offset - height, width, height } },
+    { side: 'right', offset, box: { x: offset, y: -height / 2, width, height } },
+    { side: 'left', offset, box: { x: -offset - width, y: -height / 2, width, height } },
+  ]);
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/formatter';
 import { useTheme } from '../../ui';
-import { createDotMarkerFactory, createPlaceMarkerFactory } from './markers/marker-factory';
+import { createCatalogMarkerFactory, createDotMarkerFactory } from './markers/marker-factory';
 import { buildRoutePolylines } from './route-polylines';
 
 /** Returns builders of markers and polylines. It changes with the theme, language and units. */
@@ -14,7 +14,7 @@ export function useMapArtwork() {
 
   return useMemo(
     () => ({
-      ...createPlaceMarkerFactory(theme, t, formatter),
+      ...createCatalogMarkerFactory(theme, t, formatter),
       ...createDotMarkerFactory(theme, t),
       createRoutePolylines: (id: string, runs: readonly RouteRun[]) =>
         buildRoutePolylines(id, runs, theme.colors),

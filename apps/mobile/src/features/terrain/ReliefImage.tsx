@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useServices } from '../../platform/services-context';
-import { RidgeIllustration, TRANSITION_DURATION_MS, useTheme } from '../../ui';
+import { RidgeIllustration, TRANSITION_DURATION_MS, useIsOnline, useTheme } from '../../ui';
 import { getMountainReliefFile } from '../map/map-storage';
 import { RouteOutline } from '../map/static-map/RouteOutline';
 import { useMeasuredSize } from '../map/use-measured-size';
 import { useMapFileImage } from '../map/use-stored-image';
-import { useOfflineRelief } from './use-offline-relief';
+import { useFallbackRelief } from './use-fallback-relief';
 import { useRouteRelief } from './use-route-relief';
 
 /** Clears the status bar, the floating buttons and the sheet of a HeroScreen. */
@@ -47,16 +47,19 @@ export function MountainReliefImage(props: MountainReliefImageProps) {
   const { mountain, size, style = StyleSheet.absoluteFill, children } = props;
   const season = props.season ?? getSeason(services.clock.getTimeMs(), mountain.lat);
   // The card is the same view, renders faster and is often stored, so it precedes a hero image.
-  const cardUri = useMapFileImage(
+  const { uri: cardUri } = useMapFileImage(
     getMountainReliefFile(services, mountain.id, { size: 'card', season }),
   );
-  const uri = useMapFileImage(getMountainReliefFile(services, mountain.id, { size, season }));
-  const offlineUri = useOfflineRelief(mountain.id, size);
+  const { uri, hasFailed } = useMapFileImage(
+    getMountainReliefFile(services, mountain.id, { size, season }),
+  );
+  const isOffline = !useIsOnline();
+  const fallbackUri = useFallbackRelief(mountain.id, size, { isEnabled: isOffline || hasFailed });
 
   return (
     <View style={[styles.frame, style]}>
       <RidgeIllustration seed={mountain.id} season={season} />
-      {uri === null && offlineUri !== null && <FadingImage uri={offlineUri} />}
+      {uri === null && fallbackUri !== null && <FadingImage uri={fallbackUri} />}
       {size === 'hero' && cardUri !== null && <FadingImage uri={cardUri} />}
       {uri !== null && <FadingImage uri={uri} />}
       {children}

@@ -7,8 +7,6 @@ const ACCESS_TYPES: readonly PoiType[] = ['transit', 'parking'];
 const MAX_ACCESS_DISTANCE_M = 2000;
 const WAYSIDE_TYPES: readonly PoiType[] = ['viewpoint', 'spring', 'campsite', 'shelter'];
 const MAX_WAYSIDE_OFFSET_M = 100;
-/** About the reach of a marker's label, as a fraction of the route's extent on the map. */
-const LABEL_RADIUS_FRACTION = 0.2;
 
 export interface MeasuredPoi {
   poi: Poi;
@@ -32,12 +30,4 @@ export function findWaysidePoints(pois: readonly Poi[], route: Route): MeasuredP
       return offsetM <= MAX_WAYSIDE_OFFSET_M ? [{ poi, distanceM: alongM }] : [];
     })
     .sort((first, second) => first.distanceM - second.distanceM);
-}
-
-/** True when most of `route` around `summit` is south of it, where a label would cover the line. */
-export function isRouteSouthOf({ vertices }: Route, summit: LatLon): boolean {
-  const distancesM = vertices.map((vertex) => computeDistanceM(vertex, summit));
-  const radiusM = Math.max(...distancesM) * LABEL_RADIUS_FRACTION;
-  const nearbyVertices = vertices.filter((_vertex, index) => distancesM[index]! <= radiusM);
-  return nearbyVertices.reduce((sum, { lat }) => sum + lat - summit.lat, 0) < 0;
 }

@@ -6,7 +6,7 @@ import { useMountainDetail } from '../catalog/hooks';
 import { computeRunBounds, toPlannedRun } from '../catalog/trail-geometry';
 import { useSummitMarker } from '../catalog/use-summit-marker';
 import { useMapArtwork } from '../map/use-map-artwork';
-import { findAccessPoints, findWaysidePoints, isRouteSouthOf } from './trail-points';
+import { findAccessPoints, findWaysidePoints } from './trail-points';
 
 /** An end this near the summit or the start is already marked. */
 const MIN_END_MARKER_DISTANCE_M = 200;
@@ -18,8 +18,7 @@ export function useTrailView({ trail, mountain }: TrailDetail) {
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
 
   const route = useMemo(() => createRoute(trail.polyline), [trail.polyline]);
-  const isLabelAbove = useMemo(() => isRouteSouthOf(route, mountain), [route, mountain]);
-  const summitMarker = useSummitMarker(mountain, { isLabelAbove });
+  const summitMarker = useSummitMarker(mountain);
   const line = useMemo(() => {
     const runs = [toPlannedRun(trail.polyline)];
     return {

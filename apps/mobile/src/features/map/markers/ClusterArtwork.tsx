@@ -2,7 +2,7 @@ import { Text as SvgText } from 'react-native-svg';
 import { fonts, useTheme } from '../../../ui';
 import { Disc, MarkerCanvas } from './Disc';
 
-function getClusterShape(count: number): { radius: number; fontSize: number } {
+export function getClusterShape(count: number): { radius: number; fontSize: number } {
   if (count < 10) return { radius: 15, fontSize: 13.5 };
   if (count < 100) return { radius: 16.5, fontSize: 13.5 };
   if (count < 1000) return { radius: 18, fontSize: 12.5 };

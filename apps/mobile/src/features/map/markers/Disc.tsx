@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { sizes } from '../../../ui';
+import { createCenteredBox, type Box } from './box';
 
 export const MARKER_SIZE = sizes.touchTarget;
+export const MARKER_FRAME = createCenteredBox(MARKER_SIZE / 2);
 
 const SHADOW_SPREADS = [3, 2, 1];
 
 interface MarkerCanvasProps {
-  width?: number;
-  height?: number;
+  /** Relative to the marker's position. */
+  frame?: Box;
   children: ReactNode;
 }
 
-/** An SVG canvas whose origin is the marker's position, MARKER_SIZE / 2 below the top edge. */
-export function MarkerCanvas({
-  width = MARKER_SIZE,
-  height = MARKER_SIZE,
-  children,
-}: MarkerCanvasProps) {
+/** An SVG canvas whose origin is the marker's position. */
+export function MarkerCanvas({ frame = MARKER_FRAME, children }: MarkerCanvasProps) {
+  const { x, y, width, height } = frame;
   return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`${-width / 2} ${-MARKER_SIZE / 2} ${width} ${height}`}
-    >
+    <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
       {children}
     </Svg>
   );

@@ -4,6 +4,8 @@ import { Icon, useTheme, type ColorName } from '../../../ui';
 import { POI_ICONS } from '../poi-icons';
 import { Disc, MarkerCanvas } from './Disc';
 
+export const POI_RADIUS = 12;
+
 const ICON_COLORS: Record<PoiType, ColorName> = {
   trailhead: 'primary',
   parking: 'text',
@@ -19,7 +21,12 @@ export function PoiArtwork({ type }: { type: PoiType }) {
   return (
     <View>
       <MarkerCanvas>
-        <Disc radius={12} color={colors.surface} ringColor={colors.borderStrong} ringWidth={0.75} />
+        <Disc
+          radius={POI_RADIUS}
+          color={colors.surface}
+          ringColor={colors.borderStrong}
+          ringWidth={0.75}
+        />
       </MarkerCanvas>
       <View style={[StyleSheet.absoluteFill, styles.center]}>
         <Icon icon={POI_ICONS[type]} size={14} color={ICON_COLORS[type]} />

@@ -4,11 +4,13 @@ import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../i18n/formatter';
 import type { MapMarker } from '../../../platform/map-view';
 import type { Theme } from '../../../ui';
-import { estimatePeakLabelWidth } from '../peak-label';
-import { ClusterArtwork } from './ClusterArtwork';
-import { Disc, MARKER_SIZE, MarkerCanvas, type DiscProps } from './Disc';
-import { LABELED_PEAK_HEIGHT, PeakArtwork } from './PeakArtwork';
-import { PoiArtwork } from './PoiArtwork';
+import { listLabelPositions, truncatePeakName, type LabelPosition } from '../peak-label';
+import { mergeBoxes, type Box } from './box';
+import { ClusterArtwork, getClusterShape } from './ClusterArtwork';
+import { Disc, MARKER_FRAME, MarkerCanvas, type DiscProps } from './Disc';
+import type { TopoMarker } from './marker-layout';
+import { getPeakShape, PeakArtwork } from './PeakArtwork';
+import { POI_RADIUS, PoiArtwork } from './PoiArtwork';
 
 const Z_INDEXES = {
   poi: 1,
@@ -21,7 +23,8 @@ const Z_INDEXES = {
   ownPosition: 8,
 };
 
-const CENTERED_FRAME = { width: MARKER_SIZE, height: MARKER_SIZE, anchor: { x: 0.5, y: 0.5 } };
+/** Keeps neighboring POI markers apart. */
+const POI_MARGIN = 4;
 
 type MarkerOptions = Pick<MapMarker, 'id' | 'position' | 'onPress'>;
 
@@ -29,49 +32,52 @@ interface PeakMarkerOptions extends MarkerOptions {
   name: string;
   elevationM: number;
   isFeatured?: boolean;
-  hasLabel?: boolean;
-  isLabelAbove?: boolean;
 }
 
-/** Markers of catalog entries. */
-export function createPlaceMarkerFactory(
+function getFrameProps({ x, y, width, height }: Box) {
+  return { width, height, anchor: { x: -x / width, y: -y / height } };
+}
+
+const CENTERED_FRAME = getFrameProps(MARKER_FRAME);
+
+export function createCatalogMarkerFactory(
   { scheme }: Theme,
   t: TFunction<'map'>,
   formatter: Formatter,
 ) {
   return {
-    createPeakMarker(options: PeakMarkerOptions): MapMarker {
-      const {
-        name,
-        elevationM,
-        isFeatured = false,
-        hasLabel = true,
-        isLabelAbove = false,
-        ...marker
-      } = options;
+    createPeakMarker(options: PeakMarkerOptions): TopoMarker {
+      const { name, elevationM, isFeatured = false, ...marker } = options;
       const elevation = formatter.formatElevation(elevationM);
-      const label = hasLabel ? { name, elevation, isAbove: isLabelAbove } : null;
-      const width = hasLabel ? estimatePeakLabelWidth(name) : MARKER_SIZE;
-      const height = hasLabel ? LABELED_PEAK_HEIGHT : MARKER_SIZE;
-      const discOffset = MARKER_SIZE / 2 / height;
-      return {
-        ...marker,
-        width,
-        height,
-        anchor: { x: 0.5, y: isLabelAbove ? 1 - discOffset : discOffset },
-        content: (
-          <PeakArtwork width={width} height={height} isFeatured={isFeatured} label={label} />
-        ),
-        contentKey: JSON.stringify([scheme, isFeatured, label]),
-        zIndex: isFeatured ? Z_INDEXES.featuredPeak : Z_INDEXES.peak,
-        accessibilityLabel: `${name}, ${elevation}`,
-      };
+      const labelText = { name: truncatePeakName(name), elevation };
+      const { radius } = getPeakShape(isFeatured);
+
+      function createVariant(labelPosition: LabelPosition | null): MapMarker {
+        const frame = labelPosition ? mergeBoxes(MARKER_FRAME, labelPosition.box) : MARKER_FRAME;
+        const label = labelPosition && { ...labelPosition, ...labelText };
+        return {
+          ...marker,
+          ...getFrameProps(frame),
+          content: <PeakArtwork frame={frame} isFeatured={isFeatured} label={label} />,
+          contentKey: [scheme, isFeatured, name, elevation, label?.side, label?.offset].join('/'),
+          zIndex: isFeatured ? Z_INDEXES.featuredPeak : Z_INDEXES.peak,
+          accessibilityLabel: `${name}, ${elevation}`,
+        };
+      }
+
+      const labelCandidates = listLabelPositions(name, radius).map((labelPosition) => ({
+        ...labelPosition,
+        marker: createVariant(labelPosition),
+      }));
+      return { ...createVariant(null), radius, isOptional: true, labelCandidates };
     },
 
-    createClusterMarker({ count, ...marker }: MarkerOptions & { count: number }): MapMarker {
+    createClusterMarker({ count, ...marker }: MarkerOptions & { count: number }): TopoMarker {
       return {
         ...marker,
         ...CENTERED_FRAME,
+        radius: getClusterShape(count).radius,
+        isOptional: true,
         content: <ClusterArtwork count={count} />,
         contentKey: `${scheme}/${count}`,
         zIndex: Z_INDEXES.cluster,
@@ -79,11 +85,13 @@ export function createPlaceMarkerFactory(
       };
     },
 
-    createPoiMarker(options: MarkerOptions & { type: PoiType; label: string }): MapMarker {
+    createPoiMarker(options: MarkerOptions & { type: PoiType; label: string }): TopoMarker {
       const { type, label, ...marker } = options;
       return {
         ...marker,
         ...CENTERED_FRAME,
+        radius: POI_RADIUS + POI_MARGIN,
+        isOptional: true,
         content: <PoiArtwork type={type} />,
         contentKey: `${scheme}/${type}`,
         zIndex: Z_INDEXES.poi,
@@ -104,10 +112,11 @@ export function createDotMarkerFactory({ scheme, colors }: Theme, t: TFunction<'
         <Disc {...disc} />
       </MarkerCanvas>
     );
-    return (position: LatLon): MapMarker => ({
+    return (position: LatLon): TopoMarker => ({
       id,
       position,
       ...CENTERED_FRAME,
+      radius: disc.radius,
       content,
       contentKey: scheme,
       zIndex: Z_INDEXES[id],

@@ -7,7 +7,7 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import { computeViewport, fitCameraToBounds, type MapSize } from '../../../platform/map-camera';
+import { computeViewport, type MapSize } from '../../../platform/map-camera';
 import type { MapViewProps } from '../../../platform/map-view';
 import { createThemedStyles } from '../../../ui';
 import { translateCamera } from '../camera-math';
@@ -34,7 +34,6 @@ export function FallbackMapView(props: FallbackMapViewProps) {
 
   useImperativeHandle(ref, () => ({
     moveCamera: (nextCamera) => setCamera(nextCamera),
-    fitBounds: (bounds, { padding }) => setCamera(fitCameraToBounds(bounds, size, padding)),
   }));
 
   const reportViewport = useEffectEvent(() => onViewportChange?.(computeViewport(camera, size)));

@@ -37,12 +37,11 @@ export const TileImage = memo(function TileImage(tile: Tile) {
   const services = useServices();
   const { scheme } = useTheme();
   const file = getTileFile(services, scheme, tile);
-  const uri = useMapFileImage(file);
+  const { uri } = useMapFileImage(file);
   const { data: ancestor } = useQuery({
     queryKey: ['ancestorTile', file.path],
     queryFn: () => findStoredAncestor(services, scheme, tile),
     enabled: uri === null,
-    networkMode: 'always',
     gcTime: 0,
   });
 

@@ -51,7 +51,7 @@ export const ko: Translation<typeof en> = {
   },
   seasons: {
     title: '가기 좋은 계절',
-    inSeason: '지금 제철',
+    inSeason: '지금이 적기',
     notes: {
       springFlowers: '봄꽃으로 이름난 산이에요. 높이 올라갈수록 꽃이 늦게 피어요.',
       summerValleys: '그늘지고 시원한 계곡으로 이름난 산이에요. 큰비가 오면 물이 빠르게 불어나요.',

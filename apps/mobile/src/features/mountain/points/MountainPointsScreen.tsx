@@ -68,7 +68,7 @@ function MountainPoints({
     [mountain, pois],
   );
   useEffect(() => mapRef.current?.fitBounds(bounds), [bounds]);
-  const { markers, onViewportChange } = usePoiMarkers(mountain, pois);
+  const markers = usePoiMarkers(mountain, pois);
   const { visibleRows, showMore } = usePagedRows(pois);
 
   function showOnMap(poi: Poi): void {
@@ -77,10 +77,7 @@ function MountainPoints({
   }
 
   return (
-    <MapSheetScreen
-      sheetRef={sheetRef}
-      map={{ ref: mapRef, initialView: bounds, markers, onViewportChange }}
-    >
+    <MapSheetScreen sheetRef={sheetRef} map={{ ref: mapRef, initialView: bounds, markers }}>
       <Column gap="sm">
         <SectionHeader title={t('points.title')} detail={formatName(mountain)} />
         {detail.pois.length === 0 ? (
