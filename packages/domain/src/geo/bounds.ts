@@ -12,7 +12,8 @@ export interface Bounds {
 export function computeBounds(positions: readonly LatLon[]): Bounds | null {
   if (positions.length === 0) return null;
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const { lat, lon } of positions) {
+  for (let index = 0; index < positions.length; index++) {
+    const { lat, lon } = positions[index]!;
     if (lon < bounds.west) bounds.west = lon;
     if (lon > bounds.east) bounds.east = lon;
     if (lat < bounds.south) bounds.south = lat;

@@ -17,6 +17,7 @@ export function toLatLon([lat, lon]: PolylinePoint): LatLon {
 
 /** Returns the equivalent of `angleDeg` in [-180, 180). */
 export function wrapDegrees(angleDeg: number): number {
+  if (angleDeg >= -180 && angleDeg < 180) return angleDeg;
   return angleDeg - 360 * Math.floor((angleDeg + 180) / 360);
 }
 

@@ -4,6 +4,8 @@ import type { FlaggedTrackPoint } from '../track';
 export const SUMMIT_RADIUS_M = 100;
 export const MAX_SUMMIT_ACCURACY_M = 50;
 
+const SUMMIT_RADIUS_DEG = SUMMIT_RADIUS_M / METERS_PER_DEGREE;
+
 /** A summit that is supported for automatic completion. */
 export interface Summit extends LatLon {
   id: string;
@@ -16,10 +18,16 @@ export interface SummitVisit {
 
 function isAtSummit(position: LatLon, summit: Summit): boolean {
   // The latitude difference is a lower bound of the distance, and much cheaper.
-  return (
-    Math.abs(position.lat - summit.lat) * METERS_PER_DEGREE <= SUMMIT_RADIUS_M &&
-    computeDistanceM(position, summit) <= SUMMIT_RADIUS_M
-  );
+  const latDeltaDeg = position.lat - summit.lat;
+  if (latDeltaDeg > SUMMIT_RADIUS_DEG || latDeltaDeg < -SUMMIT_RADIUS_DEG) return false;
+  return computeDistanceM(position, summit) <= SUMMIT_RADIUS_M;
+}
+
+function isAtAnySummit(position: LatLon, summits: readonly Summit[]): boolean {
+  for (let index = 0; index < summits.length; index++) {
+    if (isAtSummit(position, summits[index]!)) return true;
+  }
+  return false;
 }
 
 /** Awards each summit once, at the second consecutive accurate fix within SUMMIT_RADIUS_M. */
@@ -37,6 +45,11 @@ export class SummitDetector {
 
     const isEligible = !point.excluded && (point.accM ?? 0) <= MAX_SUMMIT_ACCURACY_M;
     const candidates = isEligible ? this.findCandidates(point) : [];
+    if (!isAtAnySummit(point, candidates)) {
+      this.previousIds = [];
+      return [];
+    }
+
     const ids = candidates.filter((summit) => isAtSummit(point, summit)).map(({ id }) => id);
     const newIds = ids.filter((id) => this.previousIds.includes(id) && !this.awardedIds.has(id));
     this.previousIds = ids;

@@ -36,7 +36,8 @@ export class AltitudeNoise {
   private oscillatingFixCount = 0;
   private vertexCount = 0;
   private oscillatingVertexCount = 0;
-  private lastSamples: readonly AltitudeSample[] = [];
+  private lastSample: AltitudeSample | null = null;
+  private secondLastSample: AltitudeSample | null = null;
   private lastResidualM = 0;
 
   addFix(hasAltitudeNoise: boolean): void {
@@ -50,8 +51,9 @@ export class AltitudeNoise {
     this.meanResidualM +=
       weight * (Math.abs(sample.altM - sample.smoothedAltM) - this.meanResidualM);
 
-    const [before, middle] = this.lastSamples;
-    this.lastSamples = [...this.lastSamples.slice(-1), sample];
+    const { secondLastSample: before, lastSample: middle } = this;
+    this.secondLastSample = middle;
+    this.lastSample = sample;
     if (!before || !middle || sample.distanceM === before.distanceM) return;
     const fraction = (middle.distanceM - before.distanceM) / (sample.distanceM - before.distanceM);
     const residualM = middle.altM - before.altM - (sample.altM - before.altM) * fraction;

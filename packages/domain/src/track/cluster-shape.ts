@@ -1,9 +1,8 @@
-import { interpolatePosition } from '../route/interpolation';
-import { simplifyPositions } from '../route/simplify';
+import { computePlanarDistanceM } from '../geo/planar';
+import { simplifyPlanarPositions } from '../route/simplify';
 import { SECOND_MS } from '../time';
+import type { Fix } from './fix';
 import { computeMedian } from './median';
-import { computePlanarDistanceM } from './planar-distance';
-import type { Fix } from './stage';
 
 /** Slower progress than this is a rest. */
 export const MIN_MOVING_SPEED_MPS = 0.08;
@@ -61,15 +60,17 @@ export function computeMeanSpeedMps(fixes: readonly Fix[], stepErrorM = 0): numb
 export function computeJitterM(fixes: readonly Fix[]): number {
   if (fixes.length < MIN_JITTER_FIX_COUNT) return 0;
   const stride = Math.ceil(fixes.length / MAX_JITTER_SAMPLE_COUNT);
-  const residualsM: number[] = [];
+  const squaredResiduals: number[] = [];
   for (let index = 1; index < fixes.length - 1; index += stride) {
     const before = fixes[index - 1]!;
     const fix = fixes[index]!;
     const after = fixes[index + 1]!;
     const fraction = (fix.t - before.t) / (after.t - before.t);
-    residualsM.push(computePlanarDistanceM(fix, interpolatePosition(before, after, fraction)));
+    const eastM = fix.eastM - before.eastM - (after.eastM - before.eastM) * fraction;
+    const northM = fix.northM - before.northM - (after.northM - before.northM) * fraction;
+    squaredResiduals.push(eastM * eastM + northM * northM);
   }
-  return computeMedian(residualsM);
+  return Math.sqrt(computeMedian(squaredResiduals));
 }
 
 /** Drift is a random walk: it grows with the square root of the fix count in `maxDurationSec`. */
@@ -113,7 +114,7 @@ export function classifyCluster(
   const maxStepErrorM = previousKind === 'corners' ? MAX_STEP_ERROR_AFTER_CORNERS_M : Infinity;
 
   function findCorners(driftM: number, minSpeedMps: number): Fix[] | null {
-    const corners = simplifyPositions(fixes, Math.max(MIN_TOLERANCE_M, driftM));
+    const corners = simplifyPlanarPositions(fixes, Math.max(MIN_TOLERANCE_M, driftM));
     const stepErrorM = Math.min(STEP_ERROR_PER_DRIFT * driftM, maxStepErrorM);
     return computeMeanSpeedMps(corners, stepErrorM) > minSpeedMps ? corners : null;
   }

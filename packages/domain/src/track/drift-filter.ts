@@ -1,5 +1,4 @@
-import type { LatLon } from '../geo';
-import { interpolatePosition } from '../route/interpolation';
+import { computePlanarDistanceM, type PlanarPosition } from '../geo/planar';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import {
   classifyCluster,
@@ -8,8 +7,8 @@ import {
   MIN_MOVING_SPEED_MPS,
   type ClusterKind,
 } from './cluster-shape';
-import { computePlanarDistanceM } from './planar-distance';
-import type { Emit, Fix, Stage } from './stage';
+import { replacePosition, type Fix } from './fix';
+import type { Emit, Stage } from './stage';
 
 const MIN_CLUSTER_RADIUS_M = 20;
 const CLUSTER_RADIUS_PER_ACCURACY = 2;
@@ -31,14 +30,14 @@ export class DriftFilter implements Stage<Fix, Fix> {
   /** The current cluster. Its first fix ended the previous one, and is not yet emitted. */
   private fixes: Fix[] = [];
   private fixCount = 0;
-  private centroid: LatLon = { lat: 0, lon: 0 };
+  private centroid: PlanarPosition = { eastM: 0, northM: 0 };
   private isLongRest = false;
   /** Follows the jitter of the previous cluster, because imported points have no accuracy. */
   private minRadiusM = MIN_CLUSTER_RADIUS_M;
   private previousKind: ClusterKind = 'halt';
 
   push(fix: Fix, emit: Emit<Fix>): void {
-    const previous = this.fixes.at(-1);
+    const previous = this.fixes[this.fixes.length - 1];
     if (previous === undefined) return this.startCluster(fix);
     // A step must lie entirely inside or outside a vehicle part.
     if (fix.partStartedAt !== previous.partStartedAt) this.closeCluster(emit);
@@ -69,7 +68,7 @@ export class DriftFilter implements Stage<Fix, Fix> {
   }
 
   private getRadiusM(fix: Fix): number {
-    return Math.max(this.minRadiusM, CLUSTER_RADIUS_PER_ACCURACY * fix.accM);
+    return Math.max(this.minRadiusM, CLUSTER_RADIUS_PER_ACCURACY * (fix.point.accM ?? 0));
   }
 
   private startCluster(fix: Fix): void {
@@ -80,12 +79,15 @@ export class DriftFilter implements Stage<Fix, Fix> {
   }
 
   private addFix(fix: Fix): void {
-    const { fixes } = this;
+    const { fixes, centroid } = this;
     if (this.isLongRest) fixes.pop();
     this.isLongRest = fixes[fixes.length - 1]!.t - fixes[0]!.t > MAX_MOVING_CLUSTER_MS;
     fixes.push(fix);
     this.fixCount++;
-    this.centroid = interpolatePosition(this.centroid, fix, 1 / this.fixCount);
+    this.centroid = {
+      eastM: centroid.eastM + (fix.eastM - centroid.eastM) / this.fixCount,
+      northM: centroid.northM + (fix.northM - centroid.northM) / this.fixCount,
+    };
   }
 
   /**
@@ -111,7 +113,7 @@ export class DriftFilter implements Stage<Fix, Fix> {
     // The fix between two drifting clusters is the one that drifted furthest.
     if (previousKind !== 'drift' || shape.kind !== 'drift') emit(fixes[0]!);
     const middleFix = fixes[Math.floor(fixes.length / 2)]!;
-    const centroidVertex = { ...middleFix, lat: centroid.lat, lon: centroid.lon };
+    const centroidVertex = replacePosition(middleFix, centroid);
     emit(centroidVertex);
     return centroidVertex;
   }

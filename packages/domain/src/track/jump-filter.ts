@@ -1,9 +1,10 @@
+import { computeDistanceM, METERS_PER_DEGREE, type LatLon } from '../geo/coordinates';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { computePlanarDistanceM } from './planar-distance';
 import { MAX_POSSIBLE_SPEED_MPS } from './point-validation';
-import type { Emit, Fix, Stage } from './stage';
+import type { Emit, Stage } from './stage';
 
 const POSITION_ERROR_M = 30;
+const POSITION_ERROR_SQUARE_DEG = (POSITION_ERROR_M / METERS_PER_DEGREE) ** 2;
 const MAX_PLAUSIBLE_SPEED_MPS = 4;
 const MAX_PLAUSIBLE_INTERVAL_MS = 10 * MINUTE_MS;
 const MAX_JUMP_FIX_COUNT = 10;
@@ -15,21 +16,28 @@ const MAX_LIVE_INTERVAL_MS = MINUTE_MS;
 /** Bounds the number of fixes in the time windows of later stages. */
 export const MIN_FIX_INTERVAL_MS = 200;
 
-function isReachable(from: Fix, to: Fix, speedMps: number): boolean {
-  return (
-    computePlanarDistanceM(from, to) <= POSITION_ERROR_M + (speedMps * (to.t - from.t)) / SECOND_MS
-  );
+interface TimedPosition extends LatLon {
+  t: number;
 }
 
-export function isPossibleStep(from: Fix, to: Fix): boolean {
+function isReachable(from: TimedPosition, to: TimedPosition, speedMps: number): boolean {
+  // The distance in degrees is an upper bound that decides most steps without trigonometry.
+  const latDeltaDeg = to.lat - from.lat;
+  const lonDeltaDeg = to.lon - from.lon;
+  if (latDeltaDeg * latDeltaDeg + lonDeltaDeg * lonDeltaDeg <= POSITION_ERROR_SQUARE_DEG)
+    return true;
+  return computeDistanceM(from, to) <= POSITION_ERROR_M + (speedMps * (to.t - from.t)) / SECOND_MS;
+}
+
+export function isPossibleStep(from: TimedPosition, to: TimedPosition): boolean {
   return isReachable(from, to, MAX_POSSIBLE_SPEED_MPS);
 }
 
-function isPossibleLastStep(from: Fix, to: Fix): boolean {
+function isPossibleLastStep(from: TimedPosition, to: TimedPosition): boolean {
   return to.t - from.t < DAY_MS && isPossibleStep(from, to);
 }
 
-function isPlausibleStep(from: Fix, to: Fix): boolean {
+function isPlausibleStep(from: TimedPosition, to: TimedPosition): boolean {
   return (
     to.t - from.t <= MAX_PLAUSIBLE_INTERVAL_MS && isReachable(from, to, MAX_PLAUSIBLE_SPEED_MPS)
   );
@@ -39,7 +47,7 @@ function isPlausibleStep(from: Fix, to: Fix): boolean {
  * Drops fixes that jump away in position or time and come back. The fixes after a jump are held
  * until the track either returns or continues there for more than MAX_JUMP_FIX_COUNT fixes.
  */
-export class JumpFilter implements Stage<Fix, Fix> {
+export class JumpFilter<Fix extends TimedPosition> implements Stage<Fix, Fix> {
   private lastAccepted: Fix | null = null;
   private pendingFixes: Fix[] = [];
 
@@ -78,8 +86,8 @@ export class JumpFilter implements Stage<Fix, Fix> {
     for (const fix of pendingFixes) emit(fix);
   }
 
-  clone(): JumpFilter {
-    return Object.assign(new JumpFilter(), this, { pendingFixes: [...this.pendingFixes] });
+  clone(): JumpFilter<Fix> {
+    return Object.assign(new JumpFilter<Fix>(), this, { pendingFixes: [...this.pendingFixes] });
   }
 
   private contradictsPendingFixes(fix: Fix): boolean {
@@ -88,8 +96,7 @@ export class JumpFilter implements Stage<Fix, Fix> {
     if (this.lastAccepted === null) return !isPossibleStep(lastPendingFix, fix);
     return (
       !isReachable(lastPendingFix, fix, MAX_PLAUSIBLE_SPEED_MPS) &&
-      computePlanarDistanceM(this.lastAccepted, fix) <
-        computePlanarDistanceM(lastPendingFix, fix) / 2
+      computeDistanceM(this.lastAccepted, fix) < computeDistanceM(lastPendingFix, fix) / 2
     );
   }
 

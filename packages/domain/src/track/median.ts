@@ -1,4 +1,5 @@
 /** Returns the upper median. `values` must not be empty. */
 export function computeMedian(values: readonly number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)]!;
+  // A typed array sorts numerically in native code, without a comparator.
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)]!;
 }

@@ -1,9 +1,9 @@
-import { METERS_PER_DEGREE } from '../geo';
+import { computePlanarDistanceM } from '../geo/planar';
 import { SECOND_MS } from '../time';
 import { isOscillation } from './altitude-noise';
+import { replaceAltitude, replacePosition, type Fix } from './fix';
 import { computeMedian } from './median';
-import { computePlanarDistanceM } from './planar-distance';
-import { WindowStage, type Fix } from './stage';
+import { WindowStage } from './stage';
 
 const NEIGHBOR_RADIUS = 2;
 const WINDOW_LENGTH = 2 * NEIGHBOR_RADIUS + 1;
@@ -60,33 +60,30 @@ function hasOscillatingAltitude(fixes: readonly Fix[]): boolean {
   );
 }
 
-/** Altitudes further than MAX_ALTITUDE_NOISE_M from that of `fix` are left out of the mean. */
-function computeMean(fix: Fix, neighbors: readonly Fix[]) {
-  let latSum = 0;
-  let lonSum = 0;
-  let altitudeSumM = 0;
-  let altitudeCount = 0;
-  for (let index = 0; index < neighbors.length; index++) {
-    const { lat, lon, altM } = neighbors[index]!;
-    latSum += lat;
-    lonSum += lon;
-    if (altM === null || fix.altM === null) continue;
-    if (altM > fix.altM + MAX_ALTITUDE_NOISE_M || altM < fix.altM - MAX_ALTITUDE_NOISE_M) continue;
-    altitudeSumM += altM;
-    altitudeCount++;
+/** Sums the altitudes that are within MAX_ALTITUDE_NOISE_M of `centerAltM`. */
+function sumSimilarAltitudes(centerAltM: number, fixes: readonly Fix[]) {
+  const minAltM = centerAltM - MAX_ALTITUDE_NOISE_M;
+  const maxAltM = centerAltM + MAX_ALTITUDE_NOISE_M;
+  let sumM = 0;
+  let count = 0;
+  for (let index = 0; index < fixes.length; index++) {
+    const { altM } = fixes[index]!;
+    if (altM === null || altM < minAltM || altM > maxAltM) continue;
+    sumM += altM;
+    count++;
   }
-  const lon = lonSum / neighbors.length;
-  const crossesAntimeridian = Math.abs(lon - fix.lon) > 1;
-  return {
-    lat: latSum / neighbors.length,
-    lon: crossesAntimeridian ? fix.lon : lon,
-    altM: altitudeCount === 0 ? null : altitudeSumM / altitudeCount,
-    altitudeCount,
-  };
+  return { sumM, count };
 }
 
-function computeNorthErrorM(before: Fix, fix: Fix, after: Fix): number {
-  return Math.abs(fix.lat - (before.lat + after.lat) / 2) * METERS_PER_DEGREE;
+/** `windowMs` is 0 where no mean may be taken. */
+function filterAltitude(fix: Fix, neighbors: readonly Fix[], windowMs: number): Fix {
+  if (fix.altM === null) return fix;
+  const { sumM, count } = sumSimilarAltitudes(fix.altM, neighbors);
+  if (count < neighbors.length && hasAltitudeSpike(fix, neighbors)) {
+    return replaceAltitude(fix, null, false);
+  }
+  if (windowMs === 0 || !hasOscillatingAltitude(neighbors)) return fix;
+  return replaceAltitude(fix, windowMs <= MAX_ALTITUDE_WINDOW_MS ? sumM / count : fix.altM, true);
 }
 
 /**
@@ -107,38 +104,34 @@ export class NoiseFilter extends WindowStage<Fix, Fix> {
   }
 
   protected transformInput(neighbors: readonly Fix[], index: number): Fix {
-    const fix = { ...neighbors[index]! };
-    const mean = computeMean(fix, neighbors);
-    if (mean.altitudeCount < neighbors.length && hasAltitudeSpike(fix, neighbors)) fix.altM = null;
-
     const first = neighbors[0]!;
-    const last = neighbors[WINDOW_LENGTH - 1];
+    const last = neighbors[neighbors.length - 1]!;
     // A one-sided mean would shift the ends of a track. A track without times is not averaged.
-    if (last === undefined || last.t === first.t) return fix;
-
-    const durationMs = last.t - first.t;
-    fix.hasAltitudeNoise = fix.altM !== null && hasOscillatingAltitude(neighbors);
-    if (fix.hasAltitudeNoise && durationMs <= MAX_ALTITUDE_WINDOW_MS) fix.altM = mean.altM;
+    const windowMs = neighbors.length < WINDOW_LENGTH ? 0 : last.t - first.t;
+    const fix = filterAltitude(neighbors[index]!, neighbors, windowMs);
 
     const isOnFoot = first.partStartedAt === null && last.partStartedAt === null;
-    if (!isOnFoot || durationMs > MAX_POSITION_WINDOW_MS) return fix;
-    this.measureErrors(neighbors);
-    const isScattered =
-      this.hasIndependentErrors() || computePlanarDistanceM(fix, mean) > MAX_POSITION_DEVIATION_M;
-    return isScattered ? { ...fix, lat: mean.lat, lon: mean.lon } : fix;
+    if (!isOnFoot || windowMs === 0 || windowMs > MAX_POSITION_WINDOW_MS) return fix;
+    return this.filterPosition(fix, neighbors);
   }
 
-  private measureErrors(fixes: readonly Fix[]): void {
-    const innerErrorM = computeNorthErrorM(fixes[1]!, fixes[2]!, fixes[3]!);
-    const outerErrorM = computeNorthErrorM(fixes[0]!, fixes[2]!, fixes[4]!);
-    this.innerErrorM += ERROR_WEIGHT * (innerErrorM - this.innerErrorM);
-    this.outerErrorM += ERROR_WEIGHT * (outerErrorM - this.outerErrorM);
-  }
-
-  private hasIndependentErrors(): boolean {
-    return (
+  private filterPosition(fix: Fix, fixes: readonly Fix[]): Fix {
+    const { eastM, northM } = fix;
+    const innerNorthSumM = fixes[1]!.northM + fixes[3]!.northM;
+    const outerNorthSumM = fixes[0]!.northM + fixes[4]!.northM;
+    this.innerErrorM += ERROR_WEIGHT * (Math.abs(northM - innerNorthSumM / 2) - this.innerErrorM);
+    this.outerErrorM += ERROR_WEIGHT * (Math.abs(northM - outerNorthSumM / 2) - this.outerErrorM);
+    const hasIndependentErrors =
       this.innerErrorM > MIN_INDEPENDENT_ERROR_M &&
-      this.outerErrorM < MAX_INDEPENDENT_ERROR_GROWTH * this.innerErrorM
-    );
+      this.outerErrorM < MAX_INDEPENDENT_ERROR_GROWTH * this.innerErrorM;
+
+    const eastSumM = fixes[0]!.eastM + fixes[1]!.eastM + eastM + fixes[3]!.eastM + fixes[4]!.eastM;
+    const mean = {
+      eastM: eastSumM / WINDOW_LENGTH,
+      northM: (outerNorthSumM + innerNorthSumM + northM) / WINDOW_LENGTH,
+    };
+    const isScattered =
+      hasIndependentErrors || computePlanarDistanceM(fix, mean) > MAX_POSITION_DEVIATION_M;
+    return isScattered ? replacePosition(fix, mean) : fix;
   }
 }

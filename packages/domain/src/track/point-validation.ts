@@ -14,7 +14,7 @@ const MIN_POSSIBLE_STEP_RATIO = 0.1;
 
 /** Receivers without a position report 0,0. */
 export function isValidPosition({ lat, lon }: LatLon): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180 && (lat !== 0 || lon !== 0);
 }
 
 function hasPossibleSpeed(from: TrackPoint, to: TrackPoint): boolean {

@@ -1,9 +1,10 @@
 import { computeDistanceM } from '../geo';
+import { computePlanarDistanceM } from '../geo/planar';
 import { SECOND_MS } from '../time';
 import { MIN_MOVING_SPEED_MPS } from './cluster-shape';
+import type { Fix } from './fix';
 import { computeMedian } from './median';
-import { computePlanarDistanceM } from './planar-distance';
-import { WindowStage, type Fix } from './stage';
+import { WindowStage } from './stage';
 
 const NEIGHBOR_RADIUS = 3;
 const SMOOTHING_DISTANCE_M = 85;

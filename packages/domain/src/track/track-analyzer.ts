@@ -1,7 +1,6 @@
 import { computeBounds } from '../geo';
 import { MIN_FIX_INTERVAL_MS } from './jump-filter';
 import { hasUsableTimes, isValidPosition, MAX_TRACK_ACCURACY_M } from './point-validation';
-import type { Fix } from './stage';
 import type { Step } from './step-measurement';
 import { TrackPipeline } from './track-pipeline';
 import type {
@@ -19,13 +18,13 @@ import type {
 /** More points than this that run on from an earlier time mean that the clock was set back. */
 const MAX_REWOUND_POINT_COUNT = 5;
 
-export interface TrackAnalyzerOptions extends TrackOptions {
+interface TrackAnalyzerOptions extends TrackOptions {
   /** True for a recording, and the result of hasUsableTimes for an import. */
   hasTimes: boolean;
 }
 
 /** The result that finishing the track now would give. */
-export interface TrackPreview {
+interface TrackPreview {
   stats: TrackStats;
   /** The vertices after `TrackAnalyzer.path`, which later points can still change. */
   pendingPath: PathPoint[];
@@ -35,9 +34,10 @@ export interface TrackPreview {
 function computeTimeRange(points: readonly TrackPoint[]): TimeRange | null {
   if (points.length === 0) return null;
   const range = { startedAt: Infinity, endedAt: -Infinity };
-  for (const { t } of points) {
-    range.startedAt = Math.min(range.startedAt, t!);
-    range.endedAt = Math.max(range.endedAt, t!);
+  for (let index = 0; index < points.length; index++) {
+    const t = points[index]!.t!;
+    if (t < range.startedAt) range.startedAt = t;
+    if (t > range.endedAt) range.endedAt = t;
   }
   return range;
 }
@@ -47,9 +47,9 @@ export class TrackAnalyzer {
   /** The final vertices so far. Entries are only appended. */
   readonly path: PathPoint[] = [];
   private readonly points: FlaggedTrackPoint[] = [];
+  private readonly acceptedPoints: FlaggedTrackPoint[] = [];
   private readonly excludedParts: ExcludedPart[] = [];
   private readonly pipeline: TrackPipeline;
-  private finalPointCount = 0;
   private takenPointCount = 0;
   private rewoundPointCount = 0;
 
@@ -57,60 +57,50 @@ export class TrackAnalyzer {
     this.pipeline = new TrackPipeline(
       { hasTimes: options.hasTimes, onFootRanges: options.onFootRanges ?? [] },
       {
-        onFix: (fix, isExcluded) => this.acceptPoint(fix, isExcluded),
+        onPoint: (point, speedMps, isExcluded) => {
+          point.rejection = null;
+          point.speedMps = speedMps;
+          point.excluded = isExcluded;
+          this.acceptedPoints.push(point);
+        },
         onStep: (step, pathPoint) => this.appendStep(step, pathPoint),
       },
     );
   }
 
   addPoint(point: TrackPoint): void {
-    const { lat, lon, t, altM, accM, segmentIndex } = point;
-    const index = this.points.length;
     this.endSegmentIfInterrupted(point);
-
     const invalidReason = this.validatePoint(point);
-    // The jump filter drops fixes silently, so a valid point is a jump until it is accepted.
-    const rejection = invalidReason ?? 'jump';
-    this.points.push({
-      lat,
-      lon,
-      t,
-      altM,
-      accM,
-      segmentIndex,
+    const flaggedPoint: FlaggedTrackPoint = {
+      lat: point.lat,
+      lon: point.lon,
+      t: point.t,
+      altM: point.altM,
+      accM: point.accM,
+      segmentIndex: point.segmentIndex,
       speedMps: 0,
       excluded: false,
-      rejection,
-    });
-    if (invalidReason === null) {
-      const fixTime = this.options.hasTimes ? t! : 0;
-      this.pipeline.addFix({
-        index,
-        lat,
-        lon,
-        t: fixTime,
-        altM,
-        hasAltitudeNoise: false,
-        accM: accM ?? 0,
-        speedMps: 0,
-        partStartedAt: null,
-      });
-    }
+      // The jump filter drops points silently, so a valid point is a jump until it is accepted.
+      rejection: invalidReason ?? 'jump',
+    };
+    this.points.push(flaggedPoint);
+    if (invalidReason === null) this.pipeline.addPoint(flaggedPoint);
   }
 
   /** Returns the points whose flags became final since the last call. A walking fix is at once. */
   takeFinalPoints(): FlaggedTrackPoint[] {
-    const finalPoints = this.points.slice(this.takenPointCount, this.finalPointCount);
-    this.takenPointCount = this.finalPointCount;
+    const lastFinalIndex = this.points.indexOf(this.acceptedPoints.at(-1)!, this.takenPointCount);
+    const finalPoints = this.points.slice(this.takenPointCount, lastFinalIndex + 1);
+    this.takenPointCount += finalPoints.length;
     return finalPoints;
   }
 
   computePreview(): TrackPreview {
     const pendingPath: PathPoint[] = [];
-    let lastAcceptedPoint = this.points[this.finalPointCount - 1] ?? null;
+    let lastAcceptedPoint = this.acceptedPoints.at(-1) ?? null;
     const pipeline = this.pipeline.clone({
-      onFix: ({ index, speedMps }, excluded) => {
-        lastAcceptedPoint = { ...this.points[index]!, speedMps, excluded, rejection: null };
+      onPoint: (point, speedMps, excluded) => {
+        lastAcceptedPoint = { ...point, speedMps, excluded, rejection: null };
       },
       onStep: (_step, pathPoint) => pendingPath.push(pathPoint),
     });
@@ -120,11 +110,10 @@ export class TrackAnalyzer {
 
   finishAnalysis(): TrackAnalysis {
     this.pipeline.endSegment();
-    const acceptedPoints = this.points.filter((point) => point.rejection === null);
     return {
       stats: this.pipeline.getStats(),
-      timeRange: this.options.hasTimes ? computeTimeRange(acceptedPoints) : null,
-      bounds: computeBounds(acceptedPoints),
+      timeRange: this.options.hasTimes ? computeTimeRange(this.acceptedPoints) : null,
+      bounds: computeBounds(this.acceptedPoints),
       points: this.points,
       path: this.path,
       excludedParts: this.excludedParts,
@@ -132,7 +121,7 @@ export class TrackAnalyzer {
   }
 
   private endSegmentIfInterrupted({ t, segmentIndex }: TrackPoint): void {
-    const previous = this.points.at(-1);
+    const previous = this.points[this.points.length - 1];
     if (previous === undefined) return;
     const isRewound =
       previous.rejection === 'invalidTime' &&
@@ -154,14 +143,6 @@ export class TrackAnalyzer {
       return 'invalidTime';
     }
     return accM !== null && accM > MAX_TRACK_ACCURACY_M ? 'lowAccuracy' : null;
-  }
-
-  private acceptPoint(fix: Fix, isExcluded: boolean): void {
-    const point = this.points[fix.index]!;
-    point.rejection = null;
-    point.speedMps = fix.speedMps;
-    point.excluded = isExcluded;
-    this.finalPointCount = fix.index + 1;
   }
 
   private appendStep({ vertex, distanceM }: Step, pathPoint: PathPoint): void {

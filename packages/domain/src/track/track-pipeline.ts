@@ -1,21 +1,23 @@
 import { DriftFilter } from './drift-filter';
+import { createFix, type Fix } from './fix';
 import { isPossibleStep, JumpFilter } from './jump-filter';
 import { NoiseFilter } from './noise-filter';
-import type { Fix } from './stage';
 import { StepMeasurement, type Step } from './step-measurement';
 import { TrackTotals } from './track-totals';
-import type { PathPoint, TimeRange, TrackStats } from './types';
-import { VehicleDetector } from './vehicle-detector';
+import type { FlaggedTrackPoint, PathPoint, TimeRange, TrackStats } from './types';
+import { VehicleDetector, type ClassifiedFix } from './vehicle-detector';
 
-export interface PipelineOptions {
+type TimedPoint = FlaggedTrackPoint & { t: number };
+
+interface PipelineOptions {
   /** Without times, only the noise filter and the step measurement apply. */
   hasTimes: boolean;
   onFootRanges: readonly TimeRange[];
 }
 
 /** Receives results, in order, as they become final. */
-export interface PipelineListener {
-  onFix(fix: Fix, isExcluded: boolean): void;
+interface PipelineListener {
+  onPoint(point: FlaggedTrackPoint, speedMps: number, isExcluded: boolean): void;
   onStep(step: Step, pathPoint: PathPoint): void;
 }
 
@@ -24,7 +26,7 @@ export interface PipelineListener {
  * clone costs the same on a track of any length.
  */
 export class TrackPipeline {
-  private jumpFilter = new JumpFilter();
+  private jumpFilter = new JumpFilter<TimedPoint>();
   private vehicleDetector = new VehicleDetector();
   private noiseFilter = new NoiseFilter();
   private driftFilter = new DriftFilter();
@@ -42,14 +44,17 @@ export class TrackPipeline {
     return this.jumpFilter.isTimeAdvancing(t);
   }
 
-  addFix(fix: Fix): void {
-    if (this.options.hasTimes) this.jumpFilter.push(fix, this.addAcceptedFix);
-    else this.addClassifiedFix(fix);
+  /** With `hasTimes`, `point` must have a time for which `isTimeAdvancing` is true. */
+  addPoint(point: FlaggedTrackPoint): void {
+    if (this.options.hasTimes)
+      return this.jumpFilter.push(point as TimedPoint, this.addAcceptedPoint);
+    this.lastAccepted = createFix(point, 0, this.lastAccepted);
+    this.addClassifiedFix({ fix: this.lastAccepted, speedMps: 0 });
   }
 
   /** Decides on every held fix. Nothing is counted between them and the next fix. */
   endSegment(): void {
-    this.jumpFilter.flush(this.addAcceptedFix);
+    this.jumpFilter.flush(this.addAcceptedPoint);
     this.endPathSegment();
   }
 
@@ -70,15 +75,15 @@ export class TrackPipeline {
     return copy;
   }
 
-  private readonly addAcceptedFix = (fix: Fix): void => {
+  private readonly addAcceptedPoint = (point: TimedPoint): void => {
     // The position shifted and stayed there: both sides are kept, but the shift is not a distance.
-    if (this.lastAccepted && !isPossibleStep(this.lastAccepted, fix)) this.endPathSegment();
-    this.lastAccepted = fix;
-    this.vehicleDetector.push(fix, this.addClassifiedFix);
+    if (this.lastAccepted && !isPossibleStep(this.lastAccepted, point)) this.endPathSegment();
+    this.lastAccepted = createFix(point, point.t, this.lastAccepted);
+    this.vehicleDetector.push(this.lastAccepted, this.addClassifiedFix);
   };
 
-  private readonly addClassifiedFix = (fix: Fix): void => {
-    this.listener.onFix(fix, this.isExcluded(fix));
+  private readonly addClassifiedFix = ({ fix, speedMps }: ClassifiedFix): void => {
+    this.listener.onPoint(fix.point, speedMps, this.isExcluded(fix));
     this.noiseFilter.push(fix, this.addFilteredFix);
   };
 

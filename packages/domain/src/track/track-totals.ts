@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time';
 import { ElevationCounter } from './elevation-counter';
-import type { Fix } from './stage';
+import type { Fix } from './fix';
 import type { Step } from './step-measurement';
 import type { TrackStats } from './types';
 

@@ -1,6 +1,7 @@
+import { computePlanarDistanceM } from '../geo/planar';
 import { SECOND_MS } from '../time';
-import { computePlanarDistanceM } from './planar-distance';
-import type { Emit, Fix, Stage } from './stage';
+import type { Fix } from './fix';
+import type { Emit, Stage } from './stage';
 
 const VEHICLE_SPEED_MPS = 3;
 const VEHICLE_WINDOW_MS = 60 * SECOND_MS;
@@ -18,23 +19,23 @@ const MIN_BURST_SPEED_MPS = 4;
 /** The longest halt, such as a bus stop, that does not end a part. */
 const MAX_HALT_MS = 120 * SECOND_MS;
 
-/** Samples that have left both windows are removed in batches of this size. */
-const EXPIRED_SAMPLE_LIMIT = 32;
+/** Samples that have left both windows are removed in batches, once the first is this old. */
+const MAX_SAMPLE_AGE_MS = 2 * VEHICLE_WINDOW_MS;
 
-interface SpeedSample {
+export interface ClassifiedFix {
   fix: Fix;
-  stepStartedAt: number;
+  /** The speed over SPEED_WINDOW_MS. */
   speedMps: number;
+}
+
+interface SpeedSample extends ClassifiedFix {
+  stepStartedAt: number;
   /** The integral of `speedMps` since the start of the segment. */
   odometerM: number;
   /** The single step marks the exact edges of a part, but noise also sets it. */
   isFastStep: boolean;
   /** How long the speed has been above walking speed without interruption. */
   fastDurationMs: number;
-}
-
-function computeSpeedMps(from: Fix, to: Fix): number {
-  return (computePlanarDistanceM(from, to) * SECOND_MS) / (to.t - from.t);
 }
 
 /** Advances `index` to the last sample that is not later than `t`. */
@@ -59,28 +60,23 @@ function findPossiblePartStart(samples: readonly SpeedSample[], t: number): numb
   return index;
 }
 
-function toClassifiedFix({ fix, speedMps }: SpeedSample, partStartedAt: number | null): Fix {
-  return { ...fix, speedMps, partStartedAt };
-}
-
 /**
  * Sets `speedMps` and `partStartedAt`. A part is found once the mean speed over VEHICLE_WINDOW_MS
  * exceeds VEHICLE_SPEED_MPS and the speed has been above walking speed for that long.
  */
-export class VehicleDetector implements Stage<Fix, Fix> {
+export class VehicleDetector implements Stage<Fix, ClassifiedFix> {
   private samples: SpeedSample[] = [];
-  /** The indexes in `samples` at which the two windows start. */
+  /** The index in `samples` at which the speed window starts. */
   private speedWindowIndex = 0;
-  private vehicleWindowIndex = 0;
   /** The possible start of a part, or a possible halt inside the current one. */
   private undecided: SpeedSample[] = [];
   private part: { startedAt: number; endedAt: number } | null = null;
 
-  push(fix: Fix, emit: Emit<Fix>): void {
+  push(fix: Fix, emit: Emit<ClassifiedFix>): void {
     const sample = this.measureSample(fix);
     this.samples.push(sample);
     const isWalking = !sample.isFastStep && this.part === null && this.undecided.length === 0;
-    if (isWalking) return emit(toClassifiedFix(sample, null));
+    if (isWalking) return emit(sample);
 
     this.undecided.push(sample);
     if (this.isAtVehicleSpeed(sample)) {
@@ -93,10 +89,9 @@ export class VehicleDetector implements Stage<Fix, Fix> {
     }
   }
 
-  flush(emit: Emit<Fix>): void {
+  flush(emit: Emit<ClassifiedFix>): void {
     this.samples = [];
     this.speedWindowIndex = 0;
-    this.vehicleWindowIndex = 0;
     this.part = null;
     this.releaseFixes(this.undecided.length, emit);
   }
@@ -108,42 +103,40 @@ export class VehicleDetector implements Stage<Fix, Fix> {
     });
   }
 
-  private advanceWindows(t: number): void {
-    const { samples } = this;
-    this.speedWindowIndex = findWindowStart(samples, this.speedWindowIndex, t - SPEED_WINDOW_MS);
-    this.vehicleWindowIndex = findWindowStart(
-      samples,
-      this.vehicleWindowIndex,
-      t - VEHICLE_WINDOW_MS,
-    );
-    if (this.vehicleWindowIndex < EXPIRED_SAMPLE_LIMIT) return;
-    samples.splice(0, this.vehicleWindowIndex);
-    this.speedWindowIndex -= this.vehicleWindowIndex;
-    this.vehicleWindowIndex = 0;
+  private removeExpiredSamples(t: number): void {
+    const expiredCount = findWindowStart(this.samples, 0, t - VEHICLE_WINDOW_MS);
+    this.samples.splice(0, expiredCount);
+    this.speedWindowIndex -= expiredCount;
   }
 
   private measureSample(fix: Fix): SpeedSample {
-    const previous = this.samples.at(-1);
+    const { samples } = this;
+    const { t } = fix;
+    const previous = samples[samples.length - 1];
     if (previous === undefined) {
       return {
         fix,
-        stepStartedAt: fix.t,
+        stepStartedAt: t,
         speedMps: 0,
         odometerM: 0,
         isFastStep: false,
         fastDurationMs: 0,
       };
     }
-    this.advanceWindows(fix.t);
-    const speedMps = computeSpeedMps(this.samples[this.speedWindowIndex]!.fix, fix);
-    const stepMs = fix.t - previous.fix.t;
-    const isFastStep = computeSpeedMps(previous.fix, fix) > MAX_WALKING_SPEED_MPS;
+    this.speedWindowIndex = findWindowStart(samples, this.speedWindowIndex, t - SPEED_WINDOW_MS);
+    if (t - samples[0]!.fix.t > MAX_SAMPLE_AGE_MS) this.removeExpiredSamples(t);
+
+    const windowStart = samples[this.speedWindowIndex]!.fix;
+    const speedMps = (computePlanarDistanceM(windowStart, fix) * SECOND_MS) / (t - windowStart.t);
+    const stepMs = t - previous.fix.t;
+    const stepSec = stepMs / SECOND_MS;
+    const isFastStep = computePlanarDistanceM(previous.fix, fix) > MAX_WALKING_SPEED_MPS * stepSec;
     const isFast = isFastStep && speedMps > MAX_WALKING_SPEED_MPS;
     return {
       fix,
       stepStartedAt: previous.fix.t,
       speedMps,
-      odometerM: previous.odometerM + (speedMps * stepMs) / SECOND_MS,
+      odometerM: previous.odometerM + speedMps * stepSec,
       isFastStep,
       fastDurationMs: isFast ? previous.fastDurationMs + stepMs : 0,
     };
@@ -152,7 +145,7 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   private isAtVehicleSpeed(sample: SpeedSample): boolean {
     if (!isAboveWalkingSpeed(sample)) return false;
     const { t } = sample.fix;
-    const windowStart = this.samples[this.vehicleWindowIndex]!;
+    const windowStart = this.samples[findWindowStart(this.samples, 0, t - VEHICLE_WINDOW_MS)]!;
     const meanSpeedMps =
       ((sample.odometerM - windowStart.odometerM) * SECOND_MS) / (t - windowStart.fix.t);
     if (this.part !== null) return Math.max(meanSpeedMps, sample.speedMps) > VEHICLE_SPEED_MPS;
@@ -161,10 +154,10 @@ export class VehicleDetector implements Stage<Fix, Fix> {
   }
 
   /** Emits the first `count` undecided fixes, inside the current part if there is one. */
-  private releaseFixes(count: number, emit: Emit<Fix>): void {
+  private releaseFixes(count: number, emit: Emit<ClassifiedFix>): void {
     const partStartedAt = this.part?.startedAt ?? null;
-    for (const sample of this.undecided.splice(0, count)) {
-      emit(toClassifiedFix(sample, partStartedAt));
+    for (const { fix, speedMps } of this.undecided.splice(0, count)) {
+      emit({ fix: partStartedAt === null ? fix : { ...fix, partStartedAt }, speedMps });
     }
   }
 }
