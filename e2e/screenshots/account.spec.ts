@@ -26,6 +26,8 @@ test('paywall', async ({ hiker }) => {
 
   await hiker.openScreen('Paywall');
   await captureScreen(hiker, 'paywall');
+  await hiker.getText(t('premium:features.preview3d.benefit')).scrollIntoViewIfNeeded();
+  await captureScreen(hiker, 'paywall-benefits');
 
   await hiker.openScreen('Paywall', { reachedLimit: 'plant' });
   await captureScreen(hiker, 'paywall-limit');
@@ -44,7 +46,7 @@ test('paywall', async ({ hiker }) => {
 });
 
 test('account', async ({ hiker }) => {
-  const { account, page, t } = hiker;
+  const { account, t } = hiker;
   await addVirtualAuthenticator(hiker);
   await signInSecondPhone(account);
 
@@ -53,7 +55,10 @@ test('account', async ({ hiker }) => {
   await hiker.getText(t('settings:permissions.camera.purpose')).scrollIntoViewIfNeeded();
   await captureScreen(hiker, 'account-settings-privacy');
 
+  await hiker.setOnline(false);
   await hiker.openScreen('Passkeys');
+  await captureScreen(hiker, 'account-passkeys-offline');
+  await hiker.setOnline(true);
   await captureScreen(hiker, 'account-passkeys-empty');
   await hiker.tapButton(t('account:passkeys.add'));
   await hiker.getText('Browser preview').waitFor();
@@ -69,6 +74,7 @@ test('account', async ({ hiker }) => {
   await hiker.openScreen('DeleteAccount');
   await captureScreen(hiker, 'account-deletion');
   await hiker.tapButton(t('account:deletion.action'));
+  await captureScreen(hiker, 'account-deletion-confirmation');
   await hiker.tapButton(t('account:deletion.confirmAction'));
   await captureScreen(hiker, 'account-deleted');
 
@@ -78,7 +84,10 @@ test('account', async ({ hiker }) => {
   await fillField(hiker, 'onboarding:displayName.label', 'Hiker A');
   await hiker.tapButton(t('actions.continue'));
   await captureScreen(hiker, 'account-passkey-offer');
+});
 
+test('web pages', async ({ hiker }) => {
+  const { account, page } = hiker;
   for (const path of [PAGE_PATHS.privacy, PAGE_PATHS.accountDeletion]) {
     await page.goto(`${path}?lang=${account.user.lang}`);
     hiker.pendingRequests.clear();

@@ -1,3 +1,4 @@
+import { preventUnitBreaks } from '@hiking/domain/format';
 import { findTrail } from '../support/catalog';
 import { collectPlant, scanPlant, setCameraPhoto } from '../support/plants';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
@@ -72,12 +73,20 @@ test('plants', async ({ hiker }) => {
 
   await hiker.tapButton(t('recording:actions.stop'));
   await hiker.tapButton(t('recording:finishDialog.save'));
-  await hiker.getText(t('plants:hike.found', { count: 4 })).scrollIntoViewIfNeeded();
+  const plantsRow = hiker.getText(preventUnitBreaks(t('plants:hike.found', { count: 4 })));
+  await plantsRow.scrollIntoViewIfNeeded();
   await captureScreen(hiker, 'plants-record-summary');
+  await plantsRow.click();
+  await captureScreen(hiker, 'plants-of-hike');
+  await hiker.tapButton(t('common:actions.back'));
   await hiker.tapButton(t('common:actions.back'));
 
   await hiker.openTab(t('common:navigation.plants'));
   await captureScreen(hiker, 'plants-collection');
+  const searchField = hiker.page.getByLabel(t('plants:collection.search'));
+  await searchField.fill('zzz');
+  await captureScreen(hiker, 'plants-no-results');
+  await searchField.clear();
   await hiker.getText(t('plants:status.limitReached.tag')).click();
   await captureScreen(hiker, 'plants-limit');
   await hiker.tapButton(t('common:actions.back'));

@@ -1,4 +1,4 @@
-import { signOutEndpoint } from '@hiking/api/auth';
+import { requestSignInCodeEndpoint, signOutEndpoint } from '@hiking/api/auth';
 import { createEmailAddress } from '../support/account';
 import { fillField, getWrongCode, requestSignInCode } from '../support/sign-in';
 import { captureScreen, test } from './support/fixtures';
@@ -27,6 +27,15 @@ test('sign-in', async ({ createPhone }) => {
   await captureScreen(phone, 'sign-in-offline');
 
   await phone.setOnline(true);
+  const error = { code: 'rateLimited', message: 'Limit reached', retryAfterSec: 600 };
+  await phone.page.route(
+    `**${requestSignInCodeEndpoint.path}`,
+    (route) => route.fulfill({ status: 429, json: { error } }),
+    { times: 1 },
+  );
+  await phone.tapButton(t('onboarding:email.submit'));
+  await captureScreen(phone, 'sign-in-limit');
+
   const code = await requestSignInCode(phone);
   await fillField(phone, 'onboarding:code.label', code.slice(0, 4));
   await captureScreen(phone, 'sign-in-code');

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProfileHeader } from '../features/settings/ProfileHeader';
-import { ListRow, spacing } from '../ui';
+import { ListRow, spacing, useHasLargeText } from '../ui';
 
 /** Each entry opens a screen of the root stack. */
 const DRAWER_ENTRIES = [
@@ -28,6 +28,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const isClosed = useDrawerStatus() === 'closed';
 
   return (
@@ -40,6 +41,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }) {
               key={routeName}
               title={t(labelKey)}
               icon={icon}
+              hasChevron={!hasLargeText}
               onPress={() => {
                 onClose();
                 navigation.navigate(routeName);

@@ -12,6 +12,7 @@ test.each([
   ['정상까지 450 m예요', '정상까지 450_m예요'],
   ['약 2시간 10분 남음', '약 2+시+간+_+10+분 남음'],
   ['あと2時間です', 'あと2+時+間です'],
+  ['2026年9月14日に登頂', '2026+年+9+月+14+日に登頂'],
   ['全24座', '全24+座'],
 ])('joins each number to its unit in "%s"', (text, expected) => {
   expect(revealJoiners(preventUnitBreaks(text))).toBe(expected);

@@ -57,14 +57,14 @@ function DeviceRow({ session }: { session: ListedSession }) {
 
   if (session.isCurrent) {
     const tag = <Tag icon={Check} tone="success" label={t('devices.current')} />;
-    return <ListRow icon={Smartphone} title={deviceName} trailing={tag} />;
+    return <ListRow icon={Smartphone} title={deviceName} accessory={tag} />;
   }
   return (
     <ListRow
       icon={Smartphone}
       title={deviceName}
       subtitle={t('lastUsedOn', { date: formatFullDate(session.renewedAt) })}
-      trailing={
+      accessory={
         <Button
           variant="secondary"
           size="small"

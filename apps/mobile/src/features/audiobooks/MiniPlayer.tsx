@@ -102,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
     paddingRight: spacing.sm,
   },
   cover: { width: 40, height: 40, borderRadius: radii.tag },

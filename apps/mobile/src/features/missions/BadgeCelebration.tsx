@@ -12,7 +12,7 @@ import Animated, {
 import * as v from 'valibot';
 import { useServices } from '../../platform/services-context';
 import { useAccountState } from '../../storage/use-account-state';
-import { ListGroup, ListRow, spacing, Tag } from '../../ui';
+import { ListGroup, ListRow, spacing, Tag, useHasLargeText } from '../../ui';
 import { BadgeRays } from './badges/BadgeRays';
 import { MissionBadge } from './badges/MissionBadge';
 import { useMissionText } from './use-mission-text';
@@ -67,6 +67,7 @@ function EarnedBadgeRow({
   const { t } = useTranslation('missions');
   const navigation = useNavigation();
   const { formatGoal, formatName } = useMissionText();
+  const hasLargeText = useHasLargeText();
   const raysStyle = useAnimatedStyle(() => ({
     transform: [{ scale: progress.value }, { rotate: `${90 * progress.value}deg` }],
   }));
@@ -78,6 +79,7 @@ function EarnedBadgeRow({
     <ListRow
       title={formatName(mission)}
       subtitle={formatGoal(mission)}
+      hasChevron={!hasLargeText}
       onPress={() =>
         navigation.navigate('MissionDetail', { series: mission.series, tier: mission.tier })
       }

@@ -21,7 +21,7 @@ export function useMissionText() {
 
     /** "Peak collector · Gold" */
     formatName: ({ series, tier }: MissionStatus) =>
-      `${t(`series.${series}.title`)} · ${t(`tiers.${tier}`)}`,
+      t('badgeName', { series: t(`series.${series}.title`), tier: t(`tiers.${tier}`) }),
 
     /** "Reach 5 different summits" */
     formatGoal: (mission: MissionStatus) =>

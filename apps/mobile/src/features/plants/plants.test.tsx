@@ -239,7 +239,7 @@ describe('a result', () => {
 
   test('explains how to install a missing voice', async () => {
     const { services } = await renderMatch(IDENTIFICATION);
-    services.speechSynthesizer.hasVoice = async () => false;
+    services.speechSynthesizer.voiceLanguages = [];
 
     await pressButton('Read aloud');
 

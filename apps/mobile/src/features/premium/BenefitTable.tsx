@@ -4,12 +4,14 @@ import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListGroup, ListRow, Text } from '../../ui';
+import { Column, ListGroup, ListRow, Text, useHasLargeText } from '../../ui';
 
 const ICON_BY_FEATURE = { plant: Leaf, preview3d: Rotate3d, ar: ScanEye };
 
 export function BenefitTable({ isPremium }: { isPremium: boolean }) {
   const { t } = useTranslation('premium');
+  const hasLargeText = useHasLargeText();
+  const align = hasLargeText ? 'left' : 'right';
 
   return (
     <ListGroup>
@@ -19,13 +21,13 @@ export function BenefitTable({ isPremium }: { isPremium: boolean }) {
           icon={ICON_BY_FEATURE[feature]}
           title={t(`features.${feature}.name`)}
           subtitle={t(`features.${feature}.benefit`)}
-          trailing={
-            <Column align="flex-end" gap="xxs" style={styles.limits}>
-              <Text variant="control" weight="bold" color="success" align="right">
+          accessory={
+            <Column gap="xxs" style={!hasLargeText && styles.limits}>
+              <Text variant="control" weight="bold" color="success" align={align}>
                 {t('unlimited')}
               </Text>
               {!isPremium && (
-                <Text variant="caption" color="textSecondary" align="right">
+                <Text variant="caption" color="textSecondary" align={align}>
                   {t(`features.${feature}.freeLimit`, { limit: FREE_LIMIT_BY_FEATURE[feature] })}
                 </Text>
               )}

@@ -3,7 +3,17 @@ import type { RankingMetric } from '@hiking/domain/mission';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAccountRuntime } from '../../runtime/runtime-context';
-import { Avatar, Column, createThemedStyles, radii, Row, sizes, spacing, Text } from '../../ui';
+import {
+  Avatar,
+  Column,
+  createThemedStyles,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  useHasLargeText,
+} from '../../ui';
 import { TIER_COLORS } from '../missions/badges/badge-colors';
 import { EntryButton, type EntryProps } from './EntryButton';
 import { useRankingText } from './use-ranking-text';
@@ -39,7 +49,7 @@ function PodiumEntry({ entry, metric }: EntryProps) {
       >
         {entry.displayName}
       </Text>
-      <Text variant="rowTitle" color="accent" align="center">
+      <Text variant="rowTitle" color="accent" align="center" maxFontSizeMultiplier={1.2}>
         {formatScore(entry.score)}
       </Text>
       <View style={styles.peak}>
@@ -64,6 +74,7 @@ function EntryRow({ entry, metric }: EntryProps) {
   const { formatScore } = useRankingText(metric);
   const isOwn = entry.userId === useAccountRuntime().userId;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <EntryButton entry={entry} metric={metric} style={[styles.row, isOwn && styles.ownRow]}>
@@ -76,11 +87,13 @@ function EntryRow({ entry, metric }: EntryProps) {
       >
         {entry.position}
       </Text>
-      <Avatar
-        name={entry.displayName}
-        backgroundColor={isOwn ? 'accent' : 'surfaceMuted'}
-        color={isOwn ? 'onAccent' : 'text'}
-      />
+      {!hasLargeText && (
+        <Avatar
+          name={entry.displayName}
+          backgroundColor={isOwn ? 'accent' : 'surfaceMuted'}
+          color={isOwn ? 'onAccent' : 'text'}
+        />
+      )}
       <Text weight="semiBold" numberOfLines={1} style={styles.name}>
         {entry.displayName}
       </Text>

@@ -4,7 +4,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../runtime/runtime-context';
-import { Avatar, Button, IconButton, ListGroup, ListRow, Notice, useOverlays } from '../../ui';
+import {
+  Avatar,
+  Button,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  Text,
+  useHasLargeText,
+  useOverlays,
+} from '../../ui';
 import { useSessionProblem } from '../onboarding/use-session-problem';
 import { useSession } from '../session/use-session';
 
@@ -13,6 +23,7 @@ export function AccountSection() {
   const navigation = useNavigation();
   const { editProfile } = useAppRuntime().session;
   const { requestText, showError } = useOverlays();
+  const hasLargeText = useHasLargeText();
   const session = useSession();
   const problem = useSessionProblem();
 
@@ -36,10 +47,11 @@ export function AccountSection() {
       <ListGroup>
         <ListRow
           leading={
-            <Avatar name={displayName} size={52} backgroundColor="accent" color="onAccent" />
+            !hasLargeText && (
+              <Avatar name={displayName} size={52} backgroundColor="accent" color="onAccent" />
+            )
           }
           title={displayName}
-          subtitle={email}
           trailing={
             <IconButton
               icon={Pencil}
@@ -48,7 +60,11 @@ export function AccountSection() {
               onPress={editDisplayName}
             />
           }
-        />
+        >
+          <Text variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        </ListRow>
         <ListRow
           icon={Sparkles}
           title={t(isPremium ? 'premium:member.active' : 'premium:name')}

@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { PermissionName } from '../../platform/permission-service';
 import { useServices } from '../../platform/services-context';
-import { ListRow, Tag, useOverlays, useHasLargeText, type IconComponent } from '../../ui';
+import { ListRow, Tag, useOverlays, type IconComponent } from '../../ui';
 import { usePermission } from '../permissions';
 import { SettingsSection } from './SettingsSection';
 
@@ -34,7 +34,6 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: IconCompone
   const { permissionService } = useServices();
   const { showError } = useOverlays();
   const { status, isGranted, requestAccess } = usePermission(name);
-  const hasLargeText = useHasLargeText();
   const statusTag = <Tag label={t(`permissions.status.${status}`)} {...TAG_BY_STATUS[status]} />;
 
   return (
@@ -42,10 +41,8 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: IconCompone
       icon={icon}
       title={t(`permissions.${name}.title`)}
       subtitle={t(`permissions.${name}.purpose`)}
-      trailing={!hasLargeText && statusTag}
+      accessory={statusTag}
       onPress={isGranted ? () => permissionService.openSettings().catch(showError) : requestAccess}
-    >
-      {hasLargeText && statusTag}
-    </ListRow>
+    />
   );
 }

@@ -46,11 +46,11 @@ export const ja: Translation<typeof en> = {
   errors: {
     offline: { title: 'オフラインです', message: '電波の届く場所でもう一度お試しください。' },
     unreachable: {
-      title: 'サーバーに接続できません',
+      title: '接続できません',
       message: '通信状況を確認して、もう一度お試しください。',
     },
     server: {
-      title: 'サーバーで問題が発生しました',
+      title: 'サーバーエラーです',
       message: 'しばらくしてからもう一度お試しください。',
     },
     sessionExpired: {

@@ -16,6 +16,8 @@ export interface ListRowProps {
   /** A thumbnail or an avatar. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Like `trailing`, for content that has text. With large text, it moves below the subtitle. */
+  accessory?: ReactNode;
   /** The color of the title and the icon. */
   color?: ColorName;
   onPress?: () => void;
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  accessory,
   color,
   onPress,
   onLongPress,
@@ -62,7 +65,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {hasLargeText && accessory && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
+      {!hasLargeText && accessory}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" />}
     </>
@@ -85,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   iconBackground: { padding: 10, borderRadius: radii.field, backgroundColor: colors.surfaceMuted },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.xxs },
   textColumn: { flex: 1, gap: spacing.xxs },
 }));

@@ -17,7 +17,7 @@ export const ja: Translation<typeof en> = {
     add: 'パスキーを追加',
     addedOn: '{{date}}に追加',
     remove: '{{deviceName}}のパスキーを削除',
-    removeTitle: 'パスキーを削除しますか？',
+    removeTitle: 'パスキーの削除',
     removeMessage:
       'このパスキーではログインできなくなります。パスワードマネージャーからも削除できます。',
     notFoundTitle: '登録済みのパスキーがありません',
@@ -42,7 +42,7 @@ export const ja: Translation<typeof en> = {
     introduction:
       '削除すると元に戻せません。登山記録を残すには、先に記録タブから書き出してください。',
     access: {
-      title: 'すぐにログアウトされます',
+      title: 'すぐにログアウト',
       message: 'この端末のデータはすぐに、ログイン中の他の端末では次の接続時に消去されます。',
     },
     data: {
@@ -54,14 +54,14 @@ export const ja: Translation<typeof en> = {
       title: 'グループから退出します',
       message: 'クルーのリーダーは他のメンバーに引き継がれ、主催するイベントは中止されます。',
     },
-    billingTitle: 'プレミアムは別途解約が必要です',
+    billingTitle: 'プレミアムは別途解約を',
     billingMessage: '登録中の場合、ストアで解約するまで請求が続きます。',
     billingAction: '管理',
     action: 'アカウントを削除',
     confirmTitle: 'アカウントを削除しますか？',
     confirmMessage: '{{email}} のアカウントとすべてのデータが完全に削除されます。',
     confirmAction: '完全に削除',
-    doneTitle: 'アカウントを削除しました',
+    doneTitle: 'アカウントの削除完了',
     doneMessage:
       'データは30日以内にサーバーから消去されます。プレミアムをご利用の場合は、ストアで解約してください。',
   },

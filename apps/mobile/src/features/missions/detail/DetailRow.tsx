@@ -91,10 +91,15 @@ function SectionRow({ item: { forestTrail, section, share } }: { item: ItemOfTyp
   const navigation = useNavigation();
   const { formatDistance } = useFormatter();
   const { formatName } = useCatalogText();
+  const title = formatName(section);
+  const trailName = formatName(forestTrail);
   return (
     <ListRow
-      title={formatName(section)}
-      subtitle={joinDetails([formatName(forestTrail), formatDistance(section.distanceM)])}
+      title={title}
+      subtitle={joinDetails([
+        !title.includes(trailName) && trailName,
+        formatDistance(section.distanceM),
+      ])}
       leading={<TrailThumbnail trail={section} width={72} />}
       onPress={() => navigation.navigate('TrailDetail', { trailId: section.id })}
     >

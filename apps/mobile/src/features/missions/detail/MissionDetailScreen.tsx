@@ -59,7 +59,12 @@ function DetailHeader({ overview, series, tier }: MissionDetailProps) {
       {isEarned(mission) && !isEarned(nextMission) && (
         <Card>
           <Column gap="sm">
-            <Text variant="rowTitle">{t('nextGoal', { goal: formatGoal(nextMission) })}</Text>
+            <Column>
+              <Text variant="label" color="textSecondary">
+                {t('nextGoal')}
+              </Text>
+              <Text variant="rowTitle">{formatGoal(nextMission)}</Text>
+            </Column>
             <MissionProgressBar mission={nextMission} />
           </Column>
         </Card>

@@ -50,6 +50,7 @@ function TierSelector({ tiers, mission: selectedMission, onSelectTier }: TierCar
           <MissionBadge mission={mission} size={52} />
           <Text
             variant="caption"
+            maxFontSizeMultiplier={1.1}
             align="center"
             color={isEarned(mission) ? 'text' : 'textSecondary'}
           >

@@ -6,10 +6,11 @@ export const en = {
   badgesEarned: 'Badges earned',
   noBadges: 'Reach any summit to earn your first badge.',
   badgeEarned: 'Badge earned',
+  badgeName: '{{series}} · {{tier}}',
   earnedOn: 'Earned {{date}}',
   locked: 'Locked',
   complete: 'Complete',
-  nextGoal: 'Next: {{goal}}',
+  nextGoal: 'Next goal',
   tierSelector: 'Badge levels',
   tiers: { green: 'Green', bronze: 'Bronze', silver: 'Silver', gold: 'Gold', diamond: 'Diamond' },
   series: {

@@ -9,10 +9,11 @@ export const ko: Translation<typeof en> = {
   badgesEarned: '획득한 배지',
   noBadges: '어느 산이든 정상에 오르면 첫 배지를 받아요.',
   badgeEarned: '배지 획득',
+  badgeName: '{{series}} · {{tier}}',
   earnedOn: '{{date}} 획득',
   locked: '미획득',
   complete: '완료',
-  nextGoal: '다음 목표: {{goal}}',
+  nextGoal: '다음 목표',
   tierSelector: '배지 등급',
   tiers: { green: '그린', bronze: '브론즈', silver: '실버', gold: '골드', diamond: '다이아몬드' },
   series: {

@@ -20,14 +20,14 @@ export const ja: Translation<typeof en> = {
     viewPhoto: '写真全体を見る',
   },
   camera: {
-    hint: '花や葉を1つ、枠いっぱいに写してください',
+    hint: '花や葉を1つ、枠いっぱいに',
     offlineHint: '圏外です。撮った写真はあとで判定します。',
-    permissionTitle: '植物にカメラを向けてみましょう',
+    permissionTitle: '植物にカメラを向けよう',
     permissionMessage:
       'スキャンするにはカメラへのアクセスを許可してください。撮影済みの写真も使えます。',
     allow: 'カメラを許可',
     openSettings: '設定を開く',
-    failedTitle: 'カメラを起動できませんでした',
+    failedTitle: 'カメラを起動できません',
     failedMessage: 'ほかのアプリが使用している可能性があります。',
   },
   match: {
@@ -51,23 +51,23 @@ export const ja: Translation<typeof en> = {
     },
     limitReached: {
       tag: '回数の回復待ち',
-      title: '次の無料スキャンを待っています',
+      title: '無料回数の回復待ちです',
       message: '今日の無料スキャンを使い切りました。写真は図鑑に保管し、回数が戻ったら判定します。',
     },
     unavailable: {
       tag: '判定待ち',
-      title: '植物の判定を利用できません',
+      title: '今は判定できません',
       message: '現在、サーバーで植物を判定できません。スキャン回数は減っていません。',
     },
     unidentified: {
       tag: '判定できず',
-      title: '判定できませんでした。別の写真でお試しください',
+      title: '判定できません。\n別の写真でもう一度',
       message:
         'スキャン回数は減っていません。キノコは判定できず、日本や韓国の自生種には未対応のものが多くあります。',
     },
     invalidPhoto: {
       tag: '判定できず',
-      title: '写真を読み込めませんでした',
+      title: '写真を読み込めません',
       message:
         'ファイルが壊れているか、大きすぎるか、写真ではありません。スキャン回数は減っていません。',
     },
@@ -78,7 +78,7 @@ export const ja: Translation<typeof en> = {
     light: '濃い影を避け、ぶれないように撮る',
   },
   discard: {
-    title: 'この結果を破棄しますか？',
+    title: '結果を破棄しますか？',
     message: '写真と結果は保存されません。',
     confirm: '破棄',
   },
@@ -87,9 +87,9 @@ export const ja: Translation<typeof en> = {
     search: '名前やメモで検索',
     count_other: '{{count}}件の植物',
     mayBeToxic: '有毒の可能性',
-    emptyTitle: '山道の草花を調べてみませんか？',
+    emptyTitle: '山道の草花を調べよう',
     emptyMessage: '花や葉を撮ると名前の候補がわかります。自分だけの図鑑を始めましょう。',
-    noResultsTitle: '該当する植物がありません',
+    noResultsTitle: '植物が見つかりません',
     noResultsMessage: '別の名前や、メモに書いた言葉でお試しください。',
     offline: 'オフラインです。新しい写真はあとで判定します。',
     syncFailed: '図鑑を同期できませんでした。この端末の内容は残っています。',
@@ -112,7 +112,7 @@ export const ja: Translation<typeof en> = {
     discardTitle: '変更を破棄しますか？',
   },
   deletion: {
-    title: 'この植物を削除しますか？',
+    title: '植物を削除しますか？',
     message: '「{{title}}」と写真がすべての端末から削除されます。',
     missing: 'この植物は削除されました',
   },

@@ -14,21 +14,21 @@ export const ja: Translation<typeof en> = {
       name: '植物スキャン',
       benefit: '草花の名前がわかる',
       freeLimit: '無料は1日{{limit}}回',
-      limitReached: '今日の無料スキャン{{limit}}回を使いました',
+      limitReached: '今日の無料{{limit}}回は使用済み',
       remaining: '今日の無料 {{limit}}回中あと{{remainingCount}}回',
     },
     preview3d: {
       name: '3Dプレビュー',
       benefit: 'コースを空から下見',
       freeLimit: '無料は月{{limit}}回',
-      limitReached: '今月の無料プレビュー{{limit}}回を使いました',
+      limitReached: '今月の無料{{limit}}回は使用済み',
       remaining: '無料 {{limit}}回中あと{{remainingCount}}回',
     },
     ar: {
       name: 'AR山ファインダー',
       benefit: '見える山の名前がわかる',
       freeLimit: '無料は{{limit}}回まで',
-      limitReached: 'ARの無料お試し{{limit}}回を使いました',
+      limitReached: '無料お試し{{limit}}回は使用済み',
       remaining: '無料お試し {{limit}}回中あと{{remainingCount}}回',
     },
   },
@@ -40,7 +40,7 @@ export const ja: Translation<typeof en> = {
     title: '山をもっと自由に',
     message: 'スキャンも、下見も、山座同定も。どの山でも回数を気にせず使えます。',
     summary: '植物スキャン・3D・ARが無制限',
-    renewal: '自動更新です。いつでも解約できます。',
+    renewal: '自動更新・いつでも解約できます',
     subscribe: {
       day_other: '{{price}}／{{count}}日で登録',
       week_other: '{{price}}／{{count}}週間で登録',
@@ -53,7 +53,7 @@ export const ja: Translation<typeof en> = {
   member: {
     title: '思いきり楽しもう',
     active: 'プレミアムを利用中',
-    renewsOn: '{{date}}に更新されます',
+    renewsOn: '{{date}}に更新',
     endsOn: '更新されず{{date}}に終了します',
     paidUntil: '{{date}}までお支払い済み',
     manage: 'サブスクリプションを管理',
@@ -70,7 +70,7 @@ export const ja: Translation<typeof en> = {
         '今は購入を確認できませんでした。アプリを開くたびに再確認するので、再度のお支払いは不要です。',
     },
     otherAccount: {
-      title: '別のアカウントで利用中です',
+      title: '別のアカウントで利用中',
       message:
         'このサブスクリプションは別のHiking Map GPSアカウントのものです。登録時のメールアドレスでログインしてください。',
     },

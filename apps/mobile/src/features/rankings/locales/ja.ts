@@ -15,8 +15,8 @@ export const ja: Translation<typeof en> = {
     unranked: 'まだ順位がありません',
     shownAs: '表示名：{{name}}',
   },
-  optIn: { message: '表示名と合計が公開されます。', action: 'ランキングに参加' },
+  optIn: { message: '表示名と合計を公開します', action: 'ランキングに参加' },
   optOut: 'ランキングへの参加をやめる',
   rule: 'このアプリで記録した山行のみ集計します。読み込んだファイルと、乗り物の速さで移動した区間は含みません。',
-  empty: { title: 'まだ誰もランクインしていません', action: '山行を記録する' },
+  empty: { title: 'まだ参加者がいません', action: '山行を記録する' },
 };

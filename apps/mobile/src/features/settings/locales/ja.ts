@@ -51,7 +51,7 @@ export const ja: Translation<typeof en> = {
     sosTitle: 'SOSを発信中です',
     sosMessage: 'クルーに無事を伝えるため、先にSOSを取り消してください。',
     sosAction: 'クルー画面へ',
-    recordingTitle: '先に記録を終了してください',
+    recordingTitle: '登山を記録中です',
     recordingMessage: '記録を終了してから、もう一度お試しください。',
     recordingAction: '記録画面へ',
   },
