@@ -12,9 +12,9 @@ export { expect, test };
 /** The mountain to show: a real one when there is real data. */
 export const MOUNTAIN_NAME = process.env.DATA_DIRECTORY ? 'Bukhansan' : 'Sample Mountain';
 
-async function expectIdle(phone) {
-  const { page, pendingRequests } = phone;
-  await phone.runInSimulator(({ waitForFileOperations }) => waitForFileOperations());
+async function expectIdle({ page, pendingRequests }) {
+  // The server's web pages have no simulator.
+  await page.evaluate(() => window.simulator?.waitForFileOperations());
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.evaluate(() =>
     Promise.allSettled([...document.images].map((image) => image.decode())),

@@ -36,7 +36,10 @@ function listOverflowingTexts() {
 
 /** Returns the app's fixed messages that are truncated. Names and users' text may be truncated. */
 export async function listTruncatedMessages(page) {
-  const resources = await page.evaluate(() => window.i18n.getDataByLanguage(window.i18n.language));
+  // The server's web pages have no i18n instance.
+  const resources = await page.evaluate(
+    () => window.i18n?.getDataByLanguage(window.i18n.language) ?? {},
+  );
   const overflowingTexts = new Set(await page.evaluate(listOverflowingTexts));
   return listMessages(resources).filter(
     (message) => overflowingTexts.has(message) || overflowingTexts.has(preventUnitBreaks(message)),
