@@ -127,6 +127,15 @@ describe('logging', () => {
     expect(logLines.join()).toContain('/api/echo/:name');
     expect(logLines.join()).not.toContain('SECRET');
   });
+
+  test("logs the code of an error's cause", async () => {
+    const error = new TypeError('fetch failed', { cause: { code: 'ECONNRESET' } });
+    const { sendRequest, logLines } = await createEchoServer(() => Promise.reject(error));
+
+    await sendRequest();
+
+    expect(logLines.join()).toContain('ECONNRESET');
+  });
 });
 
 describe('access', () => {

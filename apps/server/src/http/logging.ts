@@ -62,7 +62,13 @@ export function createLoggingOptions(
       stream,
       serializers: {
         req: (request) => ({ method: request.method, route: request.routeOptions.url }),
-        err: ({ name, message, stack = '', code }) => ({ type: name, message, stack, code }),
+        // `fetch` reports a network failure only in `cause`.
+        err: ({ name, message, stack = '', code, cause }) => ({
+          type: name,
+          message,
+          stack,
+          code: code ?? (cause as NodeJS.ErrnoException | undefined)?.code,
+        }),
       },
     },
   };
