@@ -5,7 +5,12 @@ import * as v from 'valibot';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { SESSION_TTL_MS } from '../src/features/auth/session-service';
 import { createJobHandler, defineJob, enqueueJob } from '../src/jobs/job';
-import { deleteJobHistory, recordHeartbeat, unlockAbandonedJobs } from '../src/jobs/job-recovery';
+import {
+  deleteJobHistory,
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeat,
+  unlockAbandonedJobs,
+} from '../src/jobs/job-recovery';
 import { startJobRunners } from '../src/jobs/job-runners';
 import { createWorkerPool } from '../src/workers/worker-pool';
 import { test } from './support/fixtures';
@@ -121,12 +126,33 @@ describe('job recovery', () => {
     `.execute(database);
   }
 
-  test('runs a job again when its runner has no heartbeat', async ({ sharedServer: server }) => {
+  /** Only the heartbeat and recovery timers are fake. */
+  async function startUrgentRunner(server, handleJob) {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const runners = await startRunners(server, [createJobHandler(urgentJob, handleJob)]);
+    onTestFinished(() => runners.stop().finally(vi.useRealTimers));
+  }
+
+  test('resumes the job of a killed instance on another', async ({ sharedServer: server }) => {
+    const handleJob = vi.fn();
     await insertLockedJob(server, { runnerId: 'killed', ageSec: 600 });
+    await startUrgentRunner(server, handleJob);
 
-    await unlockAbandonedJobs(server.database);
+    vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
 
-    expect(await collectUrgentPayloads(server)).toEqual([{ id: 'a' }]);
+    await expect.poll(() => handleJob).toHaveBeenCalled();
+  });
+
+  test('records a heartbeat while a job runs', async ({ sharedServer: server }) => {
+    const query = sql`select from job_heartbeats join graphile_worker.jobs on locked_by = runner_id`;
+    const handleJob = vi.fn((_payload, { signal }) => once(signal, 'abort'));
+    await enqueueJob(server.database, urgentJob, { id: 'a' });
+    await startUrgentRunner(server, handleJob);
+    await expect.poll(() => handleJob).toHaveBeenCalled();
+
+    vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+
+    await expect.poll(async () => (await query.execute(server.database)).rows).toHaveLength(1);
   });
 
   test('keeps the lock of a job that has just started', async ({ sharedServer: server }) => {

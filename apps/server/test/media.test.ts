@@ -9,7 +9,9 @@ import { UPLOAD_TTL_MS } from '../src/features/media/media-signer';
 import { MAX_STORED_BYTES_PER_USER } from '../src/features/media/media-store';
 import { insertMedia } from '../src/features/media/repository';
 import { test as serverTest } from './support/fixtures';
-import { listTemporaryFiles } from './support/partial-upload';
+import { listTemporaryFiles, startPartialUpload } from './support/partial-upload';
+import { startServerProcess } from './support/server-process';
+import { createUpload } from './support/upload-media';
 
 const CONTENT = '0123456789';
 
@@ -70,6 +72,20 @@ describe('upload', () => {
       expect(await listTemporaryFiles(sharedServer)).toEqual([]);
     },
   );
+
+  test('stores the retry of an upload whose server process was killed', async ({ server }) => {
+    // The other process has the real clock.
+    server.clock.setTime(Date.now());
+    const { api, user } = await server.signIn();
+    const { url, killProcess } = await startServerProcess(server);
+    const { mediaId } = await startPartialUpload({ ...server, url }, api, CONTENT);
+    await killProcess();
+
+    const retry = await createUpload(server, api, 'application/gzip', CONTENT.length, mediaId);
+    await retry.putContent(CONTENT);
+
+    expect(String(await server.services.mediaStore.readMedia(user.id, mediaId))).toBe(CONTENT);
+  });
 
   test("refuses content beyond the user's total storage limit", async ({ file, sharedServer }) => {
     const media = {
@@ -153,6 +169,15 @@ describe('download', () => {
     sharedServer.clock.advanceTime(2 * HOUR_MS);
 
     expect(await fetch(downloadUrl)).toHaveProperty('status', 403);
+  });
+
+  test('signs a new path after the earlier one has expired', async ({ file, sharedServer }) => {
+    await file.putContent(CONTENT);
+    await file.getDownloadUrl();
+
+    sharedServer.clock.advanceTime(2 * HOUR_MS);
+
+    expect(await fetch(await file.getDownloadUrl())).toHaveProperty('status', 200);
   });
 });
 

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createUploadEndpoint } from '@hiking/api/media';
 
 /** Returns the media id, and a function that sends a body to its signed upload path. */
-export async function createUpload({ url }, api, contentType, byteCount) {
-  const mediaId = randomUUID();
+export async function createUpload({ url }, api, contentType, byteCount, mediaId = randomUUID()) {
   const { uploadPath } = await api.request(createUploadEndpoint, {
     params: { mediaId },
     body: { contentType, byteCount },
