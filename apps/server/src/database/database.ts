@@ -44,3 +44,11 @@ export function createDatabase(databaseUrl: string, poolSize?: number): Database
 export async function pingDatabase(database: Database): Promise<void> {
   await sql`select 1`.execute(database);
 }
+
+/** Runs `readRows` in a transaction whose queries all see the same committed state. */
+export function readSnapshot<Result>(
+  database: Database,
+  readRows: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().setIsolationLevel('repeatable read').execute(readRows);
+}

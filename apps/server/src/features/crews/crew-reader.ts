@@ -1,5 +1,6 @@
 import type { Crew, CrewSnapshot, RouteGeometry } from '@hiking/api/crews';
 import { ApiError } from '@hiking/api/errors';
+import { readSnapshot } from '../../database/database';
 import { listLatestAlerts } from './alert-repository';
 import { checkActiveMember, createCrewNotFoundError } from './crew-access';
 import { findCrew, listEndedCrews, listInvitingCrews } from './crew-repository';
@@ -33,20 +34,17 @@ export class CrewReader {
 
   async findActiveSnapshot(userId: string): Promise<CrewSnapshot | null> {
     const { clock, database } = this.dependencies;
-    return database
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute(async (transaction) => {
-        const crewId = await findActiveCrewId(transaction, userId);
-        const crew = crewId === undefined ? undefined : await findCrew(transaction, crewId);
-        if (crew === undefined) return null;
-        return {
-          crew,
-          positions: await listPositions(transaction, crew.id),
-          alerts: await listLatestAlerts(transaction, crew.id),
-          serverTime: clock.getTimeMs(),
-        };
-      });
+    return readSnapshot(database, async (transaction) => {
+      const crewId = await findActiveCrewId(transaction, userId);
+      const crew = crewId === undefined ? undefined : await findCrew(transaction, crewId);
+      if (crew === undefined) return null;
+      return {
+        crew,
+        positions: await listPositions(transaction, crew.id),
+        alerts: await listLatestAlerts(transaction, crew.id),
+        serverTime: clock.getTimeMs(),
+      };
+    });
   }
 
   /** Throws gone unless `crewId` is the user's active crew. */

@@ -1,7 +1,7 @@
 import type { MissionOverview } from '@hiking/api/missions';
 import { LANGUAGES } from '@hiking/domain/locale';
 import { MISSIONS, type MissionDetails } from '@hiking/domain/mission';
-import type { Database } from '../../database/database';
+import { readSnapshot, type Database } from '../../database/database';
 import { getProgressVersion } from './mission-catalog';
 import * as repository from './progress-repository';
 import { enqueueMissionUpdate } from './update-job';
@@ -47,10 +47,7 @@ export async function getMissionOverview(
   database: Database,
   userId: string,
 ): Promise<MissionOverview> {
-  const overview = await database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((snapshot) => readOverview(snapshot, userId));
+  const overview = await readSnapshot(database, (snapshot) => readOverview(snapshot, userId));
   if (overview.isUpdating) await enqueueMissionUpdate(database, userId);
   return overview;
 }

@@ -2,7 +2,7 @@ import type { Ranking } from '@hiking/api/rankings';
 import { getPeriodKey, type RankingMetric, type RankingPeriod } from '@hiking/domain/mission';
 import { containsProhibitedText } from '@hiking/domain/moderation';
 import type { Clock } from '@hiking/domain/time';
-import type { Database } from '../../database/database';
+import { readSnapshot, type Database } from '../../database/database';
 import { getUser } from '../users/repository';
 import * as repository from './repository';
 import type { RankingKey } from './tables';
@@ -42,8 +42,5 @@ export async function getRanking(
 ): Promise<Ranking> {
   const { timeZone } = await getUser(database, userId);
   const periodKey = getPeriodKey(period, clock.getTimeMs(), timeZone);
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((snapshot) => readRanking(snapshot, { periodKey, metric }, userId));
+  return readSnapshot(database, (snapshot) => readRanking(snapshot, { periodKey, metric }, userId));
 }
