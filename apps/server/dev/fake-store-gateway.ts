@@ -15,8 +15,9 @@ export function createFakeStoreGateway(): StoreGateway {
 
   async function readReceipt(receipt: string): Promise<string> {
     const result = v.safeParse(v.pipe(v.string(), v.parseJson(), fakeSubscriptionSchema), receipt);
-    if (!result.success)
+    if (!result.success) {
       throw new ApiError('purchaseInvalid', 'receipt is not from the fake store');
+    }
     subscriptions.set(result.output.purchaseId, result.output);
     return result.output.purchaseId;
   }

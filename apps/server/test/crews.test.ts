@@ -183,8 +183,9 @@ describe('leading', () => {
     sharedServer,
     group: { crew, leader, member },
   }) => {
-    for (const { user } of [leader, member])
+    for (const { user } of [leader, member]) {
       await sharedServer.services.crews.membership.leaveAllCrews(user.id);
+    }
 
     for (const table of ['crews', 'threads']) {
       expect(

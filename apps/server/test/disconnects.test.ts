@@ -4,8 +4,8 @@ import { describe, expect, onTestFinished } from 'vitest';
 import { DEFAULT_DATABASE_URL, loadConfig } from '../src/config';
 import { createHttpServer } from '../src/http/http-server';
 import { listLoggedErrors, test } from './support/fixtures';
-import { TEST_ENVIRONMENT } from './support/test-server';
 import { listTemporaryFiles, startPartialUpload } from './support/partial-upload';
+import { TEST_ENVIRONMENT } from './support/test-server';
 
 const config = loadConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: DEFAULT_DATABASE_URL });
 

@@ -218,8 +218,9 @@ describe('capacity', () => {
   });
 
   test('cannot fall below the participant count', async ({ host, createHiker }) => {
-    for (const hiker of await createApplicants(createHiker, 2))
+    for (const hiker of await createApplicants(createHiker, 2)) {
       await host.decideRequest(hiker, 'approved');
+    }
 
     await expectError(host.saveMeetup({ capacity: 2 }), 'meetupFull');
   });

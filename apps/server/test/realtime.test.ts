@@ -211,8 +211,9 @@ describe('limits', () => {
     const { socket } = await connectUser(sharedServer);
 
     // Twice the limit exceeds it even when a heartbeat falls within the burst.
-    for (let index = 0; index <= 2 * MAX_FRAMES_PER_HEARTBEAT; index++)
+    for (let index = 0; index <= 2 * MAX_FRAMES_PER_HEARTBEAT; index++) {
       socket.sendFrame({ type: 'ping' });
+    }
 
     expect(await socket.closed).toBe(CLOSE_CODES.rateLimited);
   });

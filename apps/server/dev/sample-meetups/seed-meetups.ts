@@ -67,11 +67,13 @@ async function seedMeetup(
   );
 
   const isCreated = await database.transaction().execute(async (transaction) => {
-    if (!(await insertMeetup(transaction, { id: meetupId, hostId: host.id, ...fields })))
+    if (!(await insertMeetup(transaction, { id: meetupId, hostId: host.id, ...fields }))) {
       return false;
+    }
     await services.messages.createThread(transaction, meetupId, 'meetup');
-    for (const { id } of hikers)
+    for (const { id } of hikers) {
       await upsertRequest(transaction, { meetupId, userId: id }, 'approved');
+    }
     return true;
   });
   if (!isCreated) await replaceFields(database, meetupId, fields);

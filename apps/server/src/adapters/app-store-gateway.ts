@@ -64,13 +64,10 @@ async function decodeSubscription(
 
 /** A purchase id is `<environment>:<originalTransactionId>`. */
 class AppStoreGateway implements StoreGateway {
-  private readonly environments: StoreEnvironment[];
-  private readonly createBearerToken: () => string;
-
-  constructor(environments: StoreEnvironment[], createBearerToken: () => string) {
-    this.environments = environments;
-    this.createBearerToken = createBearerToken;
-  }
+  constructor(
+    private readonly environments: StoreEnvironment[],
+    private readonly createBearerToken: () => string,
+  ) {}
 
   readReceipt(receipt: string): Promise<string> {
     return this.verifyInAnyEnvironment(async ({ name, verifier }) => {

@@ -66,13 +66,10 @@ function isMatchingSecret(secret: string, expectedSecret: string): boolean {
 
 /** A purchase id is the purchase token. */
 class GooglePlayGateway implements StoreGateway {
-  private readonly config: Config;
-  private readonly serviceAccount: GoogleServiceAccount;
-
-  constructor(config: Config, serviceAccount: GoogleServiceAccount) {
-    this.config = config;
-    this.serviceAccount = serviceAccount;
-  }
+  constructor(
+    private readonly config: Config,
+    private readonly serviceAccount: GoogleServiceAccount,
+  ) {}
 
   async readReceipt(receipt: string): Promise<string> {
     if (v.is(purchaseTokenSchema, receipt)) return receipt;

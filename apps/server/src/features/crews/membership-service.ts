@@ -45,8 +45,9 @@ export class MembershipService {
     await attemptLimiter.consumeAttempt(USER_PIN_LIMIT, userId);
     await attemptLimiter.consumeAttempt(ADDRESS_PIN_LIMIT, clientAddress);
     const match = await findActiveCrewByPin(database, pin);
-    if (match === undefined || match.expiresAt <= clock.getTimeMs())
+    if (match === undefined || match.expiresAt <= clock.getTimeMs()) {
       throw createCrewNotFoundError();
+    }
     await attemptLimiter.refundAttempt(USER_PIN_LIMIT, userId);
     await attemptLimiter.refundAttempt(ADDRESS_PIN_LIMIT, clientAddress);
 
@@ -54,8 +55,9 @@ export class MembershipService {
     await changeCrew(this.dependencies, match.id, async (transaction, crew) => {
       if (!crew.active || crew.pin !== pin) throw createCrewNotFoundError();
       await repository.deleteMemberRow(transaction, 'crewInvitations', member);
-      if (!(await repository.findMember(transaction, member)))
+      if (!(await repository.findMember(transaction, member))) {
         await this.admitMember(transaction, member);
+      }
     });
     return reader.getSnapshot(member);
   }

@@ -20,11 +20,7 @@ async function assertOwnRecord(database: Database, userId: string, recordId: str
 
 /** The proof photos and AR photos of each user. Only their owner can see them. */
 export class GalleryService {
-  private readonly dependencies: GalleryServiceDependencies;
-
-  constructor(dependencies: GalleryServiceDependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: GalleryServiceDependencies) {}
 
   listPhotos(userId: string): Promise<GalleryPhoto[]> {
     return listGalleryPhotos(this.dependencies.database, { userId });

@@ -97,8 +97,9 @@ export function listMeetups(
   const direction = scope === 'past' ? 'desc' : 'asc';
   let query = selectScope(database, userId, scope, nowMs);
   if (mountainId !== undefined) query = query.where('mountainId', '=', mountainId);
-  if (lat !== undefined && lon !== undefined)
+  if (lat !== undefined && lon !== undefined) {
     query = query.where(createNearbyCondition({ lat, lon }));
+  }
   if (afterDate !== undefined) {
     const cursor = sql`(${toTimestamp(afterDate)}, ${afterId}::uuid)`;
     query = query.where(sql`(date, meetups.id)`, direction === 'asc' ? '>' : '<', cursor);

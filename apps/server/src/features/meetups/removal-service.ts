@@ -18,8 +18,9 @@ const ERASED_CONTENT = {
 /** The row stays, because the album and the comments belong to the other participants too. */
 async function eraseContent(transaction: Database, meetup: MeetupState): Promise<void> {
   await updateMeetup(transaction, meetup.id, ERASED_CONTENT);
-  if (isActivePhase(meetup.phase))
+  if (isActivePhase(meetup.phase)) {
     await markMeetupCanceled(transaction, { ...meetup, ...ERASED_CONTENT });
+  }
 }
 
 /** Removes content for the operator and for account deletion. Each method is idempotent. */

@@ -45,8 +45,9 @@ export class RequestService {
     await changeMeetup(this.dependencies, meetupId, async (transaction, meetup) => {
       if (getRole(meetup, userId) !== 'visitor') return;
       checkActive(meetup);
-      if (clock.getTimeMs() >= meetup.date)
+      if (clock.getTimeMs() >= meetup.date) {
         throw new ApiError('gone', `Meetup ${meetupId} has started`);
+      }
       checkFreeCapacity(meetup);
       if (listRequesterIds(meetup, ['pending']).length >= MAX_PENDING_REQUESTS) {
         throw new ApiError(
@@ -84,8 +85,9 @@ export class RequestService {
     await changeMeetup(this.dependencies, meetupId, async (transaction, meetup) => {
       checkHost(meetup, hostId);
       const request = meetup.requests.find((candidate) => candidate.userId === userId);
-      if (request === undefined)
+      if (request === undefined) {
         throw new ApiError('notFound', `Meetup ${meetupId} has no request of user ${userId}`);
+      }
       if (request.state === decision) return;
       checkActive(meetup);
 

@@ -51,12 +51,10 @@ interface MessageServiceDependencies {
 export class MessageService {
   readonly reader: ThreadReader;
   readonly pushJobHandler: JobHandler;
-  private readonly dependencies: MessageServiceDependencies;
   private readonly threads: ThreadDirectory;
 
-  constructor(dependencies: MessageServiceDependencies) {
+  constructor(private readonly dependencies: MessageServiceDependencies) {
     const { database, eventBus, moderation, realtime } = dependencies;
-    this.dependencies = dependencies;
     this.threads = new ThreadDirectory(database);
     this.reader = createThreadReader({ ...dependencies, threads: this.threads });
     this.pushJobHandler = createMessagePushHandler(database, this.threads);

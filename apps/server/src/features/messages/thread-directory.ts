@@ -24,12 +24,9 @@ export function createThreadNotFoundError(threadId: string): ApiError {
 
 /** Finds threads on behalf of a user, through the policy of their kind. */
 export class ThreadDirectory {
-  private readonly database: Database;
   private readonly policies = new Map<ThreadKind, ThreadPolicy>();
 
-  constructor(database: Database) {
-    this.database = database;
-  }
+  constructor(private readonly database: Database) {}
 
   registerKind(kind: ThreadKind, policy: ThreadPolicy): void {
     this.policies.set(kind, policy);

@@ -49,8 +49,9 @@ export function createHikeMeasurer({ clock, mediaStore }: MeasurerDependencies) 
       const measuredRecords: MeasuredRecord[] = [];
       const errors: unknown[] = [];
       for (const record of records) {
-        if (measuredRecords.length === MAX_BATCH_SIZE)
+        if (measuredRecords.length === MAX_BATCH_SIZE) {
           return { measuredRecords, errors, hasMore: true };
+        }
         try {
           measuredRecords.push(await measureRecord(transaction, userId, record, sections));
         } catch (error) {

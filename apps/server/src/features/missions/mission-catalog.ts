@@ -59,8 +59,9 @@ export function createCatalogLoader(): (database: Database) => Promise<MissionCa
   let catalog: MissionCatalog | undefined;
   return async (database) => {
     const progressVersion = await getProgressVersion(database);
-    if (catalog?.progressVersion !== progressVersion)
+    if (catalog?.progressVersion !== progressVersion) {
       catalog = await readCatalog(database, progressVersion);
+    }
     return catalog;
   };
 }

@@ -49,8 +49,9 @@ export function createMissionUpdater(dependencies: MeasurerDependencies & { data
 
     await lockUser(transaction, userId);
     if (!(await isActiveUser(transaction, userId))) return [];
-    for (const record of measuredRecords)
+    for (const record of measuredRecords) {
       await upsertHike(transaction, userId, hikeVersion, record);
+    }
     const deletedIds = storedHikes.filter((hike) => hike.isDeleted).map((hike) => hike.recordId);
     await deleteHikes(transaction, userId, deletedIds);
     await repository.upsertProgress(transaction, userId, progress);
@@ -67,8 +68,9 @@ export function createMissionUpdater(dependencies: MeasurerDependencies & { data
 
   async function updateMissions({ userId }: { userId: string }): Promise<void> {
     const errors = await dependencies.database.transaction().execute(async (transaction) => {
-      if (await repository.tryLockProgress(transaction, userId))
+      if (await repository.tryLockProgress(transaction, userId)) {
         return applyNextBatch(transaction, userId);
+      }
       await enqueueMissionUpdate(transaction, userId, LOCK_RETRY_DELAY_MS);
       return [];
     });

@@ -26,12 +26,9 @@ interface ModerationDependencies {
 
 /** The rules that apply to everything a user posts for others. */
 export class ModerationService {
-  private readonly dependencies: ModerationDependencies;
   private readonly policies = new Map<ContentType, ContentPolicy>();
 
-  constructor(dependencies: ModerationDependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: ModerationDependencies) {}
 
   registerContentType(contentType: ContentType, policy: ContentPolicy): void {
     this.policies.set(contentType, policy);
@@ -64,8 +61,9 @@ export class ModerationService {
 
   async setBlock(userId: string, otherUserId: string, isBlocked: boolean): Promise<void> {
     const { database } = this.dependencies;
-    if (userId === otherUserId)
+    if (userId === otherUserId) {
       throw new ApiError('invalidRequest', 'userId is the signed-in user');
+    }
     if (isBlocked) await repository.insertBlock(database, userId, otherUserId);
     else await repository.deleteBlock(database, userId, otherUserId);
   }

@@ -61,11 +61,9 @@ function throwPasskeyInvalid(error: Error): never {
 }
 
 export class PasskeyService {
-  private readonly dependencies: PasskeyDependencies;
   private readonly relyingParty: ReturnType<typeof getRelyingParty>;
 
-  constructor(dependencies: PasskeyDependencies) {
-    this.dependencies = dependencies;
+  constructor(private readonly dependencies: PasskeyDependencies) {
     this.relyingParty = getRelyingParty(dependencies.config);
   }
 

@@ -34,11 +34,7 @@ function createNotFoundError(photoId: string): ApiError {
 
 /** Photos without metadata. The feature that attaches a photo decides who gets its signed URLs. */
 export class PhotoService {
-  private readonly dependencies: PhotoServiceDependencies;
-
-  constructor(dependencies: PhotoServiceDependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: PhotoServiceDependencies) {}
 
   /** Processes the upload whose media id is `photoId`, then deletes that upload. */
   async storePhoto(userId: string, photoId: string): Promise<SignedPhoto> {
@@ -105,8 +101,9 @@ export class PhotoService {
 
   createFileDeletionHandler(): JobHandler {
     return createJobHandler(deletePhotoFilesJob, async ({ userId, mediaIds }) => {
-      for (const mediaId of mediaIds)
+      for (const mediaId of mediaIds) {
         await this.dependencies.mediaStore.deleteMedia(userId, mediaId);
+      }
     });
   }
 

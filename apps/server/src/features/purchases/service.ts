@@ -51,8 +51,6 @@ async function limitEntitlement(
 }
 
 export class MembershipService {
-  private readonly dependencies: PurchaseDependencies;
-
   readonly jobHandlers = [
     createJobHandler(reconcilePurchasesJob, () => this.reconcilePurchases()),
     createJobHandler(refreshPurchaseJob, async (key) => {
@@ -62,9 +60,7 @@ export class MembershipService {
     }),
   ];
 
-  constructor(dependencies: PurchaseDependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: PurchaseDependencies) {}
 
   async getMembership(userId: string): Promise<Membership> {
     const { database, clock } = this.dependencies;

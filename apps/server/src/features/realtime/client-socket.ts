@@ -24,12 +24,13 @@ function parseFrame(data: RawData): ClientFrame | null {
 
 /** A WebSocket with frame validation, a rate limit, an idle timeout and back-pressure. */
 export class ClientSocket {
-  private readonly socket: WebSocket;
   private frameCount = 0;
   private remainingHeartbeatCount = MAX_HEARTBEATS_BEFORE_FIRST_FRAME;
 
-  constructor(socket: WebSocket, onFrame: (frame: ClientFrame) => void) {
-    this.socket = socket;
+  constructor(
+    private readonly socket: WebSocket,
+    onFrame: (frame: ClientFrame) => void,
+  ) {
     socket.on('message', (data) => {
       if (!this.isOpen) return;
       this.remainingHeartbeatCount = MAX_SILENT_HEARTBEATS;

@@ -23,13 +23,14 @@ export interface ConnectionDependencies {
 /** The protocol of one client: authentication, then subscriptions and commands. */
 export class Connection {
   readonly socket: ClientSocket;
-  private readonly dependencies: ConnectionDependencies;
   private readonly channelNames = new Set<string>();
   private subscriber: Subscriber | null = null;
   private hasSentToken = false;
 
-  constructor(webSocket: WebSocket, dependencies: ConnectionDependencies) {
-    this.dependencies = dependencies;
+  constructor(
+    webSocket: WebSocket,
+    private readonly dependencies: ConnectionDependencies,
+  ) {
     this.socket = new ClientSocket(webSocket, (frame) => {
       this.handleFrame(frame).catch((error: unknown) => {
         dependencies.logger.error({ err: error }, `${frame.type} frame failed`);

@@ -26,15 +26,12 @@ type Listener = (payload: unknown) => unknown;
 
 /** LISTEN/NOTIFY on a dedicated connection, which `startListening` opens. */
 export class PostgresEventBus implements EventBus {
-  private readonly dependencies: EventBusDependencies;
   private readonly listenersByTopicName = new Map<string, Listener[]>();
   private readonly interruptionListeners: (() => void)[] = [];
   private connection: { client: pg.Client; ready: Promise<void>; timer: NodeJS.Timeout } | null =
     null;
 
-  constructor(dependencies: EventBusDependencies) {
-    this.dependencies = dependencies;
-  }
+  constructor(private readonly dependencies: EventBusDependencies) {}
 
   async publish<Payload>(
     topic: Topic<Payload>,

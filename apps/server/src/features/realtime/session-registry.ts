@@ -12,16 +12,15 @@ const sessionEndedTopic: Topic<string> = { name: 'sessionEnded' };
 
 /** The authenticated sockets on this instance. It closes them when their session ends. */
 export class SessionRegistry {
-  private readonly eventBus: EventBus;
-  private readonly verifier: SessionVerifier;
   private readonly socketsBySessionId = new Map<string, ClientSocket[]>();
   private readonly sessionIdsBySocket = new Map<ClientSocket, string>();
   /** Covers a session that ends while the result of its verification is in transit. */
   private readonly endedSessionIds = new LRUCache<string, true>({ max: MAX_ENDED_SESSION_COUNT });
 
-  constructor(eventBus: EventBus, verifier: SessionVerifier) {
-    this.eventBus = eventBus;
-    this.verifier = verifier;
+  constructor(
+    private readonly eventBus: EventBus,
+    private readonly verifier: SessionVerifier,
+  ) {
     eventBus.subscribe(sessionEndedTopic, (sessionId) => {
       this.endedSessionIds.set(sessionId, true);
       for (const socket of this.getSockets(sessionId)) socket.close('unauthorized');

@@ -15,7 +15,7 @@ export const en = {
         heading: 'What you post',
         paragraphs: [
           'Your messages, photos, meetups and hikes remain yours. You allow us to store them and show them to the people you share them with.',
-          'We do not tolerate objectionable content or abusive behaviour: harassment, threats, hate, sexual or violent content, anything that exploits children, spam, fraud, illegal content, or other people’s private information or work without their permission.',
+          'We do not tolerate objectionable content or abusive behavior: harassment, threats, hate, sexual or violent content, anything that exploits children, spam, fraud, illegal content, or other people’s private information or work without their permission.',
           'You can report a post, block its author, or delete your own post from its menu. We review reports and may remove content or an account that breaks these rules.',
         ],
       },
