@@ -7,12 +7,12 @@ import {
   FloatingHeader,
   MapSheet,
   sizes,
+  useCollapsedSheetHeight,
   type MapSheetHandle,
 } from '../../ui';
 import { TopoMap } from '../map/TopoMap';
 import { useMeasuredSize } from '../map/use-measured-size';
 
-const COLLAPSED_SHEET_HEIGHT = 96;
 const INITIAL_SHEET_FRACTION = 0.56;
 export const INITIAL_SNAP_INDEX = 1;
 
@@ -33,7 +33,7 @@ export function MapSheetScreen({ map, sheetRef, actions, footer, children }: Map
   const { measuredSize, onLayout } = useMeasuredSize();
   const [sheetHeight, setSheetHeight] = useState(Infinity);
   const hasFooter = footer !== undefined;
-  const collapsedHeight = COLLAPSED_SHEET_HEIGHT + (hasFooter ? 0 : insets.bottom);
+  const collapsedHeight = useCollapsedSheetHeight() + (hasFooter ? 0 : insets.bottom);
   const initialHeight = Math.round((measuredSize ?? windowSize).height * INITIAL_SHEET_FRACTION);
   const snapPoints = useMemo(
     () => [collapsedHeight, initialHeight, '100%'],

@@ -1,10 +1,13 @@
 import type { TrailSummary } from '@hiking/domain/catalog';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { ListRow, Text } from '../../ui';
+import { ListRow, Text, useHasLargeText } from '../../ui';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import { toPlannedRun } from './trail-geometry';
 import { joinDetails, useCatalogText } from './use-catalog-text';
+
+/** Leaves the width of a row to large text. */
+const SMALL_THUMBNAIL_SIZE = { width: 56, height: 56 };
 
 export function TrailThumbnail({
   trail,
@@ -31,12 +34,14 @@ interface TrailRowProps {
 export function TrailRow({ trail, mountainName, children }: TrailRowProps) {
   const navigation = useNavigation();
   const { formatName, formatRouteType, formatTrailFigures } = useCatalogText();
+  const hasLargeText = useHasLargeText();
 
   return (
     <ListRow
       title={formatName(trail)}
       subtitle={formatTrailFigures(trail)}
-      leading={<TrailThumbnail trail={trail} />}
+      leading={<TrailThumbnail trail={trail} {...(hasLargeText && SMALL_THUMBNAIL_SIZE)} />}
+      hasChevron={!hasLargeText}
       onPress={() => navigation.navigate('TrailDetail', { trailId: trail.id })}
     >
       <Text variant="label" color="textSecondary">

@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter, type Formatter } from '../../i18n';
 import { SEASON_APPEARANCES } from './seasons';
 
+const MIN_ROUNDED_DISTANCE_M = 10_000;
+
 /** Joins the parts that are present into one line. */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -21,7 +23,12 @@ function getRouteType(trail: TrailSummary) {
 }
 
 function createCatalogText(t: TFunction<'catalog'>, formatter: Formatter) {
-  const { language, formatDistance, formatDuration, formatElevation } = formatter;
+  const { language, formatDistance, formatDuration, formatElevation, formatLongDistance } =
+    formatter;
+  const formatRoundedDistance = (distanceM: number) =>
+    distanceM < MIN_ROUNDED_DISTANCE_M
+      ? formatDistance(distanceM)
+      : formatLongDistance(distanceM, 0);
   const formatTrailDuration = (trail: TrailFigures) => formatDuration(trail.estDurationMin * 60);
 
   return {
@@ -36,15 +43,17 @@ function createCatalogText(t: TFunction<'catalog'>, formatter: Formatter) {
         formatElevation(mountain.summitElevM),
         mountain.trailCount > 0 && t('trailCount', { count: mountain.trailCount }),
         userPosition &&
-          t('distanceAway', { distance: formatDistance(computeDistanceM(userPosition, mountain)) }),
+          t('distanceAway', {
+            distance: formatRoundedDistance(computeDistanceM(userPosition, mountain)),
+          }),
       ]),
 
-    /** "3.6 km · 2 h 10 min · ↑ 764 m". A duration that omits the climb would mislead, so it is left out. */
+    /** "3.6 km · 2 h 10 min · ↑ 764 m". A duration without the climb would mislead, so it is omitted. */
     formatTrailFigures: (trail: TrailFigures) =>
       joinDetails([
         formatDistance(trail.distanceM),
         trail.elevGainM !== null && formatTrailDuration(trail),
-        trail.elevGainM === null ? t('unknownGain') : `↑\u00a0${formatElevation(trail.elevGainM)}`,
+        trail.elevGainM === null ? t('unknownGain') : `↑ ${formatElevation(trail.elevGainM)}`,
       ]),
   };
 }

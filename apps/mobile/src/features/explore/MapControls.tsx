@@ -6,7 +6,7 @@ import MountainIcon from 'lucide-react-native/icons/mountain';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Column, IconButton, Row } from '../../ui';
 import { OptionSheet } from '../catalog/OptionSheet';
 import type { MapLayer } from '../map/TopoMap';
@@ -23,18 +23,21 @@ interface MapControlsProps {
   layer: MapLayer;
   onLayerChange: (layer: MapLayer) => void;
   onLocate: () => void;
+  onWeatherLayout: ViewProps['onLayout'];
+  onButtonsLayout: ViewProps['onLayout'];
 }
 
-export function MapControls({ center, layer, onLayerChange, onLocate }: MapControlsProps) {
+export function MapControls(props: MapControlsProps) {
+  const { center, layer, onLayerChange, onLocate } = props;
   const { t } = useTranslation('explore');
   const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
 
   return (
     <Row align="flex-end" justify="space-between" gap="sm" style={styles.container}>
-      <Column style={styles.weather}>
+      <Column onLayout={props.onWeatherLayout} style={styles.weather}>
         <WeatherChip position={center} />
       </Column>
-      <Column gap="sm">
+      <Column gap="sm" onLayout={props.onButtonsLayout}>
         <IconButton
           variant="floating"
           icon={Layers}

@@ -2,7 +2,7 @@ import type { MountainFilter } from '@hiking/domain/filter';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -15,27 +15,35 @@ import {
   Text,
   Touchable,
 } from '../../ui';
+import { useSearchPlaceholder } from '../search/use-search-placeholder';
 import { FilterBar } from './FilterBar';
 
-/** The height of the search bar and the filter bar, below the status bar. */
-export const MAP_HEADER_HEIGHT = sizes.header + sizes.touchTarget;
+/** The height of the search bar and the filter bar at the default text size. */
+export const DEFAULT_MAP_HEADER_HEIGHT = sizes.header + sizes.touchTarget;
 
 interface MapHeaderProps {
   filter: MountainFilter;
   onFilterChange: (filter: MountainFilter) => void;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function MapHeader({ filter, onFilterChange }: MapHeaderProps) {
+export function MapHeader({ filter, onFilterChange, onLayout }: MapHeaderProps) {
   const { t } = useTranslation(['explore', 'search']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const searchLabel = t('search:placeholder');
+  const placeholder = useSearchPlaceholder(searchLabel);
 
   return (
-    <View style={[styles.header, { top: insets.top }]}>
+    <View onLayout={onLayout} style={[styles.header, { top: insets.top }]}>
       <View style={styles.searchBar}>
         <MenuButton />
-        <Touchable onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
+        <Touchable
+          aria-label={searchLabel}
+          onPress={() => navigation.navigate('Search')}
+          style={styles.searchButton}
+        >
           <Text
             variant="rowTitle"
             weight="regular"
@@ -43,7 +51,7 @@ export function MapHeader({ filter, onFilterChange }: MapHeaderProps) {
             numberOfLines={1}
             style={styles.placeholder}
           >
-            {t('search:placeholder')}
+            {placeholder}
           </Text>
           <Icon icon={Search} size={22} />
         </Touchable>

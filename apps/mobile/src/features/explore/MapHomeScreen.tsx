@@ -1,6 +1,6 @@
 import { EMPTY_MOUNTAIN_FILTER } from '@hiking/domain/filter';
 import { useEffect, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppRuntime } from '../../runtime/runtime-context';
 import { createThemedStyles, MapSheet } from '../../ui';
@@ -8,20 +8,16 @@ import { useOpenMountain } from '../catalog/use-open-mountain';
 import { useUserPosition } from '../catalog/use-user-position';
 import { TopoMap, type MapLayer } from '../map/TopoMap';
 import { useMapArtwork } from '../map/use-map-artwork';
+import { useMeasuredSize } from '../map/use-measured-size';
 import { MapControls } from './MapControls';
-import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
+import { DEFAULT_MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
 import { SheetContent } from './sheet/SheetContent';
+import { useSheetLayout } from './sheet/use-sheet-layout';
 import { useFilteredMountains } from './use-filtered-mountains';
 import { useHomeCamera } from './use-home-camera';
 import { useLocateUser } from './use-locate-user';
 import { useMountainMarkers } from './use-mountain-markers';
 import { useSavedCamera } from './use-saved-camera';
-
-const TITLE_SHEET_HEIGHT = 88;
-const CARD_SHEET_HEIGHT = 262;
-const SNAP_POINTS = [TITLE_SHEET_HEIGHT, CARD_SHEET_HEIGHT, '100%'];
-/** On a shorter screen, the sheet starts at its title to leave room for the map. */
-const MIN_CARD_WINDOW_HEIGHT = 700;
 
 export function MapHomeScreen() {
   const styles = useStyles();
@@ -36,9 +32,10 @@ export function MapHomeScreen() {
 function MapHome() {
   const insets = useSafeAreaInsets();
   const artwork = useMapArtwork();
-  const initialSheetHeight =
-    useWindowDimensions().height < MIN_CARD_WINDOW_HEIGHT ? TITLE_SHEET_HEIGHT : CARD_SHEET_HEIGHT;
-  const [sheetHeight, setSheetHeight] = useState(initialSheetHeight);
+  const { sheetProps, coveredHeight, isExpanded } = useSheetLayout();
+  const header = useMeasuredSize();
+  const weatherChip = useMeasuredSize();
+  const buttons = useMeasuredSize();
   const [filter, setFilter] = useState(EMPTY_MOUNTAIN_FILTER);
   const [layer, setLayer] = useState<MapLayer>('topographic');
 
@@ -48,8 +45,8 @@ function MapHome() {
   const { viewport, center, moveCamera, mapProps } = useHomeCamera({
     userPosition,
     padding: {
-      top: insets.top + MAP_HEADER_HEIGHT,
-      bottom: Math.min(sheetHeight, CARD_SHEET_HEIGHT),
+      top: insets.top + (header.measuredSize?.height ?? DEFAULT_MAP_HEADER_HEIGHT),
+      bottom: coveredHeight,
     },
   });
   const locateUser = useLocateUser(userPosition, moveCamera);
@@ -64,18 +61,23 @@ function MapHome() {
 
   return (
     <>
-      <TopoMap {...mapProps} layer={layer} markers={markers} />
-      <MapHeader filter={filter} onFilterChange={setFilter} />
+      <TopoMap
+        {...mapProps}
+        layer={layer}
+        markers={markers}
+        controlSizes={{ left: weatherChip.measuredSize, right: buttons.measuredSize }}
+      />
+      <MapHeader filter={filter} onFilterChange={setFilter} onLayout={header.onLayout} />
       <MapSheet
-        snapPoints={SNAP_POINTS}
-        initialIndex={SNAP_POINTS.indexOf(initialSheetHeight)}
-        onHeightChange={setSheetHeight}
+        {...sheetProps}
         accessory={
           <MapControls
             center={center}
             layer={layer}
             onLayerChange={setLayer}
             onLocate={locateUser}
+            onWeatherLayout={weatherChip.onLayout}
+            onButtonsLayout={buttons.onLayout}
           />
         }
       >
@@ -84,7 +86,7 @@ function MapHome() {
           center={center}
           userPosition={userPosition}
           filter={filter}
-          isExpanded={Math.floor(sheetHeight) > CARD_SHEET_HEIGHT}
+          isExpanded={isExpanded}
           onClearFilter={() => setFilter(EMPTY_MOUNTAIN_FILTER)}
           onOpenMountain={openMountain}
         />

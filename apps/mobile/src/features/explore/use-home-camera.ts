@@ -14,7 +14,7 @@ interface HomeCameraOptions {
   padding: { top: number; bottom: number };
 }
 
-/** The weather chip above the sheet, and part of a marker's label above the chip. */
+/** The weather chip above the sheet, and half of a marker above the chip. */
 const BOTTOM_CLEARANCE = 80;
 
 /** Narrows the bounds to where a marker clears the header, the sheet and the screen's edges. */

@@ -31,7 +31,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumbnail: {
     overflow: 'hidden',
     borderRadius: radii.field,
-    backgroundColor: colors.successSurface,
+    // Tiles are transparent over the sea.
+    backgroundColor: colors.routeSurface,
     pointerEvents: 'none',
   },
 }));

@@ -5,7 +5,7 @@ import { ensureMapFile, type MapFile } from './map-storage';
 export const STORED_IMAGE_QUERY_KEY = ['storedImage'];
 
 /** A weak signal fails requests while the OS still reports a connection, so no event follows. */
-const RETRY_DELAYS_MS = [3000, 10_000, 30_000];
+export const RETRY_DELAYS_MS = [3000, 10_000, 30_000];
 
 function getRetryDelayMs({ state }: Query<string | null>): number | undefined {
   return state.status === 'error' ? RETRY_DELAYS_MS[state.errorUpdateCount - 1] : undefined;

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { Column, Notice, Quantity, Row, Text } from '../../ui';
+import { Column, Notice, Quantity, Row, spacing, Text, useHasLargeText } from '../../ui';
 import { ForestTrailTag, SeasonalTag, Top100Tag } from '../catalog/CatalogTags';
 import { useCurrentMonth } from '../catalog/seasons';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
@@ -16,11 +16,12 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
   const { formatName } = useCatalogText();
   const caption = useMountainCaption(mountain);
   const [seasonTag] = listSeasonTags(mountain, useCurrentMonth());
+  const hasLargeText = useHasLargeText();
   const { tags, summitName } = mountain;
 
   return (
     <Column gap="xs">
-      <Row align="baseline" gap="md">
+      <Row align="baseline" canWrap={hasLargeText} style={styles.titleRow}>
         <Text role="heading" variant="title" style={styles.name}>
           {formatName(mountain)}
         </Text>
@@ -45,6 +46,7 @@ export function MountainHeader({ mountain }: { mountain: Mountain }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  titleRow: { columnGap: spacing.md },
+  name: { flexGrow: 1, flexShrink: 1 },
   tags: { flexShrink: 1 },
 });

@@ -12,13 +12,15 @@ import {
   FloatingHeader,
   IconButton,
   ScreenStatusBar,
+  sizes,
   spacing,
   Tag,
+  useLineHeight,
 } from '../../ui';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
 import { useMeasuredSize } from '../map/use-measured-size';
 import { QuotaTag } from '../quota/QuotaTag';
-import { PlaybackPanel } from './controls/PlaybackPanel';
+import { PlaybackPanel, useMaxPanelHeight } from './controls/PlaybackPanel';
 import { usePlayback } from './controls/use-playback';
 import type { TrailPreview } from './load-preview';
 import { composeNarration } from './narration/compose-narration';
@@ -39,6 +41,11 @@ export function PreviewPlayer({ preview }: { preview: TrailPreview }) {
   const playback = usePlayback(timing.durationSec);
   const { caption, isVoiceOn, toggleVoice } = useNarration(cues, playback);
 
+  const noticeTop = insets.top + sizes.header;
+  const noticeHeight = useLineHeight('caption') + spacing.md;
+  const panelBottom = insets.bottom + spacing.md;
+  const footerHeight = panelBottom + useMaxPanelHeight() + spacing.lg;
+
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <ScreenStatusBar content="light" />
@@ -48,6 +55,8 @@ export function PreviewPlayer({ preview }: { preview: TrailPreview }) {
           timing={timing}
           timeSec={playback.timeSec}
           size={measuredSize}
+          headerHeight={noticeTop + (preview.isApproximate ? noticeHeight : 0)}
+          footerHeight={footerHeight}
         />
       )}
       <FloatingHeader
@@ -63,10 +72,12 @@ export function PreviewPlayer({ preview }: { preview: TrailPreview }) {
       >
         <QuotaTag feature="preview3d" tone="imageOverlay" style={styles.tag} />
       </FloatingHeader>
-      <View style={[styles.footer, { bottom: insets.bottom + spacing.md }]}>
-        {preview.isApproximate && (
+      {preview.isApproximate && (
+        <View style={[styles.overlay, { top: noticeTop }]}>
           <Tag icon={Info} tone="warning" label={t('approximate')} style={styles.tag} />
-        )}
+        </View>
+      )}
+      <View style={[styles.overlay, { bottom: panelBottom }]}>
         <PlaybackPanel
           caption={
             caption ?? joinDetails([formatName(preview.mountain), formatName(preview.trail)])
@@ -83,5 +94,5 @@ export function PreviewPlayer({ preview }: { preview: TrailPreview }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.brand },
   tag: { alignSelf: 'center' },
-  footer: { position: 'absolute', left: spacing.md, right: spacing.md, gap: spacing.sm },
+  overlay: { position: 'absolute', left: spacing.md, right: spacing.md },
 }));

@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { createThemedStyles, fonts, IconButton, radii, spacing, useTheme } from '../../ui';
+import { useSearchPlaceholder } from './use-search-placeholder';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -26,6 +27,7 @@ export function SearchField({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
+  const placeholder = useSearchPlaceholder(label);
 
   function clearText(): void {
     onChange('');
@@ -42,7 +44,7 @@ export function SearchField({
         autoCorrect={false}
         returnKeyType="search"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={scheme}
@@ -73,7 +75,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
-
     color: colors.text,
     fontFamily: fonts.medium,
     fontSize: 16,

@@ -6,6 +6,7 @@ import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { getMountainReliefFile } from '../map/map-storage';
+import { RETRY_DELAYS_MS } from '../map/use-stored-image';
 import { MountainReliefImage, RouteReliefImage } from './ReliefImage';
 
 const SUMMIT = { lat: 35.5, lon: 125.5 };
@@ -13,8 +14,7 @@ const MOUNTAIN = { id: 'sample', ...SUMMIT };
 const RUNS = [{ style: 'planned', positions: [offsetPosition(SUMMIT, -500, -500), SUMMIT] }];
 
 const storeFile = (services, { path }) => services.fileSystem.writeBytes(path, Uint8Array.of(1));
-const findImage = (waitOptions) =>
-  screen.findByTestId('relief-image', { includeHiddenElements: true }, waitOptions);
+const findImage = () => screen.findByTestId('relief-image', { includeHiddenElements: true });
 
 afterEach(() => jest.useRealTimers());
 
@@ -59,16 +59,21 @@ test('a winter image that the first release stored is shown when the download fa
 });
 
 test('a failed download is repeated without a reconnection', async () => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
   const services = createTestServices();
-  jest
-    .spyOn(services.fileSystem, 'downloadFile')
-    .mockRejectedValueOnce(new NetworkError('The request timed out'))
-    .mockImplementation((_url, path) => storeFile(services, { path }));
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  const firstRequest = new Promise((resolve) => {
+    services.fileSystem.downloadFile = async () => {
+      resolve();
+      throw new NetworkError('The request timed out');
+    };
+  });
   await renderSignedIn(<MountainReliefImage mountain={MOUNTAIN} size="card" />, services);
+  await act(() => firstRequest);
+  services.fileSystem.downloadFile = (_url, path) => storeFile(services, { path });
 
-  // With fake timers, the query advances the clock, so a finite timeout would race the file I/O.
-  expect(await findImage({ timeout: Infinity })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(RETRY_DELAYS_MS[0]));
+
+  expect(await findImage()).toBeOnTheScreen();
 });
 
 test('a route image is stored on the phone', async () => {

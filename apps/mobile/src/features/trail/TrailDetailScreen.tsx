@@ -6,7 +6,7 @@ import MountainIcon from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
-import { IconButton, Row, useOverlays, type SheetAction } from '../../ui';
+import { IconButton, Row, useHasLargeText, useOverlays, type SheetAction } from '../../ui';
 import { useTrail } from '../catalog/hooks';
 import { MapSheetScreen } from '../catalog/MapSheetScreen';
 import { QueryFallback } from '../catalog/QueryFallback';
@@ -29,13 +29,15 @@ function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
   const { trail } = detail;
   const { map, ...contentProps } = useTrailView(detail);
   const name = useCatalogText().formatName(trail);
+  // With large text, a notice in the footer would cover the map.
+  const isNoticeInSheet = useHasLargeText();
 
   return (
     <MapSheetScreen
       map={map}
       footer={
         <>
-          <LocationNotice />
+          {!isNoticeInSheet && <LocationNotice />}
           <Row gap="sm">
             {trail.has3d && <PreviewButton trailId={trail.id} />}
             <StartRecordingButton
@@ -52,6 +54,7 @@ function LoadedTrailDetail({ detail }: { detail: TrailDetail }) {
         </>
       }
     >
+      {isNoticeInSheet && <LocationNotice />}
       <TrailSheetContent detail={detail} {...contentProps} />
     </MapSheetScreen>
   );

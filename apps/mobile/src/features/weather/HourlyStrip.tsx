@@ -57,5 +57,5 @@ export function HourlyStrip({ position, forecast, nowMs }: HourlyStripProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  period: { minWidth: 48 },
+  period: { minWidth: 48, paddingHorizontal: spacing.xs },
 });

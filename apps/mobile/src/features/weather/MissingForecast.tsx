@@ -3,7 +3,17 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Icon, radii, Row, Skeleton, spacing, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  Icon,
+  radii,
+  Row,
+  Skeleton,
+  spacing,
+  Text,
+  useHasLargeText,
+} from '../../ui';
 import type { MissingForecastCause } from './use-forecast';
 
 const ICON_BY_CAUSE = { notCovered: CloudOff, offline: WifiOff, failed: CloudAlert };
@@ -15,11 +25,15 @@ interface MissingForecastProps {
   onRetry: () => void;
 }
 
-/** Takes the place and the height of the WeekStrip. */
+/** Replaces the WeekStrip, at the same height. */
 export function MissingForecast({ cause, onRetry }: MissingForecastProps) {
   const { t } = useTranslation(['weather', 'common']);
+  const hasLargeText = useHasLargeText();
   if (cause === null) return <WeekSkeleton />;
 
+  const retryButton = cause === 'failed' && (
+    <Button label={t('common:actions.retry')} variant="secondary" size="small" onPress={onRetry} />
+  );
   return (
     <Row role="status" gap="md" style={[styles.container, styles.message]}>
       <Icon icon={ICON_BY_CAUSE[cause]} size={24} color="textSecondary" />
@@ -28,15 +42,9 @@ export function MissingForecast({ cause, onRetry }: MissingForecastProps) {
         <Text variant="label" color="textSecondary">
           {t(`missing.${cause}.message`)}
         </Text>
+        {hasLargeText && retryButton && <Row style={styles.stackedButton}>{retryButton}</Row>}
       </Column>
-      {cause === 'failed' && (
-        <Button
-          label={t('common:actions.retry')}
-          variant="secondary"
-          size="small"
-          onPress={onRetry}
-        />
-      )}
+      {!hasLargeText && retryButton}
     </Row>
   );
 }
@@ -59,4 +67,5 @@ function WeekSkeleton() {
 const styles = StyleSheet.create({
   container: { minHeight: WEEK_STRIP_HEIGHT },
   message: { paddingHorizontal: spacing.sm },
+  stackedButton: { marginTop: spacing.sm },
 });

@@ -6,8 +6,17 @@ import Flame from 'lucide-react-native/icons/flame';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n';
-import { Column, Icon, Row, Text, type ColorName, type IconComponent } from '../../ui';
+import {
+  Column,
+  Icon,
+  Row,
+  Text,
+  useHasLargeText,
+  type ColorName,
+  type IconComponent,
+} from '../../ui';
 
 const UNKNOWN_VALUE = '–';
 const COLOR_BY_FIRE_RISK: Partial<Record<FireRisk, ColorName>> = {
@@ -55,8 +64,14 @@ interface FigureProps {
 
 function Figure({ icon, label, value, color }: FigureProps) {
   const { t } = useTranslation('weather');
+  const hasLargeText = useHasLargeText();
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value ?? t('unknown')}`}>
+    <Column
+      style={hasLargeText && styles.halfWidth}
+      accessible
+      role="group"
+      aria-label={`${label}: ${value ?? t('unknown')}`}
+    >
       <Row gap="xs">
         <Icon icon={icon} size={16} color={color ?? 'textSecondary'} />
         <Text variant="control" weight="bold" color={color}>
@@ -69,3 +84,5 @@ function Figure({ icon, label, value, color }: FigureProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { flexBasis: '40%', flexGrow: 1 } });

@@ -3,25 +3,22 @@ import { findNextSunEvent, isDaylight } from '@hiking/domain/sun';
 import { getTimeZone } from '@hiking/domain/time-zone';
 import { getAreaCenter, listRemainingPeriods } from '@hiking/domain/weather';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { useState } from 'react';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n';
-import {
-  createThemedStyles,
-  Icon,
-  ModalSheet,
-  radii,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Chip, Icon, ModalSheet, Text, useHasLargeText } from '../../ui';
 import { ConditionIcon } from './ConditionIcon';
 import { ForecastCard } from './ForecastCard';
 import { ForecastFootnote } from './ForecastFootnote';
 import { HourlyStrip } from './HourlyStrip';
 import { useForecast, type ForecastState } from './use-forecast';
+
+const SUN_EVENT_ICONS = { sunrise: Sunrise, sunset: Sunset };
+/** The chip covers the map, and its sheet repeats every figure at the full text size. */
+const MAX_FONT_SCALE = 1.25;
 
 /** The current weather and next sun event around `position`. It opens the area's forecast. */
 export function WeatherChip({ position }: { position: LatLon }) {
@@ -53,7 +50,7 @@ interface ChipButtonProps {
 function ChipButton({ position, state: { forecast, nowMs }, onPress }: ChipButtonProps) {
   const { t } = useTranslation('weather');
   const formatter = useFormatter();
-  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   const isNight = !isDaylight(position, nowMs);
   const period = forecast && listRemainingPeriods(forecast, nowMs)[0];
@@ -61,58 +58,42 @@ function ChipButton({ position, state: { forecast, nowMs }, onPress }: ChipButto
   const temperatureText = period && formatter.formatTemperature(period.temperatureC);
   const sampleText = forecast?.isSample ? t('sample') : null;
   const sunEvent = findNextSunEvent(position, nowMs);
+  const sunTime = sunEvent && formatter.formatTime(sunEvent.timeMs, getTimeZone(position));
   const sunText = sunEvent
-    ? `${t(sunEvent.name)} ${formatter.formatTime(sunEvent.timeMs, getTimeZone(position))}`
+    ? `${t(sunEvent.name)} ${sunTime}`
     : t(isNight ? 'polarNight' : 'polarDay');
+  const hasSunIcon = hasLargeText && period && sunEvent;
   const labelParts = [t('areaTitle'), conditionText, temperatureText, sampleText, sunText];
 
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.touchTarget}
-    >
-      <View style={styles.pill}>
-        {period ? (
+    <Chip variant="floating" label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+      {period ? (
+        <>
           <ConditionIcon condition={period.condition} isNight={isNight} size={20} />
-        ) : (
-          <Icon icon={SunMoon} color="textSecondary" />
-        )}
-        {period && (
-          <Text variant="control" weight="bold">
+          <ChipText variant="control" weight="bold">
             {temperatureText}
-          </Text>
-        )}
-        {sampleText && (
-          <Text variant="caption" weight="semiBold" color="warning">
-            {sampleText}
-          </Text>
-        )}
-        <Text
-          variant="label"
-          weight="semiBold"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.sunText}
-        >
-          {sunText}
-        </Text>
-      </View>
-    </Touchable>
+          </ChipText>
+        </>
+      ) : (
+        <Icon icon={SunMoon} color="textSecondary" />
+      )}
+      {sampleText && (
+        <ChipText variant="caption" color="warning">
+          {sampleText}
+        </ChipText>
+      )}
+      {hasSunIcon && <Icon icon={SUN_EVENT_ICONS[sunEvent.name]} size={18} color="textSecondary" />}
+      <ChipText variant="label" color="textSecondary" style={styles.sunText}>
+        {hasSunIcon ? sunTime : sunText}
+      </ChipText>
+    </Chip>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  touchTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  pill: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
-  sunText: { flexShrink: 1 },
-}));
+function ChipText(props: ComponentProps<typeof Text>) {
+  return (
+    <Text weight="semiBold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ sunText: { flexShrink: 1 } });

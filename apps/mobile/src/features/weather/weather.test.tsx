@@ -96,7 +96,7 @@ describe('WeatherSection', () => {
     const { server, forecast, renderSection } = createScenario();
     server.setHandler(getMountainForecastEndpoint, () => new ApiError('unavailable', 'Outage'));
     await renderSection();
-    await screen.findByText("Couldn't load the forecast");
+    await screen.findByText('Couldn’t load the forecast');
     server.setHandler(getMountainForecastEndpoint, () => ({ forecast }));
 
     fireEvent.press(screen.getByRole('button'));

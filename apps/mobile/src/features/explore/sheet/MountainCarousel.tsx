@@ -2,12 +2,22 @@ import type { Mountain } from '@hiking/domain/catalog';
 import type { LatLon } from '@hiking/domain/geo';
 import type { Season } from '@hiking/terrain/season';
 import { StyleSheet } from 'react-native';
-import { Column, radii, SectionHeader, spacing, Text, Touchable, type Action } from '../../../ui';
+import {
+  Column,
+  radii,
+  SectionHeader,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+  type Action,
+} from '../../../ui';
 import { Top100Tag } from '../../catalog/CatalogTags';
 import { HorizontalList } from '../../catalog/HorizontalList';
 import { useCatalogText } from '../../catalog/use-catalog-text';
 import { MountainReliefImage } from '../../terrain/ReliefImage';
 
+export const CARD_IMAGE_HEIGHT = 134;
 const MAX_CARD_COUNT = 6;
 
 interface MountainCarouselProps extends Omit<MountainCardProps, 'mountain'> {
@@ -23,9 +33,11 @@ export function MountainCarousel({
   mountains,
   ...cardProps
 }: MountainCarouselProps) {
+  // A large title fills the collapsed sheet, where the edge of the cards must not show.
+  const gap = useHasLargeText() ? 'lg' : 'md';
   if (mountains.length === 0) return null;
   return (
-    <Column gap="md">
+    <Column gap={gap}>
       <SectionHeader title={title} action={action} />
       <HorizontalList gap="md">
         {mountains.slice(0, MAX_CARD_COUNT).map((mountain) => (
@@ -62,5 +74,10 @@ function MountainCard({ mountain, season, userPosition, onPress }: MountainCardP
 
 const styles = StyleSheet.create({
   card: { width: 224 },
-  image: { height: 134, marginBottom: spacing.sm, padding: spacing.sm, borderRadius: radii.card },
+  image: {
+    height: CARD_IMAGE_HEIGHT,
+    marginBottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+  },
 });

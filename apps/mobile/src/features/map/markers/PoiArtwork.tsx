@@ -24,8 +24,8 @@ export function PoiArtwork({ type }: { type: PoiType }) {
         <Disc
           radius={POI_RADIUS}
           color={colors.surface}
-          ringColor={colors.borderStrong}
-          ringWidth={0.75}
+          ringColor={colors.fieldBorder}
+          ringWidth={1}
         />
       </MarkerCanvas>
       <View style={[StyleSheet.absoluteFill, styles.center]}>

@@ -30,6 +30,7 @@ import { usePagedRows } from '../use-paged-rows';
 import { isRoadAccessible, useFormatPoiName, useOpenDirections } from './poi-hooks';
 import { usePoiMarkers } from './use-poi-markers';
 
+const FIT_MARGIN = { top: 20, right: 24, bottom: 32, left: 24 };
 const POINT_ZOOM = 16;
 const SUMMIT_AREA_RADIUS_M = 3000;
 
@@ -77,7 +78,10 @@ function MountainPoints({
   }
 
   return (
-    <MapSheetScreen sheetRef={sheetRef} map={{ ref: mapRef, initialView: bounds, markers }}>
+    <MapSheetScreen
+      sheetRef={sheetRef}
+      map={{ ref: mapRef, initialView: bounds, fitMargin: FIT_MARGIN, markers }}
+    >
       <Column gap="sm">
         <SectionHeader title={t('points.title')} detail={formatName(mountain)} />
         {detail.pois.length === 0 ? (

@@ -51,12 +51,12 @@ export const ja: Translation<typeof en> = {
     paused: '止めたところから再開できます。',
     noConnection: '接続が戻ると自動で再開します。',
     storageFull:
-      '登山の記録用を含め、約{{requiredSize}}の空きが必要です。キャッシュやほかの地図を削除してください。',
+      '山行の記録用を含め、約{{requiredSize}}の空きが必要です。キャッシュやほかの地図を削除してください。',
     failed: 'もう一度お試しください。取得済みの部分は残っています。',
   },
   deletion: {
     title: '{{name}}の地図を削除しますか？',
-    message: 'もう一度見るには通信が必要です。登山の記録は消えません。',
+    message: 'もう一度見るには通信が必要です。山行記録は消えません。',
   },
   empty: {
     title: '圏外の山にも地図を',

@@ -15,7 +15,7 @@ export const ko: Translation<typeof en> = {
   items: {
     map: '지형도(밝은 화면·어두운 화면)',
     trails_other: '등산 코스 {{count}}개',
-    points_other: '주변 지점 {{count}}곳',
+    points_other: '주변 시설 {{count}}곳',
     terrain: '3D 미리보기용 지형',
     forecast: '최신 날씨 예보(제공 지역)',
   },

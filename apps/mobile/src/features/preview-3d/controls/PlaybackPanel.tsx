@@ -1,14 +1,16 @@
 import { getPassingTimeSec, getRouteFraction, type FlightTiming } from '@hiking/terrain/flight';
 import { clamp, sampleSeries } from '@hiking/terrain/math';
+import MountainIcon from 'lucide-react-native/icons/mountain';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import {
   createThemedStyles,
+  Icon,
   IconButton,
   radii,
   Row,
@@ -17,6 +19,7 @@ import {
   Text,
   Touchable,
   typography,
+  useHasLargeText,
 } from '../../../ui';
 import type { TrailProfile } from '../trail-profile';
 import { ScrubBar } from './ScrubBar';
@@ -27,6 +30,12 @@ import { useTimeSelector } from './use-time-selector';
 const FIGURE_STEP_COUNT = 200;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_FRACTION = 0.1;
+/** Beyond this scale, the panel would cover more than half of a small screen. */
+const MAX_FONT_SCALE = 1.3;
+/** The panel's padding and its two rows of controls. */
+const CONTROLS_HEIGHT =
+  spacing.lg + spacing.sm + sizes.walkingTouchTarget + sizes.touchTarget + spacing.xs;
+const TEXT_PROPS = { color: 'onImageOverlay', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
 
 const BUTTON_BY_STATUS = {
   playing: { icon: Pause, labelKey: 'controls.pause' },
@@ -40,6 +49,13 @@ interface ProgressProps {
   playback: Playback;
 }
 
+/** The panel is not measured, because each new caption would then move the camera. */
+export function useMaxPanelHeight(): number {
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const captionLineCount = fontScale > 1 ? 3 : 2;
+  return CONTROLS_HEIGHT + captionLineCount * typography.body.lineHeight * fontScale;
+}
+
 function useProgress({ profile, timing, playback }: ProgressProps) {
   const { t } = useTranslation('preview3d');
   const { formatElevation, formatLongDistance } = useFormatter();
@@ -51,6 +67,7 @@ function useProgress({ profile, timing, playback }: ProgressProps) {
   const elevation = formatElevation(sampleSeries(profile.elevationsM, fraction));
   return {
     fraction,
+    elevation,
     distanceText: t('controls.progress', {
       distance,
       length: formatLongDistance(profile.lengthM, 1),
@@ -83,15 +100,19 @@ function AccessibleSlider({ children, ...props }: ProgressProps & { children: Re
 }
 
 function ProgressFigures(props: ProgressProps) {
-  const { distanceText, altitudeText } = useProgress(props);
+  const { distanceText, elevation, altitudeText } = useProgress(props);
+  const hasLargeText = useHasLargeText();
   return (
     <Row flex={1} canWrap justify="space-between">
-      <Text variant="control" color="onImageOverlay" isTabular>
+      <Text {...TEXT_PROPS} variant="control" isTabular>
         {distanceText}
       </Text>
-      <Text variant="control" color="onImageOverlay" isTabular>
-        {altitudeText}
-      </Text>
+      <Row gap="xs">
+        {hasLargeText && <Icon icon={MountainIcon} size={16} color="onImageOverlay" />}
+        <Text {...TEXT_PROPS} variant="control" isTabular>
+          {hasLargeText ? elevation : altitudeText}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -104,7 +125,7 @@ export function PlaybackPanel({ caption, ...props }: ProgressProps & { caption: 
 
   return (
     <View style={styles.panel}>
-      <Text weight="medium" color="onImageOverlay" style={styles.caption}>
+      <Text {...TEXT_PROPS} weight="medium" style={styles.caption}>
         {caption}
       </Text>
       <Row gap="lg">
@@ -127,7 +148,7 @@ export function PlaybackPanel({ caption, ...props }: ProgressProps & { caption: 
           style={styles.speedButton}
         >
           <View style={styles.speedPill}>
-            <Text variant="control" weight="bold" color="onImageOverlay">
+            <Text {...TEXT_PROPS} variant="control" weight="bold">
               {playback.speed}×
             </Text>
           </View>

@@ -3,7 +3,7 @@ export const en = {
   title: '3D preview',
   loading: 'Building the terrain…',
   scene: '3D view of {{name}}',
-  approximate: 'Approximate terrain, built from the trail’s elevations',
+  approximate: 'Approximate terrain',
   controls: {
     play: 'Play',
     pause: 'Pause',

@@ -6,7 +6,7 @@ export const ja: Translation<typeof en> = {
   title: '3Dプレビュー',
   loading: '地形を作成しています…',
   scene: '{{name}}の3D表示',
-  approximate: 'コースの標高から推定した地形です',
+  approximate: '標高から推定した地形',
   controls: {
     play: '再生',
     pause: '一時停止',

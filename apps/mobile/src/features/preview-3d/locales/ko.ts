@@ -6,7 +6,7 @@ export const ko: Translation<typeof en> = {
   title: '3D 미리보기',
   loading: '지형을 만들고 있어요…',
   scene: '{{name}} 3D 화면',
-  approximate: '코스의 고도로 추정한 지형이에요',
+  approximate: '코스 고도로 추정한 지형',
   controls: {
     play: '재생',
     pause: '일시정지',

@@ -17,7 +17,7 @@ export interface Cue {
   speech: string;
 }
 
-export interface Narration {
+interface Narration {
   timing: FlightTiming;
   /** In order, and without overlaps. */
   cues: Cue[];
@@ -29,7 +29,7 @@ function createCue(caption: string, startSec: number, { t, formatter }: Wording)
     (_match, digit: string, symbol: 'km' | 'mi' | 'ft' | 'm') => digit + t(`spokenUnits.${symbol}`),
   );
   const endSec = startSec + estimateSpeechDurationSec(speech, formatter.language);
-  return { startSec, endSec, speech, caption: caption.replace(UNIT_SYMBOL_PATTERN, '$1\u00a0$2') };
+  return { startSec, endSec, speech, caption };
 }
 
 /** The flight departs after the introduction. A remark that would interrupt a more important one is dropped. */

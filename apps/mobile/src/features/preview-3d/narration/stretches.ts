@@ -4,7 +4,7 @@ import type { TrailProfile } from '../trail-profile';
 const MIN_STEEP_GRADE = 0.12;
 const MAX_GENTLE_GRADE = 0.08;
 
-export interface Stretch {
+interface Stretch {
   startFraction: number;
   lengthM: number;
   /** Negative for a descent. */

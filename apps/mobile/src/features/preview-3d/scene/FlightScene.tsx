@@ -2,11 +2,10 @@ import type { ImageSize } from '@hiking/terrain/camera';
 import type { FlightTiming } from '@hiking/terrain/flight';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../../i18n';
-import { sizes, spacing } from '../../../ui';
+import { spacing } from '../../../ui';
 import { useCatalogText } from '../../catalog/use-catalog-text';
 import { estimateTextWidth, truncatePeakName } from '../../map/peak-label';
 import type { TrailPreview } from '../load-preview';
@@ -17,15 +16,18 @@ import { RouteCanvas } from './RouteCanvas';
 import { TerrainCanvas } from './TerrainCanvas';
 import { usePixelBudget } from './use-pixel-budget';
 
-/** The playback panel with its margins, at the default text size. */
-const PANEL_HEIGHT = 204;
-const APPROXIMATE_TAG_HEIGHT = 32;
+// In a split screen, the header and the panel can cover every row.
+const MAX_TOP_FRACTION = 0.33;
+const MIN_BOTTOM_FRACTION = 0.5;
 
 interface FlightSceneProps {
   preview: TrailPreview;
   timing: FlightTiming;
   timeSec: SharedValue<number>;
   size: ImageSize;
+  /** The heights that controls cover at the top and the bottom. The camera avoids them. */
+  headerHeight: number;
+  footerHeight: number;
 }
 
 function usePeakLabels({ peaks }: TrailPreview) {
@@ -48,28 +50,24 @@ export const FlightScene = memo(function FlightScene({
   timing,
   timeSec,
   size,
+  headerHeight,
+  footerHeight,
 }: FlightSceneProps) {
   const { t } = useTranslation('preview3d');
-  const { top, bottom } = useSafeAreaInsets();
   const name = useCatalogText().formatName(preview.trail);
-  const { fontScale } = useWindowDimensions();
   const peaks = usePeakLabels(preview);
   const pixelBudget = usePixelBudget(timeSec);
   const { terrain, profile } = preview;
   const { width, height } = size;
-  const tagHeight = preview.isApproximate ? APPROXIMATE_TAG_HEIGHT : 0;
-  const footerHeight = bottom + (PANEL_HEIGHT + tagHeight) * Math.max(1, fontScale);
 
   const model = useMemo(() => {
-    const minLabelY = top + sizes.header;
-    const topFraction = (minLabelY + LABEL_HEIGHT + LABEL_STEM_HEIGHT + spacing.lg) / height;
+    const topFraction = (headerHeight + LABEL_HEIGHT + LABEL_STEM_HEIGHT + spacing.lg) / height;
     const bottomFraction = 1 - footerHeight / height;
-    // In a split screen, the header and the panel can cover every row.
     const viewport = {
       width,
       height,
-      topFraction: Math.min(0.3, topFraction),
-      bottomFraction: Math.max(0.5, bottomFraction),
+      topFraction: Math.min(MAX_TOP_FRACTION, topFraction),
+      bottomFraction: Math.max(MIN_BOTTOM_FRACTION, bottomFraction),
     };
     return createFlightModel({
       landform: terrain.landform,
@@ -77,9 +75,9 @@ export const FlightScene = memo(function FlightScene({
       peaks,
       timing,
       viewport,
-      minLabelY,
+      minLabelY: headerHeight,
     });
-  }, [terrain, profile, peaks, timing, width, height, top, footerHeight]);
+  }, [terrain, profile, peaks, timing, width, height, headerHeight, footerHeight]);
   const frame = useDerivedValue(() => computeFrameGeometry(model, timeSec.get()));
 
   return (

@@ -26,9 +26,8 @@ export function createFlightModel(source: FlightModelSource): FlightModel {
   const { landform, profile, timing, viewport, minLabelY } = source;
   const sampleGround = (eastM: number, northM: number) =>
     sampleSceneElevation(landform, eastM, northM);
-  const placeOnGround = (position: LatLon) =>
-    toGroundPoint(position, landform.origin, sampleGround);
-  const points = profile.positions.map(placeOnGround);
+  const toScenePoint = (position: LatLon) => toGroundPoint(position, landform.origin, sampleGround);
+  const points = profile.positions.map(toScenePoint);
   const flight = planFlight({ points, sampleGround, timing, viewport });
   const lastIndex = points.length - 1;
   const dotSpacingM = DOT_SPACING_PER_DISTANCE * Math.min(...flight.curves.distanceM);
@@ -39,7 +38,7 @@ export function createFlightModel(source: FlightModelSource): FlightModel {
     points,
     dotIndexes: [...points.keys()].filter((index) => (lastIndex - index) % dotStride === 0),
     peaks: source.peaks.map((peak) => ({
-      point: placeOnGround(peak),
+      point: toScenePoint(peak),
       labelWidth: peak.labelWidth,
     })),
     minLabelY,

@@ -28,7 +28,7 @@ const MIN_DEPTH_M = 100;
 /** A valid SVG path that draws nothing. */
 const EMPTY_PATH = 'M0 0';
 
-export interface PeakAnchor {
+interface PeakAnchor {
   point: ScenePoint;
   labelWidth: number;
 }
@@ -48,7 +48,7 @@ export interface FlightModel {
   sceneRadiusM: number;
 }
 
-export interface LabelPlacement {
+interface LabelPlacement {
   /** The summit. */
   x: number;
   y: number;
@@ -100,8 +100,8 @@ function buildDotPath(points: ScenePoint[], camera: Camera, model: FlightModel):
   return path;
 }
 
-/** Hides a label whose peak is out of sight, or that would overlap a more important one. */
-function placeLabels(camera: Camera, model: FlightModel): LabelPlacement[] {
+/** Hides a label whose peak is not visible, or that would overlap a more important one. */
+function layOutLabels(camera: Camera, model: FlightModel): LabelPlacement[] {
   'worklet';
   const { peaks, minLabelY, occluder } = model;
   const { viewport } = model.flight;
@@ -155,6 +155,6 @@ export function computeFrameGeometry(model: FlightModel, timeSec: number) {
     walkedPath: buildLinePath(points.slice(0, nextIndex).concat(marker), camera, model),
     aheadPath: buildDotPath(dotsAhead, camera, model),
     marker: projectPoint(marker, camera, flight.viewport),
-    labels: placeLabels(camera, model),
+    labels: layOutLabels(camera, model),
   };
 }

@@ -1,5 +1,6 @@
 export const en = {
   placeholder: 'Search mountains and trails',
+  shortPlaceholder: 'Search',
   clearText: 'Clear search',
   mountains: 'Mountains',
   trails: 'Trails',

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const ja: Translation<typeof en> = {
   placeholder: '山やコースを検索',
+  shortPlaceholder: '検索',
   clearText: '入力をクリア',
   mountains: '山',
   trails: 'コース',

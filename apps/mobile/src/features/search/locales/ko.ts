@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const ko: Translation<typeof en> = {
   placeholder: '산, 등산 코스 검색',
+  shortPlaceholder: '검색',
   clearText: '검색어 지우기',
   mountains: '산',
   trails: '코스',

@@ -48,15 +48,15 @@ export const en = {
     },
     offline: {
       title: 'No saved forecast',
-      message: "You're offline. It will load when you reconnect.",
+      message: 'You’re offline. It will load when you reconnect.',
     },
-    failed: { title: "Couldn't load the forecast", message: 'The service is not responding.' },
+    failed: { title: 'Couldn’t load the forecast', message: 'The service is not responding.' },
   },
   startAdvice: {
     startToday: '<bold>Start by {{time}}</bold> to be back before sunset.',
-    startTomorrow: 'Not enough daylight left today. <bold>Start by {{time}} tomorrow.</bold>',
+    startTomorrow: 'Too late today. <bold>Start by {{time}} tomorrow.</bold>',
     exceedsDaylight:
       '<bold>Too long to finish safely in daylight.</bold> Take a headlamp or plan an overnight stop.',
-    polarNight: "<bold>The sun doesn't rise here at this time of year.</bold> Take a headlamp.",
+    polarNight: '<bold>The sun doesn’t rise here at this time of year.</bold> Take a headlamp.',
   },
 } as const;

@@ -53,8 +53,7 @@ export const ko: Translation<typeof en> = {
   },
   startAdvice: {
     startToday: '해 지기 전에 돌아오려면 <bold>{{time}}까지 출발</bold>하세요.',
-    startTomorrow:
-      '오늘은 해 지기 전까지 시간이 부족해요. <bold>내일 {{time}}까지 출발</bold>하세요.',
+    startTomorrow: '오늘은 늦었어요. <bold>내일 {{time}}까지 출발</bold>하세요.',
     exceedsDaylight:
       '<bold>해가 떠 있는 동안 마치기 어려운 코스예요.</bold> 헤드랜턴을 챙기거나 숙박을 계획하세요.',
     polarNight: '<bold>이 시기에는 해가 뜨지 않는 지역이에요.</bold> 헤드랜턴을 챙기세요.',
