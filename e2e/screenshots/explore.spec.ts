@@ -27,16 +27,30 @@ test('map home', async ({ hiker }) => {
   await captureScreen(hiker, 'explore-map-home-sheet');
 });
 
-test('map filters and layers', async ({ hiker }) => {
+test('map filters', async ({ hiker }) => {
   const { page, t } = hiker;
   await hiker.tapButton(t('explore:filters.distanceM'));
   await captureScreen(hiker, 'explore-map-filter-options');
   await page.getByRole('radio').nth(2).click();
   await captureScreen(hiker, 'explore-map-filtered');
 
-  await hiker.setOnline(false);
+  await hiker.tapButton(t('explore:filters.estDurationMin'));
+  await page.getByRole('radio').last().click();
+  await hiker.getText(t('explore:filters.noMatchTitle')).waitFor();
+  await captureScreen(hiker, 'explore-map-no-match');
+});
+
+test('map offline', async ({ hiker }) => {
+  const { t } = hiker;
+  await hiker.getText(t('explore:nearby')).waitFor();
   await hiker.tapButton(t('explore:layers.title'));
-  await captureScreen(hiker, 'explore-map-offline-layers');
+  await captureScreen(hiker, 'explore-map-layers');
+  await hiker.page.getByRole('radio').first().click();
+  await hiker.setOnline(false);
+  await captureScreen(hiker, 'explore-map-offline');
+  await hiker.tapButton(t('search:placeholder'));
+  await hiker.page.getByRole('textbox').fill(MOUNTAIN_NAME);
+  await captureScreen(hiker, 'explore-search-offline');
 });
 
 test('search', async ({ hiker }) => {
@@ -84,6 +98,25 @@ test('mountain detail', async ({ hiker }) => {
   await hiker.tapButton(t('common:actions.back'));
   await hiker.tapButton(t('mountain:comparison.open'));
   await captureScreen(hiker, 'explore-trail-comparison');
+});
+
+test('mountain without trails or elevation', async ({ hiker }) => {
+  await openMountain(hiker, 'Mont Blanc');
+  await captureScreen(hiker, 'explore-mountain-no-elevation');
+  await scrollToHeading(hiker, hiker.t('mountain:trails.title'));
+  await captureScreen(hiker, 'explore-mountain-no-trails');
+});
+
+test('trail detail that cannot be loaded', async ({ hiker }) => {
+  await hiker.setOnline(false);
+  await hiker.openScreen('TrailDetail', { trailId: 'not-stored' });
+  await captureScreen(hiker, 'explore-trail-error');
+});
+
+test('trail detail without the location permission', async ({ createHiker }) => {
+  const hiker = await createHiker({ permissions: { location: 'blocked' } });
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await captureScreen(hiker, 'explore-trail-denied');
 });
 
 test('trail detail', async ({ hiker }) => {

@@ -27,6 +27,15 @@ test('3D preview', async ({ hiker }) => {
   await captureFlight(hiker, 'preview-3d-approximate');
 });
 
+test('3D preview while it loads', async ({ hiker }) => {
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await hiker.page.route('**/elevation-grid?*', (route) =>
+    hiker.pendingRequests.delete(route.request()),
+  );
+  await hiker.tapButton(hiker.t('preview3d:open'));
+  await captureScreen(hiker, 'preview-3d-loading');
+});
+
 test('3D preview that the phone shades', async ({ hiker }) => {
   await hiker.page.route('**/texture?*', (route) => route.abort());
   await openTrail(hiker, { mountainName: MOUNTAIN_NAME });

@@ -47,6 +47,11 @@ test('weather states', async ({ hiker }) => {
   await stubForecastResponse('dobongsan', { status: 503 });
   await captureMountain(hiker, 'dobongsan', 'weather-failed');
 
+  await hiker.page.route('**/api/mountains/daedunsan{,/forecast}', (route) =>
+    hiker.pendingRequests.delete(route.request()),
+  );
+  await captureMountain(hiker, 'daedunsan', 'weather-loading');
+
   await hiker.setOnline(false);
   await captureMountain(hiker, 'hallasan', 'weather-offline');
 });
