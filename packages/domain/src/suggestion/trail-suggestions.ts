@@ -14,13 +14,13 @@ const MIN_HISTORY_HIKE_COUNT = 2;
 const MIN_HISTORY_DISTANCE_M = 1000;
 const SIMILAR_EFFORT_TOLERANCE = 0.25;
 
-export interface PastHike {
+interface PastHike {
   trailId: string | null;
   distanceM: number;
   elevGainM: number | null;
 }
 
-export type SuggestionReason =
+type SuggestionReason =
   | 'hikedBefore'
   | 'similarEffort'
   | 'quickestToSummit'

@@ -15,7 +15,7 @@ function computeStartByTime(sunset: number, durationMin: number): number {
   return Math.floor(startByMs / START_BY_STEP_MS) * START_BY_STEP_MS;
 }
 
-export type StartAdvice =
+type StartAdvice =
   | { kind: 'startToday' | 'startTomorrow'; startBy: number }
   | { kind: 'exceedsDaylight' | 'polarNight' | 'noSunset' };
 

@@ -3,7 +3,7 @@ import { toFineFuelMoisture, type MoistureCodes } from './moisture-codes';
 export const FIRE_RISKS = ['low', 'moderate', 'high', 'veryHigh'] as const;
 export type FireRisk = (typeof FIRE_RISKS)[number];
 
-export interface FireIndexes {
+interface FireIndexes {
   /** Initial Spread Index. */
   isi: number;
   /** Buildup Index. */

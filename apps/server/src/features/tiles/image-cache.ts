@@ -7,7 +7,7 @@ import type { Logger } from '../../http/logging';
 /** Returns null when there is nothing to draw; that result is not stored. */
 type RenderImage = () => Promise<Uint8Array | null>;
 
-export interface ImageCache {
+interface ImageCache {
   /** Concurrent calls with one `key` share one read or rendering. */
   getImage(key: string, renderImage: RenderImage): Promise<Uint8Array | null>;
 }
