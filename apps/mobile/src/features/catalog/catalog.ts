@@ -28,7 +28,7 @@ const DOWNLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 /** With a weak signal, a local copy is shown after this long. */
 const REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface CatalogDependencies extends Pick<
+interface CatalogDependencies extends Pick<
   Services,
   'fileSystem' | 'networkMonitor' | 'loadCatalogBundle'
 > {

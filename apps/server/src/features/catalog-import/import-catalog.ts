@@ -7,6 +7,7 @@ import { createElevationReader, type ElevationReader } from '../elevation/elevat
 import { importElevationTiles } from '../elevation/import-elevation';
 import { FOREST_TRAILS } from './courses/forest-trails';
 import { SpatialGrid } from './geometry/spatial-grid';
+import { checkSummits } from './mountains/check-summits';
 import { listFeaturedPeaks } from './mountains/featured';
 import {
   createIndexEntries,
@@ -67,7 +68,8 @@ async function readMountains(
     outlines.push(await readSourceFile(filePath, readOsmOutline));
   }
   const peaks = [...outlines.map((outline) => outline.peaks), ...peakLists].flat();
-  return { outlines, mountains: await mergePeaks(peaks, publishedIds, elevationReader) };
+  const mountains = await mergePeaks(peaks, publishedIds, elevationReader);
+  return { outlines, mountains: await checkSummits(mountains, elevationReader) };
 }
 
 async function importTrails(

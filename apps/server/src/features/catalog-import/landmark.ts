@@ -1,7 +1,7 @@
 import type { PoiType } from '@hiking/domain/catalog';
 import type { LatLon } from '@hiking/domain/geo';
 import type { LocalizedNames } from '@hiking/domain/locale';
-import { containsHangul } from './names/korean';
+import { containsHangul } from '@hiking/domain/toponym';
 import { normalizeName } from './names/localize-name';
 
 export type LandmarkKind =

@@ -10,7 +10,7 @@ export interface StagingTable<Item> {
   listItems(bounds: Bounds): Promise<Item[]>;
 }
 
-/** The table is dropped when `transaction` ends. */
+/** The table is dropped when `transaction` ends, so its items are stored without compression. */
 export async function createStagingTable<Item>(
   transaction: Database,
   tableName: string,
@@ -20,6 +20,7 @@ export async function createStagingTable<Item>(
   await sql`
     create temporary table ${table} (id serial, bounds box not null, item json not null)
       on commit drop;
+    alter table ${table} alter item set storage external;
     create index on ${table} using gist (bounds);
   `.execute(transaction);
 

@@ -28,7 +28,7 @@ const indexSchema = v.object({
   ),
 });
 
-export interface Region {
+interface Region {
   id: string;
   extractUrl: string;
   boundaryRings: LatLon[][];

@@ -7,7 +7,7 @@ import {
 } from '../landmark';
 import { normalizeName } from '../names/localize-name';
 
-/** The head noun of a Korean name is its last word: 주차장 화장실 is a toilet, not a car park. */
+/** The head noun of a Korean name is its last word: 주차장 화장실 is a toilet, not a parking lot. */
 const KIND_PATTERNS: [LandmarkKind, RegExp][] = [
   ['trailhead', TRAILHEAD_NAME_PATTERN],
   ['trailhead', /(매표소|분소)$/],
@@ -19,7 +19,7 @@ const KIND_PATTERNS: [LandmarkKind, RegExp][] = [
   ['campsite', /(야영장|캠핑장|캠프장)$/],
   ['shelter', /대피소$/],
   ['temple', /^(?!.*(경사|공사|축사|막사|청사|기암))[가-힣]{2,3}[사암]$/],
-  ['settlement', /^([가-힣]{2,4} ?마을|[가-힣]{2}(?<![거다머자우])\d?리)$/],
+  ['settlement', /^([가-힣]{2,4} ?마을(회관)?|[가-힣]{2}(?<![거다머자우])\d?리)$/],
   ['pass', /^[가-힣]{1,4}(?<!문화)(재|령|고개)$/],
   [
     'locality',

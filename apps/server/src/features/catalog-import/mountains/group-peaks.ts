@@ -1,15 +1,17 @@
 import type { LatLon } from '@hiking/domain/geo';
+import { containsHangul } from '@hiking/domain/toponym';
 import { SpatialGrid, type Neighbor } from '../geometry/spatial-grid';
 import { listAllNames } from '../names/localize-name';
 import { getNameKey } from '../names/name-key';
-import { PEAK_SOURCES, type Peak } from './peak';
+import { PEAK_SOURCES, type Peak, type PeakGroup } from './peak';
 
 const GRID_CELL_SIZE_DEG = 0.05;
 const MIN_NAME_PREFIX_LENGTH = 4;
+const KATAKANA_PATTERN = /[ァ-ヶ]/;
 
-/** The records of one mountain, in order of source precedence. The position is the first's. */
-interface PeakGroup extends LatLon {
-  peaks: [Peak, ...Peak[]];
+/** The position is that of the first record. */
+interface IndexedGroup extends LatLon {
+  peaks: PeakGroup;
   nameKeys: string[];
 }
 
@@ -35,6 +37,7 @@ const MATCH_RULES: MatchRule[] = [
   { name: 'any', maxDistanceM: 300, maxElevDifferenceM: 30, allowsSameSource: false },
   { name: 'any', maxDistanceM: 1000, maxElevDifferenceM: 2, allowsSameSource: false },
   { name: 'any', maxDistanceM: 1500, maxElevDifferenceM: 0, allowsSameSource: false },
+  { name: 'prefix', maxDistanceM: 300, maxElevDifferenceM: Infinity, allowsSameSource: false },
 ];
 
 const MAX_MATCH_DISTANCE_M = Math.max(...MATCH_RULES.map((rule) => rule.maxDistanceM));
@@ -42,7 +45,10 @@ const MAX_MATCH_DISTANCE_M = Math.max(...MATCH_RULES.map((rule) => rule.maxDista
 function listNameKeys(peak: Peak): string[] {
   const summitNames = peak.summitName ? listAllNames(peak.summitName) : [];
   const names = [...listAllNames(peak), ...summitNames, ...peak.aliases];
-  return [...new Set(names)].map(getNameKey).filter(Boolean);
+  // Different Korean names, such as 성산 and 송산, can have the same katakana.
+  const isDistinctive = (name: string) =>
+    !(containsHangul(peak.name) && KATAKANA_PATTERN.test(name));
+  return [...new Set(names)].filter(isDistinctive).map(getNameKey).filter(Boolean);
 }
 
 function isPrefixPair(firstKey: string, secondKey: string): boolean {
@@ -54,7 +60,7 @@ function matchesRule(
   rule: MatchRule,
   peak: Peak,
   nameKeys: string[],
-  neighbor: Neighbor<PeakGroup>,
+  neighbor: Neighbor<IndexedGroup>,
 ) {
   const { item: group, distanceM } = neighbor;
   if (distanceM > rule.maxDistanceM) return false;
@@ -73,7 +79,7 @@ function matchesRule(
   return nameKeys.some((key) => group.nameKeys.some((groupKey) => isPrefixPair(key, groupKey)));
 }
 
-function findMatchingGroup(grid: SpatialGrid<PeakGroup>, peak: Peak, nameKeys: string[]) {
+function findMatchingGroup(grid: SpatialGrid<IndexedGroup>, peak: Peak, nameKeys: string[]) {
   const neighbors = grid.listNeighbors(peak, MAX_MATCH_DISTANCE_M);
   for (const rule of MATCH_RULES) {
     const match = neighbors.find((neighbor) => matchesRule(rule, peak, nameKeys, neighbor));
@@ -92,9 +98,9 @@ function comparePeaks(first: Peak, second: Peak): number {
 }
 
 /** Groups the records that describe the same mountain. No id occurs in two groups. */
-export function groupPeaks(peaks: readonly Peak[]): PeakGroup['peaks'][] {
-  const grid = new SpatialGrid<PeakGroup>(GRID_CELL_SIZE_DEG);
-  const groupByPeakId = new Map<string, PeakGroup>();
+export function groupPeaks(peaks: readonly Peak[]): PeakGroup[] {
+  const grid = new SpatialGrid<IndexedGroup>(GRID_CELL_SIZE_DEG);
+  const groupByPeakId = new Map<string, IndexedGroup>();
   for (const peak of peaks.toSorted(comparePeaks)) {
     const nameKeys = listNameKeys(peak);
     let group = groupByPeakId.get(peak.id) ?? findMatchingGroup(grid, peak, nameKeys);

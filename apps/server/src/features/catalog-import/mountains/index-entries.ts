@@ -4,8 +4,8 @@ import {
   type MountainIndexEntry,
   type TrailSummary,
 } from '@hiking/domain/catalog';
+import { translateToJapanese } from '@hiking/domain/toponym';
 import { groupItems } from '../group-items';
-import { KANA_BY_MOUNTAIN_ID } from './featured-korea-kana';
 import type { MergedMountain } from './merge-peaks';
 import { createRegionTable } from './regions';
 
@@ -22,7 +22,8 @@ function createIndexEntry(
   trails: IndexedTrail[],
 ): MountainIndexEntry {
   const { tags, fame } = mountain;
-  const kana = KANA_BY_MOUNTAIN_ID[mountain.id];
+  // The famous 100 are displayed in kanji, and searched in katakana too.
+  const kana = tags.includes('top100') && translateToJapanese(mountain.name);
   const trailFame = Math.min(MAX_TRAIL_FAME, trails.length * FAME_PER_TRAIL);
   return {
     mountain: {

@@ -1,20 +1,18 @@
 import type { Mountain } from '@hiking/domain/catalog';
 import { computeDistanceM } from '@hiking/domain/geo';
 import type { LocalizedNames } from '@hiking/domain/locale';
+import { containsHangul } from '@hiking/domain/toponym';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import type { ElevationReader } from '../../elevation/elevation-reader';
 import { roundCoordinate } from '../geometry/lines';
-import { containsHangul } from '../names/korean';
 import { listAllNames } from '../names/localize-name';
 import { groupPeaks } from './group-peaks';
-import type { Peak, PeakSource } from './peak';
+import { isPlaceholderPeak, omitMisplacedGroups } from './invalid-peaks';
+import type { Peak, PeakGroup, PeakSource } from './peak';
 
 const EXACT_POSITION_SOURCES: PeakSource[] = ['featured', 'gsi', 'osm'];
 const MAX_AGREEMENT_DISTANCE_M = 50;
 const ARC_MINUTE_TOLERANCE = 0.005;
-/** Survey markers, helipads and the like, which Korean mappers tag as peaks. */
-const PLACEHOLDER_NAME_PATTERN =
-  /^(삼각점|헬기장|전망대|전망바위|무명봉|봉우리|암봉|정상|산불감시초소)?[\d. m]*$/;
 const JAPANESE_SCRIPT_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]/;
 
 const MAX_ESTIMATED_FAME = 60;
@@ -25,8 +23,6 @@ const MOUNTAIN_NAME_FAME = 8;
 export interface MergedMountain extends Omit<Mountain, 'trailCount'> {
   aliases: string[];
 }
-
-type PeakGroup = [Peak, ...Peak[]];
 
 function hasExactPosition(peak: Peak): boolean {
   return EXACT_POSITION_SOURCES.includes(peak.source);
@@ -110,9 +106,9 @@ export async function mergePeaks(
   publishedIds: ReadonlySet<string>,
   elevationReader: Pick<ElevationReader, 'sampleElevations'>,
 ): Promise<MergedMountain[]> {
-  const namedPeaks = peaks.filter((peak) => !PLACEHOLDER_NAME_PATTERN.test(peak.name));
+  const groups = groupPeaks(peaks.filter((peak) => !isPlaceholderPeak(peak)));
   const mountains: MergedMountain[] = [];
-  for (const group of groupPeaks(namedPeaks)) {
+  for (const group of omitMisplacedGroups(groups)) {
     const { id } = group.find((peak) => publishedIds.has(peak.id)) ?? group[0];
     const listedElevM = group.find((peak) => peak.elevM !== null)?.elevM;
     const elevM = listedElevM ?? (await elevationReader.sampleElevations([group[0]]))[0];

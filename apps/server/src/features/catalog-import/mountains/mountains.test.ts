@@ -1,9 +1,9 @@
 import { offsetPosition } from '@hiking/domain/geo';
+import { buildMountain } from '@hiking/domain/test/catalog';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { containsHangul, translateKoreanName } from '../names/korean';
+import { checkSummits } from './check-summits';
 import { listFeaturedPeaks } from './featured';
-import { KANA_BY_MOUNTAIN_ID } from './featured-korea-kana';
 import { createIndexEntries } from './index-entries';
 import { mergePeaks } from './merge-peaks';
 import { parseElevationM, PEAK_SOURCES } from './peak';
@@ -114,6 +114,32 @@ describe('mergePeaks', () => {
     expect(await mergeRecords([{ name: '삼각점' }])).toEqual([]);
   });
 
+  test.each([
+    { lat: 0, lon: 100.167 },
+    { lat: 56, lon: -4 },
+  ])('omits a record at the placeholder position %o', async (position) => {
+    expect(await mergeRecords([{ source: 'open-peaks', ...position }])).toEqual([]);
+  });
+
+  test('omits a distant Open Peaks record with the name and elevation of a Wikidata one', async () => {
+    expect(
+      await mergeRecords([{ source: 'wikidata' }, { source: 'open-peaks', eastM: 70_000 }]),
+    ).toMatchObject([{ id: 'wikidata-0' }]);
+  });
+
+  test('merges a name and its longer form 200 m apart, whatever their elevations', async () => {
+    const records = [
+      { source: 'wikidata', name: 'Kongur Tagh', elevM: 7649 },
+      { source: 'open-peaks', name: 'Kongur', elevM: 7719, eastM: 200 },
+    ];
+
+    expect(await mergeRecords(records)).toHaveLength(1);
+  });
+
+  test('keeps Korean peaks apart that have only their katakana in common', async () => {
+    expect(await mergeRecords([{ name: '성산' }, { name: '송산', eastM: 400 }])).toHaveLength(2);
+  });
+
   test('derives countryCode from the position', async () => {
     expect(await mergeRecords([{}])).toMatchObject([{ countryCode: 'CH' }]);
   });
@@ -133,6 +159,32 @@ describe('mergePeaks', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('checkSummits', () => {
+  async function checkMountain(overrides, gridElevM) {
+    const elevationReader = {
+      sampleElevations: async (positions) => positions.map(() => gridElevM),
+    };
+    return (await checkSummits([buildMountain(overrides)], elevationReader))[0];
+  }
+
+  test('replaces an elevation that is far below the grid', async () => {
+    expect((await checkMountain({ summitElevM: 221 }, 1184.2)).summitElevM).toBe(1184);
+  });
+
+  test('clears summitSupported when the elevation is far above the grid', async () => {
+    expect((await checkMountain({ summitElevM: 662 }, 365)).summitSupported).toBe(false);
+  });
+
+  test.each([
+    ['a rock tower', { summitElevM: 300 }, 160],
+    ['an alpine spire', { summitElevM: 2839 }, 2540],
+    ['a featured summit', { summitElevM: 662, tags: ['featured'] }, 365],
+    ['a summit without a grid', { summitElevM: 662 }, null],
+  ])('does not change %s', async (_description, overrides, gridElevM) => {
+    expect(await checkMountain(overrides, gridElevM)).toEqual(buildMountain(overrides));
   });
 });
 
@@ -173,27 +225,13 @@ describe('peak names', () => {
   });
 
   test.each([
-    ['북한산', 'Bukhansan'],
-    ['덕유산', 'Deogyusan'],
-    ['속리산', 'Songnisan'],
-    ['한라산', 'Hallasan'],
-    ['우이동', 'Ui-dong'],
-    ['중산리', 'Jungsan-ri'],
-    ['도봉산역', 'Dobongsan Station'],
-    ['정릉탐방지원센터', 'Jeongneung Visitor Center'],
-    ['608봉', 'Peak 608'],
-  ])('translates %s as %s', (name, expectedName) => {
-    expect(translateKoreanName(name)).toBe(expectedName);
-  });
-
-  test('leaves no Hangul in a translation', () => {
-    fc.assert(
-      fc.property(
-        fc.stringMatching(/^[가-힣0-9 ()~]{1,12}$/),
-        (name) => !containsHangul(translateKoreanName(name)),
-      ),
-      { seed: 1, numRuns: 500 },
-    );
+    ['Elk Mountain (Colorado)', 'Elk Mountain'],
+    ['pic de Bastan', 'Pic de Bastan'],
+    ['Monte_Morfreid', 'Monte Morfreid'],
+    ['시루산 정상석', '시루산'],
+    ['청운대 293m', '청운대'],
+  ])('displays "%s" as "%s"', (text, expectedName) => {
+    expect(parsePeakName(text).name).toBe(expectedName);
   });
 });
 
@@ -234,8 +272,13 @@ describe('featured table', () => {
     expect(Object.keys(createRegionTable([]).provinceByMountainId).sort()).toEqual(top100Ids);
   });
 
-  test('has a kana spelling for each of the famous 100', () => {
-    expect(Object.keys(KANA_BY_MOUNTAIN_ID).sort()).toEqual(top100Ids);
+  test('gives one of the famous 100 its katakana as a search alias', async () => {
+    const mountains = await mergePeaks(
+      listFeaturedPeaks().filter(({ id }) => id === 'bukhansan'),
+      new Set(),
+    );
+
+    expect(createIndexEntries(mountains, [])[0].aliases).toContain('プカンサン');
   });
 
   test('has 100 famous Korean mountains', () => {

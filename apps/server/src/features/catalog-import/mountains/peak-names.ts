@@ -1,23 +1,31 @@
 import type { LocalizedNames } from '@hiking/domain/locale';
-import { containsHangul } from '../names/korean';
-import { localizeName, normalizeName, romanizeKana } from '../names/localize-name';
+import { containsHangul } from '@hiking/domain/toponym';
+import { capitalizeName, localizeName, normalizeName, romanizeKana } from '../names/localize-name';
 import type { PeakNames } from './peak';
 
 /** GSI writes `mountain（alternative name）＜summit＞`, with both brackets optional. */
 const GSI_NAME_PATTERN = /^([^（＜]*)(?:（([^）]*)）)?(?:＜([^（＞]*))?/;
 
-/** Matches "summit" and the amateur radio reference that mappers append to Korean names. */
-const KOREAN_ANNOTATION_PATTERN = /(?<=..) ?(정상|HL\/.*)$/;
+/** Matches what mappers append to Korean names: "summit", an elevation or an amateur radio id. */
+const KOREAN_ANNOTATION_PATTERN = /(?<=..) ?(정상석?|\d+m|HL\/.*)$/;
 
-/** Splits a Korean name such as 북한산(백운대) into the mountain and its summit or alias. */
+/** Matches a Wikipedia qualifier or an alternative name: Elk Mountain (Colorado). */
+const QUALIFIER_PATTERN = / [([].*[)\]]$/;
+
+/** Wikidata writes French and Catalan names in lowercase: pic de Bastan. */
+function parseNonKoreanName(fullName: string, translations: LocalizedNames): PeakNames {
+  const name = capitalizeName(fullName.replace(QUALIFIER_PATTERN, '').replaceAll('_', ' '));
+  const aliases = QUALIFIER_PATTERN.test(fullName) ? [fullName] : [];
+  return { summitName: null, aliases, ...localizeName(name, translations) };
+}
+
+/** Separates a name from its qualifier, which in 북한산(백운대) is the name of the summit. */
 export function parsePeakName(text: string, translations: LocalizedNames = {}): PeakNames {
   const fullName = normalizeName(text);
-  if (!containsHangul(fullName)) {
-    return { summitName: null, aliases: [], ...localizeName(fullName, translations) };
-  }
+  if (!containsHangul(fullName)) return parseNonKoreanName(fullName, translations);
 
   const [, baseName = fullName, qualifier = ''] = /^(.+?) ?\((.*?)\)/.exec(fullName) ?? [];
-  const name = baseName.replace(KOREAN_ANNOTATION_PATTERN, '');
+  const name = baseName.replace(KOREAN_ANNOTATION_PATTERN, '').replace(/(?<=\d) 봉$/, '봉');
   const isSummitQualifier = name.endsWith('산') && /^[가-힣]+[봉대]$/.test(qualifier);
   return {
     summitName: isSummitQualifier ? localizeName(qualifier) : null,

@@ -34,6 +34,9 @@ export interface Peak extends PeakNames, LatLon {
   fame?: number;
 }
 
+/** The records of one mountain, in order of source precedence. */
+export type PeakGroup = [Peak, ...Peak[]];
+
 /** Parses "835.6", "835,6 m", "1,947" or "4000 ft". Returns null for an implausible value. */
 export function parseElevationM(text = ''): number | null {
   const decimalText = text

@@ -1,8 +1,8 @@
 import type { LatLon } from '@hiking/domain/geo';
+import { containsHangul, containsProperNoun } from '@hiking/domain/toponym';
 import type { Neighbor, SpatialGrid } from '../geometry/spatial-grid';
 import type { Landmark, LandmarkKind } from '../landmark';
 import type { MergedMountain } from '../mountains/merge-peaks';
-import { containsHangul } from './korean';
 import { listAllNames, localizeName } from './localize-name';
 import { getNameKey } from './name-key';
 import { toTranslations, type Translations } from './trail-name-formats';
@@ -31,23 +31,40 @@ const LABEL_RADII_M: [LandmarkKind, number][] = [
   ['settlement', SETTLEMENT_RADIUS_M],
 ];
 
-const KOREAN_FACILITY_PATTERN =
-  /^.*([국도군]립공원|사무소) ?|( ?(탐방 ?(지원)? ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소|들머리|등산로|코스|입구|(제?\d|공영|공용|유료|무료|대형|소형)? ?주차장|(시내|마을)?버스|셔틀|정류[장소]|종점|지구|앞))+$/g;
+/** The words of a facility's name that are not part of a toponym, in `RegExp` syntax. */
+const KOREAN_FACILITY_WORDS = [
+  '탐방 ?(지원)? ?센터|탐방 ?안내소|(공원 ?)?지킴터|매표소|분소',
+  '들머리|날머리|등산로?|탐방로|산행|코스|입구|출발점|지구',
+  '주차장?|제 ?\\d|\\d번?(?= ?주차장)|공영|공용|유료|무료|대형|소형|간이|임시|노상|사설|신설|승용|공터|작은',
+  '(장애인|방문[자객]|등산객) ?전?용|전용',
+  '(시내|시외|마을|순환)?버스|셔틀|전동차|지하철역|정류[장소]|종점',
+  '앞| (내|옆|건너)',
+].join('|');
+const KOREAN_FACILITY_SUFFIX_PATTERN = new RegExp(`( ?(${KOREAN_FACILITY_WORDS}))+$`);
+const KOREAN_FACILITY_PREFIX_PATTERN = /^(.*([국도군]립공원|사무소)|들머리|날머리) ?/;
 const KOREAN_LABEL_PATTERN = /^[가-힣][가-힣\d ]{1,9}$/;
+const KOREAN_PEAK_PATTERN = /..[산봉대]$/;
 
-/**
- * Returns the toponym in a landmark's name, such as 정릉 in 정릉탐방지원센터. Returns null when it
- * has none, or when it would only repeat the name of `mountain`.
- */
+/** Returns the toponym in a facility's name, such as 정릉 in 정릉탐방지원센터, or null. */
+function extractKoreanToponym(name: string, mountainName: string): string | null {
+  const facilityName = name.replace(KOREAN_FACILITY_PREFIX_PATTERN, '');
+  const toponym = facilityName
+    .replace(KOREAN_FACILITY_SUFFIX_PATTERN, '')
+    .replace(`${mountainName} `, '');
+  // 천왕봉 주차장 is not on the peak 천왕봉, so it keeps its whole name.
+  const label = KOREAN_PEAK_PATTERN.test(toponym) ? facilityName : toponym;
+  return KOREAN_LABEL_PATTERN.test(label) && containsProperNoun(label) ? label : null;
+}
+
+/** Returns null when `landmark` has no toponym, or only repeats the name of `mountain`. */
 export function getLandmarkLabel(
   landmark: Landmark,
   mountain: MergedMountain,
 ): Translations | null {
-  const isKorean = containsHangul(landmark.name);
-  const name = isKorean
-    ? landmark.name.replace(KOREAN_FACILITY_PATTERN, '').replace(`${mountain.name} `, '')
+  const name = containsHangul(landmark.name)
+    ? extractKoreanToponym(landmark.name, mountain.name)
     : landmark.name;
-  if (name === '' || (isKorean && !KOREAN_LABEL_PATTERN.test(name))) return null;
+  if (!name) return null;
 
   const nameKey = getNameKey(name);
   const mountainKeys = [...listAllNames(mountain), ...mountain.aliases].map(getNameKey);

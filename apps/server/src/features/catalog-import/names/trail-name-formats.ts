@@ -3,14 +3,14 @@ import { getLocalizedName, type Language, type NamedEntity } from '@hiking/domai
 export type Translations = Record<Language, string>;
 
 const DIRECTIONS: Translations[] = [
-  { en: 'North', ko: '북쪽', ja: '北' },
-  { en: 'Northeast', ko: '북동쪽', ja: '北東' },
-  { en: 'East', ko: '동쪽', ja: '東' },
-  { en: 'Southeast', ko: '남동쪽', ja: '南東' },
-  { en: 'South', ko: '남쪽', ja: '南' },
-  { en: 'Southwest', ko: '남서쪽', ja: '南西' },
-  { en: 'West', ko: '서쪽', ja: '西' },
-  { en: 'Northwest', ko: '북서쪽', ja: '北西' },
+  { en: 'north', ko: '북쪽', ja: '北' },
+  { en: 'northeast', ko: '북동쪽', ja: '北東' },
+  { en: 'east', ko: '동쪽', ja: '東' },
+  { en: 'southeast', ko: '남동쪽', ja: '南東' },
+  { en: 'south', ko: '남쪽', ja: '南' },
+  { en: 'southwest', ko: '남서쪽', ja: '南西' },
+  { en: 'west', ko: '서쪽', ja: '西' },
+  { en: 'northwest', ko: '북서쪽', ja: '北西' },
 ];
 
 export function toTranslations(entity: NamedEntity): Translations {
@@ -21,11 +21,47 @@ export function toTranslations(entity: NamedEntity): Translations {
   };
 }
 
-export function formatSideName(bearingDeg: number, isLoop: boolean): Translations {
-  const sectorIndex = Math.round((bearingDeg / 360) * DIRECTIONS.length) % DIRECTIONS.length;
-  const { en, ko, ja } = DIRECTIONS[sectorIndex]!;
-  if (isLoop) return formatLoopName({ en, ko, ja: `${ja}側` });
-  return { en: `${en} route`, ko: `${ko} 코스`, ja: `${ja}側コース` };
+/** Returns the nearest of the eight compass directions. */
+export function getDirection(bearingDeg: number): Translations {
+  return DIRECTIONS[Math.round((bearingDeg / 360) * DIRECTIONS.length) % DIRECTIONS.length]!;
+}
+
+/** "Nogosan south" */
+export function formatSideLabel(mountain: Translations, direction: Translations): Translations {
+  return {
+    en: `${mountain.en} ${direction.en}`,
+    ko: `${mountain.ko} ${direction.ko}`,
+    ja: `${mountain.ja}${direction.ja}側`,
+  };
+}
+
+export function formatCrossingName(
+  mountain: Translations,
+  startDirection: Translations,
+  endDirection: Translations,
+): Translations {
+  return {
+    en: `${mountain.en} ${startDirection.en} to ${endDirection.en}`,
+    ko: `${mountain.ko} ${startDirection.ko}~${endDirection.ko} 코스`,
+    ja: `${mountain.ja}${startDirection.ja}〜${endDirection.ja}コース`,
+  };
+}
+
+export function formatRouteName({ en, ko, ja }: Translations): Translations {
+  return { en: `${en} route`, ko: `${ko} 코스`, ja: `${ja}コース` };
+}
+
+/** "Gitdaebong–Nogosan" */
+export function formatPeakPairLabel(first: Translations, second: Translations): Translations {
+  return {
+    en: `${first.en}–${second.en}`,
+    ko: `${first.ko}·${second.ko}`,
+    ja: `${first.ja}・${second.ja}`,
+  };
+}
+
+export function formatDestinationName({ en, ko, ja }: Translations): Translations {
+  return { en: `To ${en}`, ko: `${ko} 방면 코스`, ja: `${ja}方面コース` };
 }
 
 export function formatAscentName({ en, ko, ja }: Translations): Translations {

@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 import { pipeline, type TransformCallback } from 'node:stream';
 import type { LatLon } from '@hiking/domain/geo';
 import type { LocalizedNames } from '@hiking/domain/locale';
+import { containsHangul } from '@hiking/domain/toponym';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { containsHangul } from '../names/korean';
 
 export type OsmTags = Partial<Record<string, string>>;
 

@@ -1,11 +1,11 @@
 import type { LatLon } from '@hiking/domain/geo';
+import { containsHangul } from '@hiking/domain/toponym';
 import {
   parseLandmarkName,
   TRAILHEAD_NAME_PATTERN,
   type Landmark,
   type LandmarkKind,
 } from '../landmark';
-import { containsHangul } from '../names/korean';
 import {
   findTagEntry,
   getOsmTranslations,

@@ -11,6 +11,7 @@ import { SUMMIT_RADIUS_M } from '@hiking/domain/summit';
 import type { ElevationReader } from '../../elevation/elevation-reader';
 import type { TrailDraft } from '../courses/course';
 import { densifyLine, roundCoordinate, type Line } from '../geometry/lines';
+import { correctSummitElevation, type Summit } from './summit-correction';
 
 const SIMPLIFY_TOLERANCE_M = 1.5;
 /** Close to the grid spacing, so that the vertices capture each rise of the terrain. */
@@ -19,6 +20,7 @@ const PREVIEW_TOLERANCE_PER_METER = 1 / 300;
 const MAX_LOOP_GAP_M = 400;
 const MAX_LOOP_GAP_FRACTION = 0.12;
 const MIN_REVERSAL_DESCENT_M = 100;
+const MAX_HEIGHT_ABOVE_SUMMIT_M = 80;
 
 type ElevationSampler = Pick<ElevationReader, 'sampleElevations'>;
 
@@ -51,14 +53,22 @@ function isDescent(polyline: PolylinePoint[], summit: LatLon): boolean {
   return startElevM !== null && endElevM !== null && startElevM - endElevM > MIN_REVERSAL_DESCENT_M;
 }
 
+/** True when `polyline` crosses, or starts on, ground well above its end. */
+function descendsToEnd(polyline: PolylinePoint[]): boolean {
+  const [, , endElevM] = polyline.at(-1)!;
+  if (endElevM === null) return false;
+  return polyline.some(([, , elevM]) => (elevM ?? 0) > endElevM + MAX_HEIGHT_ABOVE_SUMMIT_M);
+}
+
 function measureTrail(
   { line, ...draft }: TrailDraft,
-  polyline: PolylinePoint[],
-  summit: LatLon,
+  gridPolyline: PolylinePoint[],
+  summit: Summit,
 ): MeasuredTrail {
   const isReversible = draft.source === 'course' && draft.forestTrailId === null;
-  if (isReversible && isDescent(polyline, summit)) polyline.reverse();
+  if (isReversible && isDescent(gridPolyline, summit)) gridPolyline.reverse();
 
+  const polyline = correctSummitElevation(gridPolyline, summit);
   const route = createRoute(polyline);
   const trailhead = toLatLon(polyline[0]!);
   const end = route.vertices.at(-1)!;
@@ -81,17 +91,19 @@ function measureTrail(
   };
 }
 
-/** Adds elevations from the grid to each draft and derives its figures. */
+/** Adds elevations and figures to each draft. Omits a computed route that descends to its summit. */
 export async function measureTrails(
   drafts: readonly TrailDraft[],
-  summitByMountainId: ReadonlyMap<string, LatLon>,
+  summitByMountainId: ReadonlyMap<string, Summit>,
   elevationReader: ElevationSampler,
 ): Promise<MeasuredTrail[]> {
   const polylines = await samplePolylines(
     drafts.map((draft) => draft.line),
     elevationReader,
   );
-  return drafts.map((draft, draftIndex) =>
-    measureTrail(draft, polylines[draftIndex]!, summitByMountainId.get(draft.mountainId)!),
-  );
+  return drafts.flatMap((draft, draftIndex) => {
+    const polyline = polylines[draftIndex]!;
+    if (draft.source === 'routed' && descendsToEnd(polyline)) return [];
+    return measureTrail(draft, polyline, summitByMountainId.get(draft.mountainId)!);
+  });
 }

@@ -5,7 +5,6 @@ import type { MeasuredTrail } from './measure-trail';
 const OVERLAP_SAMPLE_COUNT = 40;
 const MAX_OVERLAP_OFFSET_M = 60;
 const MAX_DIVERGENT_FRACTION = 0.2;
-const MAX_HEIGHT_ABOVE_SUMMIT_M = 80;
 
 /** True when at most MAX_DIVERGENT_FRACTION of `route` is away from `otherRoute`. */
 function overlapsRoute(route: Route, otherRoute: Route): boolean {
@@ -27,26 +26,17 @@ function areNearDuplicates(first: MeasuredTrail, second: MeasuredTrail): boolean
   );
 }
 
-/** True for a computed route that crosses, or starts on, ground well above its own summit. */
-function descendsToSummit({ source, route }: MeasuredTrail): boolean {
-  const endElevM = route.vertices.at(-1)!.elevM;
-  if (source !== 'routed' || endElevM === null) return false;
-  return route.vertices.some(({ elevM }) => (elevM ?? 0) > endElevM + MAX_HEIGHT_ABOVE_SUMMIT_M);
-}
-
 /** Of two near-duplicates, the lower rank is kept. A mapped path is cleaner than a GPS track. */
 function getPrecedenceRank({ forestTrailId, source, title }: MeasuredTrail): number {
   return [forestTrailId !== null, title !== null, source === 'routed', true].indexOf(true);
 }
 
-/** Removes the implausible and the near-duplicate trails of one mountain. */
+/** Removes the near-duplicate trails of one mountain. */
 export function selectTrails(trails: readonly MeasuredTrail[]): MeasuredTrail[] {
-  const candidates = trails
-    .filter((trail) => !descendsToSummit(trail))
-    .sort(
-      (first, second) =>
-        getPrecedenceRank(first) - getPrecedenceRank(second) || first.distanceM - second.distanceM,
-    );
+  const candidates = trails.toSorted(
+    (first, second) =>
+      getPrecedenceRank(first) - getPrecedenceRank(second) || first.distanceM - second.distanceM,
+  );
   const selectedTrails: MeasuredTrail[] = [];
   for (const trail of candidates) {
     if (!selectedTrails.some((other) => areNearDuplicates(trail, other)))

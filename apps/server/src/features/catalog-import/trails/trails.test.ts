@@ -1,62 +1,27 @@
-import { computeDistanceM, offsetPosition } from '@hiking/domain/geo';
-import { buildMountain } from '@hiking/domain/test/catalog';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import {
+  buildDraft,
+  buildLandmark,
+  buildLine,
+  buildTrails,
+  getConeElevationM,
+  MOUNTAIN,
+  SOUTH_COURSE,
+  toPosition,
+} from '../../../../test/support/trail-sources';
 import { assignCourse } from '../courses/assign-course';
-import { parseWaypoint } from '../courses/waypoint';
-import { computeLineLengthM, densifyLine, joinLines } from '../geometry/lines';
+import { computeLineLengthM, joinLines } from '../geometry/lines';
 import { SpatialGrid } from '../geometry/spatial-grid';
-import { getLandmarkKind } from '../osm/osm-landmark';
 import { classifyWalkableWay } from '../osm/walkable-way';
-import { buildCellContent } from './build-cell-content';
-
-const MOUNTAIN = { ...buildMountain(), aliases: [] };
-
-/** Points are `[eastM, northM]` from the summit. */
-function toPosition([eastM, northM]) {
-  return offsetPosition(MOUNTAIN, eastM, northM);
-}
-
-function buildLine(...points) {
-  return densifyLine(points.map(toPosition), 50);
-}
+import { correctSummitElevation } from './summit-correction';
 
 function buildWay(wayClass, ...points) {
   return { wayClass, nodes: points.map((point) => ({ id: point.join(), ...toPosition(point) })) };
 }
 
-function buildLandmark(kind, name, point) {
-  return { source: 'osm', kind, name, translations: {}, ...toPosition(point) };
-}
-
-function buildDraft(...points) {
-  const identity = { id: points.join(), source: 'course', title: null, forestTrailId: null };
-  return { ...identity, mountainId: MOUNTAIN.id, line: buildLine(...points) };
-}
-
-function getConeElevationM(position) {
-  return MOUNTAIN.summitElevM - computeDistanceM(position, MOUNTAIN) / 5;
-}
-
-function buildContent({ mountain = MOUNTAIN, getElevationM = getConeElevationM, ...itemsByTable }) {
-  const staged = Object.fromEntries(
-    ['ways', 'parkSections', 'landmarks', 'drafts'].map((tableName) => [
-      tableName,
-      { listItems: async () => itemsByTable[tableName] ?? [] },
-    ]),
-  );
-  const elevationReader = { sampleElevations: async (positions) => positions.map(getElevationM) };
-  return buildCellContent([mountain], staged, new SpatialGrid(0.1, [mountain]), elevationReader);
-}
-
-async function buildTrails(options) {
-  return (await buildContent(options)).trails;
-}
-
 const SOUTH_TRAIL = buildWay('trail', [0, 0], [0, -1800], [0, -2000]);
 const SOUTH_ROAD = buildWay('road', [-500, -2000], [0, -2000], [500, -2000]);
-const SOUTH_COURSE = buildDraft([0, -2000], [0, 0]);
-const SOUTH_VILLAGE = buildLandmark('settlement', '우이동', [0, -2100]);
 
 describe('routing', () => {
   test('starts a route where the trail meets a road', async () => {
@@ -73,6 +38,12 @@ describe('routing', () => {
     expect(
       await buildTrails({ ways: [buildWay('trail', [0, -150], [0, -2000]), SOUTH_ROAD] }),
     ).toEqual([]);
+  });
+
+  test('omits a route that descends to its summit', async () => {
+    const getElevationM = (position) => 2 * MOUNTAIN.summitElevM - getConeElevationM(position);
+
+    expect(await buildTrails({ ways: [SOUTH_TRAIL, SOUTH_ROAD], getElevationM })).toEqual([]);
   });
 
   test('omits a route that mostly repeats a shorter one', async () => {
@@ -185,112 +156,56 @@ describe('courses', () => {
   });
 });
 
-describe('trail names', () => {
-  async function listEnglishNames(options) {
-    return (await buildTrails(options)).map((trail) => trail.names.en);
+describe('summit correction', () => {
+  /** Builds a trail on a grid that is `deficitM` below the mountain everywhere. */
+  async function buildTrailOnLowGrid({ deficitM = 40, ...options } = {}) {
+    const getElevationM = (position) => getConeElevationM(position) - deficitM;
+    return (await buildTrails({ drafts: [SOUTH_COURSE], getElevationM, ...options }))[0];
   }
 
-  test('names an ascent after its trailhead in three languages', async () => {
-    const landmarks = [SOUTH_VILLAGE, buildLandmark('trailhead', '정릉탐방지원센터', [0, -2000])];
+  test('ends an ascent at summitElevM', async () => {
+    const { polyline } = await buildTrailOnLowGrid();
 
-    expect(await buildTrails({ drafts: [SOUTH_COURSE], landmarks })).toMatchObject([
-      { name: '정릉 코스', names: { en: 'From Jeongneung', ja: 'Jeongneungコース' } },
-    ]);
+    expect(polyline.at(-1)[2]).toBe(MOUNTAIN.summitElevM);
   });
 
-  test('names a traverse after both ends', async () => {
-    const landmarks = [SOUTH_VILLAGE, buildLandmark('temple', '도선사', [0, 2000])];
-    const drafts = [buildDraft([0, -2000], [0, 2000])];
-
-    expect(await listEnglishNames({ drafts, landmarks })).toEqual(['Ui-dong to Doseonsa']);
+  test('adds the correction to the gain and the duration', async () => {
+    expect(await buildTrailOnLowGrid()).toMatchObject({ elevGainM: 440, estDurationMin: 74 });
   });
 
-  test('uses the side of the mountain when no landmark is near', async () => {
-    expect(await listEnglishNames({ drafts: [SOUTH_COURSE] })).toEqual(['South route']);
+  test('does not correct a trail that ends 80 m from the summit', async () => {
+    const drafts = [buildDraft([0, -2080], [0, -80])];
+
+    expect((await buildTrailOnLowGrid({ drafts })).elevGainM).toBe(400);
   });
 
-  test('distinguishes duplicate names by a landmark, then by a number', async () => {
-    const landmarks = [SOUTH_VILLAGE, buildLandmark('temple', '도선사', [800, -1000])];
-    const drafts = [
-      SOUTH_COURSE,
-      buildDraft([0, -2000], [800, -1000], [0, 0]),
-      buildDraft([0, -2000], [-900, -1000], [0, 0]),
-    ];
-
-    expect(await listEnglishNames({ drafts, landmarks })).toEqual([
-      'From Ui-dong',
-      'From Ui-dong via Doseonsa',
-      'From Ui-dong 2',
-    ]);
-  });
-});
-
-describe('POIs', () => {
-  async function listPoiNames(type, landmarks) {
-    const { pois } = await buildContent({ drafts: [SOUTH_COURSE], landmarks });
-    return pois.filter((poi) => poi.type === type).map((poi) => poi.name);
-  }
-
-  test('selects the parking nearest to the trailhead', async () => {
-    const landmarks = [
-      buildLandmark('parking', 'Far', [0, -2800]),
-      buildLandmark('parking', 'Near', [0, -2100]),
-    ];
-
-    expect(await listPoiNames('parking', landmarks)).toEqual(['Near']);
+  test('does not correct a difference above MAX_CORRECTION_M', async () => {
+    expect((await buildTrailOnLowGrid({ deficitM: 121 })).elevGainM).toBe(400);
   });
 
-  test('selects only the springs along a trail', async () => {
-    const landmarks = [
-      buildLandmark('spring', 'Far', [900, -1000]),
-      buildLandmark('spring', 'Near', [30, -1000]),
-    ];
+  test('does not correct a trail to an unsupported summit', async () => {
+    const mountain = { ...MOUNTAIN, summitSupported: false };
 
-    expect(await listPoiNames('spring', landmarks)).toEqual(['Near']);
+    expect((await buildTrailOnLowGrid({ mountain })).elevGainM).toBe(400);
   });
 
-  test('does not limit the number of shelters', async () => {
-    const landmarks = Array.from({ length: 25 }, (_, index) =>
-      buildLandmark('shelter', '', [0, -250 * index]),
+  test('keeps each elevation between its grid value and summitElevM', () => {
+    const { summitElevM } = MOUNTAIN;
+    const elevation = fc.integer({ min: summitElevM - 150, max: summitElevM + 20 });
+
+    fc.assert(
+      fc.property(fc.array(elevation, { minLength: 1 }), (gridElevationsM) => {
+        const polyline = gridElevationsM.map((elevM, index) => {
+          const { lat, lon } = toPosition([0, index * 50]);
+          return [lat, lon, elevM];
+        });
+
+        correctSummitElevation(polyline, MOUNTAIN).forEach(([, , elevM], index) => {
+          expect(elevM).toBeGreaterThanOrEqual(gridElevationsM[index]);
+          expect(elevM).toBeLessThanOrEqual(Math.max(summitElevM, gridElevationsM[index]));
+        });
+      }),
+      { seed: 1 },
     );
-
-    const { pois } = await buildContent({ drafts: [buildDraft([0, -6000], [0, 0])], landmarks });
-
-    expect(pois.filter((poi) => poi.type === 'shelter')).toHaveLength(25);
-  });
-
-  test.each([
-    [{ tourism: 'wilderness_hut', drinking_water: 'no' }, 'shelter'],
-    [{ amenity: 'shelter', shelter_type: 'basic_hut' }, 'shelter'],
-    [{ amenity: 'shelter', name: '인수대피소' }, 'shelter'],
-    [{ amenity: 'shelter', name: '북악팔각정' }, undefined],
-    [{ amenity: 'shelter', shelter_type: 'public_transport', name: '우이산장' }, undefined],
-    [{ natural: 'spring', drinking_water: 'no' }, undefined],
-    [{ natural: 'constructor' }, undefined],
-  ])('classifies OSM tags %j as %s', (tags, expectedKind) => {
-    expect(getLandmarkKind(tags)).toBe(expectedKind);
-  });
-
-  test('names a trailhead in the local language', async () => {
-    expect(await listPoiNames('trailhead', [SOUTH_VILLAGE])).toEqual(['우이동']);
-  });
-
-  test.each([
-    ['성판악주차장', 'parking'],
-    ['정릉탐방지원센터', 'trailhead'],
-    ['녹번역 3번출구', 'station'],
-    ['삼각봉 대피소', 'shelter'],
-    ['팔각정', undefined],
-    ['거북 약수터', 'spring'],
-    ['약수터 화장실', undefined],
-    ['위험지역', undefined],
-    ['급경사', undefined],
-    ['갈림길 5', undefined],
-  ])('infers the kind of waypoint %s as %s', (name, expectedKind) => {
-    expect(parseWaypoint(name, MOUNTAIN)?.kind).toBe(expectedKind);
-  });
-
-  test('clears a waypoint name that only states its kind', () => {
-    expect(parseWaypoint('버스 정류장', { lat: 0, lon: 0 }).name).toBe('');
   });
 });
