@@ -3,10 +3,14 @@ import { basename, join, relative } from 'node:path';
 import { loadConfig, runBuild } from 'metro';
 import { WORKSPACE_ROOT } from './environment.mjs';
 
+const METRO_CONFIG_PATH = join(import.meta.dirname, 'metro.config.js');
+
 const FORBIDDEN_MODULE_PATTERNS = [
   /^apps\/(server|mobile\/(dev|scripts|test))\//,
   /^packages\/[^/]+\/test\//,
   /node_modules\/(better-sqlite3|maplibre-gl|react-dom|react-native-web)\//,
+  // The CommonJS builds, which would duplicate the ES modules.
+  /node_modules\/(react-hook-form|valibot)\/.*\.cjs/,
 ];
 
 /** The libraries that react-native.config.js does not link on a platform. They throw at import. */
@@ -18,7 +22,7 @@ const UNLINKED_LIBRARY_PATTERNS = {
 /** Builds a release bundle, unminified as Gradle and Xcode do for Hermes. */
 export async function buildBundle({ platform, entryPath, outputDirectory }) {
   Object.assign(process.env, { NODE_ENV: 'production', APP_SERVER_URL: 'https://api.example.com' });
-  const config = await loadConfig({ config: join(import.meta.dirname, 'metro.config.js') });
+  const config = await loadConfig({ config: METRO_CONFIG_PATH });
   const bundlePath = join(outputDirectory, `${basename(entryPath)}.${platform}.js`);
   const { map } = await runBuild(config, {
     entry: entryPath,
@@ -46,4 +50,10 @@ export function checkModules(platform, modulePaths) {
     `The ${platform} bundle contains ${forbiddenPaths.join(', ')}`,
   );
   console.log(`${platform}: bundled ${modulePaths.length} modules`);
+}
+
+export async function checkDebugBundleUrl() {
+  const { server } = await loadConfig({ config: METRO_CONFIG_PATH });
+  const url = server.rewriteRequestUrl('/dev/phone-entry.bundle?dev=true&lazy=true');
+  assert.doesNotMatch(url, /lazy=true/, 'A lazy debug bundle cannot load the camera view');
 }

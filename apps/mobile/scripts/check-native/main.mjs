@@ -2,7 +2,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildBundle, checkModules } from './bundles.mjs';
+import { buildBundle, checkDebugBundleUrl, checkModules } from './bundles.mjs';
 import { APP_DIRECTORY, PLATFORMS } from './environment.mjs';
 import { checkCompilation, checkOnHermes } from './hermes.mjs';
 import { checkLaunch } from './launch.mjs';
@@ -14,6 +14,7 @@ const outputDirectory = mkdtempSync(join(tmpdir(), 'check-native-'));
 try {
   await checkAutolinking();
   await checkCodegen(outputDirectory);
+  await checkDebugBundleUrl();
   for (const platform of PLATFORMS) {
     const bundle = await buildBundle({ platform, entryPath, outputDirectory });
     checkModules(platform, bundle.modulePaths);
