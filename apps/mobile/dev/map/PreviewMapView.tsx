@@ -81,10 +81,6 @@ export function PreviewMapView(props: MapViewProps) {
       moveCamera(camera, { isAnimated }) {
         readyMap?.easeTo({ ...toCameraOptions(camera), ...getAnimationOptions(isAnimated) });
       },
-      fitBounds({ west, south, east, north }, { padding, isAnimated }) {
-        const options = { padding, linear: true, ...getAnimationOptions(isAnimated) };
-        readyMap?.fitBounds([west, south, east, north], options);
-      },
     }),
     [readyMap],
   );

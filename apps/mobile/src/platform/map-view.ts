@@ -60,7 +60,6 @@ export interface MapMarker {
 
 export interface MapViewHandle {
   moveCamera(camera: MapCamera, options: { isAnimated: boolean }): void;
-  fitBounds(bounds: Bounds, options: { padding: EdgePadding; isAnimated: boolean }): void;
 }
 
 export interface MapViewProps {

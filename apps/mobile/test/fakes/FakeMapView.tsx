@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
-import { computeViewport, fitCameraToBounds } from '../../src/platform/map-camera';
+import { computeViewport } from '../../src/platform/map-camera';
 import type { MapCamera, MapViewProps } from '../../src/platform/map-view';
 
 const MAP_SIZE = { width: 390, height: 844 };
@@ -11,10 +11,7 @@ const MAP_SIZE = { width: 390, height: 844 };
  */
 export function FakeMapView({ ref, markers, onReady, onViewportChange, ...props }: MapViewProps) {
   const moveCamera = (camera: MapCamera) => onViewportChange?.(computeViewport(camera, MAP_SIZE));
-  useImperativeHandle(ref, () => ({
-    moveCamera,
-    fitBounds: (bounds, { padding }) => moveCamera(fitCameraToBounds(bounds, MAP_SIZE, padding)),
-  }));
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   const reportReady = useEffectEvent(() => {
     moveCamera(props.initialCamera);

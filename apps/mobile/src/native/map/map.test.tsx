@@ -104,27 +104,6 @@ describe('camera', () => {
     ]);
   });
 
-  test('fits bounds into the area above the bottom padding', () => {
-    const { handle, getViewport } = renderMap();
-    const padding = { top: 0, right: 0, bottom: SIZE.height / 2, left: 0 };
-
-    handle.fitBounds({ west: 0, south: 0, east: 0.1, north: 1 }, { padding, isAnimated: true });
-
-    expect(getViewport().bounds).toMatchObject({
-      south: expect.closeTo(-1),
-      north: expect.closeTo(1),
-    });
-  });
-
-  test('limits the zoom for bounds of one point', () => {
-    const { handle, getViewport } = renderMap();
-    const padding = { top: 0, right: 0, bottom: 0, left: 0 };
-
-    handle.fitBounds({ west: 127, south: 37, east: 127, north: 37 }, { padding, isAnimated: true });
-
-    expect(getViewport().zoom).toBe(17);
-  });
-
   test('recovers the camera from an Android region across the antimeridian', () => {
     const { getViewport } = renderMap();
     const { north, south } = computeViewport(
@@ -169,6 +148,38 @@ describe('tiles', () => {
 
     expect(getNativeProps('UrlTile')).not.toHaveProperty(propName);
   });
+});
+
+test('shows the satellite layer with labels', () => {
+  renderMap({ baseLayer: 'satellite' });
+
+  expect(getNativeProps('Map').mapType).toBe('hybrid');
+});
+
+test('raises the logo without moving the camera center', () => {
+  renderMap({ logoInsetBottom: 100 });
+
+  expect(getNativeProps('Map').mapPadding).toMatchObject({ top: 100, bottom: 100 });
+});
+
+test('reports the position of a press', () => {
+  const onPress = jest.fn();
+  renderMap({ onPress });
+
+  getNativeProps('Map').onPress({ nativeEvent: { coordinate: { latitude: 37, longitude: 127 } } });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 37, lon: 127 });
+});
+
+test.each([
+  ['android', 16],
+  ['ios', 8],
+])('a dash of 8 points has the %s length %d at pixel ratio 2', (os, expectedLength) => {
+  setPlatform(os);
+
+  renderMap({ polylines: [{ ...buildPolyline('route', 1), isDashed: true }] });
+
+  expect(getNativeProps('Polyline').lineDashPattern[0]).toBe(expectedLength);
 });
 
 test('converts a marker anchor to a MapKit center offset', () => {

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import type ReactNativeMap from 'react-native-maps';
 import type { Region } from 'react-native-maps';
-import { computeViewport, fitCameraToBounds, type MapSize } from '../../platform/map-camera';
+import { computeViewport, type MapSize } from '../../platform/map-camera';
 import type { MapCamera, MapViewProps } from '../../platform/map-view';
 import { toGoogleCamera, toMapCamera, toMapKitRegion } from './region';
 
@@ -28,11 +28,7 @@ export function useMapCamera(props: MapViewProps, size: MapSize) {
     reportCamera(camera);
   }
 
-  useImperativeHandle(props.ref, () => ({
-    moveCamera,
-    fitBounds: (bounds, options) =>
-      moveCamera(fitCameraToBounds(bounds, size, options.padding), options),
-  }));
+  useImperativeHandle(props.ref, () => ({ moveCamera }));
 
   function handleMapReady() {
     // Android repeats the event each time a screen transition reattaches the view.
