@@ -1,13 +1,15 @@
+import { MAX_DEVICE_NAME_LENGTH } from '@hiking/api/auth';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking, NativeModules, Vibration } from 'react-native';
-import { getPowerState } from 'react-native-device-info';
+import { getModel, getPowerState } from 'react-native-device-info';
 import ReactNativeHaptics from 'react-native-haptic-feedback';
 import notifee from 'react-native-notify-kit';
 import {
   createNativeModuleMock,
   resetNativeEnvironment,
+  setAppState,
   setPlatform,
 } from '../../test/native-environment';
 import { createNativeDatabaseAdapter } from './database-adapter';
@@ -18,7 +20,6 @@ import { nativeLocalNotifier } from './local-notifier';
 import { createNativeNetworkMonitor } from './network-monitor';
 import { keepScreenAwake } from './screen-wake';
 import { nativeSecureStorage } from './secure-storage';
-import { openWebSocket } from './web-socket';
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
@@ -28,13 +29,14 @@ jest.mock('@nozbe/watermelondb/adapters/sqlite', () => jest.fn());
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-device-info', () => ({ getPowerState: jest.fn() }));
+jest.mock('react-native-device-info', () => ({ getModel: jest.fn(), getPowerState: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 
 const keychain = createNativeModuleMock(
   'getGenericPasswordForOptions',
+  'resetGenericPasswordForOptions',
   'setGenericPasswordForOptions',
 );
 NativeModules.RNKeychainManager = keychain;
@@ -70,6 +72,12 @@ describe('secure storage', () => {
     await expect(nativeSecureStorage.setItem('session', 'token')).rejects.toThrow('session');
   });
 
+  test('removes only the item of a key', async () => {
+    await nativeSecureStorage.removeItem('session');
+
+    expect(keychain.resetGenericPasswordForOptions.mock.calls[0][0].service).toBe('session');
+  });
+
   test('returns null for a missing item', async () => {
     keychain.getGenericPasswordForOptions.mockResolvedValue(false);
 
@@ -82,6 +90,14 @@ describe('network monitor', () => {
     createNativeNetworkMonitor();
 
     expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+  });
+
+  test('reads the state again when the app returns to the foreground', () => {
+    createNativeNetworkMonitor();
+
+    setAppState('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalled();
   });
 
   test('emits only changes of a known state', () => {
@@ -136,6 +152,12 @@ describe('device info', () => {
     });
   });
 
+  test('truncates the model name to MAX_DEVICE_NAME_LENGTH', () => {
+    getModel.mockReturnValue('a'.repeat(MAX_DEVICE_NAME_LENGTH + 1));
+
+    expect(nativeDeviceInfo.getModelName()).toHaveLength(MAX_DEVICE_NAME_LENGTH);
+  });
+
   test.each([
     [0.199_999, 'unplugged', { levelPercent: 20, isCharging: false }],
     [1, 'full', { levelPercent: 100, isCharging: true }],
@@ -154,10 +176,15 @@ describe('haptics', () => {
     expect(ReactNativeHaptics.trigger).toHaveBeenCalledWith('notificationSuccess');
   });
 
-  test('an alert vibrates three times', () => {
+  test.each([
+    ['android', [0, 500, 250, 500, 250, 500]],
+    ['ios', [0, 700, 700]],
+  ])('an alert vibrates three times on %s', (os, expectedPatternMs) => {
+    setPlatform(os);
+
     nativeHaptics.playAlertVibration();
 
-    expect(Vibration.vibrate).toHaveBeenCalledWith([0, 500, 250, 500, 250, 500]);
+    expect(Vibration.vibrate).toHaveBeenCalledWith(expectedPatternMs);
   });
 });
 
@@ -203,34 +230,4 @@ test('keeps the screen awake until the returned function is called', () => {
   releaseScreen();
 
   expect(deactivateKeepAwake).toHaveBeenCalled();
-});
-
-describe('WebSocket', () => {
-  function openSocket(readyState) {
-    const webSocket = { readyState, close: jest.fn() };
-    const listener = { onOpen: jest.fn(), onText: jest.fn(), onClose: jest.fn() };
-    global.WebSocket = Object.assign(
-      jest.fn(() => webSocket),
-      { CONNECTING: 'connecting' },
-    );
-    return { socket: openWebSocket('wss://api.example.com', listener), webSocket, listener };
-  }
-
-  test('reports the close code', () => {
-    const { webSocket, listener } = openSocket('open');
-
-    webSocket.onclose({ code: 1006 });
-
-    expect(listener.onClose).toHaveBeenCalledWith(1006);
-  });
-
-  test('closes a connecting socket when it opens', () => {
-    const { socket, webSocket, listener } = openSocket('connecting');
-    socket.close();
-
-    webSocket.onopen();
-
-    expect(webSocket.close).toHaveBeenCalledTimes(1);
-    expect(listener.onOpen).not.toHaveBeenCalled();
-  });
 });

@@ -68,3 +68,37 @@ test('notifies subscribers when the app returns to the foreground', () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['android', 'android.permission.CAMERA'],
+  ['ios', 'ios.permission.CAMERA'],
+])('requests the camera on %s as %s', async (os, expectedPermission) => {
+  setPlatform(os);
+
+  await createNativePermissionService().requestPermission('camera');
+
+  expect(Permissions.request).toHaveBeenCalledWith(expectedPermission);
+});
+
+test('maps a missing camera to blocked', async () => {
+  Permissions.check.mockResolvedValue('unavailable');
+
+  expect(await createNativePermissionService().getStatus('camera')).toBe('blocked');
+});
+
+test('requests notifications with sound', async () => {
+  await createNativePermissionService().requestPermission('notifications');
+
+  expect(Permissions.requestNotifications).toHaveBeenCalledWith(['alert', 'badge', 'sound']);
+});
+
+test('a blocked permission is requestable again after the settings were opened', async () => {
+  const service = createNativePermissionService();
+  Permissions.request.mockResolvedValue('blocked');
+  Permissions.check.mockResolvedValue('denied');
+  await service.requestPermission('camera');
+
+  await service.openSettings();
+
+  expect(await service.getStatus('camera')).toBe('requestable');
+});

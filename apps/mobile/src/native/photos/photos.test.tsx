@@ -88,6 +88,13 @@ describe('photo picker', () => {
     });
   });
 
+  test('maps an image that cannot be decoded to unreadable', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ ...JPEG_ASSET, type: 'image/png' }] });
+    await setSourceImage({ toBuffer: async () => Buffer.from('not an image') });
+
+    await expect(picker.pickPhotos({ maxCount: 1 })).rejects.toMatchObject({ code: 'unreadable' });
+  });
+
   test('returns null when the user cancels the camera', async () => {
     launchCamera.mockResolvedValue({ didCancel: true });
 
@@ -113,9 +120,9 @@ describe('photo picker', () => {
 });
 
 describe('camera view', () => {
-  function renderCamera(capture) {
+  function renderCamera(capture, onError?) {
     const ref = createRef();
-    render(<NativeCameraView ref={ref} isZoomEnabled={false} />, {
+    render(<NativeCameraView ref={ref} isZoomEnabled={false} onError={onError} />, {
       createNodeMock: () => ({ capture }),
     });
     return ref.current;
@@ -140,6 +147,15 @@ describe('camera view', () => {
     }));
 
     expect(await camera.capturePhoto()).toMatchObject({ widthPx: 20, heightPx: 40 });
+  });
+
+  test('reports a camera that fails to start', () => {
+    const onError = jest.fn();
+    renderCamera(jest.fn(), onError);
+
+    screen.UNSAFE_getByType('Camera').props.onError({ nativeEvent: { errorMessage: 'In use' } });
+
+    expect(onError).toHaveBeenCalledWith();
   });
 
   test('maps a failed capture to cameraUnavailable', async () => {

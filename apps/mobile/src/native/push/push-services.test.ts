@@ -8,16 +8,19 @@ import { createApnsPushService } from './apns-push-service';
 import { createFcmPushService } from './fcm-push-service';
 
 jest.mock('@react-native-community/push-notification-ios', () => ({
+  abandonPermissions: jest.fn(),
   addEventListener: jest.fn(),
   requestPermissions: jest.fn(),
 }));
 jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => [{}]) }));
 jest.mock('@react-native-firebase/messaging', () => ({
+  deleteToken: jest.fn(),
   getInitialNotification: jest.fn(),
   getMessaging: () => ({}),
   getToken: async () => 'fcm-token',
   onMessage: jest.fn(),
   onNotificationOpenedApp: jest.fn(),
+  onTokenRefresh: jest.fn(),
   setBackgroundMessageHandler: jest.fn(),
 }));
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
@@ -52,6 +55,21 @@ describe('Android', () => {
     });
   });
 
+  test('reports a refreshed token', () => {
+    const listener = jest.fn();
+    createFcmPushService().subscribeToTokenChanges(listener);
+
+    getListener(firebase.onTokenRefresh)('fcm-token-2');
+
+    expect(listener).toHaveBeenCalledWith();
+  });
+
+  test('deletes the token at Firebase', async () => {
+    await createFcmPushService().deleteToken();
+
+    expect(firebase.deleteToken).toHaveBeenCalled();
+  });
+
   test('has no token in a build without Firebase', async () => {
     getApps.mockReturnValueOnce([]);
 
@@ -70,6 +88,14 @@ describe('Android', () => {
       ]);
     },
   );
+
+  test('replaces the notification that has the same tag', async () => {
+    createFcmPushService();
+
+    await getListener(firebase.onMessage)({ data: { ...data, tag: 'alert-a' } });
+
+    expect(notifee.displayNotification.mock.lastCall[0].id).toBe('alert-a');
+  });
 
   test('does not repeat a notification that Firebase displayed', async () => {
     createFcmPushService();
@@ -94,6 +120,12 @@ describe('iOS', () => {
     getListener(PushNotificationIOS.addEventListener)('abcdef');
 
     expect(await service.getToken()).toEqual({ provider: 'apns', token: 'abcdef' });
+  });
+
+  test('unregisters from APNs to delete the token', async () => {
+    await createApnsPushService().deleteToken();
+
+    expect(PushNotificationIOS.abandonPermissions).toHaveBeenCalled();
   });
 
   test.each([

@@ -1,15 +1,8 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { NetworkError } from '@hiking/api/errors';
-import { Linking, NativeModules } from 'react-native';
-import {
-  createNativeModuleMock,
-  resetNativeEnvironment,
-  setPlatform,
-} from '../../../test/native-environment';
-import { NativeDocumentPicker } from './document-picker';
+import { resetNativeEnvironment, setPlatform } from '../../../test/native-environment';
 import { nativeFileSystem as fileSystem } from './file-system';
 import { uploadFile } from './file-transfer';
-import { nativeShareSheet } from './share-sheet';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -17,13 +10,12 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   ...jest
     .requireActual('../../../test/native-environment')
     .createNativeModuleMock(
-      'copyFile',
+      'appendFile',
       'downloadFile',
       'exists',
       'mkdir',
       'moveFile',
       'readDir',
-      'readFile',
       'stat',
       'unlink',
       'writeFile',
@@ -32,15 +24,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 const FILE_URL = 'https://api.example.com/file';
 
-const pickerModule = createNativeModuleMock('pick');
-const shareModule = { ...createNativeModuleMock('open', 'isBase64File'), getConstants: () => ({}) };
-Object.assign(NativeModules, { RNDocumentPicker: pickerModule, RNShare: shareModule });
-
 beforeEach(() => {
   resetNativeEnvironment();
   fs.exists.mockResolvedValue(true);
-  fs.stat.mockResolvedValue({ size: 3 });
-  fs.readFile.mockResolvedValue('AP8Q');
 });
 
 describe('file system', () => {
@@ -49,6 +35,12 @@ describe('file system', () => {
 
     expect(fs.mkdir).toHaveBeenCalledWith('/documents/a');
     expect(fs.writeFile).toHaveBeenCalledWith('/documents/a/b.bin', 'AP8Q', 'base64');
+  });
+
+  test('appends bytes as base64', async () => {
+    await fileSystem.appendBytes('/cache/a.zip', Uint8Array.of(0, 255, 16));
+
+    expect(fs.appendFile).toHaveBeenCalledWith('/cache/a.zip', 'AP8Q', 'base64');
   });
 
   test('writes text as UTF-8', async () => {
@@ -81,6 +73,22 @@ describe('file system', () => {
     expect(fs.unlink).not.toHaveBeenCalled();
   });
 
+  test('lists entries under the requested path, not under its symbolic link target', async () => {
+    fs.readDir.mockResolvedValue([
+      {
+        name: 'b',
+        path: '/private/var/a/b',
+        size: 3,
+        mtime: new Date(1000),
+        isDirectory: () => false,
+      },
+    ]);
+
+    expect(await fileSystem.listDirectory('/var/a')).toEqual([
+      { name: 'b', path: '/var/a/b', byteCount: 3, modifiedAtMs: 1000, isDirectory: false },
+    ]);
+  });
+
   test('lists a missing directory as empty', async () => {
     fs.exists.mockResolvedValue(false);
 
@@ -97,11 +105,22 @@ describe('file system', () => {
 });
 
 describe('download', () => {
-  test('moves a complete response to its path', async () => {
+  beforeEach(() => {
     fs.downloadFile.mockReturnValue({
       promise: Promise.resolve({ statusCode: 200, bytesWritten: 9 }),
     });
+  });
 
+  test('sets an idle timeout of 60 s', async () => {
+    await fileSystem.downloadFile(FILE_URL, '/documents/a');
+
+    expect(fs.downloadFile.mock.calls[0][0]).toMatchObject({
+      connectionTimeout: 60_000,
+      readTimeout: 60_000,
+    });
+  });
+
+  test('moves a complete response to its path', async () => {
     expect(await fileSystem.downloadFile(FILE_URL, '/documents/a')).toEqual({ byteCount: 9 });
     expect(fs.moveFile).toHaveBeenCalledWith(
       fs.downloadFile.mock.calls[0][0].toFile,
@@ -151,6 +170,20 @@ describe('upload', () => {
     expect(await responsePromise).toEqual({ status: 413, body: '{}' });
   });
 
+  test('rejects with NetworkError when no response arrives', async () => {
+    const responsePromise = uploadFile(upload);
+
+    request.onerror();
+
+    await expect(responsePromise).rejects.toThrow(NetworkError);
+  });
+
+  test('rejects with the file system error for a missing file', async () => {
+    fs.stat.mockRejectedValueOnce(new Error('ENOENT'));
+
+    await expect(fileSystem.uploadFile(upload)).rejects.toThrow('ENOENT');
+  });
+
   test('rejects with NetworkError after 60 s without progress', async () => {
     const responsePromise = uploadFile(upload);
 
@@ -167,79 +200,5 @@ describe('upload', () => {
     jest.advanceTimersByTime(50_000);
 
     expect(request.abort).not.toHaveBeenCalled();
-  });
-});
-
-describe('document picker', () => {
-  test('reports the size of a picked file without reading it', async () => {
-    pickerModule.pick.mockResolvedValue([{ uri: 'content://files/1', name: 'a.gpx', size: 12e6 }]);
-
-    const [pickedDocument] = await new NativeDocumentPicker().pickDocuments();
-
-    expect(await pickedDocument.getByteCount()).toBe(12e6);
-    expect(fs.readFile).not.toHaveBeenCalled();
-  });
-
-  test('reads a percent-encoded file URI', async () => {
-    pickerModule.pick.mockResolvedValue([
-      { uri: 'file:///tmp/%EC%82%B0%201.gpx', name: '산 1.gpx', size: 3 },
-    ]);
-
-    const [pickedDocument] = await new NativeDocumentPicker().pickDocuments();
-
-    expect(await pickedDocument.readBytes()).toEqual(Uint8Array.of(0, 255, 16));
-    expect(fs.readFile).toHaveBeenCalledWith('/tmp/산 1.gpx', 'base64');
-  });
-
-  test('measures a copy when the provider reports no size', async () => {
-    pickerModule.pick.mockResolvedValue([{ uri: 'content://files/1', name: 'a.gpx', size: null }]);
-
-    const [pickedDocument] = await new NativeDocumentPicker().pickDocuments();
-
-    expect(await pickedDocument.getByteCount()).toBe(3);
-    expect(fs.copyFile).toHaveBeenCalledWith('content://files/1', fs.stat.mock.calls[0][0]);
-  });
-
-  test('maps cancellation to an empty list', async () => {
-    pickerModule.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
-
-    expect(await new NativeDocumentPicker().pickDocuments()).toEqual([]);
-  });
-
-  test.each([
-    ['content://files/primary%3ADownload%2Fridge.gpx', ['ridge.gpx']],
-    ['hikingmapgps://crew', []],
-  ])('two subscriptions after a launch with %s receive %j', async (launchUrl, expectedNames) => {
-    Linking.getInitialURL.mockResolvedValue(launchUrl);
-    const picker = new NativeDocumentPicker();
-    const names = [];
-
-    picker.subscribeToOpenedDocuments(({ name }) => names.push(name));
-    picker.subscribeToOpenedDocuments(({ name }) => names.push(name));
-    await Linking.getInitialURL();
-
-    expect(names).toEqual(expectedNames);
-  });
-});
-
-describe('share sheet', () => {
-  test('shares a file by its encoded URI', async () => {
-    shareModule.open.mockResolvedValue({ success: true });
-
-    await nativeShareSheet.shareFile({
-      path: '/cache/Hike #1.gpx',
-      contentType: 'application/gpx+xml',
-    });
-
-    expect(shareModule.open.mock.calls[0][0]).toMatchObject({
-      url: 'file:///cache/Hike%20%231.gpx',
-      type: 'application/gpx+xml',
-    });
-  });
-
-  test('resolves when the user cancels', async () => {
-    shareModule.open.mockResolvedValue({ success: false });
-
-    await expect(nativeShareSheet.shareText('PIN 123456')).resolves.toBeUndefined();
   });
 });

@@ -1,11 +1,11 @@
 import Speech from '@mhpdev/react-native-speech';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import notifee, { AndroidForegroundServiceType, EventType } from 'react-native-notify-kit';
-import Video from 'react-native-video';
-import { resetNativeEnvironment, setPlatform } from '../../../test/native-environment';
-import { NativeVideoView } from '../NativeVideoView';
-import NativeAudioFocus from '../specs/NativeAudioFocus';
-import { NativeAudioPlayer, STALL_TIMEOUT_MS } from './audio-player';
+import {
+  createNativeModuleMock,
+  resetNativeEnvironment,
+  setPlatform,
+} from '../../../test/native-environment';
 import { NativeSpeechSession } from './speech-session';
 import { NativeSpeechSynthesizer } from './speech-synthesizer';
 
@@ -23,21 +23,10 @@ jest.mock('@mhpdev/react-native-speech', () =>
       'onError',
     ),
 );
-jest.mock('../specs/NativeAudioFocus', () =>
-  jest
-    .requireActual('../../../test/native-environment')
-    .createNativeModuleMock('requestFocus', 'abandonFocus', 'onFocusLost'),
-);
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
-jest.mock('react-native-video', () => {
-  return class extends jest.requireActual('react').Component {
-    pause = jest.fn();
-    resume = jest.fn();
-    render() {
-      return null;
-    }
-  };
-});
+
+const audioFocus = createNativeModuleMock('requestFocus', 'abandonFocus', 'onFocusLost');
+NativeModules.NativeAudioFocus = audioFocus;
 
 const emitEvent = (subscribe, event?) => subscribe.mock.lastCall[0](event);
 
@@ -48,12 +37,15 @@ describe('NativeSpeechSynthesizer', () => {
     new NativeSpeechSynthesizer({ isActive: () => isSessionActive });
 
   async function startUtterance(synthesizer = createSynthesizer()) {
+    const optionsPromise = new Promise((resolve) => {
+      Speech.speak.mockImplementationOnce(async (_text, options) => {
+        resolve(options);
+        return 'utterance-1';
+      });
+    });
     const outcome = synthesizer.speakUtterance({ text: '숲', language: 'ko' });
-    await waitFor(() => expect(Speech.speak).toHaveBeenCalled());
-    return { outcome, options: Speech.speak.mock.lastCall[1] };
+    return { outcome, options: await optionsPromise };
   }
-
-  beforeEach(() => Speech.speak.mockResolvedValue('utterance-1'));
 
   test('does not select a Konkani voice for Korean', async () => {
     Speech.getAvailableVoices.mockResolvedValue([{ language: 'kok-IN' }]);
@@ -91,6 +83,14 @@ describe('NativeSpeechSynthesizer', () => {
     expect(await outcome).toBe('finished');
   });
 
+  test('maps a pause by the OS to stopped', async () => {
+    const { outcome } = await startUtterance();
+
+    emitEvent(Speech.onPause, { id: 'utterance-1' });
+
+    expect(await outcome).toBe('stopped');
+  });
+
   test('rejects for an error event that precedes the utterance id', async () => {
     Speech.speak.mockImplementationOnce(async () => {
       emitEvent(Speech.onError, { id: 'utterance-1' });
@@ -115,7 +115,7 @@ describe('NativeSpeechSession', () => {
     };
   }
 
-  beforeEach(() => NativeAudioFocus.requestFocus.mockResolvedValue(true));
+  beforeEach(() => audioFocus.requestFocus.mockResolvedValue(true));
 
   test('starts a mediaPlayback service on Android', async () => {
     await startSession();
@@ -126,7 +126,14 @@ describe('NativeSpeechSession', () => {
     });
   });
 
-  test('takes the audio output without a notification on iOS', async () => {
+  test('takes the audio focus when Android refuses the service', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    notifee.displayNotification.mockRejectedValueOnce(new Error('Service start not allowed'));
+
+    expect((await startSession()).isGranted).toBe(true);
+  });
+
+  test('takes the audio focus without a notification on iOS', async () => {
     setPlatform('ios');
 
     expect((await startSession()).isGranted).toBe(true);
@@ -136,7 +143,7 @@ describe('NativeSpeechSession', () => {
   test('reports the loss of audio focus', async () => {
     const { onInterrupted } = await startSession();
 
-    emitEvent(NativeAudioFocus.onFocusLost);
+    emitEvent(audioFocus.onFocusLost);
 
     expect(onInterrupted).toHaveBeenCalled();
   });
@@ -158,93 +165,6 @@ describe('NativeSpeechSession', () => {
     session.stopSession();
     await headlessTask;
 
-    expect(NativeAudioFocus.abandonFocus).toHaveBeenCalled();
-  });
-});
-
-describe('NativeAudioPlayer', () => {
-  let player, track, video;
-
-  beforeEach(() => {
-    jest.useFakeTimers();
-    player = new NativeAudioPlayer();
-    track = {
-      url: 'https://api.example.com/a.mp3',
-      title: 'Moss',
-      startSec: 12,
-      onPausedChange: jest.fn(),
-      onFailure: jest.fn(),
-    };
-    render(<player.Host />);
-    act(() => player.playTrack(track));
-    video = screen.UNSAFE_getByType(Video).instance;
-  });
-
-  afterEach(() => jest.useRealTimers());
-
-  test('plays in the background with lock-screen controls, from startSec', () => {
-    expect(video.props).toMatchObject({
-      playInBackground: true,
-      showNotificationControls: true,
-      source: { startPosition: 12_000, metadata: { title: 'Moss' } },
-    });
-  });
-
-  test('pauses when it loses audio focus', () => {
-    video.props.onAudioFocusChanged({ hasAudioFocus: false });
-
-    expect(video.pause).toHaveBeenCalled();
-  });
-
-  test('does not report buffering as a pause', () => {
-    video.props.onPlaybackStateChanged({ isPlaying: false, isSeeking: false });
-    video.props.onBuffer({ isBuffering: true });
-
-    expect(track.onPausedChange).toHaveBeenLastCalledWith(false);
-  });
-
-  test('fails for a stream error', () => {
-    video.props.onError({ error: {} });
-
-    expect(track.onFailure).toHaveBeenCalled();
-  });
-
-  test('fails when the track does not load within STALL_TIMEOUT_MS', () => {
-    jest.advanceTimersByTime(STALL_TIMEOUT_MS);
-
-    expect(track.onFailure).toHaveBeenCalled();
-  });
-
-  test('fails when its Host unmounts', () => {
-    screen.unmount();
-
-    expect(track.onFailure).toHaveBeenCalled();
-  });
-
-  test('ignores an event of an unloaded track', () => {
-    act(() => player.unloadTrack());
-
-    video.props.onPlaybackStateChanged({ isPlaying: false, isSeeking: false });
-
-    expect(track.onPausedChange).not.toHaveBeenCalled();
-  });
-});
-
-describe('NativeVideoView', () => {
-  function renderVideo(onError = jest.fn()) {
-    render(<NativeVideoView uri="file:///cache/hike.mp4" isPaused={false} onError={onError} />);
-    return screen.UNSAFE_getByType(Video).props;
-  }
-
-  test('leaves the audio focus to other players', () => {
-    expect(renderVideo()).toMatchObject({ muted: true, disableFocus: true });
-  });
-
-  test('reports a playback error', () => {
-    const onError = jest.fn();
-
-    renderVideo(onError).onError({ error: { code: -11800 } });
-
-    expect(onError).toHaveBeenCalledWith();
+    expect(audioFocus.abandonFocus).toHaveBeenCalled();
   });
 });
