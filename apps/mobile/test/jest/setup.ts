@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { runCleanups } from '../cleanup';
 import { removeTemporaryDirectories } from '../temporary-directory';
@@ -17,6 +17,9 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 if (expect.getState().testPath.endsWith('.tsx')) {
+  // The automatic cleanup first yields to the event loop, where pending I/O would update the tree
+  // outside act.
+  afterEach(cleanupAsync);
   // The module registers matchers and cleanup hooks, which a lazy import would do too late.
   jest.requireActual('@testing-library/react-native');
   configure({ asyncUtilTimeout: 30_000 });
