@@ -5,13 +5,13 @@ export const TRACK_ORIGIN = { lat: 37.65, lon: 126.95 };
 export const TRACK_STARTED_AT = Date.UTC(2026, 9, 17, 0, 0);
 
 /** A track point that is also a valid LocationFix. */
-export interface BuiltPoint extends TrackPoint {
+interface BuiltPoint extends TrackPoint {
   t: number;
   altM: number;
   accM: number;
 }
 
-export interface TrackLeg {
+interface TrackLeg {
   durationSec: number;
   /** Defaults to 0, a rest. */
   speedMps?: number;
@@ -22,7 +22,7 @@ export interface TrackLeg {
   isPaused?: boolean;
 }
 
-export interface TrackBuilderOptions {
+interface TrackBuilderOptions {
   origin?: LatLon;
   startedAt?: number;
   startAltM?: number;
@@ -80,7 +80,7 @@ function createGaussianRandom(seed: number): () => number {
   return () => Math.sqrt(-2 * Math.log(getUniform())) * Math.cos(2 * Math.PI * getUniform());
 }
 
-export interface NoiseOptions {
+interface NoiseOptions {
   seed: number;
   /** The standard deviation on each horizontal axis. */
   horizontalM?: number;

@@ -1,8 +1,9 @@
 import { computePlanarDistanceM } from '../geo/planar';
 import { simplifyPlanarPositions } from '../route/simplify';
 import { SECOND_MS } from '../time';
-import type { Fix } from './fix';
+import { computePositionResidual, type Fix } from './fix';
 import { computeMedian } from './median';
+import type { SwitchbackDetector } from './switchback-detector';
 
 /** Slower progress than this is a rest. */
 export const MIN_MOVING_SPEED_MPS = 0.08;
@@ -22,6 +23,10 @@ const MAX_JITTER_SAMPLE_COUNT = 40;
 const MIN_TOLERANCE_M = 1;
 const DRIFT_PER_JITTER = 1.5;
 
+// A slow cluster has more fixes, so its largest error is a higher multiple of the noise.
+const DRIFT_PER_FAST_SWITCHBACK_NOISE = 3.3;
+const DRIFT_PER_SLOW_SWITCHBACK_NOISE = 4;
+
 /** Both ends of a step drift, independently. */
 const STEP_ERROR_PER_DRIFT = Math.SQRT2;
 
@@ -38,6 +43,8 @@ interface ClusterContext {
   jitterM: number;
   radiusM: number;
   previousKind: ClusterKind;
+  fastSwitchbacks: SwitchbackDetector;
+  slowSwitchbacks: SwitchbackDetector;
 }
 
 type ClusterShape = { kind: 'corners'; corners: readonly Fix[] } | { kind: 'halt' | 'drift' };
@@ -62,12 +69,11 @@ export function computeJitterM(fixes: readonly Fix[]): number {
   const stride = Math.ceil(fixes.length / MAX_JITTER_SAMPLE_COUNT);
   const squaredResiduals: number[] = [];
   for (let index = 1; index < fixes.length - 1; index += stride) {
-    const before = fixes[index - 1]!;
-    const fix = fixes[index]!;
-    const after = fixes[index + 1]!;
-    const fraction = (fix.t - before.t) / (after.t - before.t);
-    const eastM = fix.eastM - before.eastM - (after.eastM - before.eastM) * fraction;
-    const northM = fix.northM - before.northM - (after.northM - before.northM) * fraction;
+    const { eastM, northM } = computePositionResidual(
+      fixes[index - 1]!,
+      fixes[index]!,
+      fixes[index + 1]!,
+    );
     squaredResiduals.push(eastM * eastM + northM * northM);
   }
   return Math.sqrt(computeMedian(squaredResiduals));
@@ -108,7 +114,7 @@ function addAltitudeExtreme(corners: Fix[], fixes: readonly Fix[]): Fix[] {
 /** The corners are the ends of a moving cluster and the turns that drift cannot explain. */
 export function classifyCluster(
   fixes: readonly Fix[],
-  { jitterM, radiusM, previousKind }: ClusterContext,
+  { jitterM, radiusM, previousKind, fastSwitchbacks, slowSwitchbacks }: ClusterContext,
 ): ClusterShape {
   if (fixes.length === 2) return { kind: 'corners', corners: fixes };
   const maxStepErrorM = previousKind === 'corners' ? MAX_STEP_ERROR_AFTER_CORNERS_M : Infinity;
@@ -119,13 +125,26 @@ export function classifyCluster(
     return computeMeanSpeedMps(corners, stepErrorM) > minSpeedMps ? corners : null;
   }
 
-  const legDriftM = Math.min(estimateDriftM(fixes, jitterM, MAX_SWITCHBACK_LEG_SEC), radiusM);
+  // Turns and independent scatter both raise the jitter, so it overstates the drift in switchbacks.
+  const legDriftM = Math.min(
+    estimateDriftM(fixes, jitterM, MAX_SWITCHBACK_LEG_SEC),
+    DRIFT_PER_FAST_SWITCHBACK_NOISE * (fastSwitchbacks.measureNoiseM() ?? Infinity),
+    radiusM,
+  );
   let corners = findCorners(legDriftM, MIN_SWITCHBACK_SPEED_MPS);
   if (corners === null) {
-    const driftM = Math.min(estimateDriftM(fixes, jitterM), radiusM);
+    const slowSwitchbackNoiseM = slowSwitchbacks.measureNoiseM();
+    const driftM = Math.min(
+      estimateDriftM(fixes, jitterM),
+      DRIFT_PER_SLOW_SWITCHBACK_NOISE * (slowSwitchbackNoiseM ?? Infinity),
+      radiusM,
+    );
     const isNoiseless = driftM < MIN_TOLERANCE_M;
     corners = findCorners(driftM, isNoiseless ? MIN_MOVING_SPEED_MPS : MIN_SLOW_TURN_SPEED_MPS);
-    const hasTurn = corners !== null && corners.length > 2;
+    // Outside switchbacks, a turn that follows a drifting cluster is more drift.
+    const hasTurn =
+      corners !== null &&
+      (slowSwitchbackNoiseM !== null || (corners.length > 2 && previousKind !== 'drift'));
     if (!hasTurn && driftM > HEAVY_DRIFT_M) return { kind: 'drift' };
   }
   if (corners === null) return { kind: 'halt' };

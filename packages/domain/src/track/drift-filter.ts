@@ -9,6 +9,7 @@ import {
 } from './cluster-shape';
 import { replacePosition, type Fix } from './fix';
 import type { Emit, Stage } from './stage';
+import { SwitchbackDetector } from './switchback-detector';
 
 const MIN_CLUSTER_RADIUS_M = 20;
 const CLUSTER_RADIUS_PER_ACCURACY = 2;
@@ -20,6 +21,10 @@ const MAX_MOVING_CLUSTER_MS = 10 * MINUTE_MS;
 
 /** An outlier ends a drifting cluster, and the return from it must not end the next one. */
 const MIN_CLUSTER_AFTER_DRIFT_MS = 30 * SECOND_MS;
+
+// The two time scales at which switchbacks are detected.
+const FAST_SWITCHBACK_LAG_MS = 27 * SECOND_MS;
+const SLOW_SWITCHBACK_LAG_MS = 4 * FAST_SWITCHBACK_LAG_MS;
 
 /**
  * Reduces fixes to path vertices. Fixes form a cluster until one leaves the radius around their
@@ -35,8 +40,12 @@ export class DriftFilter implements Stage<Fix, Fix> {
   /** Follows the jitter of the previous cluster, because imported points have no accuracy. */
   private minRadiusM = MIN_CLUSTER_RADIUS_M;
   private previousKind: ClusterKind = 'halt';
+  private fastSwitchbacks = new SwitchbackDetector(FAST_SWITCHBACK_LAG_MS);
+  private slowSwitchbacks = new SwitchbackDetector(SLOW_SWITCHBACK_LAG_MS);
 
   push(fix: Fix, emit: Emit<Fix>): void {
+    this.fastSwitchbacks.addFix(fix);
+    this.slowSwitchbacks.addFix(fix);
     const previous = this.fixes[this.fixes.length - 1];
     if (previous === undefined) return this.startCluster(fix);
     // A step must lie entirely inside or outside a vehicle part.
@@ -56,6 +65,8 @@ export class DriftFilter implements Stage<Fix, Fix> {
     const centroidVertex = this.closeCluster(emit);
     const lastFix = this.fixes.pop()!;
     this.previousKind = 'halt';
+    this.fastSwitchbacks = new SwitchbackDetector(FAST_SWITCHBACK_LAG_MS);
+    this.slowSwitchbacks = new SwitchbackDetector(SLOW_SWITCHBACK_LAG_MS);
     // The last fix of a rest is drift, so a track that ends at rest ends at the centroid.
     const endsAtRest =
       centroidVertex !== null &&
@@ -64,7 +75,11 @@ export class DriftFilter implements Stage<Fix, Fix> {
   }
 
   clone(): DriftFilter {
-    return Object.assign(new DriftFilter(), this, { fixes: [...this.fixes] });
+    return Object.assign(new DriftFilter(), this, {
+      fixes: [...this.fixes],
+      fastSwitchbacks: this.fastSwitchbacks.clone(),
+      slowSwitchbacks: this.slowSwitchbacks.clone(),
+    });
   }
 
   private getRadiusM(fix: Fix): number {
@@ -95,12 +110,18 @@ export class DriftFilter implements Stage<Fix, Fix> {
    * centroid vertex if the cluster was reduced to it.
    */
   private closeCluster(emit: Emit<Fix>): Fix | null {
-    const { fixes, centroid, previousKind, isLongRest } = this;
+    const { fixes, centroid, previousKind, isLongRest, fastSwitchbacks, slowSwitchbacks } = this;
     if (fixes.length < 2) return null;
     const lastFix = fixes.at(-1)!;
     const jitterM = computeJitterM(fixes);
     const radiusM = this.getRadiusM(lastFix);
-    const shape = classifyCluster(fixes, { jitterM, radiusM, previousKind });
+    const shape = classifyCluster(fixes, {
+      jitterM,
+      radiusM,
+      previousKind,
+      fastSwitchbacks,
+      slowSwitchbacks,
+    });
     const jitterRadiusM = Math.min(CLUSTER_RADIUS_PER_JITTER * jitterM, MAX_JITTER_RADIUS_M);
     this.minRadiusM = Math.max(MIN_CLUSTER_RADIUS_M, jitterRadiusM);
     this.previousKind = shape.kind;

@@ -23,12 +23,27 @@ const MAX_STEADY_CHANGE_M = 22;
 /** The ground is rolling for this distance after a change between rising and falling. */
 const ROLLING_DISTANCE_M = 500;
 
+/** Noise selects the extreme vertex too, and adds this many mean residuals to its height. */
+const EXTREME_BIAS_PER_RESIDUAL = 0.5;
+
 /** Sums the rises and falls of a path that altitude noise cannot explain. */
 export class ElevationCounter {
-  change = NO_ELEVATION_CHANGE;
   noise = new AltitudeNoise();
+  private change = NO_ELEVATION_CHANGE;
   private pendingSamples: AltitudeSample[] = [];
   private reversalDistanceM = -Infinity;
+  /** What smoothing removed from the extreme of the current rise or fall. */
+  private extremeClipM = 0;
+  /** The sum of `extremeClipM` over the crests and dips. Each is both climbed and descended. */
+  private totalClipM = 0;
+
+  get gainM(): number {
+    return this.change.gainM + this.totalClipM;
+  }
+
+  get lossM(): number {
+    return this.change.lossM + this.totalClipM;
+  }
 
   /** `distanceM` is the counted distance from the start of the track. */
   addStep({ vertex, smoothedAltM }: Step, distanceM: number): void {
@@ -67,12 +82,23 @@ export class ElevationCounter {
   private countSample({ distanceM, altM, smoothedAltM }: AltitudeSample): void {
     const minNoisyChangeM = this.getMinNoisyChangeM(distanceM);
     const noiseLevel = this.noise.getLevel();
-    const { direction } = this.change;
+    const countedAltM = altM + noiseLevel * (smoothedAltM - altM);
+    const previousDirection = this.change.direction;
     this.change = addElevation(
       this.change,
-      altM + noiseLevel * (smoothedAltM - altM),
+      countedAltM,
       MIN_NOISELESS_CHANGE_M + noiseLevel * (minNoisyChangeM - MIN_NOISELESS_CHANGE_M),
     );
-    if (this.change.direction !== direction) this.reversalDistanceM = distanceM;
+
+    const { direction, lowestM, highestM } = this.change;
+    if (direction !== previousDirection) {
+      this.reversalDistanceM = distanceM;
+      if (previousDirection !== 0) this.totalClipM += this.extremeClipM;
+    }
+    const isNewExtreme = lowestM === highestM;
+    if (isNewExtreme) {
+      const biasM = EXTREME_BIAS_PER_RESIDUAL * this.noise.meanResidualM;
+      this.extremeClipM = Math.max(0, direction * (altM - countedAltM) - biasM);
+    }
   }
 }

@@ -8,6 +8,10 @@ import {
 import type { PlanarPosition } from '../geo/planar';
 import type { FlaggedTrackPoint } from './types';
 
+// Values beyond these are placeholders for an unknown altitude, such as -999, 9999 and 1e25.
+const MIN_ALT_M = -999;
+const MAX_ALT_M = 9999;
+
 /**
  * An accepted track point on its way through the stages, which never modify it in place. They work
  * on its planar position, which needs no trigonometry and has no antimeridian.
@@ -25,7 +29,9 @@ export interface Fix extends LatLon, PlanarPosition {
 
 /** Each step is projected at its own latitude, so the plane is accurate on a track of any extent. */
 export function createFix(point: FlaggedTrackPoint, t: number, previous: Fix | null): Fix {
-  const { lat, lon, altM } = point;
+  const { lat, lon } = point;
+  const altM =
+    point.altM !== null && point.altM > MIN_ALT_M && point.altM < MAX_ALT_M ? point.altM : null;
   let eastM = 0;
   let northM = 0;
   if (previous !== null) {
@@ -44,4 +50,13 @@ export function replaceAltitude(fix: Fix, altM: number | null, hasAltitudeNoise:
 export function replacePosition(fix: Fix, { eastM, northM }: PlanarPosition): Fix {
   const { lat, lon } = offsetPosition(fix, eastM - fix.eastM, northM - fix.northM);
   return { ...fix, lat, lon, eastM, northM };
+}
+
+/** Returns the offset of `fix` from where constant velocity between its neighbors would put it. */
+export function computePositionResidual(before: Fix, fix: Fix, after: Fix): PlanarPosition {
+  const fraction = (fix.t - before.t) / (after.t - before.t);
+  return {
+    eastM: fix.eastM - before.eastM - (after.eastM - before.eastM) * fraction,
+    northM: fix.northM - before.northM - (after.northM - before.northM) * fraction,
+  };
 }

@@ -1,5 +1,5 @@
 export * from './path';
-export { hasUsableTimes, isValidPosition } from './point-validation';
+export { isValidPosition } from './point-validation';
 export { buildSpeedRuns, SpeedRunBuilder } from './speed-runs';
 export * from './stop-detector';
 export * from './track-analyzer';

@@ -89,7 +89,9 @@ export class TrackAnalyzer {
 
   /** Returns the points whose flags became final since the last call. A walking fix is at once. */
   takeFinalPoints(): FlaggedTrackPoint[] {
-    const lastFinalIndex = this.points.indexOf(this.acceptedPoints.at(-1)!, this.takenPointCount);
+    const lastAcceptedPoint = this.acceptedPoints.at(-1);
+    if (lastAcceptedPoint === undefined) return [];
+    const lastFinalIndex = this.points.lastIndexOf(lastAcceptedPoint);
     const finalPoints = this.points.slice(this.takenPointCount, lastFinalIndex + 1);
     this.takenPointCount += finalPoints.length;
     return finalPoints;
@@ -159,12 +161,20 @@ export class TrackAnalyzer {
   }
 }
 
+/** Returns the analyzer for a complete track. The caller adds the points. */
+export function createTrackAnalyzer(
+  points: readonly TrackPoint[],
+  options: TrackOptions,
+): TrackAnalyzer {
+  const hasTimes = options.startedAt !== undefined || hasUsableTimes(points);
+  return new TrackAnalyzer({ ...options, hasTimes });
+}
+
 export function analyzeTrack(
   points: readonly TrackPoint[],
   options: TrackOptions = {},
 ): TrackAnalysis {
-  const hasTimes = options.startedAt !== undefined || hasUsableTimes(points);
-  const analyzer = new TrackAnalyzer({ ...options, hasTimes });
+  const analyzer = createTrackAnalyzer(points, options);
   for (const point of points) analyzer.addPoint(point);
   return analyzer.finishAnalysis();
 }

@@ -124,8 +124,11 @@ export class TrackPipeline {
     this.segmentIndex++;
   }
 
+  /** A mark applies to the rest of its part, which a newer rule version can have extended. */
   private isExcluded({ partStartedAt, t }: Fix): boolean {
     if (partStartedAt === null) return false;
-    return !this.options.onFootRanges.some((range) => t > range.startedAt && t <= range.endedAt);
+    return !this.options.onFootRanges.some(
+      (range) => range.startedAt < t && range.endedAt > partStartedAt,
+    );
   }
 }

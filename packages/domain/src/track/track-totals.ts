@@ -44,8 +44,8 @@ export class TrackTotals {
       excludedDistanceM: this.excludedDistanceM,
       durationSec: Math.round(this.durationMs / SECOND_MS),
       movingSec: Math.round(this.movingSec),
-      elevGainM: this.elevationCounter.change.gainM,
-      elevLossM: this.elevationCounter.change.lossM,
+      elevGainM: this.elevationCounter.gainM,
+      elevLossM: this.elevationCounter.lossM,
       maxAltM: this.maxAltM,
     };
   }

@@ -1,7 +1,7 @@
 import type { Bounds, LatLon } from '../geo';
 
 /** Increment on any change to a figure or flag: stored records are then recalculated. */
-export const TRACK_RULE_VERSION = 2;
+export const TRACK_RULE_VERSION = 3;
 
 /** A raw fix or GPX track point. It is stored as received and never modified. */
 export interface TrackPoint extends LatLon {

@@ -8,12 +8,7 @@ import {
   type TrackSummary,
 } from '@hiking/domain/record';
 import { SUMMIT_RADIUS_M } from '@hiking/domain/summit';
-import {
-  hasUsableTimes,
-  TrackAnalyzer,
-  type TrackAnalysis,
-  type TrackPoint,
-} from '@hiking/domain/track';
+import { createTrackAnalyzer, type TrackAnalysis, type TrackPoint } from '@hiking/domain/track';
 import type { Catalog } from '../../catalog/catalog';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
@@ -23,8 +18,7 @@ export async function analyzeRecordTrack(
   context: TrackContext,
   onSlice: SliceListener = yieldToEventLoop,
 ): Promise<TrackAnalysis> {
-  const hasTimes = context.source === 'recorded' || hasUsableTimes(points);
-  const analyzer = new TrackAnalyzer({ ...getTrackOptions(context), hasTimes });
+  const analyzer = createTrackAnalyzer(points, getTrackOptions(context));
   const addPoints = (slice: TrackPoint[]) => slice.forEach((point) => analyzer.addPoint(point));
   await forEachSlice(points, addPoints, onSlice);
   return analyzer.finishAnalysis();
