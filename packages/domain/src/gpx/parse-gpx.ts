@@ -8,9 +8,10 @@ import { GpxReader, type GpxContent } from './gpx-reader';
 
 export const MAX_GPX_BYTES = 10 * 1024 * 1024;
 
-const SLICE_BYTES = 64 * 1024;
+/** A yield waits for the next frame on a phone, so a slice holds at least one frame of work. */
+const SLICE_BYTES = 256 * 1024;
 
-export interface GpxFile {
+interface GpxFile {
   name: string;
   getByteCount(): Promise<number>;
   readBytes(): Promise<Uint8Array>;

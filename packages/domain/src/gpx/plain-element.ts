@@ -38,7 +38,7 @@ export interface XmlTag {
 }
 
 /** Text and the markup that follows it. An empty-element tag is both `startTag` and `endTag`. */
-export interface XmlToken {
+interface XmlToken {
   text: string;
   startTag: XmlTag | undefined;
   endTag: XmlTag | undefined;

@@ -15,7 +15,7 @@ export interface NamedPolyline {
   polyline: readonly PolylinePoint[];
 }
 
-export interface GpxExporterDependencies extends Pick<Services, 'fileSystem' | 'shareSheet'> {
+interface GpxExporterDependencies extends Pick<Services, 'fileSystem' | 'shareSheet'> {
   trackStore: TrackStore;
 }
 

@@ -17,7 +17,7 @@ import { computeTrackSummary } from '../records/storage/track-summarizer';
 import { yieldToEventLoop } from '../records/storage/yield-to-event-loop';
 
 /** The measured share of a file's work that is complete at the start and end of each stage. */
-const FRACTIONS_BY_STAGE = { parsing: [0, 0.1], analysis: [0.1, 0.7], saving: [0.7, 1] } as const;
+const FRACTIONS_BY_STAGE = { parsing: [0, 0.2], analysis: [0.2, 0.6], saving: [0.6, 1] } as const;
 
 /** The name that an app gives every track, such as Yamareco's `track`, or only a date or number. */
 const PLACEHOLDER_TITLE_PATTERN =
@@ -29,7 +29,7 @@ export type ImportResult =
   | { fileName: string; outcome: 'hike' | 'route' | 'duplicate'; record: HikeRecord }
   | { fileName: string; outcome: 'failed'; failure: ImportFailure };
 
-export interface ImportState {
+interface ImportState {
   /** The results of the latest batch so far, in file order. */
   results: readonly ImportResult[];
   /** The files of the batch that have no result. The first one is being imported. */
@@ -38,10 +38,7 @@ export interface ImportState {
   fileFraction: number;
 }
 
-export interface GpxImporterDependencies extends Pick<
-  Services,
-  'clock' | 'createUuid' | 'deviceInfo'
-> {
+interface GpxImporterDependencies extends Pick<Services, 'clock' | 'createUuid' | 'deviceInfo'> {
   catalog: Catalog;
   recordRepository: RecordRepository;
   createDefaultTitle: (summary: TrackSummary) => Promise<string>;
