@@ -9,7 +9,7 @@ import { encodeCatalogBundle } from '@hiking/domain/catalog';
 import { writeGpx } from '@hiking/domain/gpx';
 import { encodeLocalityTable } from '@hiking/domain/locality';
 import { buildEncodedMountainIndex, buildMountain } from '@hiking/domain/test/catalog';
-import { buildTrackPoints } from '@hiking/domain/test/track-builder';
+import { buildTrackPoints, TRACK_STARTED_AT } from '@hiking/domain/test/track-builder';
 import { createAppRuntime } from '../src/runtime/app-runtime';
 import { addCleanup } from './cleanup';
 import { buildPickedDocument } from './fakes';
@@ -83,4 +83,39 @@ export async function launchRecordPhone(services = createRecordTestServices(), s
       return outbox.resume();
     },
   };
+}
+
+export async function startRecording({ recordingRepository }, points = SUMMIT_POINTS) {
+  const recordId = await recordingRepository.createRecording({
+    trailId: null,
+    startedAt: TRACK_STARTED_AT,
+  });
+  await recordingRepository.appendPoints(recordId, points);
+  return recordId;
+}
+
+export async function recordHike(phone, points = SUMMIT_POINTS) {
+  const recordId = await startRecording(phone, points);
+  await phone.recordingRepository.finishRecording(recordId, points.at(-1).t);
+  return phone.recordRepository.findRecord(recordId);
+}
+
+export function recordHikeWithEmptyFile(phone) {
+  const { fileSystem } = phone.services;
+  jest
+    .spyOn(fileSystem, 'writeBytes')
+    .mockImplementationOnce((path) => fileSystem.writeBytes(path, new Uint8Array()));
+  return recordHike(phone);
+}
+
+export function relaunchPhone({ runtime, services }, session) {
+  runtime.stop();
+  return launchRecordPhone(services, session);
+}
+
+export async function launchWithBackedUpHike() {
+  const phone = await launchRecordPhone();
+  const record = await recordHike(phone);
+  await phone.connect();
+  return { ...phone, record };
 }

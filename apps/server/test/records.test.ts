@@ -4,10 +4,11 @@ import { getMediaEndpoint } from '@hiking/api/media';
 import {
   deleteRecordEndpoint,
   listRecordChangesEndpoint,
+  listRecordIdsEndpoint,
   saveRecordEndpoint,
   updateRecordEndpoint,
 } from '@hiking/api/records';
-import { encodeTrackFile } from '@hiking/domain/record';
+import { computeIdChecksum, encodeTrackFile } from '@hiking/domain/record';
 import { buildMountain, buildTrail } from '@hiking/domain/test/catalog';
 import { addNoise, buildTrackPoints, TRACK_STARTED_AT } from '@hiking/domain/test/track-builder';
 import { analyzeTrack } from '@hiking/domain/track';
@@ -53,6 +54,8 @@ async function signInHiker(server) {
       api.request(updateRecordEndpoint, { params: { recordId }, body }),
     deleteRecord: (recordId) => api.request(deleteRecordEndpoint, { params: { recordId } }),
     listChanges: (cursor = 0) => api.request(listRecordChangesEndpoint, { query: { cursor } }),
+    listIds: (knownIds) =>
+      api.request(listRecordIdsEndpoint, { query: { checksum: computeIdChecksum(knownIds) } }),
     getTrack: (mediaId) => api.request(getMediaEndpoint, { params: { mediaId } }),
     async createRecord(input = {}, points = POINTS) {
       const recordId = await uploadTrack(points);
@@ -163,6 +166,37 @@ test('lists only the changes after the cursor', async ({ hiker }) => {
   expect((await hiker.listChanges(cursor)).records).toMatchObject([
     { id: recordId, title: "'; --" },
   ]);
+});
+
+test('lists a new change to a cursor from before a database restore', async ({
+  hiker,
+  sharedServer,
+}) => {
+  await hiker.createRecord();
+  const { cursor } = await hiker.listChanges();
+  for (const tableName of ['records', 'recordCursors']) {
+    await sharedServer.database.deleteFrom(tableName).where('userId', '=', hiker.user.id).execute();
+  }
+
+  const recordId = await hiker.createRecord();
+
+  expect((await hiker.listChanges(cursor)).records).toMatchObject([{ id: recordId }]);
+});
+
+test('lists no ids when their checksum matches', async ({ hiker }) => {
+  const recordIds = [await hiker.createRecord(), await hiker.createRecord()];
+
+  expect(await hiker.listIds(recordIds.reverse())).toEqual({ recordIds: null });
+});
+
+test("lists only the user's own ids when their checksum differs", async ({
+  hiker,
+  sharedServer,
+}) => {
+  const recordId = await hiker.createRecord();
+  const otherId = await (await signInHiker(sharedServer)).createRecord();
+
+  expect(await hiker.listIds([otherId])).toEqual({ recordIds: [recordId] });
 });
 
 test('continues a full page on the next one', async ({ hiker, sharedServer }) => {

@@ -100,3 +100,12 @@ export const listRecordChangesEndpoint = defineEndpoint({
   query: v.object({ cursor: v.pipe(urlNumberSchema, v.safeInteger(), v.minValue(0)) }),
   response: recordChangesSchema,
 });
+
+/** `recordIds` is null when `checksum` equals their `computeIdChecksum`. */
+export const listRecordIdsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/api/record-ids',
+  summary: "List the ids of the user's records, unless they match a checksum",
+  query: v.object({ checksum: v.pipe(urlNumberSchema, v.safeInteger(), v.minValue(0)) }),
+  response: v.object({ recordIds: v.nullable(v.array(uuidSchema)) }),
+});

@@ -33,8 +33,13 @@ export function createChangePuller<Page extends ChangePage>({
 }: ChangePullerOptions<Page>) {
   const store = createStore<PullState>(() => ({ pullStatus: 'pending' }));
   let isStopped = false;
+  let isRestartRequested = false;
 
   async function pullPages(): Promise<void> {
+    if (isRestartRequested) {
+      isRestartRequested = false;
+      await database.localStorage.remove(cursorKey);
+    }
     let hasMore = true;
     while (hasMore && !isStopped) {
       const page = await fetchPage((await database.localStorage.get<number>(cursorKey)) ?? 0);
@@ -56,6 +61,12 @@ export function createChangePuller<Page extends ChangePage>({
     store,
     /** Never rejects; the outcome is in `store`. */
     pullChanges,
+
+    /** Pulls the whole list again, from cursor 0. */
+    pullAllChanges(): Promise<void> {
+      isRestartRequested = true;
+      return pullChanges();
+    },
 
     /** Awaits a write, then starts the pull that brings its result or, after `gone`, a tombstone. */
     async pullAfter(request: Promise<void>): Promise<void> {

@@ -10,7 +10,7 @@ export interface MediaTransferDependencies extends Pick<Services, 'fileSystem' |
   api: ApiClient;
 }
 
-export interface MediaFile {
+interface MediaFile {
   mediaId: string;
   path: string;
   contentType: UploadContentType;

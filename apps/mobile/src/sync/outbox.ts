@@ -26,10 +26,7 @@ export interface OutboxState {
 /** Sends one entry. It runs again when a response is lost, so it must be idempotent. */
 type OutboxHandler<Payload> = (payload: Payload) => Promise<unknown>;
 
-export interface OutboxDependencies extends Pick<
-  Services,
-  'clock' | 'createUuid' | 'networkMonitor'
-> {
+interface OutboxDependencies extends Pick<Services, 'clock' | 'createUuid' | 'networkMonitor'> {
   database: AccountDatabase;
 }
 

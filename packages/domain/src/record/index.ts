@@ -1,4 +1,5 @@
 export * from './hike-record';
+export * from './id-checksum';
 export * from './monthly-totals';
 export * from './outline';
 export * from './slices';

@@ -1,4 +1,4 @@
-import type { HikeRecord } from './hike-record';
+import { isRoute, type HikeRecord } from './hike-record';
 
 export interface RecordTotals {
   hikeCount: number;
@@ -8,7 +8,7 @@ export interface RecordTotals {
   summitCount: number;
 }
 
-export interface RecordMonth {
+interface RecordMonth {
   /** YYYY-MM, in each hike's own time zone. */
   month: string;
   /** Newest first. */
@@ -18,7 +18,7 @@ export interface RecordMonth {
 
 /** Routes are omitted. */
 export function computeTotals(records: readonly HikeRecord[]): RecordTotals {
-  const hikes = records.filter((record) => record.startedAt !== null);
+  const hikes = records.filter((record) => !isRoute(record));
   return {
     hikeCount: hikes.length,
     distanceM: hikes.reduce((sum, hike) => sum + hike.distanceM, 0),

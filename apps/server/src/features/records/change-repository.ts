@@ -1,7 +1,14 @@
 import type { RecordChanges } from '@hiking/api/records';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
 export const MAX_CHANGES_PER_PAGE = 200;
+
+/**
+ * The lower bound of a change number. After a restore from a backup, a plain counter would repeat
+ * numbers that the phones' cursors have already passed.
+ */
+const DATABASE_TIME_MS = sql<number>`(extract(epoch from now()) * 1000)::bigint`;
 
 /**
  * Runs `work` in a transaction that holds the lock on the user's cursor. A user's changes therefore
@@ -15,10 +22,13 @@ export function writeChange<Result>(
   return database.transaction().execute(async (transaction) => {
     const { changeNumber } = await transaction
       .insertInto('recordCursors')
-      .values({ userId, changeNumber: 1 })
+      .values({ userId, changeNumber: DATABASE_TIME_MS })
       .onConflict((conflict) =>
         conflict.column('userId').doUpdateSet((builder) => ({
-          changeNumber: builder('recordCursors.changeNumber', '+', 1),
+          changeNumber: builder.fn<number>('greatest', [
+            builder('recordCursors.changeNumber', '+', 1),
+            DATABASE_TIME_MS,
+          ]),
         })),
       )
       .returning('changeNumber')

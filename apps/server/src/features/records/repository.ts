@@ -16,6 +16,15 @@ export function findRecord(
     .executeTakeFirst();
 }
 
+export async function listRecordIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('records')
+    .select('id')
+    .where('userId', '=', userId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 export async function hasTrackHash(
   database: Database,
   userId: string,

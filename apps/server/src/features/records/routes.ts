@@ -1,13 +1,16 @@
 import {
   deleteRecordEndpoint,
   listRecordChangesEndpoint,
+  listRecordIdsEndpoint,
   saveRecordEndpoint,
   updateRecordEndpoint,
 } from '@hiking/api/records';
+import { computeIdChecksum } from '@hiking/domain/record';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../../database/database';
 import { registerEndpoint } from '../../http/register-endpoint';
 import { listChanges } from './change-repository';
+import { listRecordIds } from './repository';
 import type { RecordService } from './service';
 
 export function registerRecordRoutes(
@@ -32,4 +35,9 @@ export function registerRecordRoutes(
   registerEndpoint(app, listRecordChangesEndpoint, ({ userId, query }) =>
     listChanges(database, userId, query.cursor),
   );
+
+  registerEndpoint(app, listRecordIdsEndpoint, async ({ userId, query }) => {
+    const recordIds = await listRecordIds(database, userId);
+    return { recordIds: computeIdChecksum(recordIds) === query.checksum ? null : recordIds };
+  });
 }

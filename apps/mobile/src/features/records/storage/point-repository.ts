@@ -8,7 +8,7 @@ import type { TrackStore } from './track-store';
 /** WatermelonDB rebuilds every index for a batch of 1,000 or more operations. */
 const DELETION_BATCH_SIZE = 500;
 
-export interface PointRepositoryDependencies extends Pick<Services, 'createUuid'> {
+interface PointRepositoryDependencies extends Pick<Services, 'createUuid'> {
   database: AccountDatabase;
   trackStore: TrackStore;
 }

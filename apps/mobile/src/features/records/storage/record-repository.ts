@@ -22,7 +22,7 @@ import { computeTrackSummary } from './track-summarizer';
 
 const IS_FINISHED = recordsTable.where('state', 'finished');
 
-export interface RecordRepositoryDependencies {
+interface RecordRepositoryDependencies {
   database: AccountDatabase;
   outbox: Outbox;
   trackStore: TrackStore;
@@ -112,6 +112,17 @@ export class RecordRepository {
     await this.dependencies.database.write(async (transaction) => {
       const isUnchanged = (await this.findRecord(record.id)) === record;
       if (isUnchanged) transaction.updateRow<HikeRecord>(recordsTable, record.id, summary);
+    });
+  }
+
+  /** Queues the upload of a record that the server has lost. It replaces the unsent edits. */
+  repeatUpload(recordId: string): Promise<void> {
+    const { database, outbox } = this.dependencies;
+    return database.write(async (transaction) => {
+      if ((await this.findRecord(recordId)) === null) return;
+      const edits = mergeUnsentEdits(await outbox.getEntries(recordId));
+      await outbox.cancelEntries(transaction, recordId, updateRecordOperation);
+      await outbox.enqueue(transaction, uploadRecordOperation, recordId, { recordId, edits });
     });
   }
 

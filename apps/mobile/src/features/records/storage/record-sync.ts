@@ -1,5 +1,5 @@
 import type { ApiClient } from '@hiking/api/client';
-import { isRetryableError } from '@hiking/api/errors';
+import { ApiError, isRetryableError } from '@hiking/api/errors';
 import {
   deleteRecordEndpoint,
   listRecordChangesEndpoint,
@@ -8,7 +8,7 @@ import {
   type RecordChanges,
 } from '@hiking/api/records';
 import type { HikeRecord } from '@hiking/domain/record';
-import { MINUTE_MS } from '@hiking/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { TRACK_RULE_VERSION } from '@hiking/domain/track';
 import type { AccountDatabase } from '../../../database/account-database';
 import type { Transaction } from '../../../database/transaction';
@@ -18,6 +18,7 @@ import { createChangePuller, type ChangePuller } from '../../../sync/change-pull
 import { coalesceRuns } from '../../../sync/coalesce-runs';
 import type { Outbox } from '../../../sync/outbox';
 import { isEntryOf } from '../../../sync/outbox-entry';
+import { findBackupDifference } from './backup-verification';
 import type { PointRepository } from './point-repository';
 import {
   deleteRecordOperation,
@@ -37,7 +38,7 @@ function getSortTime(record: HikeRecord): number {
   return record.startedAt ?? record.createdAt;
 }
 
-export interface RecordSyncDependencies {
+interface RecordSyncDependencies {
   api: ApiClient;
   database: AccountDatabase;
   outbox: Outbox;
@@ -54,6 +55,8 @@ export class RecordSync {
   private readonly dependencies: RecordSyncDependencies;
   private readonly puller: ChangePuller;
   private readonly requestMaintenance = coalesceRuns(() => this.maintainRecords());
+  private readonly requestVerification = coalesceRuns(() => this.verifyBackups());
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
 
   constructor(dependencies: RecordSyncDependencies) {
@@ -91,16 +94,28 @@ export class RecordSync {
     });
     return () => {
       this.isStarted = false;
+      clearTimeout(this.retryTimer);
       this.puller.stop();
       unsubscribe();
     };
   }
 
-  /** Resolves after the pull, whose outcome is in `store`. Tracks are downloaded afterwards. */
+  /** Never rejects; the outcome of the pull is in `store`. It does not wait for the tracks. */
   async synchronize(): Promise<void> {
     await this.puller.pullChanges();
     // After a failure, a screen still downloads its own track, and the next call tries again.
     this.requestMaintenance().catch(() => undefined);
+    await this.requestVerification().catch(() => undefined);
+  }
+
+  private async verifyBackups(): Promise<void> {
+    if (this.store.getState().pullStatus !== 'succeeded') return;
+    const difference = await findBackupDifference(this.dependencies);
+    if (difference === null) return;
+    for (const recordId of difference.lostIds) {
+      if (this.isStarted) await this.dependencies.recordRepository.repeatUpload(recordId);
+    }
+    if (difference.hasUnknownIds) await this.puller.pullAllChanges();
   }
 
   private async uploadRecord({ recordId }: RecordWrite): Promise<void> {
@@ -176,8 +191,16 @@ export class RecordSync {
           await recordRepository.recalculateRecord(record);
       } catch (error) {
         if (isRetryableError(error)) isServerReachable = false;
+        if (error instanceof ApiError) this.scheduleRetry(error);
       }
     }
+  }
+
+  /** A restore of many tracks reaches the server's rate limit, and continues when that resets. */
+  private scheduleRetry({ retryAfterSec }: ApiError): void {
+    if (retryAfterSec === undefined || !this.isStarted) return;
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.synchronize(), retryAfterSec * SECOND_MS);
   }
 
   private async downloadTrack(recordId: string): Promise<void> {

@@ -23,10 +23,7 @@ export interface UnfinishedRecord {
   trailId: string | null;
 }
 
-export interface RecordingRepositoryDependencies extends Pick<
-  Services,
-  'createUuid' | 'deviceInfo'
-> {
+interface RecordingRepositoryDependencies extends Pick<Services, 'createUuid' | 'deviceInfo'> {
   database: AccountDatabase;
   catalog: Catalog;
   pointRepository: PointRepository;
