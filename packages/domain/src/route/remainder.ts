@@ -9,6 +9,7 @@ export interface RouteRemainder {
   distanceM: number;
   /** Null for a route without elevation. */
   climbM: number | null;
+  descentM: number;
 }
 
 /** Returns what is left of the route in the hiker's direction. */
@@ -17,10 +18,12 @@ export function computeRouteRemainder(
   { alongM, isReversed }: Pick<RouteProgress, 'alongM' | 'isReversed'>,
 ): RouteRemainder {
   const vertex = getVertexAtDistance(route, alongM);
-  const climbM = isReversed ? vertex.lossM : route.vertices.at(-1)!.gainM - vertex.gainM;
+  const end = route.vertices.at(-1)!;
+  const climbM = isReversed ? vertex.lossM : end.gainM - vertex.gainM;
   return {
     distanceM: isReversed ? alongM : route.lengthM - alongM,
     climbM: route.maxElevM === null ? null : climbM,
+    descentM: isReversed ? vertex.gainM : end.lossM - vertex.lossM,
   };
 }
 

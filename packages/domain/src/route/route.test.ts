@@ -169,6 +169,7 @@ describe('matchRouteProgress', () => {
     expect(computeRemainderAfter(route, positions)).toEqual({
       distanceM: expect.closeTo(2500),
       climbM: expect.closeTo(100),
+      descentM: expect.closeTo(600),
     });
   });
 
@@ -179,6 +180,7 @@ describe('matchRouteProgress', () => {
     expect(computeRemainderAfter(route, positions)).toEqual({
       distanceM: expect.closeTo(2000),
       climbM: expect.closeTo(300),
+      descentM: expect.closeTo(200),
     });
   });
 
@@ -239,15 +241,29 @@ describe('buildReturnPolyline', () => {
 });
 
 describe('estimateRemainingMin', () => {
-  const remainder = { distanceM: 4000, climbM: 600 };
+  const remainder = { distanceM: 4000, climbM: 600, descentM: 0 };
 
   test('uses the standard pace at the start', () => {
-    expect(estimateRemainingMin(remainder, { distanceM: 0, elevGainM: 0, movingSec: 0 })).toBe(120);
+    expect(
+      estimateRemainingMin(remainder, { distanceM: 0, elevGainM: 0, elevLossM: 0, movingSec: 0 }),
+    ).toBe(120);
+  });
+
+  test('adds 10 min for each 300 m of descent', () => {
+    const descent = { distanceM: 4000, climbM: 0, descentM: 1200 };
+    const stats = { distanceM: 0, elevGainM: 0, elevLossM: 0, movingSec: 0 };
+
+    expect(estimateRemainingMin(descent, stats)).toBe(100);
   });
 
   test('nearly doubles the time for a hiker who has taken twice the standard time', () => {
     expect(
-      estimateRemainingMin(remainder, { distanceM: 4000, elevGainM: 600, movingSec: 4 * 3600 }),
+      estimateRemainingMin(remainder, {
+        distanceM: 4000,
+        elevGainM: 600,
+        elevLossM: 0,
+        movingSec: 4 * 3600,
+      }),
     ).toBe(227);
   });
 });
@@ -274,7 +290,7 @@ describe('simplifyPolyline', () => {
 });
 
 test.each([
-  ['an ascent', [100, 420, 400], { distanceM: expect.closeTo(2000), climbM: 20 }],
+  ['an ascent', [100, 420, 400], { distanceM: expect.closeTo(2000), climbM: 20, descentM: 320 }],
   ['a descent', [400, 300, 100], null],
   ['a traverse', [100, 900, 300], null],
   ['a route without elevation', [null, null, null], null],

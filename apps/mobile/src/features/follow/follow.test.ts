@@ -96,7 +96,7 @@ test('warns once when the arrival falls after sunset', async () => {
   await phone.walkLegs([{ ...EAST, durationSec: 100 }]);
 
   expect(phone.services.localNotifier.shownNotifications).toMatchObject([
-    { body: 'At your pace you’ll arrive at 18:20. Sunset is at 18:02.' },
+    { body: 'At your pace you’ll arrive at 18:27. Sunset is at 18:02.' },
   ]);
 });
 
@@ -107,7 +107,7 @@ test('warns on an ascent when only the return leg ends after sunset', async () =
   await phone.walkLegs([{ ...EAST, durationSec: 100 }]);
 
   expect(phone.services.localNotifier.shownNotifications).toMatchObject([
-    { body: 'At your pace, going to the top and back takes until 18:10. Sunset is at 18:02.' },
+    { body: 'At your pace, going to the top and back takes until 18:17. Sunset is at 18:02.' },
   ]);
 });
 
