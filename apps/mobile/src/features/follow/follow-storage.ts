@@ -8,6 +8,8 @@ export interface FollowedRoute {
   /** Set for a catalog trail, to which the record is then linked. */
   trailId: string | null;
   polyline: readonly PolylinePoint[];
+  /** True for "Back to start", which lies on the recorded track. */
+  isReturn?: boolean;
 }
 
 interface FollowEntry {

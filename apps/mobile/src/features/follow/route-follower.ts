@@ -55,7 +55,12 @@ export class RouteFollower {
   async followTrackToStart(name: string): Promise<void> {
     const polyline = toPolyline(this.dependencies.recorder.computePath());
     if (polyline.length === 0) return;
-    await this.followRoute({ name, trailId: null, polyline: buildReturnPolyline(polyline) });
+    await this.followRoute({
+      name,
+      trailId: null,
+      polyline: buildReturnPolyline(polyline),
+      isReturn: true,
+    });
   }
 
   async stopFollowing(): Promise<void> {

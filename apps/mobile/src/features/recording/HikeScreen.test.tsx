@@ -38,6 +38,17 @@ test('draws the track in the color of each speed', async () => {
   expect(colors).toEqual(expect.arrayContaining([speedSlow, speedMedium, speedFast]));
 });
 
+test('draws the route back to the start above the track', async () => {
+  const phone = await renderHikeInProgress();
+  await walkLegs(phone, [WALK]);
+
+  await act(() => phone.account.hike.follower.followTrackToStart('Back to start'));
+
+  const { polylines } = screen.getByTestId('map').props;
+  const topPolyline = polylines.toSorted((first, second) => first.zIndex - second.zIndex).at(-1);
+  expect(topPolyline.color).toBe(themes.light.colors.route);
+});
+
 test('does not redraw the line during a rest', async () => {
   const phone = await renderHikeInProgress();
   await walkLegs(phone, [WALK, { durationSec: 900 }]);

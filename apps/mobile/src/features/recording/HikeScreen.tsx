@@ -58,15 +58,15 @@ function HikeView() {
   const position = filteredPosition ?? locationStatus.fix;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const camera = useHikeCamera(position, { top: headerHeight, bottom: sheetHeight });
   const legend = useMeasuredSize();
   const buttons = useMeasuredSize();
   const controlSizes = { left: legend.measuredSize, right: buttons.measuredSize };
+  const camera = useHikeCamera(position, { top: headerHeight, bottom: sheetHeight }, controlSizes);
 
   return (
     <Column flex={1}>
       <Column flex={1}>
-        <HikeMap camera={camera} position={position} controlSizes={controlSizes} />
+        <HikeMap camera={camera} position={position} />
         <HikeHeader locationErrorCode={locationStatus.errorCode} onHeightChange={setHeaderHeight} />
         <HikeSheet
           locationStatus={locationStatus}

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { MapCamera, MapViewport } from '../../../platform/map-view';
 import { useFollowerState } from '../../follow/use-follower-state';
 import { projectToView } from '../../map/camera-math';
-import type { TopoMapHandle } from '../../map/TopoMap';
+import type { ControlSizes, TopoMapHandle } from '../../map/TopoMap';
 import { useMeasuredSize } from '../../map/use-measured-size';
 
 const HIKING_ZOOM = 15;
@@ -25,9 +25,13 @@ export type HikeCamera = ReturnType<typeof useHikeCamera>;
 
 /**
  * Shows a new route in full, and keeps the hiker in view until they drag the map. The camera moves
- * only when the hiker nears an edge, because each move redraws the whole map.
+ * only when the hiker nears an edge or the buttons, because each move redraws the whole map.
  */
-export function useHikeCamera(position: LatLon | null, padding: { top: number; bottom: number }) {
+export function useHikeCamera(
+  position: LatLon | null,
+  padding: { top: number; bottom: number },
+  controlSizes: ControlSizes,
+) {
   const mapRef = useRef<TopoMapHandle>(null);
   const { route } = useFollowerState();
   const { measuredSize, onLayout } = useMeasuredSize();
@@ -55,8 +59,12 @@ export function useHikeCamera(position: LatLon | null, padding: { top: number; b
     if (viewport.zoom < MIN_HIKING_ZOOM) return centerPosition(HIKING_ZOOM);
     const { x, y } = projectToView(position, viewport, measuredSize);
     const { width, height } = measuredSize;
-    const edgeDistance = Math.min(x, width - x, y - padding.top, height - padding.bottom - y);
-    if (edgeDistance < EDGE_MARGIN) centerPosition();
+    const rightDistance = width - x;
+    const bottomDistance = height - padding.bottom - y;
+    const buttons = controlSizes.right ?? { width: 0, height: 0 };
+    const buttonDistance = Math.max(rightDistance - buttons.width, bottomDistance - buttons.height);
+    const clearance = Math.min(x, y - padding.top, rightDistance, bottomDistance, buttonDistance);
+    if (clearance < EDGE_MARGIN) centerPosition();
   });
   useEffect(() => keepPositionInView(), [position]);
 
@@ -72,6 +80,7 @@ export function useHikeCamera(position: LatLon | null, padding: { top: number; b
     mapProps: {
       ref: mapRef,
       padding,
+      controlSizes,
       fitMargin: CONTROL_MARGIN,
       initialView:
         routeBounds ?? (position ? { center: position, zoom: HIKING_ZOOM } : WORLD_CAMERA),
