@@ -13,6 +13,9 @@ import { ExportAllButton } from '../../gpx/ExportAllButton';
 import { usePickGpxFiles } from '../../gpx/use-gpx-import';
 import { useRecords } from '../use-hikes';
 import { RecordList } from './RecordList';
+import { RecordListEmptyState } from './RecordListEmptyState';
+import { SyncNotice } from './SyncNotice';
+import { useRecordRefresh } from './use-record-refresh';
 
 /** With large text, the label would leave no room for the screen's title. */
 function ImportButton() {
@@ -25,12 +28,15 @@ function ImportButton() {
 export function MyRecordsScreen() {
   const { t } = useTranslation('records');
   const records = useRecords();
+  const refresh = useRecordRefresh();
+  const isEmpty = records.data?.length === 0;
 
   return (
     <Screen
       title={t('list.title')}
       leading={<MenuButton />}
-      isScrollable={records.status !== 'ready'}
+      isScrollable={records.status !== 'ready' || isEmpty}
+      refresh={refresh}
       actions={
         <>
           <ImportButton />
@@ -40,7 +46,13 @@ export function MyRecordsScreen() {
     >
       {records.status === 'loading' && <SkeletonList />}
       {records.status === 'error' && <ErrorState error={records.error} onRetry={records.retry} />}
-      {records.status === 'ready' && <RecordList records={records.data} />}
+      {isEmpty && (
+        <>
+          <SyncNotice onRetry={refresh.onRefresh} />
+          <RecordListEmptyState />
+        </>
+      )}
+      {records.status === 'ready' && !isEmpty && <RecordList records={records.data} {...refresh} />}
     </Screen>
   );
 }

@@ -3,9 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Column, SegmentedControl, spacing, Text, useOverlays } from '../../../ui';
-import { isRecordEntry } from '../storage/record-operations';
+import { Column, SegmentedControl, spacing, Text } from '../../../ui';
 import { buildHikeItems, buildRouteItems, type RecordListItem } from './list-items';
 import { MonthHeader } from './MonthHeader';
 import { RecordListEmptyState } from './RecordListEmptyState';
@@ -23,24 +21,14 @@ function renderItem({ item }: { item: RecordListItem }) {
   );
 }
 
-function useRefresh() {
-  const { outbox, records } = useAccountRuntime();
-  const { showError } = useOverlays();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshRecords(): Promise<void> {
-    setIsRefreshing(true);
-    Promise.all([outbox.resume(), outbox.retryRejectedEntries(isRecordEntry)]).catch(showError);
-    await records.sync.synchronize();
-    setIsRefreshing(false);
-  }
-
-  return { isRefreshing, refreshRecords };
+interface RecordListProps {
+  records: readonly HikeRecord[];
+  isRefreshing: boolean;
+  onRefresh: () => void;
 }
 
-export function RecordList({ records }: { records: readonly HikeRecord[] }) {
+export function RecordList({ records, isRefreshing, onRefresh }: RecordListProps) {
   const { t } = useTranslation('records');
-  const { isRefreshing, refreshRecords } = useRefresh();
   const [selectedSection, setSelectedSection] = useState<(typeof SECTIONS)[number]>();
   const hikeItems = useMemo(() => buildHikeItems(records), [records]);
   const routeItems = useMemo(() => buildRouteItems(records), [records]);
@@ -59,12 +47,12 @@ export function RecordList({ records }: { records: readonly HikeRecord[] }) {
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
-      onRefresh={refreshRecords}
+      onRefresh={onRefresh}
       contentContainerStyle={styles.content}
       ListEmptyComponent={RecordListEmptyState}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          <SyncNotice onRetry={refreshRecords} />
+          <SyncNotice onRetry={onRefresh} />
           {hasRoutes && (
             <SegmentedControl
               label={t('list.sections')}

@@ -25,7 +25,7 @@ export const en = {
     backedUp: 'Backed up',
     sending: 'Backing up…',
     waiting: 'Waiting to back up',
-    signInRequired: 'Sign in to back up',
+    signInRequired: 'Not backed up',
     failed: 'Backup failed',
     failureMessage: 'This record couldn’t be backed up. It’s still saved on this phone.',
   },

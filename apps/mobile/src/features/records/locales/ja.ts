@@ -28,7 +28,7 @@ export const ja: Translation<typeof en> = {
     backedUp: 'バックアップ済み',
     sending: 'バックアップ中…',
     waiting: 'バックアップ待ち',
-    signInRequired: 'ログイン後にバックアップ',
+    signInRequired: '未バックアップ',
     failed: 'バックアップ失敗',
     failureMessage: 'この記録をバックアップできませんでした。端末には保存されています。',
   },

@@ -28,7 +28,7 @@ export const ko: Translation<typeof en> = {
     backedUp: '백업됨',
     sending: '백업 중…',
     waiting: '백업 대기 중',
-    signInRequired: '로그인하면 백업돼요',
+    signInRequired: '백업되지 않음',
     failed: '백업 실패',
     failureMessage: '이 기록을 백업하지 못했어요. 휴대폰에는 그대로 저장되어 있어요.',
   },

@@ -11,7 +11,7 @@ import { CardQuantity, CardText } from './CardText';
 
 const FIGURES_HEIGHT = 62;
 const PROFILE_HEIGHTS = { post: 84, story: 130 };
-const ROUTE_SIZES = { post: { width: 140, height: 116 }, story: { width: 140, height: 168 } };
+const ROUTE_SIZES = { post: { width: 116, height: 116 }, story: { width: 116, height: 168 } };
 /** "12.4 km" fills the width of the card at the full size. */
 const MAX_LARGE_DISTANCE_LENGTH = 7;
 /** A smaller range is not stretched, so that a flat walk does not look like a mountain. */

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useFormatter } from '../../../i18n';
-import { Icon, radii, Row, themes, type ColorName } from '../../../ui';
+import { Icon, Row, themes, type ColorName } from '../../../ui';
 import { CARD_MARGIN, toPoints, VERTICAL_MARGINS, type CardFormat } from './card-geometry';
 import { CardQuantity, CardText } from './CardText';
 
@@ -76,10 +76,10 @@ export function SummitTag({ summit, isInverted }: { summit: Mountain; isInverted
   return (
     <Row style={[styles.summitTag, { backgroundColor }]}>
       <Icon icon={Flag} size={toPoints(12)} color={color} />
-      <CardText size={12} color={color} style={styles.summitName}>
+      <CardText size={12} color={color} numberOfLines={2} style={styles.summitName}>
         {getLocalizedName(summit, language)}
       </CardText>
-      <CardText size={12} weight="medium" color={color}>
+      <CardText size={12} weight="medium" color={color} style={styles.summitElevation}>
         {formatElevation(summit.summitElevM)}
       </CardText>
     </Row>
@@ -141,7 +141,8 @@ const styles = StyleSheet.create({
     gap: toPoints(5),
     paddingHorizontal: toPoints(10),
     paddingVertical: toPoints(5),
-    borderRadius: radii.pill,
+    borderRadius: toPoints(13),
   },
   summitName: { flexShrink: 1 },
+  summitElevation: { flexShrink: 0 },
 });
