@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui';
 import { usePermission } from './use-permission';
 
+interface LocationNoticeProps {
+  /** Replaces the default reason, which is recording. */
+  message?: string;
+  isFloating?: boolean;
+}
+
 /** The inline form of LocationExplainer. It renders nothing while location is granted. */
-export function LocationNotice({ isFloating }: { isFloating?: boolean }) {
+export function LocationNotice({ message, isFloating }: LocationNoticeProps) {
   const { t } = useTranslation('permissions');
   const { status, requestAccess } = usePermission('location');
 
@@ -14,7 +20,7 @@ export function LocationNotice({ isFloating }: { isFloating?: boolean }) {
       icon={MapPinOff}
       tone="warning"
       isFloating={isFloating}
-      message={t(`location.${status}.summary`)}
+      message={message ?? t(`location.${status}.summary`)}
       action={{ label: t(`location.${status}.action`), onPress: requestAccess }}
     />
   );
