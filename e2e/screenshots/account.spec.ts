@@ -28,6 +28,7 @@ test('paywall', async ({ hiker }) => {
   await captureScreen(hiker, 'paywall');
   await hiker.getText(t('premium:features.preview3d.benefit')).scrollIntoViewIfNeeded();
   await captureScreen(hiker, 'paywall-benefits');
+  await hiker.tapButton(t('actions.close'));
 
   await hiker.openScreen('Paywall', { reachedLimit: 'plant' });
   await captureScreen(hiker, 'paywall-limit');

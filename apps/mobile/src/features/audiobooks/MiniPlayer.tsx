@@ -15,6 +15,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
 } from '../../ui';
 import { StoryCover } from './covers/StoryCover';
 import { PlayButton } from './PlayButton';
@@ -29,6 +30,8 @@ export function MiniPlayer() {
   const player = usePlayer();
   const { edition, fraction } = usePlayerState();
   const problem = usePlaybackProblem();
+  // With large text, the title needs both lines.
+  const hasCaption = !useHasLargeText() || problem !== null;
 
   if (edition === null) return null;
   const { storyId, title, transcript } = edition;
@@ -47,12 +50,14 @@ export function MiniPlayer() {
         >
           <StoryCover storyId={storyId} style={styles.cover} />
           <Column flex={1}>
-            <Text variant="control" weight="bold" numberOfLines={1}>
+            <Text variant="control" weight="bold" numberOfLines={hasCaption ? 1 : 2}>
               {title}
             </Text>
-            <Text variant="label" color={problem ? 'warning' : 'textSecondary'} numberOfLines={1}>
-              {problem?.title ?? caption}
-            </Text>
+            {hasCaption && (
+              <Text variant="label" color={problem ? 'warning' : 'textSecondary'} numberOfLines={1}>
+                {problem?.title ?? caption}
+              </Text>
+            )}
           </Column>
         </Touchable>
         <PlayButton size="small" />

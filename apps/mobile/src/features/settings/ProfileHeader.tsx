@@ -1,21 +1,32 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, createThemedStyles, radii, RangePanorama, spacing, Text } from '../../ui';
+import {
+  Avatar,
+  createThemedStyles,
+  radii,
+  RangePanorama,
+  spacing,
+  Text,
+  useHasLargeText,
+} from '../../ui';
 import { useSession } from '../session/use-session';
 
 const AVATAR_SIZE = 64;
 const PANORAMA_HEIGHT = 120;
+/** With large text, the full height would move the last drawer entry out of view. */
+const COMPACT_PANORAMA_HEIGHT = 56;
 
 /** The top of the drawer. */
 export function ProfileHeader() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const panoramaHeight = useHasLargeText() ? COMPACT_PANORAMA_HEIGHT : PANORAMA_HEIGHT;
   const user = useSession()?.user;
 
   if (!user) return null;
   return (
     <View>
-      <View style={{ height: insets.top + PANORAMA_HEIGHT }}>
+      <View style={{ height: insets.top + panoramaHeight }}>
         <RangePanorama />
       </View>
       <View style={styles.profile}>

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+  track: { flexDirection: 'row', borderRadius: radii.sheet, backgroundColor: colors.surfaceMuted },
   equalWidth: { flex: 1 },
   labelWidth: { flexGrow: 1, flexShrink: 1 },
   touchTarget: { minHeight: sizes.touchTarget, padding: spacing.xs },
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet - spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised },
 }));

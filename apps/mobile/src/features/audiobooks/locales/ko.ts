@@ -35,7 +35,7 @@ export const ko: Translation<typeof en> = {
       summary: '굴러 내려가기만 하는 도토리가 산을 오른 비결',
     },
     'forest-rain': { title: '비는 어디로 갈까', summary: '가문 날에도 계곡물이 흐르는 까닭' },
-    'fawn-lily': { title: '꽃 한 송이에 칠 년', summary: '서두르지 않는 얼레지의 한살이' },
+    'fawn-lily': { title: '꽃 한 송이에 7년', summary: '서두르지 않는 얼레지의 한살이' },
     moss: { title: '모자만 한 숲', summary: '쪼그려 앉아야 보이는 이끼의 세계' },
     'fallen-tree': { title: '나무의 두 번째 삶', summary: '늙은 가문비나무가 쓰러진 뒤의 이야기' },
     'porters-pace': { title: '지게꾼의 걸음', summary: '달걀 짐에 추월당한 성급한 청년' },

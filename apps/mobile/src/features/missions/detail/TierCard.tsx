@@ -31,6 +31,8 @@ function TierSelector({ tiers, mission: selectedMission, onSelectTier }: TierCar
   const { t } = useTranslation('missions');
   const { formatGoal, formatTarget } = useMissionText();
   const styles = useStyles();
+  // "1,000 km" fills a fifth of a small screen at the default text size.
+  const maxFontScale = selectedMission.series === 'distance' ? 1.1 : 2;
 
   return (
     <Row role="radiogroup" aria-label={t('tierSelector')} align="stretch">
@@ -50,7 +52,7 @@ function TierSelector({ tiers, mission: selectedMission, onSelectTier }: TierCar
           <MissionBadge mission={mission} size={52} />
           <Text
             variant="caption"
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={maxFontScale}
             align="center"
             color={isEarned(mission) ? 'text' : 'textSecondary'}
           >

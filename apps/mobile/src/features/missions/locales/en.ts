@@ -6,7 +6,7 @@ export const en = {
   badgesEarned: 'Badges earned',
   noBadges: 'Reach any summit to earn your first badge.',
   badgeEarned: 'Badge earned',
-  badgeName: '{{series}} · {{tier}}',
+  badgeName: '{{series}}\u00a0· {{tier}}',
   earnedOn: 'Earned {{date}}',
   locked: 'Locked',
   complete: 'Complete',

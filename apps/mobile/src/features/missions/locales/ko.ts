@@ -9,7 +9,7 @@ export const ko: Translation<typeof en> = {
   badgesEarned: '획득한 배지',
   noBadges: '어느 산이든 정상에 오르면 첫 배지를 받아요.',
   badgeEarned: '배지 획득',
-  badgeName: '{{series}} · {{tier}}',
+  badgeName: '{{series}}\u00a0· {{tier}}',
   earnedOn: '{{date}} 획득',
   locked: '미획득',
   complete: '완료',

@@ -72,7 +72,7 @@ function ResultActions({ plant }: { plant: LocalPlant }) {
   const { status, isDraft } = plant;
   if (status === 'identified' && (isDraft || isSaving)) {
     return (
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button
           variant="secondary"
           icon={Camera}
@@ -97,7 +97,7 @@ function ResultActions({ plant }: { plant: LocalPlant }) {
     return <Button icon={Camera} label={t('actions.tryAnotherPhoto')} onPress={openScanner} />;
   }
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         variant="secondary"
         icon={Camera}

@@ -61,7 +61,7 @@ export const ko: Translation<typeof en> = {
     },
     unidentified: {
       tag: '식별 실패',
-      title: '식별하지 못했어요. 다시 찍어 주세요',
+      title: '식별하지 못했어요.\n다시 찍어 주세요',
       message:
         '스캔 횟수는 차감되지 않았어요. 버섯은 식별할 수 없고, 한국과 일본의 자생 식물은 모르는 종이 많아요.',
     },
@@ -88,7 +88,7 @@ export const ko: Translation<typeof en> = {
     mayBeToxic: '독성 의심',
     emptyTitle: '산길에 어떤 식물이 자라고 있을까요?',
     emptyMessage: '꽃이나 잎을 찍으면 이름을 추정해 드려요. 나만의 도감을 시작해 보세요.',
-    noResultsTitle: '맞는 식물이 없어요',
+    noResultsTitle: '검색 결과가 없어요',
     noResultsMessage: '다른 이름이나 메모에 쓴 단어로 찾아보세요.',
     offline: '오프라인이에요. 새로 찍은 사진은 나중에 식별해 드려요.',
     syncFailed: '도감을 동기화하지 못했어요. 이 휴대폰의 내용은 그대로 있어요.',

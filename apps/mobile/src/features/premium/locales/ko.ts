@@ -40,7 +40,7 @@ export const ko: Translation<typeof en> = {
     title: '제한 없이 즐기는 산행',
     message: '어느 산에서든 마음껏 스캔하고, 미리 보고, 둘러보세요.',
     summary: '식물 스캔, 3D, AR 무제한',
-    renewal: '자동으로 갱신되며 언제든 해지할 수 있어요.',
+    renewal: '자동 갱신 · 언제든 해지할 수 있어요',
     subscribe: {
       day_other: '{{count}}일마다 {{price}}에 구독하기',
       week_other: '{{count}}주마다 {{price}}에 구독하기',

@@ -8,8 +8,8 @@ export const en = {
   summitCount_other: '{{count}} summits',
   entry: 'No. {{position}}, {{name}}, {{score}}',
   own: {
-    visible: 'You’re No. {{position}} of {{total}}',
-    hidden: 'You’d be No. {{position}}',
+    visible: 'You’re No.\u00a0{{position}} of {{total}}',
+    hidden: 'You’d be No.\u00a0{{position}}',
     unranked: 'You’re not ranked yet',
     shownAs: 'Shown as {{name}}',
   },
