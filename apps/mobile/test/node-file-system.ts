@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { FetchFunction } from '@hiking/api/client';
@@ -43,8 +43,11 @@ export class NodeFileSystem implements FileSystem {
     await fs.appendFile(path, bytes);
   }
 
-  writeText(path: string, text: string) {
-    return this.writeBytes(path, Buffer.from(text));
+  /** Synchronous, so that no other operation sees a partial file. */
+  async writeText(path: string, text: string) {
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(`${path}.partial`, text);
+    renameSync(`${path}.partial`, path);
   }
 
   async copyFile(sourcePath: string, destinationPath: string) {

@@ -27,6 +27,7 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** An interrupted or failed write leaves the previous file intact. */
   writeText(path: string, text: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;

@@ -14,13 +14,6 @@ export async function readJsonFile<Value>(
   }
 }
 
-/** An interrupted write leaves the previous file at `path` intact. */
-export async function writeJsonFile(
-  fileSystem: FileSystem,
-  path: string,
-  value: unknown,
-): Promise<void> {
-  const temporaryPath = `${path}.partial`;
-  await fileSystem.writeText(temporaryPath, JSON.stringify(value));
-  await fileSystem.moveFile(temporaryPath, path);
+export function writeJsonFile(fileSystem: FileSystem, path: string, value: unknown): Promise<void> {
+  return fileSystem.writeText(path, JSON.stringify(value));
 }

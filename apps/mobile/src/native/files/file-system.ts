@@ -18,9 +18,9 @@ export const nativeFileSystem: FileSystem = {
     await fs.appendFile(path, toBase64(bytes), 'base64');
   },
   // react-native-fs converts UTF-8 in JavaScript, which takes seconds for the mountain index.
-  // Both calls below convert it natively.
+  // readText and writeText convert it natively.
   readText: async (path) => (await fetch(toFileUri(path))).text(),
-  writeText: (path, text) => writeBytes(path, utf8fromStringLoose(text)),
+  writeText: (path, text) => writeAtomically(path, utf8fromStringLoose(text)),
   async copyFile(sourcePath, destinationPath) {
     await prepareDestination(sourcePath, destinationPath);
     await fs.copyFile(sourcePath, destinationPath);
@@ -57,6 +57,29 @@ async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
   await fs.writeFile(path, toBase64(bytes), 'base64');
 }
 
+async function writeAtomically(path: string, bytes: Uint8Array): Promise<void> {
+  // On iOS a write replaces a file atomically and a move does not. Android is the opposite.
+  if (Platform.OS === 'ios') return writeBytes(path, bytes);
+  const temporaryPath = `${path}.${createUuid()}.partial`;
+  await moveWhenWritten(writeBytes(temporaryPath, bytes), temporaryPath, path);
+}
+
+/** Removes `temporaryPath` when the write or the move fails. */
+async function moveWhenWritten<Result>(
+  writePromise: Promise<Result>,
+  temporaryPath: string,
+  path: string,
+): Promise<Result> {
+  try {
+    const result = await writePromise;
+    await moveFile(temporaryPath, path);
+    return result;
+  } catch (error) {
+    await removePath(temporaryPath);
+    throw error;
+  }
+}
+
 async function prepareDestination(sourcePath: string, destinationPath: string): Promise<void> {
   await createParentDirectory(destinationPath);
   // Android replaces an existing destination, whereas iOS rejects it.
@@ -86,12 +109,6 @@ async function listDirectory(path: string): Promise<FileEntry[]> {
 
 async function downloadFile(url: string, path: string): Promise<{ byteCount: number }> {
   const temporaryPath = createTemporaryPath('download');
-  try {
-    const byteCount = await downloadToPath(url, temporaryPath);
-    await moveFile(temporaryPath, path);
-    return { byteCount };
-  } catch (error) {
-    await removePath(temporaryPath);
-    throw error;
-  }
+  const byteCount = await moveWhenWritten(downloadToPath(url, temporaryPath), temporaryPath, path);
+  return { byteCount };
 }
