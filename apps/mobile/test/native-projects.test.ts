@@ -34,6 +34,15 @@ describe('Android project', () => {
     });
   });
 
+  test('stops a restarted background task when the process starts', () => {
+    const source = readText(
+      ANDROID_DIRECTORY,
+      'src/main/java/com/hikingmapgps/app/MainApplication.kt',
+    );
+
+    expect(source).toContain('stopService(Intent(this, RNBackgroundActionsTask::class.java))');
+  });
+
   test.each([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
