@@ -24,7 +24,7 @@ const LAYERS = [
 const RENDER_OPTIONS = { nearDepthM: 120, hazeDepthM: 36_000, stepCount: 1100 };
 const SUN_AZIMUTH_DEG = 250;
 
-export interface CameraTerrain {
+interface CameraTerrain {
   scene: Scene;
   eyeElevationM: number;
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 const MAX_EVENT_COUNT = 100;
 
-export interface DeviceEvent {
+interface DeviceEvent {
   id: string;
   type: string;
   text: string;

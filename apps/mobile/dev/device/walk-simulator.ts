@@ -8,7 +8,7 @@ const MIN_WALKING_SPEED_MPS = 0.3;
 const MIN_TIMER_DELAY_MS = 100;
 const MAX_FIXES_PER_TASK = 50;
 
-export interface WalkOptions {
+interface WalkOptions {
   /** A constant speed. The default is a walking speed that depends on the slope. */
   speedMps?: number;
   fixIntervalSec?: number;

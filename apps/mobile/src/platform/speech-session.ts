@@ -5,10 +5,10 @@ export interface SpeechNotification {
   pauseLabel: string;
 }
 
-/** Takes the audio output for a long reading, and keeps it running while the screen is off. */
+/** Holds the audio focus across utterances, and keeps speech running while the screen is off. */
 export interface SpeechSession {
   /**
-   * Resolves with false when the OS withholds the output, as it does during a call. `onInterrupted`
+   * Resolves with false when the OS denies the audio focus, as it does during a call. `onInterrupted`
    * reports a call, another app's audio, unplugged headphones and the notification's button.
    */
   startSession(notification: SpeechNotification, onInterrupted: () => void): Promise<boolean>;

@@ -179,12 +179,20 @@ describe('watches', () => {
     expect(receiver.stopObserving).toHaveBeenCalledTimes(1);
   });
 
-  test('suspends the receiver in the background when no background task runs', () => {
+  test('stops the receiver in the background when no background task runs', () => {
     startActiveWatch();
 
     setAppState('background');
+
     expect(receiver.stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  test('restarts the receiver when the app returns to the foreground', () => {
+    startActiveWatch();
+    setAppState('background');
+
     setAppState('active');
+
     expect(receiver.startObserving).toHaveBeenCalledTimes(2);
   });
 
