@@ -216,14 +216,19 @@ describe('importCatalog', () => {
 });
 
 describe('catalog bundle', () => {
-  test('has the content of featured mountains only', async ({ sharedServer: { database } }) => {
+  test('has the content of a featured mountain', async ({ sharedServer: { database } }) => {
     await importFiles(database, PEAK_FILES);
     const bundle = await buildCatalogBundle(database);
 
     expect(readBundledContent(bundle, 'bukhansan')).toEqual(
       await getMountainContent(database, 'bukhansan'),
     );
-    expect(readBundledContent(bundle, 'osm-n1')).toBeNull();
+  });
+
+  test('omits the content of other mountains', async ({ sharedServer: { database } }) => {
+    await importFiles(database, PEAK_FILES);
+
+    expect(readBundledContent(await buildCatalogBundle(database), 'osm-n1')).toBeNull();
   });
 
   test('is null before the first import', async ({ database }) => {

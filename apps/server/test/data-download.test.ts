@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { create as createArchive } from 'tar';
-import { test as baseTest, describe, expect } from 'vitest';
+import { test as baseTest, beforeEach, describe, expect, vi } from 'vitest';
 import { prepareCatalogDirectory } from '../dev/catalog-directory';
 import { readPeakList } from '../src/features/catalog-import/mountains/peak-list';
 import { downloadRegion, runDownloads } from '../src/features/data-download/download-data';
@@ -267,6 +267,13 @@ describe('plant model', () => {
 });
 
 describe('development data', () => {
+  beforeEach(() => {
+    vi.spyOn(console, 'log').mockReturnValue();
+    vi.spyOn(console, 'warn').mockReturnValue();
+    vi.spyOn(process.stderr, 'write').mockReturnValue(true);
+    return () => vi.restoreAllMocks();
+  });
+
   function prepareDirectory({ outputDirectory, sources }) {
     const config = {
       dataDirectory: join(outputDirectory, 'data'),

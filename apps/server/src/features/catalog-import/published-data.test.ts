@@ -13,7 +13,7 @@ import { readOsmOutline } from './osm/osm-outline';
 import { buildCellContent } from './trails/build-cell-content';
 
 const { DATA_DIRECTORY } = process.env;
-/** The peak lists have only approximate positions of these summits. */
+/** The peak lists have only approximate positions of these; docs/data.md gives their sources. */
 const TOLERANCE_M_BY_ID = { 'ben-nevis': 150, kilimanjaro: 1500, rainier: 150, snowdon: 150 };
 const emptyElevationReader = { sampleElevations: async (positions) => positions.map(() => null) };
 

@@ -7,7 +7,7 @@ import { UsageError } from '../../usage-error';
 import { listFeaturedPeaks } from './mountains/featured';
 
 /** Part of the catalog version. Increment it when a rule change alters the imported rows. */
-const IMPORT_RULE_VERSION = 4;
+const IMPORT_RULE_VERSION = 5;
 const CATALOG_VERSION_LENGTH = 16;
 
 export interface SourceFiles {

@@ -2,7 +2,8 @@ import { AUTUMN, SPRING, type FeaturedRow, type NameRow } from './featured-row';
 
 /**
  * Well-known summits by country code. Positions: Geospatial Information Authority of Japan
- * (国土地理院), Wikidata and Open Peaks. The season tags and the translations are model-labelled.
+ * (国土地理院), Wikidata, Open Peaks, OpenStreetMap and Peakbagger. The season tags and the
+ * translations are model-labelled.
  */
 export const WORLD_ROWS_BY_COUNTRY_CODE: Record<string, FeaturedRow[]> = {
   JP: [

@@ -226,6 +226,7 @@ describe('peak names', () => {
 
   test.each([
     ['Elk Mountain (Colorado)', 'Elk Mountain'],
+    ['Chandra Parbat (South)', 'Chandra Parbat (South)'],
     ['pic de Bastan', 'Pic de Bastan'],
     ['Monte_Morfreid', 'Monte Morfreid'],
     ['시루산 정상석', '시루산'],

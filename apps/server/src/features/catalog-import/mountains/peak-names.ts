@@ -12,11 +12,19 @@ const KOREAN_ANNOTATION_PATTERN = /(?<=..) ?(정상석?|\d+m|HL\/.*)$/;
 /** Matches a Wikipedia qualifier or an alternative name: Elk Mountain (Colorado). */
 const QUALIFIER_PATTERN = / [([].*[)\]]$/;
 
-/** Wikidata writes French and Catalan names in lowercase: pic de Bastan. */
+/** Matches a qualifier that identifies one summit of a mountain: Chandra Parbat (South). */
+const SUMMIT_QUALIFIER_PATTERN = /\((n[oö]r[dt]|s[uü]d|south|east|[oö]st|west|ouest|[\dIV]+\))/i;
+
+/** Also capitalizes the name, which Wikidata does not in French or Catalan: pic de Bastan. */
 function parseNonKoreanName(fullName: string, translations: LocalizedNames): PeakNames {
-  const name = capitalizeName(fullName.replace(QUALIFIER_PATTERN, '').replaceAll('_', ' '));
-  const aliases = QUALIFIER_PATTERN.test(fullName) ? [fullName] : [];
-  return { summitName: null, aliases, ...localizeName(name, translations) };
+  const shortName = SUMMIT_QUALIFIER_PATTERN.test(fullName)
+    ? fullName
+    : fullName.replace(QUALIFIER_PATTERN, '');
+  return {
+    summitName: null,
+    aliases: shortName === fullName ? [] : [fullName],
+    ...localizeName(capitalizeName(shortName.replaceAll('_', ' ')), translations),
+  };
 }
 
 /** Separates a name from its qualifier, which in 북한산(백운대) is the name of the summit. */
