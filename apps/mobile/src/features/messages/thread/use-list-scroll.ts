@@ -29,6 +29,7 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
   /** True from reaching the end of the list until the user scrolls up. */
   const isFollowingRef = useRef(initialScrollIndex === undefined);
   const lastItem = items.at(-1);
+  const [initialLastId] = useState(lastItem?.id);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [lastSeenId, setLastSeenId] = useState(lastItem?.id);
   if (isAtEnd && lastSeenId !== lastItem?.id) setLastSeenId(lastItem?.id);
@@ -53,7 +54,7 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
 
   /** FlashList's own autoscroll misses a message that closely follows a tall one. */
   function onContentSizeChange(): void {
-    if (isFollowingRef.current) scrollToEnd();
+    if (isFollowingRef.current && lastItem?.id !== initialLastId) scrollToEnd();
   }
 
   /** Keeps the last message visible when the keyboard or the composer takes space from the list. */
