@@ -25,13 +25,13 @@ test('shows both hikers on the map within 30 s of joining by PIN', async ({ crea
   await leader.setPosition(LEADER_POSITION);
   await member.setPosition(MEMBER_POSITION);
   await leader.openTab('Crew');
-  await leader.tapButton('Create a crew');
+  await leader.tapButton('New crew');
   await leader.tapButton('Create crew');
   await leader.tapButton('Start sharing');
   const pinText = await leader.page.getByRole('button', { name: 'Share PIN' }).innerText();
 
   await member.openTab('Crew');
-  await member.tapButton('Join with a PIN');
+  await member.tapButton('Join by PIN');
   await member.page.getByLabel('6-digit PIN').fill(pinText);
   await member.tapButton('Start sharing');
 
@@ -44,7 +44,7 @@ test('shows both hikers on the map within 30 s of joining by PIN', async ({ crea
 
 test('shows "Crew not found" for a wrong PIN', async ({ hiker }) => {
   await hiker.openTab('Crew');
-  await hiker.tapButton('Join with a PIN');
+  await hiker.tapButton('Join by PIN');
 
   await hiker.page.getByLabel('6-digit PIN').fill('000000');
 
@@ -93,6 +93,6 @@ test('delivers an SOS that was tapped offline before a restart', async ({ create
   await expect
     .poll(() => listPushes(leader))
     .toMatchObject([{ category: 'sos', body: expect.stringContaining('37.65360, 126.95000') }]);
-  await leader.tapButton('Confirm and show on map');
+  await leader.tapButton('Confirm and see map');
   await expect(member.getText('Seen by 1')).toBeVisible();
 });

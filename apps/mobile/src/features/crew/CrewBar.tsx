@@ -56,7 +56,7 @@ function ActiveCrewBar() {
     <CompactBar
       icon={Radio}
       tone={count > 0 ? 'warning' : 'success'}
-      title={t('sharing.bar')}
+      title={t(count > 0 ? 'sharing.on' : 'sharing.bar')}
       detail={count > 0 ? t('attentionCount', { count }) : undefined}
       onPress={openCrew}
     />

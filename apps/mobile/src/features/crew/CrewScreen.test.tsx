@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendAlertEndpoint } from '@hiking/api/crew-events';
+import { listCrewsEndpoint } from '@hiking/api/crews';
 import { ApiError } from '@hiking/api/errors';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -38,8 +39,8 @@ test('disables creating and joining until location is granted', async () => {
 
   await renderCrewTab(phone);
 
-  expect(screen.getByRole('button', { name: 'Create a crew' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Join with a PIN' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'New crew' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Join by PIN' })).toBeDisabled();
 });
 
 test('dials 119 when the region is Korea', async () => {
@@ -114,7 +115,7 @@ test('shows two SOS alerts in their order, and names the next sender', async () 
   await renderCrewTab(phone, <CrewAlertHost isCrewTabSelected />);
   expect(screen.getByText('Hiker C also sent an SOS.')).toBeOnTheScreen();
 
-  await pressButton('Confirm and see next SOS');
+  await pressButton('Confirm and see next');
   await act(() => phone.waitUntilIdle());
 
   expect(screen.getByText('SOS from Hiker C')).toBeOnTheScreen();
@@ -127,7 +128,7 @@ test('does not claim on other tabs to be sharing while offline', async () => {
 
   await act(() => phone.setOnline(false));
 
-  expect(screen.getByText('Your crew can’t see your position')).toBeOnTheScreen();
+  expect(screen.getByText('Your crew can’t see you')).toBeOnTheScreen();
 });
 
 test('stops sharing even when leaving fails offline', async () => {
@@ -139,6 +140,20 @@ test('stops sharing even when leaving fails offline', async () => {
   await pressButton('Leave crew');
 
   expect(await screen.findByText('Sharing off')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Saturday club has ended', true],
+  ['You’re no longer in Saturday club', false],
+])('shows "%s" when the former crew has isListed %s', async (expectedTitle, isListed) => {
+  const phone = await renderSharingCrew();
+  const endedCrews = isListed ? [{ ...phone.crew, memberCount: 2 }] : [];
+  phone.server.setHandler(listCrewsEndpoint, () => ({ invitingCrews: [], endedCrews }));
+  phone.crew = null;
+
+  await act(() => phone.refreshCrew());
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('gives the time of the data while offline', async () => {

@@ -3,7 +3,6 @@ import { deletePositionEndpoint, reportPositionEndpoint } from '@hiking/api/crew
 import { FIX_GAP_MS, STALE_AGE_MS } from '@hiking/domain/crew';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { CrewPhone, launchPhone, launchSharingPhone } from '../../../test/crew-phone';
-import { getInitials } from './live/member-appearance';
 
 describe('sharing', () => {
   test('neither watches nor uploads before consent', async () => {
@@ -196,13 +195,4 @@ describe('statuses', () => {
       'ok',
     ]);
   });
-});
-
-test.each([
-  ['Hiker B', 'HB'],
-  ['hiker', 'H'],
-  ['등산객', '산객'],
-  ['登山者', '登山'],
-])('abbreviates %s as %s', (displayName, expectedInitials) => {
-  expect(getInitials(displayName)).toBe(expectedInitials);
 });

@@ -32,7 +32,7 @@ export function MemoryCard({ threadId, dateText, title, hikerCount }: MemoryCard
         </Column>
         <Row gap="xl" canWrap>
           <Stat color="onBrand" label={t('totals.hikers')} value={String(hikerCount)} />
-          {album.isLoaded && (
+          {album.items.length > 0 && (
             <Stat color="onBrand" label={t('totals.photos')} value={String(album.items.length)} />
           )}
           {records.length > 0 && (

@@ -9,12 +9,15 @@ import { useMapArtwork } from '../../map/use-map-artwork';
 import { useSummitMarkers } from '../../recording/hike/use-summit-markers';
 import { useCrewState } from '../hooks';
 import type { MemberView } from '../state/member-views';
+import type { MemberCluster } from './member-clusters';
 import type { CrewCamera } from './use-crew-camera';
 import { useCrewMarkers } from './use-crew-markers';
 import { useIsShortScreen } from './use-is-short-screen';
 
 /** Peaks further from the route are omitted, so that they do not obscure the members' markers. */
 const MAX_SUMMIT_OFFSET_M = 300;
+const CLUSTER_ZOOM_STEP = 2;
+const MAX_CLUSTER_ZOOM = 16;
 const NO_REACHED_SUMMITS: readonly string[] = [];
 
 // These clear MapControls, which is a row at the bottom, or a column at the right of a short screen.
@@ -31,21 +34,28 @@ interface CrewMapProps {
 export function CrewMap({ camera, controlsSize, members, onSelectMember }: CrewMapProps) {
   const artwork = useMapArtwork();
   const isShortScreen = useIsShortScreen();
-  const { route, ownFix } = useCrewState();
+  const { route } = useCrewState();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const polylines = useMemo(
     () => (route ? artwork.createRoutePolylines('route', [toPlannedRun(route.polyline)]) : []),
     [artwork, route],
   );
 
+  const zoom = viewport?.zoom ?? MAX_CLUSTER_ZOOM;
+
+  function selectCluster({ member, position, otherMemberCount }: MemberCluster): void {
+    const canExpand = otherMemberCount > 0 && Math.round(zoom) < MAX_CLUSTER_ZOOM;
+    if (!canExpand) return onSelectMember(member.userId);
+    camera.showPosition(position, Math.min(zoom + CLUSTER_ZOOM_STEP, MAX_CLUSTER_ZOOM));
+  }
+
   const summitMarkers = useSummitMarkers(viewport, NO_REACHED_SUMMITS).filter(
     ({ position }) => !route || projectOntoRoute(route, position).offsetM <= MAX_SUMMIT_OFFSET_M,
   );
-  const markers = [...summitMarkers, ...useCrewMarkers(members, onSelectMember)];
+  const markers = [...summitMarkers, ...useCrewMarkers(members, zoom, selectCluster)];
   const [startPoint, endPoint] = [route?.polyline[0], route?.polyline.at(-1)];
   if (startPoint) markers.push(artwork.createStartMarker(toLatLon(startPoint)));
   if (endPoint) markers.push(artwork.createEndMarker(toLatLon(endPoint)));
-  if (ownFix) markers.push(artwork.createPositionMarker(ownFix));
 
   return (
     <TopoMap

@@ -24,7 +24,9 @@ import { StatusSummary } from './StatusSummary';
 function SharingProblemNotice() {
   const { t } = useTranslation('crew');
   const problem = useSharingProblem();
-  if (problem === null || problem === 'permissionDenied') return <LocationNotice />;
+  if (problem === null || problem === 'permissionDenied') {
+    return <LocationNotice message={t('sharing.permissionDenied')} />;
+  }
   return <Notice icon={LocateOff} tone="warning" message={t(`sharing.${problem}`)} />;
 }
 

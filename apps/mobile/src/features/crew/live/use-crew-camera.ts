@@ -61,9 +61,9 @@ export function useCrewCamera(
 
   return {
     showOverview,
-    showPosition(position: LatLon): void {
+    showPosition(position: LatLon, zoom = MEMBER_ZOOM): void {
       isFollowingRef.current = false;
-      mapRef.current?.moveTo(position, MEMBER_ZOOM);
+      mapRef.current?.moveTo(position, zoom);
     },
     mapProps: {
       ref: mapRef,

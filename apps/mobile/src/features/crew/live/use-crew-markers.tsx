@@ -1,15 +1,21 @@
-import { getAlertFix } from '@hiking/domain/crew';
+import { getAlertFix, MAX_CREW_SIZE } from '@hiking/domain/crew';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../ui';
 import { MARKER_SIZE, MarkerCanvas } from '../../map/markers/Disc';
 import type { TopoMarker } from '../../map/TopoMap';
-import { usePositionAlerts } from '../hooks';
+import { useMapArtwork } from '../../map/use-map-artwork';
+import { useCrewState, usePositionAlerts } from '../hooks';
 import type { MemberView } from '../state/member-views';
-import { MEMBER_MARKER_RADIUS, MemberDisc } from './MemberDisc';
+import { clusterMembers, type MemberCluster } from './member-clusters';
+import { MEMBER_MARKER_RADIUS, MemberMarker } from './MemberDisc';
 
 /** Above every marker of `useMapArtwork`. */
-const BASE_Z_INDEX = 10;
+const ALERT_Z_INDEX = 10;
+const MAX_MEMBER_Z_INDEX = ALERT_Z_INDEX + MAX_CREW_SIZE;
+const OWN_Z_INDEX = MAX_MEMBER_Z_INDEX + 1;
+const SOS_Z_INDEX = OWN_Z_INDEX + 1;
+
 const MARKER_FRAME = { width: MARKER_SIZE, height: MARKER_SIZE };
 
 function PinArtwork() {
@@ -27,13 +33,16 @@ function PinArtwork() {
   );
 }
 
-/** Returns the markers of the other members, the most urgent on top, and of position alerts. */
+/** Returns the markers of the position alerts, the other members and the user. */
 export function useCrewMarkers(
   members: readonly MemberView[],
-  onSelect: (userId: string) => void,
+  zoom: number,
+  onSelect: (cluster: MemberCluster) => void,
 ): TopoMarker[] {
   const { t } = useTranslation('crew');
   const { scheme } = useTheme();
+  const { createPositionMarker } = useMapArtwork();
+  const { ownFix } = useCrewState();
 
   const alertMarkers = usePositionAlerts().flatMap((alert): TopoMarker[] => {
     const position = getAlertFix(alert);
@@ -47,30 +56,32 @@ export function useCrewMarkers(
         anchor: { x: 0.5, y: 1 },
         content: <PinArtwork />,
         contentKey: scheme,
-        zIndex: BASE_Z_INDEX,
+        zIndex: ALERT_Z_INDEX,
         accessibilityLabel: t('positionAlert.received', { name }),
       },
     ];
   });
 
-  const memberMarkers = members.flatMap((member, rank): TopoMarker[] => {
-    const { userId, displayName, fix, status, isSelf } = member;
-    if (fix === null || isSelf) return [];
-    return [
-      {
-        ...MARKER_FRAME,
-        id: userId,
-        position: fix,
-        anchor: { x: 0.5, y: 0.5 },
-        radius: MEMBER_MARKER_RADIUS,
-        content: <MemberDisc isMarker member={member} />,
-        contentKey: JSON.stringify([scheme, status, displayName]),
-        zIndex: BASE_Z_INDEX + members.length - rank,
-        accessibilityLabel: t('member.marker', { name: displayName }),
-        onPress: () => onSelect(userId),
-      },
-    ];
+  const memberMarkers = clusterMembers(members, zoom).map((cluster, rank): TopoMarker => {
+    const { member, position, otherMemberCount } = cluster;
+    const { userId, displayName: name, status } = member;
+    return {
+      ...MARKER_FRAME,
+      id: userId,
+      position,
+      anchor: { x: 0.5, y: 0.5 },
+      radius: MEMBER_MARKER_RADIUS,
+      content: <MemberMarker cluster={cluster} />,
+      contentKey: JSON.stringify([scheme, status, name, otherMemberCount]),
+      zIndex: status === 'sos' ? SOS_Z_INDEX : MAX_MEMBER_Z_INDEX - rank,
+      accessibilityLabel: t(otherMemberCount > 0 ? 'member.clusterMarker' : 'member.marker', {
+        name,
+        otherMemberCount,
+      }),
+      onPress: () => onSelect(cluster),
+    };
   });
 
-  return [...alertMarkers, ...memberMarkers];
+  const ownMarkers = ownFix ? [{ ...createPositionMarker(ownFix), zIndex: OWN_Z_INDEX }] : [];
+  return [...alertMarkers, ...memberMarkers, ...ownMarkers];
 }

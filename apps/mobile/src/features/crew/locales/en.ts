@@ -10,9 +10,10 @@ export const en = {
   start: {
     title: 'Hike together, stay together',
     message: 'Create a crew, or join one with its 6-digit PIN.',
-    create: 'Create a crew',
-    join: 'Join with a PIN',
+    create: 'New crew',
+    join: 'Join by PIN',
     offline: 'You’re offline. Creating or joining a crew needs a signal.',
+    locationRequired: 'A crew needs your precise location, to show you on its map and in an SOS.',
     map: { title: 'Everyone on one map', message: 'With distance, battery and group chat' },
     flags: { title: 'Nobody left behind', message: 'See who is behind or off the route' },
     sos: { title: 'One-tap SOS', message: 'Keeps trying until it reaches your crew' },
@@ -42,6 +43,8 @@ export const en = {
   departure: {
     title: 'You’re no longer in {{name}}',
     message: 'The crew ended, or you were removed from it. Your position is no longer shared.',
+    endedTitle: '{{name}} has ended',
+    endedMessage: 'Your position is no longer shared. The chat and photos stay in Memories.',
   },
   pin: {
     share: 'Share PIN {{digits}}',
@@ -56,10 +59,11 @@ export const en = {
     on: 'Sharing',
     off: 'Sharing off',
     noLocation: 'Location off',
-    interrupted: 'Your crew can’t see your position',
+    interrupted: 'Your crew can’t see you',
     bar: 'Sharing your position',
     notification: 'Sharing your position with the crew',
     duringSos: 'Your position is shared until you withdraw your SOS.',
+    permissionDenied: 'Your crew can’t see you without precise location.',
     gpsOff: 'Location is switched off, so your crew can’t see where you are.',
     foregroundOnly: 'Sharing may pause while the screen is off. Reopen the app to fix this.',
     consent: {
@@ -94,6 +98,7 @@ export const en = {
     noPosition: 'Not sharing, or no GPS yet',
     battery: 'Battery {{percent}}%',
     marker: 'Position of {{name}}',
+    clusterMarker: 'Position of {{name}} and {{otherMemberCount}} more',
     showOnMap: 'Show on map',
     remove: 'Remove from crew',
   },
@@ -162,7 +167,7 @@ export const en = {
   },
   sos: {
     send: 'SOS to crew',
-    disclaimer: 'SOS alerts your crew. It does not contact rescue services.',
+    disclaimer: 'SOS alerts your crew, not rescue services.',
     sheetTitle: 'Your SOS',
     withdraw: 'I’m OK',
     withdrawalNotSent: 'Your “I’m OK” hasn’t reached the crew yet. It goes out as soon as it can.',
@@ -196,8 +201,8 @@ export const en = {
   incoming: {
     title: 'SOS from {{name}}',
     others: '{{names}} also sent an SOS.',
-    showNext: 'Confirm and see next SOS',
-    acknowledge: 'Confirm and show on map',
+    showNext: 'Confirm and see next',
+    acknowledge: 'Confirm and see map',
     disclaimer: 'Rescue services have not been contacted.',
     withdrawn: '{{name}} is OK and withdrew the SOS.',
   },

@@ -14,6 +14,7 @@ export const ko: Translation<typeof en> = {
     create: '크루 만들기',
     join: 'PIN으로 참여',
     offline: '오프라인 상태예요. 크루를 만들거나 참여하려면 신호가 필요해요.',
+    locationRequired: '크루 지도와 SOS에 내 위치를 표시하려면 정확한 위치 권한이 필요해요.',
     map: { title: '일행을 한 지도에', message: '거리와 배터리 확인, 크루 채팅까지' },
     flags: { title: '낙오 없는 산행', message: '뒤처지거나 코스를 벗어난 일행을 표시해요' },
     sos: { title: '한 번에 보내는 SOS', message: '크루에 전달될 때까지 계속 시도해요' },
@@ -43,6 +44,8 @@ export const ko: Translation<typeof en> = {
   departure: {
     title: '‘{{name}}’ 참여가 끝났어요',
     message: '크루가 종료됐거나 크루에서 제외됐어요. 내 위치는 더 이상 공유되지 않아요.',
+    endedTitle: '‘{{name}}’ 종료',
+    endedMessage: '위치 공유가 멈췄어요. 채팅과 사진은 추억에 남아 있어요.',
   },
   pin: {
     share: 'PIN {{digits}} 공유',
@@ -57,10 +60,11 @@ export const ko: Translation<typeof en> = {
     on: '공유 중',
     off: '공유 꺼짐',
     noLocation: '위치 꺼짐',
-    interrupted: '크루가 내 위치를 볼 수 없어요',
+    interrupted: '크루에 위치 전달 안 됨',
     bar: '크루에 위치 공유 중',
     notification: '크루에 내 위치를 공유하고 있어요',
     duringSos: 'SOS를 해제할 때까지 위치가 공유돼요.',
+    permissionDenied: '정확한 위치 권한이 없어 크루가 나를 볼 수 없어요.',
     gpsOff: '위치 기능이 꺼져 있어 크루가 내 위치를 볼 수 없어요.',
     foregroundOnly: '화면이 꺼지면 공유가 멈출 수 있어요. 앱을 다시 열어 주세요.',
     consent: {
@@ -94,6 +98,7 @@ export const ko: Translation<typeof en> = {
     noPosition: '공유 꺼짐 또는 GPS 대기 중',
     battery: '배터리 {{percent}}%',
     marker: '{{name}} 님의 위치',
+    clusterMarker: '{{name}} 님 외 {{otherMemberCount}}명의 위치',
     showOnMap: '지도에서 보기',
     remove: '크루에서 내보내기',
   },

@@ -1,6 +1,7 @@
 import type { Crew, CrewSummary } from '@hiking/api/crews';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/routes';
 import {
@@ -24,6 +25,7 @@ import { RouteReliefImage } from '../../terrain/ReliefImage';
 import { useCrew } from '../queries';
 import { LeaveEndedCrewButton } from './LeaveEndedCrewButton';
 
+const HERO_FRACTION_OF_WINDOW = 0.3;
 const NO_OUTLINE: readonly number[] = [];
 
 function CrewHero({ summary: { id, createdAt, route } }: { summary: CrewSummary }) {
@@ -51,6 +53,7 @@ export function CrewMemoryScreen({ navigation, route: { params } }: RootScreenPr
   const { t } = useTranslation('crew');
   const { formatDistance, formatFullDate } = useFormatter();
   const { formatName } = useCatalogText();
+  const heroHeight = Math.round(useWindowDimensions().height * HERO_FRACTION_OF_WINDOW);
   const { crew, summary, query } = useCrew(params.crewId);
 
   if (summary === undefined) return <QueryFallback query={query} title={t('memories.title')} />;
@@ -59,6 +62,7 @@ export function CrewMemoryScreen({ navigation, route: { params } }: RootScreenPr
     <HeroScreen
       title={name}
       hero={<CrewHero summary={summary} />}
+      heroHeight={heroHeight}
       actions={!crew?.active && <LeaveEndedCrewButton crewId={id} />}
     >
       <Column>

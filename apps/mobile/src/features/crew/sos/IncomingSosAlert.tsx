@@ -19,6 +19,7 @@ import {
   Text,
   themes,
   useAnnouncement,
+  useHasLargeText,
   useOverlays,
 } from '../../../ui';
 import { ModalLayer } from '../../../ui/overlays/ModalLayer';
@@ -28,6 +29,7 @@ import { useIsShortScreen } from '../live/use-is-short-screen';
 import { findMemberName } from '../state/crew-state';
 import { CallButtons } from './CallButtons';
 import { DirectionCard } from './DirectionCard';
+import { Footnote } from './Footnote';
 import { LocationCard } from './LocationCard';
 
 interface HeadingProps {
@@ -42,6 +44,7 @@ function AlertHeading({ title, alert, batteryPercent }: HeadingProps) {
   const { formatRelativeTime, formatTime } = useFormatter();
   const nowMs = useServerTimeMs();
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Column align="center" justify="center" gap="sm" style={styles.heading}>
@@ -50,10 +53,20 @@ function AlertHeading({ title, alert, batteryPercent }: HeadingProps) {
           <Icon icon={Siren} size={40} color="onBrand" />
         </View>
       )}
-      <Text role="heading" variant="title" color="onBrand" align="center">
+      <Text
+        role="heading"
+        variant={hasLargeText ? 'heading' : 'title'}
+        color="onBrand"
+        align="center"
+      >
         {title}
       </Text>
-      <Text weight="semiBold" color="onBrand" align="center">
+      <Text
+        variant={hasLargeText ? 'label' : 'body'}
+        weight="semiBold"
+        color="onBrand"
+        align="center"
+      >
         {joinDetails([
           formatTime(alert.t),
           formatRelativeTime(alert.t, nowMs),
@@ -132,9 +145,7 @@ export function IncomingSosAlert({ alert, nextAlerts, onShowMap }: IncomingSosAl
           <Row gap="sm">
             <CallButtons flex={1} />
           </Row>
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('incoming.disclaimer')}
-          </Text>
+          <Footnote>{t('incoming.disclaimer')}</Footnote>
         </ActionBar>
       </View>
     </ModalLayer>

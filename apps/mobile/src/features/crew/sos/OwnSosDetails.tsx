@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import { useServices } from '../../../platform/services-context';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Button, Column, Row, Text, useOverlays } from '../../../ui';
+import { Button, Column, Row, useOverlays } from '../../../ui';
 import { useSession } from '../../session/use-session';
 import { useCrewState, useServerTimeMs } from '../hooks';
 import { getBestFix } from '../state/crew-state';
 import type { OwnSos } from '../state/own-sos';
 import { CallButtons } from './CallButtons';
+import { Footnote } from './Footnote';
 import { LocationCard } from './LocationCard';
 import { SosStatusNotice } from './SosStatusNotice';
 
@@ -51,7 +52,7 @@ function SmsButton() {
 }
 
 /** Asks first, because an accidental tap would tell the crew that no help is needed. */
-export function WithdrawSosButton({ sos }: { sos: OwnSos }) {
+function WithdrawSosButton({ sos }: { sos: OwnSos }) {
   const { t } = useTranslation('crew');
   const { alerts } = useAccountRuntime().crew;
   const { requestConfirmation, showError } = useOverlays();
@@ -77,7 +78,20 @@ export function WithdrawSosButton({ sos }: { sos: OwnSos }) {
   );
 }
 
-/** The state of the user's SOS, the other ways to get help, and the position to give. */
+/** The call, SMS and withdrawal buttons, for a footer that does not scroll. */
+export function OwnSosActions({ sos }: { sos: OwnSos }) {
+  return (
+    <>
+      <Row gap="sm" canWrap>
+        <CallButtons flex={1} />
+        <SmsButton />
+      </Row>
+      <WithdrawSosButton sos={sos} />
+    </>
+  );
+}
+
+/** The status of the user's SOS, and the position to report to a rescuer. */
 export function OwnSosDetails({ sos, onNavigate }: { sos: OwnSos; onNavigate?: () => void }) {
   const { t } = useTranslation('crew');
   const state = useCrewState();
@@ -86,13 +100,7 @@ export function OwnSosDetails({ sos, onNavigate }: { sos: OwnSos; onNavigate?: (
   return (
     <Column gap="md">
       <SosStatusNotice sos={sos} onNavigate={onNavigate} />
-      <Row gap="sm" canWrap>
-        <CallButtons flex={1} />
-        <SmsButton />
-      </Row>
-      <Text variant="label" color="textSecondary" align="center">
-        {t('sos.disclaimer')}
-      </Text>
+      <Footnote>{t('sos.disclaimer')}</Footnote>
       <LocationCard fix={getBestFix(state)} nowMs={phoneTimeMs} />
     </Column>
   );

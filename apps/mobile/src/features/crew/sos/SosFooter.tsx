@@ -13,36 +13,26 @@ import {
   Row,
   sizes,
   spacing,
-  Text,
   useHasLargeText,
   useOverlays,
 } from '../../../ui';
 import { useCrewState, useOwnSos } from '../hooks';
 import { getBestFix } from '../state/crew-state';
 import { CallButtons } from './CallButtons';
-import { OwnSosDetails, WithdrawSosButton } from './OwnSosDetails';
+import { Footnote } from './Footnote';
+import { OwnSosActions, OwnSosDetails } from './OwnSosDetails';
 import { useSosTitle } from './SosStatusNotice';
-
-/** Keeps large text from pushing the map and the member list off the screen. */
-const MAX_FOOTNOTE_FONT_SCALE = 1.2;
 
 function Footnotes() {
   const { t } = useTranslation('crew');
   const fix = getBestFix(useCrewState());
   const pointNumber = fix && getNationalPointNumber(fix);
-  const textProps = {
-    variant: 'caption',
-    align: 'center',
-    maxFontSizeMultiplier: MAX_FOOTNOTE_FONT_SCALE,
-  } as const;
 
   return (
     <Column>
-      <Text {...textProps} color="textSecondary">
-        {t('sos.disclaimer')}
-      </Text>
+      <Footnote>{t('sos.disclaimer')}</Footnote>
       {pointNumber !== null && (
-        <Text {...textProps}>{t('location.koreaFootnote', { pointNumber })}</Text>
+        <Footnote color="text">{t('location.koreaFootnote', { pointNumber })}</Footnote>
       )}
     </Column>
   );
@@ -83,7 +73,7 @@ export function SosFooter() {
         <ModalSheet
           isOpen={isSheetOpen}
           title={t('sos.sheetTitle')}
-          footer={<WithdrawSosButton sos={sos} />}
+          footer={<OwnSosActions sos={sos} />}
           onClose={() => setIsSheetOpen(false)}
         >
           <OwnSosDetails sos={sos} onNavigate={() => setIsSheetOpen(false)} />

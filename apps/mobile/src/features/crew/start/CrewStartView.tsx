@@ -20,7 +20,7 @@ import {
 import { LocationExplainer, usePermission } from '../../permissions';
 import { useCrewState, useForegroundFixes, useOwnSos } from '../hooks';
 import { useCrewList } from '../queries';
-import { OwnSosDetails, WithdrawSosButton } from '../sos/OwnSosDetails';
+import { OwnSosActions, OwnSosDetails } from '../sos/OwnSosDetails';
 import { CrewIntroduction } from './CrewIntroduction';
 import { CrewSummaryRow } from './CrewSummaryRow';
 import { InvitationCard } from './InvitationCard';
@@ -47,18 +47,20 @@ function StartButtons({ isDisabled }: { isDisabled: boolean }) {
   );
 }
 
-function DepartureNotice() {
+function DepartureNotice({ endedCrews }: { endedCrews: readonly CrewSummary[] }) {
   const { t } = useTranslation('crew');
   const { crewStore } = useAccountRuntime().crew;
   const { departure } = useCrewState();
 
   if (departure === null) return null;
+  // The list omits a crew from which the user was removed.
+  const hasEnded = endedCrews.some(({ id }) => id === departure.crewId);
   return (
     <Notice
       icon={Info}
       tone="info"
-      title={t('departure.title', departure)}
-      message={t('departure.message')}
+      title={t(hasEnded ? 'departure.endedTitle' : 'departure.title', departure)}
+      message={t(hasEnded ? 'departure.endedMessage' : 'departure.message')}
       onDismiss={() => crewStore.updateState({ departure: null })}
     />
   );
@@ -105,7 +107,7 @@ export function CrewStartView() {
 
   if (sos !== null) {
     return (
-      <Screen {...screenProps} footer={<WithdrawSosButton sos={sos} />}>
+      <Screen {...screenProps} footer={<OwnSosActions sos={sos} />}>
         <OwnSosDetails sos={sos} />
       </Screen>
     );
@@ -116,18 +118,16 @@ export function CrewStartView() {
       refresh={{ isRefreshing, onRefresh: refreshList }}
       footer={<StartButtons isDisabled={!isGranted} />}
     >
-      <DepartureNotice />
+      <DepartureNotice endedCrews={endedCrews} />
       <OfflineBanner message={t('crew:start.offline')} />
       {isOnline && error && <ErrorNotice error={error} onRetry={refetch} />}
       {invitingCrews.map((crew) => (
         <InvitationCard key={crew.id} crew={crew} />
       ))}
-      {isGranted ? (
-        <CrewIntroduction isDetailed={!isPending && endedCrews.length === 0} />
-      ) : (
-        <LocationExplainer />
-      )}
-      {isPending ? <SkeletonList rowCount={2} /> : <EndedCrewList crews={endedCrews} />}
+      <LocationExplainer message={t('crew:start.locationRequired')} />
+      <EndedCrewList crews={endedCrews} />
+      {isGranted && <CrewIntroduction isDetailed={!isPending && endedCrews.length === 0} />}
+      {isPending && <SkeletonList rowCount={2} />}
     </Screen>
   );
 }

@@ -34,8 +34,10 @@ export const storedStateSchema = v.object({
   unconfirmedFix: v.nullable(crewFixSchema),
   tracking: v.nullable(v.custom<RouteTracking>((value) => typeof value === 'object')),
   dismissedAlertIds: v.array(v.string()),
-  /** Set when the membership ended without the user's action. */
-  departure: v.nullable(v.object({ name: v.string(), hadSos: v.boolean() })),
+  /** Set when the membership ended without the user's action. Older files have no `crewId`. */
+  departure: v.nullable(
+    v.object({ crewId: v.optional(v.string()), name: v.string(), hadSos: v.boolean() }),
+  ),
 });
 
 export type StoredState = v.InferOutput<typeof storedStateSchema>;
@@ -76,9 +78,9 @@ export function applyEvent(snapshot: CrewSnapshot, event: CrewEvent): CrewSnapsh
 
 export function applyDeparture(state: StoredState, userId: string): Partial<StoredState> {
   if (state.snapshot === null) return {};
-  const { name } = state.snapshot.crew;
+  const { id: crewId, name } = state.snapshot.crew;
   const hadSos = listActiveSos(state).some(({ fromUserId }) => fromUserId === userId);
-  return { snapshot: null, departure: { name, hadSos } };
+  return { snapshot: null, departure: { crewId, name, hadSos } };
 }
 
 /** Returns the reliable fix, or an imprecise one when that is all that the receiver gives. */
