@@ -30,11 +30,12 @@ export function AlbumScreen({ route }: RootScreenProps<'Album'>) {
   const { t } = useTranslation('albums');
   const album = useAlbum(route.params.threadId);
   const [viewedItem, setViewedItem] = useState<AlbumItem | null>(null);
+  const count = album.items.length;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={t('photoCount', { count: album.items.length })}
+      subtitle={count > 0 ? t('photoCount', { count }) : undefined}
       isScrollable={false}
       footer={<AddPhotosButton album={album} />}
     >
@@ -47,6 +48,7 @@ export function AlbumScreen({ route }: RootScreenProps<'Album'>) {
         renderItem={({ item }) => (
           <AlbumTile album={album} item={item} style={styles.tile} onPress={setViewedItem} />
         )}
+        contentContainerStyle={styles.content}
         ListEmptyComponent={<AlbumPlaceholder album={album} />}
       />
       {viewedItem && (
@@ -57,6 +59,7 @@ export function AlbumScreen({ route }: RootScreenProps<'Album'>) {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   tile: { aspectRatio: 1, margin: 1 },
 });

@@ -13,7 +13,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../../navigation/use-open-tab';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
-import { Button, Text } from '../../../ui';
+import { Button, Text, useOverlays } from '../../../ui';
 import { LocationNotice, usePermission } from '../../permissions';
 import { getMeetupStatus } from '../MeetupTags';
 import { useMeetupMutation } from '../use-meetup-mutation';
@@ -64,10 +64,11 @@ function ShareButton({ meetup }: MainActionProps) {
   );
 }
 
-function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
+function CrewButton({ meetup: { id: meetupId, crewId, participantCount } }: MainActionProps) {
   const { t } = useTranslation('meetups');
   const { api, crew } = useAccountRuntime();
   const { isGranted } = usePermission('location');
+  const { showToast } = useOverlays();
   const openTab = useOpenTab();
   const { mutate, isPending } = useMeetupMutation(() =>
     api.request(startMeetupCrewEndpoint, { params: { meetupId } }),
@@ -76,6 +77,12 @@ function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
   function openCrew(): void {
     void crew.sync.refreshCrew();
     openTab('Crew');
+  }
+
+  function handleCrewStarted(): void {
+    const count = participantCount - 1;
+    if (count > 0) showToast({ message: t('actions.invited', { count }), tone: 'success' });
+    openCrew();
   }
 
   if (crewId !== null)
@@ -87,14 +94,14 @@ function CrewButton({ meetup: { id: meetupId, crewId } }: MainActionProps) {
           {t('actions.startCrewHint')}
         </Text>
       ) : (
-        <LocationNotice />
+        <LocationNotice message={t('actions.locationRequired')} />
       )}
       <Button
         icon={UsersRound}
         label={t('actions.startCrew')}
         isDisabled={!isGranted}
         isLoading={isPending}
-        onPress={() => mutate(undefined, { onSuccess: openCrew })}
+        onPress={() => mutate(undefined, { onSuccess: handleCrewStarted })}
       />
     </>
   );

@@ -81,6 +81,7 @@ export function MeetupList({ filter, userPosition }: MeetupListProps) {
           void fetchNextPage();
       }}
       contentContainerStyle={{
+        flexGrow: 1,
         paddingHorizontal: spacing.lg,
         paddingBottom: insets.bottom + spacing.sm,
       }}

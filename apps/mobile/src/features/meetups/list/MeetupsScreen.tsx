@@ -36,7 +36,7 @@ function NearbyMeetupList() {
       />
     );
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={styles.placeholder}>
       {isGranted ? (
         <EmptyState
           illustration={<LocationIllustration />}
@@ -44,7 +44,7 @@ function NearbyMeetupList() {
           message={t('list.locating.message')}
         />
       ) : (
-        <LocationExplainer />
+        <LocationExplainer message={t('list.locationRequired')} />
       )}
     </ScrollView>
   );
@@ -103,5 +103,6 @@ export function MeetupsScreen({ navigation, route }: RootScreenProps<'Meetups'>)
 
 const styles = StyleSheet.create({
   tabs: { paddingTop: spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
+  placeholder: { flexGrow: 1, padding: spacing.lg },
   createButton: { marginRight: spacing.md },
 });

@@ -24,6 +24,7 @@ export const en = {
   list: {
     label: 'Which meetups to show',
     tabs: { upcoming: 'Upcoming', nearby: 'Nearby', mine: 'Mine', past: 'Past' },
+    locationRequired: 'Allow precise location to see the meetups near you.',
     locating: {
       title: 'Finding your position',
       message: 'If this takes a while, check that location is switched on.',
@@ -77,7 +78,7 @@ export const en = {
     pin: 'Map pin (optional)',
     choosePin: 'Mark it on the map',
     clearPin: 'Remove the pin',
-    pinHint: 'Tap the map where you’ll meet.',
+    pinHint: 'Tap where you’ll meet.',
     confirmPin: 'Meet here',
     description: 'Description (optional)',
     descriptionPlaceholder: 'Pace, what to bring, plans for lunch',
@@ -139,7 +140,10 @@ export const en = {
     join: 'Ask to join',
     withdraw: 'Withdraw request',
     startCrew: 'Start crew',
+    invited_one: '{{count}} hiker was invited to the crew.',
+    invited_other: '{{count}} hikers were invited to the crew.',
     openCrew: 'Open crew',
+    locationRequired: 'A crew needs your precise location.',
     startCrewHint: 'Invites everyone to a live map.',
     cancel: {
       label: 'Cancel meetup',

@@ -24,6 +24,7 @@ export const ja: Translation<typeof en> = {
   list: {
     label: '表示するイベント',
     tabs: { upcoming: '開催予定', nearby: '近く', mine: '自分', past: '過去' },
+    locationRequired: '近くのイベントを見るには、正確な位置情報を許可してください。',
     locating: {
       title: '現在地を確認しています',
       message: '時間がかかる場合は、位置情報がオンになっているか確認してください。',
@@ -77,7 +78,7 @@ export const ja: Translation<typeof en> = {
     pin: '地図のピン（任意）',
     choosePin: '地図で指定する',
     clearPin: 'ピンを外す',
-    pinHint: '集合する場所をタップしてください。',
+    pinHint: '集合場所を地図でタップ',
     confirmPin: 'ここに集合',
     description: '説明（任意）',
     descriptionPlaceholder: 'ペース、持ち物、昼食の予定など',
@@ -106,12 +107,12 @@ export const ja: Translation<typeof en> = {
     locked: '主催者に承認されると、参加者一覧・コメント・アルバムを見られます。',
     notificationsOff: 'リクエストや変更を知るには、通知をオンにしてください。',
     notices: {
-      canceled: 'このイベントは中止になりました。',
+      canceled: '中止になりました。',
       pending: '主催者にリクエストを送りました。返事が届いたらお知らせします。',
       rejected: '残念ながら、今回は参加が見送られました。',
     },
     unavailable: {
-      title: 'このイベントは表示できません',
+      title: 'イベントを開けません',
       message: '終了したか、中止または削除されました。',
       action: 'イベントを探す',
     },
@@ -138,7 +139,9 @@ export const ja: Translation<typeof en> = {
     join: '参加を申し込む',
     withdraw: '申し込みを取り消す',
     startCrew: 'クルーを開始',
+    invited_other: '{{count}}人をクルーに招待しました。',
     openCrew: 'クルーを開く',
+    locationRequired: 'クルーの開始には、正確な位置情報の許可が必要です。',
     startCrewHint: '参加者をクルーに招待します。',
     cancel: {
       label: 'イベントを中止',
@@ -157,7 +160,7 @@ export const ja: Translation<typeof en> = {
     share: '予定を共有',
     text: 'テキストで送る',
     file: 'カレンダーファイルを送る',
-    fileDescription: 'カレンダーアプリ用の.icsファイル',
+    fileDescription: 'カレンダーアプリ用（.ics）',
     when: '日時：{{value}}',
     mountain: '山：{{value}}',
     trail: 'コース：{{value}}',

@@ -24,6 +24,7 @@ export const ko: Translation<typeof en> = {
   list: {
     label: '표시할 모임',
     tabs: { upcoming: '예정', nearby: '내 주변', mine: '내 모임', past: '지난 모임' },
+    locationRequired: '주변 모임을 보려면 정확한 위치 권한을 허용해 주세요.',
     locating: {
       title: '현재 위치를 찾고 있어요',
       message: '오래 걸리면 위치 서비스가 켜져 있는지 확인해 주세요.',
@@ -135,7 +136,9 @@ export const ko: Translation<typeof en> = {
     join: '참가 신청하기',
     withdraw: '신청 취소',
     startCrew: '크루 시작',
+    invited_other: '참가자 {{count}}명을 크루에 초대했어요.',
     openCrew: '크루 열기',
+    locationRequired: '크루를 시작하려면 정확한 위치 권한이 필요해요.',
     startCrewHint: '참가자를 크루 지도에 초대해요.',
     cancel: {
       label: '모임 취소',

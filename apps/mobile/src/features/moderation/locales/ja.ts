@@ -12,7 +12,7 @@ export const ja: Translation<typeof en> = {
   },
   report: {
     action: '報告',
-    title: '報告する理由を選んでください',
+    title: '報告する理由',
     confirmation: 'ご報告ありがとうございます。内容を確認します。',
     reasons: {
       spam: 'スパム・詐欺',
