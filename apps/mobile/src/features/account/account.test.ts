@@ -171,6 +171,7 @@ describe('deletion', () => {
     async function finishRecording() {
       const { recordingRepository } = phone.account.records;
       await recordingRepository.finishRecording(await startRecording(), 1000);
+      await phone.account.outbox.flush();
     }
 
     function saveUnidentifiedPlant() {

@@ -1,5 +1,5 @@
 import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@hiking/api/auth';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { launchRecordPhone, SUMMIT_POINTS } from '../../../test/record-phone';
 import { renderApp } from '../../../test/render-app';
@@ -8,12 +8,14 @@ import { enterText, pressButton } from '../../../test/user-actions';
 
 /** Renders a phone that has the track of "Local hike" and only the summary of "Remote hike". */
 async function renderExpiredPhone({ isDeleted }) {
-  const { importTrack, runtime, services, trackStore } = await launchRecordPhone();
+  const { importTrack, outbox, runtime, services, trackStore } = await launchRecordPhone();
   await importTrack(SUMMIT_POINTS, 'Local hike');
   await trackStore.removeTrack((await importTrack(SUMMIT_POINTS.slice(10), 'Remote hike')).id);
+  await outbox.flush();
   runtime.stop();
   await storeSession(services, { isExpired: true, isDeleted });
-  await renderApp(services);
+  const { account } = await renderApp(services);
+  await act(() => account.outbox.flush());
   return { ...services, trackStore };
 }
 
