@@ -1,4 +1,5 @@
-import { estimateDurationMin, type TrailSummary } from '../catalog';
+import type { TrailSummary } from '../catalog';
+import { estimateStandardMin } from '../route';
 
 /** A one-way trail that keeps this fraction of its gain is an ascent, not a traverse. */
 const MIN_NET_ASCENT_FRACTION = 0.5;
@@ -27,10 +28,16 @@ export function needsReturnLeg(trail: TrailSummary): boolean {
   return isAscent(trail) || (computeNetAscentM(trail) ?? 0) > MAX_TRAVERSE_NET_ASCENT_M;
 }
 
-/** Returns the duration of `trail` plus that of its return leg, if it needs one. */
+/**
+ * Returns the duration of `trail` and of its return leg, if it needs one. Unlike `estDurationMin`,
+ * it includes time for the descent, because the latest safe start is derived from it.
+ */
 export function estimateTotalDurationMin(trail: TrailSummary): number {
-  if (!needsReturnLeg(trail)) return trail.estDurationMin;
-  const elevGainM = trail.elevGainM ?? 0;
-  const returnGainM = Math.max(0, elevGainM - (computeNetAscentM(trail) ?? elevGainM));
-  return trail.estDurationMin + estimateDurationMin(trail.distanceM, returnGainM);
+  const climbM = trail.elevGainM ?? 0;
+  const netAscentM = trail.shape === 'loop' ? 0 : (computeNetAscentM(trail) ?? climbM);
+  const descentM = Math.max(0, climbM - netAscentM);
+  const { distanceM } = trail;
+  const outboundMin = estimateStandardMin({ distanceM, climbM, descentM });
+  const returnMin = estimateStandardMin({ distanceM, climbM: descentM, descentM: climbM });
+  return Math.round(needsReturnLeg(trail) ? outboundMin + returnMin : outboundMin);
 }

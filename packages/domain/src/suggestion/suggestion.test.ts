@@ -129,31 +129,33 @@ describe('suggestTrails', () => {
 });
 
 describe('estimateTotalDurationMin', () => {
-  test('adds the descent to a one-way summit route', () => {
-    expect(estimateTotalDurationMin(buildTrail())).toBe(105 + 45);
+  test('adds the return leg and its 600 m of descent to a summit route', () => {
+    expect(estimateTotalDurationMin(buildTrail())).toBe(105 + 45 + 20);
   });
 
-  test('adds nothing to a loop', () => {
-    expect(estimateTotalDurationMin(buildTrail({ shape: 'loop' }))).toBe(105);
+  test('adds only the descent to a loop', () => {
+    expect(estimateTotalDurationMin(buildTrail({ shape: 'loop' }))).toBe(105 + 20);
   });
 
-  test('adds nothing to a traverse that descends on the other side', () => {
+  test('adds only the descent to a traverse', () => {
     const previewPolyline = [
       [36, 131, 100],
       [36.02, 131, 150],
     ];
 
-    expect(estimateTotalDurationMin(buildTrail({ source: 'course', previewPolyline }))).toBe(105);
+    expect(estimateTotalDurationMin(buildTrail({ source: 'course', previewPolyline }))).toBe(
+      105 + 18,
+    );
   });
 
-  test('adds the way back to a traverse that ends 500 m above its start', () => {
+  test('adds the return leg to a traverse that ends 500 m above its start', () => {
     const previewPolyline = [
       [36, 131, 100],
       [36.02, 131, 600],
     ];
     const trail = buildTrail({ source: 'course', elevGainM: 1200, previewPolyline });
 
-    expect(estimateTotalDurationMin(trail)).toBe(165 + 115);
+    expect(estimateTotalDurationMin(trail)).toBe(165 + 115 + 63);
   });
 });
 

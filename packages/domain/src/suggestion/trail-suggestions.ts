@@ -1,4 +1,5 @@
-import { estimateDurationMin, type TrailSummary } from '../catalog';
+import type { TrailSummary } from '../catalog';
+import { estimateStandardMin } from '../route';
 import { estimateTotalDurationMin } from './return-leg';
 
 export const SUGGESTION_GROUPS = ['short', 'long', 'popular'] as const;
@@ -110,7 +111,13 @@ function computeMedian(values: readonly number[]): number | null {
 function computeTypicalDurationMin(history: readonly PastHike[]): number | null {
   const hikes = history.filter((hike) => hike.distanceM >= MIN_HISTORY_DISTANCE_M);
   if (hikes.length < MIN_HISTORY_HIKE_COUNT) return null;
-  return computeMedian(hikes.map((hike) => estimateDurationMin(hike.distanceM, hike.elevGainM)));
+  return computeMedian(hikes.map(estimateHikeDurationMin));
+}
+
+/** Assumes that the hike ended at the elevation of its start. */
+function estimateHikeDurationMin({ distanceM, elevGainM }: PastHike): number {
+  const climbM = elevGainM ?? 0;
+  return estimateStandardMin({ distanceM, climbM, descentM: climbM });
 }
 
 /** A recorded hike includes the descent, so a one-way trail is compared as a round trip. */
