@@ -13,6 +13,7 @@ test.each([
   ['약 2시간 10분 남음', '약 2+시+간+_+10+분 남음'],
   ['あと2時間です', 'あと2+時+間です'],
   ['2026年9月14日に登頂', '2026+年+9+月+14+日に登頂'],
+  ['5か国', '5+か+国'],
   ['全24座', '全24+座'],
 ])('joins each number to its unit in "%s"', (text, expected) => {
   expect(revealJoiners(preventUnitBreaks(text))).toBe(expected);

@@ -7,7 +7,7 @@ const SPACED_QUANTITY_PATTERN =
 
 /** Korean and Japanese attach a unit or a counter to its number: "2시간 10분", "9月14日" or "24座". */
 const ATTACHED_QUANTITY_PATTERN =
-  /\d(?:(?:시간|時間)(?: ?\d+[분分])?|(?:[년年] ?\d+)?[월月] ?\d+[일日]|[가-힣一-龯])/g;
+  /\d(?:(?:시간|時間)(?: ?\d+[분分])?|(?:[년年] ?\d+)?[월月] ?\d+[일日]|か?[가-힣一-龯]|つ)/g;
 
 function joinCharacters(text: string): string {
   return text.replace(/\d+|./g, (token, index: number) =>

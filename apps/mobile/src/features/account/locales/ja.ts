@@ -58,7 +58,7 @@ export const ja: Translation<typeof en> = {
     billingMessage: '登録中の場合、ストアで解約するまで請求が続きます。',
     billingAction: '管理',
     action: 'アカウントを削除',
-    confirmTitle: 'アカウントを削除しますか？',
+    confirmTitle: '本当に削除しますか？',
     confirmMessage: '{{email}} のアカウントとすべてのデータが完全に削除されます。',
     confirmAction: '完全に削除',
     doneTitle: 'アカウントの削除完了',

@@ -40,7 +40,7 @@ export const ja: Translation<typeof en> = {
   },
   limited: {
     title: '試行回数が多すぎます',
-    message: '{{duration}}後にもう一度お試しください。',
+    message: '{{duration}}後にお試しください。',
     enterCode: 'コードを入力',
   },
   displayName: {

@@ -50,7 +50,7 @@ export const ja: Translation<typeof en> = {
       message: '図鑑に保管し、通信できるようになりしだい判定します。',
     },
     limitReached: {
-      tag: '回数の回復待ち',
+      tag: '回数待ち',
       title: '無料回数の回復待ちです',
       message: '今日の無料スキャンを使い切りました。写真は図鑑に保管し、回数が戻ったら判定します。',
     },
