@@ -20,9 +20,9 @@ const FIX_AGE_REFRESH_MS = 5 * SECOND_MS;
 /** With less daylight than this, the tag shows minutes and becomes a warning. */
 const SHORT_DAYLIGHT_MS = HOUR_MS;
 
-export function useIsFixCurrent(fix: LocationStatus['fix']): boolean {
+export function useIsFixCurrent(fix: { t: number | null } | null): boolean {
   const nowMs = useCurrentTimeMs(FIX_AGE_REFRESH_MS);
-  return fix !== null && nowMs - fix.t <= MAX_FIX_AGE_MS;
+  return nowMs - (fix?.t ?? -Infinity) <= MAX_FIX_AGE_MS;
 }
 
 export function GpsTag({ fix, errorCode }: LocationStatus) {

@@ -20,16 +20,26 @@ interface FigureProps {
   locationStatus: LocationStatus;
 }
 
+/** True while recording, when no fix has been accepted recently. */
+function useIsGpsLost(): boolean {
+  const { status, track } = useRecorderState();
+  return !useIsFixCurrent(track.lastAcceptedPoint) && status === 'recording';
+}
+
 /** The figures that show while the sheet is collapsed. */
 export function MainFigures({ locationStatus }: FigureProps) {
   const isMinimal = useHikeLayout() === 'minimal';
+  const isGpsLost = useIsGpsLost();
 
   if (isMinimal) {
     return (
-      <StatRow>
-        <Distance size="medium" />
-        <ElapsedTime />
-      </StatRow>
+      <>
+        <StatRow>
+          <Distance size="medium" />
+          <ElapsedTime />
+        </StatRow>
+        {isGpsLost && <GpsTag {...locationStatus} />}
+      </>
     );
   }
   return (
@@ -37,12 +47,12 @@ export function MainFigures({ locationStatus }: FigureProps) {
       <Row gap="sm" align="flex-start">
         <Distance size="large" />
         <Column flex={1} gap="xs" align="flex-end">
-          <StatusTags locationStatus={locationStatus} />
+          <StatusTags locationStatus={locationStatus} hasGpsTag />
         </Column>
       </Row>
       <StatRow>
         <ElapsedTime />
-        <SpeedAndAltitude locationStatus={locationStatus} />
+        <SpeedAndAltitude />
       </StatRow>
     </>
   );
@@ -53,16 +63,17 @@ export function SecondaryFigures({ locationStatus }: FigureProps) {
   const { formatElevation, formatTimer } = useFormatter();
   const { stats } = useRecorderState().track;
   const isMinimal = useHikeLayout() === 'minimal';
+  const isGpsLost = useIsGpsLost();
 
   return (
     <>
       {isMinimal && (
         <Row gap="sm" canWrap>
-          <StatusTags locationStatus={locationStatus} />
+          <StatusTags locationStatus={locationStatus} hasGpsTag={!isGpsLost} />
         </Row>
       )}
       <StatRow>
-        {isMinimal && <SpeedAndAltitude locationStatus={locationStatus} />}
+        {isMinimal && <SpeedAndAltitude />}
         <Stat label={t('figures.movingTime')} value={formatTimer(stats.movingSec)} />
         <Stat label={t('figures.gain')} value={formatElevation(stats.elevGainM)} />
         <Stat label={t('figures.highest')} value={formatOptional(stats.maxAltM, formatElevation)} />
@@ -78,11 +89,11 @@ function Distance({ size }: { size: 'medium' | 'large' }) {
   return <Stat size={size} label={t('figures.distance')} value={formatLongDistance(distanceM)} />;
 }
 
-function SpeedAndAltitude({ locationStatus }: FigureProps) {
+function SpeedAndAltitude() {
   const { t } = useTranslation('recording');
   const { formatElevation, formatSpeed } = useFormatter();
   const { status, track } = useRecorderState();
-  const hasSpeed = useIsFixCurrent(locationStatus.fix) && status === 'recording';
+  const hasSpeed = useIsFixCurrent(track.lastAcceptedPoint) && status === 'recording';
   const speedMps = hasSpeed ? track.lastAcceptedPoint?.speedMps : null;
 
   return (
@@ -93,10 +104,10 @@ function SpeedAndAltitude({ locationStatus }: FigureProps) {
   );
 }
 
-function StatusTags({ locationStatus }: FigureProps) {
+function StatusTags({ locationStatus, hasGpsTag }: FigureProps & { hasGpsTag: boolean }) {
   return (
     <>
-      <GpsTag {...locationStatus} />
+      {hasGpsTag && <GpsTag {...locationStatus} />}
       {locationStatus.fix && <DaylightTag position={locationStatus.fix} />}
       <ModeTag />
     </>
