@@ -1,4 +1,4 @@
-import { computeDistanceM, offsetPosition, type LatLon } from '../geo';
+import { offsetPosition, type LatLon } from '../geo';
 import { computeDistanceToStepM } from '../route/step-distance';
 
 /** Nothing this near either end of a track appears in a shared image or video. */

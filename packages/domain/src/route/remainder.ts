@@ -28,8 +28,8 @@ export function computeRouteRemainder(
 }
 
 /**
- * Returns the return leg along the whole route when the hiker is heading for its top, where nobody
- * ends a hike. Returns null for a loop, a traverse, a descent and a route without elevation.
+ * Returns the return leg along the whole route when the hiker is heading for its top.
+ * Returns null for a loop, a traverse, a descent and a route without elevation.
  */
 export function computeReturnLeg(route: Route, isReversed: boolean): RouteRemainder | null {
   const { vertices, lengthM, maxElevM } = route;

@@ -1,6 +1,8 @@
 import { computeDistanceM, METERS_PER_DEGREE, type LatLon } from '../geo';
 import type { FlaggedTrackPoint } from '../track';
 
+export * from './label';
+
 export const SUMMIT_RADIUS_M = 100;
 export const MAX_SUMMIT_ACCURACY_M = 50;
 

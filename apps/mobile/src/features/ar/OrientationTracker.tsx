@@ -13,7 +13,7 @@ import type { Alignment } from './use-alignment';
 
 /** iOS accepts the request for a compass that it lacks, so only a timeout detects that. */
 const COMPASS_TIMEOUT_MS = 4 * SECOND_MS;
-/** Stands for the duration of a callback's first frame, which is unknown. */
+/** Substitutes for the duration of a callback's first frame, which is unknown. */
 export const DEFAULT_FRAME_DURATION_MS = 16;
 
 export type CompassStatus = 'starting' | 'ready' | 'unavailable';

@@ -27,7 +27,7 @@ interface ViewfinderNoticeProps {
   onCloseHint: () => void;
 }
 
-/** Says why there are no labels or, when there are, how to line them up. */
+/** Shows why there are no labels, or else the alignment hints. */
 export function ViewfinderNotice({ viewfinder, isHintOpen, onCloseHint }: ViewfinderNoticeProps) {
   const { t } = useTranslation(['ar', 'common']);
   const { formatLongDistance } = useFormatter();

@@ -53,7 +53,7 @@ function useHikeLocation(): LocationStatus {
 function HikeView() {
   const locationStatus = useHikeLocation();
   const { status, track } = useRecorderState();
-  // The filtered position keeps a jump from dragging the camera away.
+  // The filtered position omits jumps, which would move the camera.
   const filteredPosition = status === 'recording' ? track.lastAcceptedPoint : null;
   const position = filteredPosition ?? locationStatus.fix;
   const [headerHeight, setHeaderHeight] = useState(0);

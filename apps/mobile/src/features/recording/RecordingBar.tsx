@@ -10,7 +10,7 @@ import { CompactBar } from '../../ui';
 import { useHikeLayout } from './hike/use-hike-layout';
 import { useElapsedSec, useRecorderState } from './use-recorder';
 
-/** Leads back to the Hike tab. Renders nothing while there is no hike in progress. */
+/** Opens the Hike tab. Renders nothing while there is no hike in progress. */
 export function RecordingBar() {
   return useRecorderState().recordId === null ? null : <ActiveRecordingBar />;
 }

@@ -18,7 +18,7 @@ export function createVideoStore(
   const fetchState = () => api.request(getVideoEndpoint, { params: { recordId } });
 
   return {
-    /** Offline, a video that was ready stays so. */
+    /** On a NetworkError, returns the stored state of a ready video. */
     async loadState(): Promise<RecordVideo> {
       try {
         const video = await fetchState();

@@ -47,7 +47,7 @@ export const ja: Translation<typeof en> = {
       allow: 'カメラを許可',
     },
     location: {
-      title: '正確な現在地が必要です',
+      title: '正確な位置が必要です',
       message: 'どの山がどこに見えるかを、現在地から計算します。',
       allow: '位置情報を許可',
     },

@@ -16,7 +16,7 @@ export const ko: Translation<typeof en> = {
   },
   hint: {
     action: '나침반 도움말',
-    message: '이름이 어긋나나요? 화면을 끌어 맞추거나, 휴대폰을 8자로 움직여 나침반을 보정하세요.',
+    message: '이름이 어긋나면 끌어서 맞추거나 휴대폰을 8자로 움직이세요.',
   },
   alignment: { message: '위치를 직접 맞췄어요', reset: '초기화' },
   status: {

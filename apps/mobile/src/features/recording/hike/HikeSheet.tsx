@@ -17,7 +17,7 @@ interface HikeSheetProps {
   onHeightChange: (height: number) => void;
 }
 
-/** Rests at the height of the main figures. Dragging it up reveals the others. */
+/** The first snap point shows the main figures, and the second one all figures. */
 export function HikeSheet({ locationStatus, accessory, onHeightChange }: HikeSheetProps) {
   const hasHike = useRecorderState().recordId !== null;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);

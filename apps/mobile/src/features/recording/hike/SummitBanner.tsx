@@ -1,5 +1,5 @@
 import type { Mountain } from '@hiking/domain/catalog';
-import { getLocalizedName } from '@hiking/domain/locale';
+import { formatSummitLabel } from '@hiking/domain/summit';
 import Flag from 'lucide-react-native/icons/flag';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
@@ -28,7 +28,7 @@ const SPRING_CONFIG = { duration: 500, dampingRatio: 0.5 };
 
 export function SummitBanner({ summit, onDismiss }: { summit: Mountain; onDismiss: () => void }) {
   const { t } = useTranslation(['recording', 'common']);
-  const { language, formatElevation } = useFormatter();
+  const formatter = useFormatter();
   const { haptics } = useServices();
   const styles = useStyles();
   const savedSummitIds = useHikes().flatMap((hike) => hike.summitIds);
@@ -37,7 +37,7 @@ export function SummitBanner({ summit, onDismiss }: { summit: Mountain; onDismis
   const scale = useSharedValue(INITIAL_SCALE);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 
-  const details = [`${getLocalizedName(summit, language)} ${formatElevation(summit.summitElevM)}`];
+  const details = [formatSummitLabel(summit, formatter)];
   if (!isMinimal && summit.tags.includes('top100'))
     details.push(t('summit.top100', { number: top100Count }));
   useAnnouncement(`${t('summit.title')}: ${details[0]}`);

@@ -62,7 +62,7 @@ export const ja: Translation<typeof en> = {
   shortAlerts: {
     longStop: '休憩中ですか？',
     gpsOff: 'GPSがオフです。設定でオンにしてください。',
-    storageFull: 'アプリを閉じずに空き容量を増やしてください。',
+    storageFull: '容量不足です。アプリを閉じずに空きを作ってください。',
     lowBattery: '省電力にしますか？',
   },
   foregroundOnly: '画面を消すと記録が止まることがあります。',

@@ -66,8 +66,8 @@ export const ko: Translation<typeof en> = {
   shortAlerts: {
     longStop: '쉬는 중인가요?',
     gpsOff: 'GPS가 꺼졌어요. 설정에서 켜 주세요.',
-    storageFull: '앱을 닫지 말고 저장 공간을 비워 주세요.',
-    lowBattery: '배터리를 절약할까요?',
+    storageFull: '저장 공간이 부족해요. 앱을 켜 둔 채 비워 주세요.',
+    lowBattery: '절전 모드를 켤까요?',
   },
   foregroundOnly: '화면이 꺼지면 기록이 멈출 수 있어요.',
   vehicle: '걷는 속도보다 빨라 이 구간은 기록에서 제외돼요.',

@@ -1,4 +1,4 @@
-import { getLocalizedName } from '@hiking/domain/locale';
+import { formatSummitLabel } from '@hiking/domain/summit';
 import { LONG_STOP_MIN } from '@hiking/domain/track';
 import type { Unsubscribe } from '../../../platform/subscription';
 import type { Catalog } from '../../catalog/catalog';
@@ -21,11 +21,10 @@ function announceSummit(
 ): void {
   const mountain = catalog.getMountain(summitId);
   if (mountain === undefined) return;
-  const { language, formatElevation } = getFormatter();
   alerter.showAlert({
     id: `summit-${summitId}`,
     title: i18n.t('recording:summit.title'),
-    body: `${getLocalizedName(mountain, language)} ${formatElevation(mountain.summitElevM)}`,
+    body: formatSummitLabel(mountain, getFormatter()),
   });
 }
 

@@ -5,7 +5,7 @@ import { useFormatter } from '../../../i18n';
 import { Card, Column, Divider, Row, SectionHeader, spacing, Stat, StatRow } from '../../../ui';
 import { RecordEndpoints } from './RecordEndpoints';
 
-const MISSING_VALUE = '–';
+const UNKNOWN_VALUE = '–';
 
 export function MainFigures({ record }: { record: HikeRecord }) {
   const { t } = useTranslation('records');
@@ -19,7 +19,7 @@ export function MainFigures({ record }: { record: HikeRecord }) {
       />
       <Stat
         label={t('figures.elevationGain')}
-        value={record.maxAltM === null ? MISSING_VALUE : formatElevation(record.elevGainM)}
+        value={record.maxAltM === null ? UNKNOWN_VALUE : formatElevation(record.elevGainM)}
       />
     </StatRow>
   );

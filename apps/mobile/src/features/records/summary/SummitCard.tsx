@@ -1,6 +1,7 @@
 import type { Mountain } from '@hiking/domain/catalog';
 import { getLocalizedName } from '@hiking/domain/locale';
 import type { HikeRecord } from '@hiking/domain/record';
+import { formatSummitLabel } from '@hiking/domain/summit';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +75,7 @@ function MainSummitCard({
 /** The badge of the best-known summit of a hike, then its other summits. */
 export function SummitCard({ record }: { record: HikeRecord }) {
   const navigation = useNavigation();
-  const { formatElevation, language } = useFormatter();
+  const formatter = useFormatter();
   const [mainSummit, ...otherSummits] = useRecordSummits(record);
   const openMountain = ({ id }: Mountain) =>
     navigation.navigate('MountainDetail', { mountainId: id });
@@ -93,7 +94,7 @@ export function SummitCard({ record }: { record: HikeRecord }) {
             <Chip
               key={summit.id}
               icon={Flag}
-              label={`${getLocalizedName(summit, language)} ${formatElevation(summit.summitElevM)}`}
+              label={formatSummitLabel(summit, formatter)}
               onPress={() => openMountain(summit)}
             />
           ))}

@@ -14,7 +14,7 @@ const PROFILE_HEIGHTS = { post: 84, story: 130 };
 const ROUTE_SIZES = { post: { width: 116, height: 116 }, story: { width: 116, height: 168 } };
 /** "12.4 km" fills the width of the card at the full size. */
 const MAX_LARGE_DISTANCE_LENGTH = 7;
-/** A smaller range is not stretched, so that a flat walk does not look like a mountain. */
+/** A smaller elevation range is not stretched to the full height. */
 const MIN_ELEVATION_RANGE_M = 200;
 
 /** Returns the outline of the ground behind the figures, whose top edge is the elevation profile. */

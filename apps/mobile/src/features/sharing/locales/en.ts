@@ -4,7 +4,7 @@ export const en = {
   exportFailed: 'Couldn’t create the image. Check your phone’s storage and try again.',
   privacy: {
     title: 'Hide start and finish',
-    endsHidden: 'Hides {{distance}} at each end of your route.',
+    endsHidden: 'Hides {{distance}} at each end.',
     allHidden: 'This route is so short that all of it is hidden.',
     visible: 'Anyone can see where you set off.',
   },

@@ -7,7 +7,7 @@ export const ja: Translation<typeof en> = {
   exportFailed: '画像を作成できませんでした。空き容量を確認して、もう一度お試しください。',
   privacy: {
     title: 'スタートとゴールを隠す',
-    endsHidden: '最初と最後の{{distance}}を隠します。',
+    endsHidden: '両端の{{distance}}を隠します。',
     allHidden: 'ルートが短いため、すべて隠れます。',
     visible: '出発した場所が誰にでもわかります。',
   },

@@ -7,7 +7,7 @@ export const ko: Translation<typeof en> = {
   exportFailed: '이미지를 만들지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   privacy: {
     title: '출발·도착 지점 숨기기',
-    endsHidden: '처음과 마지막 {{distance}} 구간을 가려요.',
+    endsHidden: '양 끝 {{distance}} 구간을 가려요.',
     allHidden: '경로가 짧아서 전체가 가려져요.',
     visible: '어디서 출발했는지 누구나 볼 수 있어요.',
   },

@@ -13,7 +13,7 @@ const PROFILE = {
   height: 60,
 };
 const PROFILE_POINT_COUNT = 80;
-/** Keeps a flat walk from looking like a mountain. */
+/** A smaller elevation range is not stretched to the full height. */
 const MIN_PROFILE_RANGE_M = 100;
 
 /** Returns the image rows of the elevation profile, at evenly spaced columns. */

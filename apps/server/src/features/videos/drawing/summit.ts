@@ -84,8 +84,8 @@ export function createSummitMarker(context: SKRSContext2D, summit: Summit) {
     const labelX = clamp(x, halfWidth + 8, VIDEO_SIZE.width - halfWidth - 8);
     const labelY = y - STEM_HEIGHT - LABEL_HEIGHT;
     context.save();
-    drawRings(context, x, y, elapsedSec);
     drawSummitDisc(context, { x, y, depthM }, MARKER_RADIUS);
+    drawRings(context, x, y, elapsedSec);
     // The label fades out at the sides, and at the top, where the title is.
     context.globalAlpha =
       smoothstep(190, 230, labelY) * smoothstep(20, 60, Math.min(x, VIDEO_SIZE.width - x));

@@ -1,7 +1,7 @@
 import { VIDEO_DURATION_SEC } from '@hiking/api/videos';
 import type { Mountain } from '@hiking/domain/catalog';
 import { createFormatter, type Formatter } from '@hiking/domain/format';
-import { getLocalizedName } from '@hiking/domain/locale';
+import { formatSummitLabel } from '@hiking/domain/summit';
 import { toGroundPoint, type ScenePoint } from '@hiking/terrain/camera';
 import {
   buildApproximateGrids,
@@ -78,7 +78,7 @@ export function planVideo(source: VideoSource): VideoPlan {
     isApproximate: source.grids === null,
     flight: planFlight({ points, sampleGround, timing, viewport: VIEWPORT }),
     summit: summit && {
-      label: `${getLocalizedName(summit, content.language)} ${formatter.formatElevation(summit.summitElevM)}`,
+      label: formatSummitLabel(summit, formatter),
       point: toGroundPoint(summit, area.origin, sampleGround),
       reachedSec: getPassingTimeSec(timing, timing.rest!.routeFraction),
     },
