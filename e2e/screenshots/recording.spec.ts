@@ -26,6 +26,13 @@ async function walkHalfOfTrail(hiker, trail) {
   return trail.polyline.slice(middleIndex);
 }
 
+async function expandSheet({ page, t }) {
+  await page.getByLabel(t('common:actions.resizeSheet')).filter({ visible: true }).last().hover();
+  await page.mouse.down();
+  await page.mouse.move(180, 100, { steps: 10 });
+  await page.mouse.up();
+}
+
 test('hike to the summit', async ({ hiker }) => {
   const trail = await goToTrailhead(hiker);
   await hiker.openTab(hiker.t('common:navigation.hike'));
@@ -38,6 +45,10 @@ test('hike to the summit', async ({ hiker }) => {
 
   await hiker.tapButton(hiker.t('recording:options'));
   await captureScreen(hiker, 'recording-options');
+  await hiker.getText(hiker.t('follow:backToStart.title')).click();
+  await hiker.tapButton(hiker.t('common:actions.dismiss'));
+  await captureScreen(hiker, 'recording-back-to-start');
+  await hiker.tapButton(hiker.t('recording:options'));
   await hiker.tapButton(hiker.t('recording:actions.findTrail'));
   await captureScreen(hiker, 'recording-bar');
 
@@ -47,6 +58,8 @@ test('hike to the summit', async ({ hiker }) => {
   await hiker.tapButton(hiker.t('recording:actions.resume'));
   await hiker.tapButton(hiker.t('recording:actions.stop'));
   await captureScreen(hiker, 'recording-finish');
+  await hiker.tapButton(hiker.t('recording:finishDialog.discard'));
+  await captureScreen(hiker, 'recording-discard');
 });
 
 test('warnings during a hike', async ({ hiker }) => {
@@ -60,23 +73,64 @@ test('warnings during a hike', async ({ hiker }) => {
   await hiker.getText(hiker.t('recording:alerts.longStop.title')).waitFor();
   await captureScreen(hiker, 'recording-long-stop');
 
-  await hiker.walkPolyline([point, [lat, lon, point[2]]]);
-  await hiker.advanceTime(MINUTE_MS);
-  await captureScreen(hiker, 'recording-off-route');
+  await hiker.tapButton(hiker.t('common:actions.dismiss'));
+  await captureScreen(hiker, 'recording-after-sunset');
 
   await hiker.runInSimulator(({ deviceInfo }) => deviceInfo.store.setState({ batteryPercent: 20 }));
   await hiker.advanceTime(MINUTE_MS);
   await hiker.getButton(hiker.t('recording:batterySaver.enable')).waitFor();
   await captureScreen(hiker, 'recording-low-battery');
+  await hiker.tapButton(hiker.t('recording:batterySaver.enable'));
+
+  await hiker.walkPolyline([point, [lat, lon, point[2]]]);
+  await hiker.advanceTime(MINUTE_MS);
+  await captureScreen(hiker, 'recording-off-route');
 
   await hiker.runInSimulator(({ locationProvider }) =>
     locationProvider.store.setState({ isEnabled: false }),
   );
+  await hiker.advanceTime(MINUTE_MS);
   await hiker.tapButton(hiker.t('recording:actions.pause'));
   await captureScreen(hiker, 'recording-paused-gps-off');
 
   await hiker.setPermission('location', 'blocked');
   await captureScreen(hiker, 'recording-permission-revoked');
+});
+
+test('failures during a hike without a route', async ({ hiker }) => {
+  const { t } = hiker;
+  await hiker.runInSimulator(({ backgroundTask }) => {
+    backgroundTask.start = () => Promise.reject(new Error('The service may not start'));
+  });
+  await hiker.openTab(t('common:navigation.hike'));
+  await hiker.tapButton(t('recording:actions.start'));
+  await captureScreen(hiker, 'recording-no-fix-foreground-only');
+  await hiker.tapButton(t('recording:actions.stop'));
+  await captureScreen(hiker, 'recording-finish-empty');
+  await hiker.tapButton(t('recording:finishDialog.discard'));
+
+  await hiker.runInSimulator(({ backgroundTask }) => delete backgroundTask.start);
+  const { polyline } = await goToTrailhead(hiker);
+  await hiker.tapButton(t('recording:actions.start'));
+  await hiker.walkPolyline(polyline.slice(0, polyline.length / 3), { speedMps: 8 });
+  // A further fix at the same position would end the ride.
+  await hiker.runInSimulator(({ locationProvider }) =>
+    locationProvider.store.setState({ position: null }),
+  );
+  await captureScreen(hiker, 'recording-vehicle');
+  await hiker.setAccuracy(120);
+  await hiker.advanceTime(MINUTE_MS);
+  await hiker.setPosition(toLatLon(polyline[0]));
+  await expandSheet(hiker);
+  await captureScreen(hiker, 'recording-all-figures-weak-gps');
+
+  await hiker.runInSimulator(({ databases }) => {
+    for (const adapter of databases.adapterByName.values()) {
+      adapter.batch = (_operations, callback) => callback({ error: new Error('disk is full') });
+    }
+  });
+  await hiker.page.getByRole('alert').waitFor();
+  await captureScreen(hiker, 'recording-storage-full');
 });
 
 test('location denied', async ({ createHiker }) => {

@@ -6,10 +6,11 @@ import { buildFile, buildGpxFile, buildWalk, getRecordRow, pickGpxFiles } from '
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
 
 const UPLOAD_URL = '**/api/media/*/uploads';
+const REJECTION = { error: { code: 'payloadTooLarge', message: 'The storage quota is used' } };
 
-async function scrollToEnd({ page }) {
+async function scrollBy({ page }, distance) {
   await page.mouse.move(180, 450);
-  await page.mouse.wheel(0, 2000);
+  await page.mouse.wheel(0, distance);
 }
 
 test('records', async ({ hiker }) => {
@@ -50,9 +51,12 @@ test('records', async ({ hiker }) => {
   await captureScreen(hiker, 'records-import');
   await hiker.tapButton(t('common:actions.done'));
   await captureScreen(hiker, 'records-backup-pending');
-  await hiker.page.unroute(UPLOAD_URL);
+  await hiker.page.route(UPLOAD_URL, (route) => route.fulfill({ status: 413, json: REJECTION }));
   await hiker.setOnline(false);
   await hiker.setOnline(true);
+  await captureScreen(hiker, 'records-backup-failed');
+  await hiker.page.unroute(UPLOAD_URL);
+  await hiker.tapButton(t('common:actions.retry'));
   await captureScreen(hiker, 'records-list');
 
   await getRecordRow(hiker, hikeTitle).click();
@@ -64,17 +68,18 @@ test('records', async ({ hiker }) => {
   await hiker.tapButton(t('records:actions.editTitle'));
   await captureScreen(hiker, 'records-rename');
   await hiker.tapButton(t('common:actions.cancel'));
-  await scrollToEnd(hiker);
+  await scrollBy(hiker, 2000);
   await captureScreen(hiker, 'records-summary-details');
   await hiker.tapButton(t('common:actions.back'));
 
   await getRecordRow(hiker, busTitle).click();
   await captureScreen(hiker, 'records-summary-without-relief');
-  await scrollToEnd(hiker);
+  await scrollBy(hiker, 2000);
   await captureScreen(hiker, 'records-excluded-part');
   await hiker.setOnline(false);
   await hiker.page.getByRole('switch').click();
   await hiker.tapButton(t('common:actions.back'));
+  await scrollBy(hiker, -2000);
   await captureScreen(hiker, 'records-offline');
   await hiker.setOnline(true);
 
@@ -88,4 +93,12 @@ test('records', async ({ hiker }) => {
   await captureScreen(hiker, 'records-routes');
   await getRecordRow(hiker, routeTitle).click();
   await captureScreen(hiker, 'records-route-summary');
+  await hiker.tapButton(t('common:actions.more'));
+  await captureScreen(hiker, 'records-menu');
+  await hiker.tapButton(t('common:actions.delete'));
+  await captureScreen(hiker, 'records-delete');
+  await hiker.tapButton(t('common:actions.cancel'));
+
+  await hiker.openScreen('RecordSummary', { recordId: crypto.randomUUID() });
+  await captureScreen(hiker, 'records-deleted');
 });

@@ -21,6 +21,13 @@ async function captureSharedImage(phone, buttonKey, name) {
   await copyFile(await shareImage(phone, phone.t(buttonKey)), path.join(directory, `${name}.jpg`));
 }
 
+function setLocationEnabled(phone, isEnabled) {
+  return phone.runInSimulator(
+    ({ locationProvider }, state) => locationProvider.store.setState(state),
+    { isEnabled },
+  );
+}
+
 async function captureArStates(hiker) {
   await hiker.setPermission('camera', 'blocked');
   await hiker.setPermission('location', 'blocked');
@@ -30,6 +37,13 @@ async function captureArStates(hiker) {
   await captureScreen(hiker, 'ar-location-denied');
   await hiker.setPermission('location', 'granted');
   await captureScreen(hiker, 'ar-no-fix');
+  await setLocationEnabled(hiker, false);
+  await hiker.getText(hiker.t('ar:status.locationOff.title')).waitFor();
+  await captureScreen(hiker, 'ar-location-off');
+  await setLocationEnabled(hiker, true);
+  await hiker.setPosition({ lat: 20, lon: 160 });
+  await hiker.getText(hiker.t('ar:status.noPeaks.title')).waitFor();
+  await captureScreen(hiker, 'ar-no-peaks');
 }
 
 /** Returns a JPEG of the camera's view. */

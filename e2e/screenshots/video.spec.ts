@@ -10,15 +10,19 @@ async function captureCard(hiker, name, message) {
   await captureScreen(hiker, name);
 }
 
+async function seekVideo({ page }, timeSec) {
+  await page.waitForFunction(() => document.querySelector('video')?.readyState >= 2);
+  await page.locator('video').evaluate((video, value) => (video.currentTime = value), timeSec);
+}
+
 test('hike video', async ({ hiker }) => {
   const { t, page } = hiker;
   const { trail, mountain } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
   const title = t('records:namedTitle.morning', {
     name: getLocalizedName(mountain, hiker.account.user.lang),
   });
-  const roundTrip = [...trail.polyline, ...trail.polyline.toReversed().slice(1)];
   await importGpxFiles(hiker, [
-    await buildGpxFile(title, buildWalk(roundTrip, '2026-10-17T07:27+09:00')),
+    await buildGpxFile(title, buildWalk(trail.polyline, '2026-10-17T07:27+09:00')),
   ]);
 
   await page.route(VIDEO_URL_PATTERN, (route) =>
@@ -33,12 +37,22 @@ test('hike video', async ({ hiker }) => {
 
   await hiker.getButton(t('video:actions.play')).waitFor({ timeout: 180_000 });
   await captureScreen(hiker, 'video-ready');
-  const heroButton = hiker.getButton(t('video:titleWithDuration', { duration: '0:18' }));
-  await heroButton.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const videoButton = hiker.getButton(new RegExp(`^${t('video:title')}`));
+  await videoButton.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await captureScreen(hiker, 'video-summary');
 
-  await heroButton.click();
-  await page.waitForFunction(() => document.querySelector('video')?.readyState >= 2);
-  await page.locator('video').evaluate((video) => (video.currentTime = 8));
+  await videoButton.click();
+  await seekVideo(hiker, 8);
   await captureScreen(hiker, 'video-player');
+  await hiker.tapButton(t('common:actions.close'));
+
+  await page.route(VIDEO_URL_PATTERN, async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), isOutdated: true } }),
+  );
+  await hiker.tapButton(t('common:actions.share'));
+  await page.getByRole('radio', { name: t('sharing:tabs.video') }).click();
+  await seekVideo(hiker, 13);
+  await captureScreen(hiker, 'video-share');
+  await hiker.tapButton(t('common:actions.back'));
+  await captureCard(hiker, 'video-outdated', t('video:states.outdated'));
 });
