@@ -77,7 +77,7 @@ describe('fire risk', () => {
     expect([risks[0], risks[8]]).toEqual(['moderate', 'high']);
   });
 
-  test("counts an evening's rain towards the next day", () => {
+  test("counts an evening's rain toward the next day", () => {
     const steps = buildWeatherSteps(MIDNIGHT_MS, 48, (hour) => ({
       ...getDryWeather(),
       rainMm: hour === 20 ? 30 : 0,

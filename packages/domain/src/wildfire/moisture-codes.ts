@@ -40,7 +40,7 @@ function addRainToFineFuel(moisture: number, rainMm: number): number {
   return Math.min(MAX_FINE_FUEL_MOISTURE, moisture + absorbed + saturationTerm);
 }
 
-/** Returns the moisture after a day of drying or wetting towards equilibrium with the air. */
+/** Returns the moisture after a day of drying or wetting toward equilibrium with the air. */
 function equilibrateFineFuel(moisture: number, weather: FireWeather): number {
   const { temperatureC, humidityPercent: humidity, windKmPerHour } = weather;
   const temperatureTerm = 0.18 * (21.1 - temperatureC) * (1 - Math.exp(-0.115 * humidity));

@@ -20,7 +20,7 @@ interface HeadingPath {
   headingsDeg: number[];
 }
 
-/** Returns a cost for each heading. A low one faces the highest point and the way ahead, unobstructed. */
+/** Returns a cost for each heading. A low one faces the highest point and the direction of travel, unobstructed. */
 function listHeadingCosts(
   points: readonly ScenePoint[],
   routeFraction: number,

@@ -7,7 +7,7 @@ import { toPlannedRun } from './trail-geometry';
 import { joinDetails, useCatalogText } from './use-catalog-text';
 
 /** Leaves the width of a row to large text. */
-const SMALL_THUMBNAIL_SIZE = { width: 56, height: 56 };
+const SMALL_THUMBNAIL_SIZE = { width: 64, height: 64 };
 
 export function TrailThumbnail({
   trail,

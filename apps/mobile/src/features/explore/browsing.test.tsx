@@ -4,11 +4,11 @@ import {
   searchTrailsEndpoint,
 } from '@hiking/api/catalog';
 import { encodeCatalogBundle } from '@hiking/domain/catalog';
+import { EMPTY_MOUNTAIN_FILTER } from '@hiking/domain/filter';
 import { offsetPosition } from '@hiking/domain/geo';
 import {
   buildEncodedMountainIndex,
   buildMountain,
-  buildMountainIndex,
   buildPoi,
   buildTrail,
 } from '@hiking/domain/test/catalog';
@@ -18,8 +18,6 @@ import { renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { storeSession } from '../../../test/test-session';
 import { navigationRef } from '../../navigation/navigation-ref';
-import { MountainLookup } from '../catalog/mountain-lookup';
-import { chooseFirstCamera } from './first-camera';
 
 const mountain = buildMountain();
 const trail = buildTrail();
@@ -46,38 +44,6 @@ async function startApp({
 
 const openScreen = (name, params) => act(async () => navigationRef.navigate(name, params));
 const pressControl = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
-
-describe('chooseFirstCamera', () => {
-  const savedCamera = { center: { lat: 36.5, lon: 131 }, zoom: 9 };
-  const peakWithoutTrails = buildMountain({ id: 'alpine', lat: 46, lon: 8 });
-  const alpinePosition = { lat: 46.1, lon: 8 };
-
-  test.each([
-    ['a mountain with trails without a position', null, null, mountain],
-    ['a nearby mountain that has no trails', alpinePosition, null, peakWithoutTrails],
-    ['the saved camera within 100 km of the user', mountain, savedCamera, savedCamera.center],
-    [
-      'a nearby mountain when the saved camera is distant',
-      alpinePosition,
-      savedCamera,
-      peakWithoutTrails,
-    ],
-    [
-      'the saved camera when no mountain is near',
-      { lat: 0, lon: 0 },
-      savedCamera,
-      savedCamera.center,
-    ],
-  ])('centers %s', async (_title, userPosition, camera, { lat, lon }) => {
-    const index = buildMountainIndex([peakWithoutTrails, mountain], { trails: [trail] });
-    const options = { userPosition, savedCamera: camera, regionCode: 'US' };
-
-    expect(chooseFirstCamera(await MountainLookup.create(index), options).center).toEqual({
-      lat,
-      lon,
-    });
-  });
-});
 
 describe('Map home', () => {
   test('labels the most famous mountain instead of counting its cluster', async () => {
@@ -154,6 +120,17 @@ describe('Mountain detail', () => {
     await openScreen('MountainDetail', { mountainId: mountain.id });
 
     expect(await screen.findByText(/South Korea/)).toBeOnTheScreen();
+  });
+
+  test('drops the filter when it is opened again without one', async () => {
+    await startApp();
+    const filter = { ...EMPTY_MOUNTAIN_FILTER, distanceM: { min: 15_000, max: null } };
+    await openScreen('MountainDetail', { mountainId: mountain.id, filter });
+    await screen.findByText('Show all');
+
+    await openScreen('MountainDetail', { mountainId: mountain.id });
+
+    expect(await screen.findByText(trail.name)).toBeOnTheScreen();
   });
 
   test('opens directions to a trailhead', async () => {

@@ -51,7 +51,11 @@ export function MountainDetailScreen({ route }: RootScreenProps<'MountainDetail'
       <WeatherSection mountain={mountain} shelterCount={detail && countShelters(detail.pois)} />
       {detail ? (
         <>
-          <TrailsSection detail={detail} initialFilter={filter} />
+          <TrailsSection
+            key={JSON.stringify(route.params)}
+            detail={detail}
+            initialFilter={filter}
+          />
           <PointsSection detail={detail} />
         </>
       ) : (

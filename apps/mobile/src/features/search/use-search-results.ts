@@ -25,7 +25,7 @@ export function useMountainSearch(query: string, origin: LatLon | null): Mountai
   return isPlaceholderData && data?.length === 0 ? undefined : data;
 }
 
-/** Asks the server when typing pauses. Offline, it has no results and no error. */
+/** Queries the server after TRAIL_SEARCH_DELAY_MS without input. Offline, it has no results and no error. */
 export function useTrailSearch(query: string) {
   const { api } = useAppRuntime();
   const isOnline = useIsOnline();

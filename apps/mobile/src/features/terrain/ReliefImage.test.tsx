@@ -1,7 +1,7 @@
 import { NetworkError } from '@hiking/api/errors';
 import { renderRouteReliefEndpoint } from '@hiking/api/terrain';
 import { offsetPosition } from '@hiking/domain/geo';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';

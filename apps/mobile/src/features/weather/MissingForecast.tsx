@@ -66,6 +66,6 @@ function WeekSkeleton() {
 
 const styles = StyleSheet.create({
   container: { minHeight: WEEK_STRIP_HEIGHT },
-  message: { paddingHorizontal: spacing.sm },
+  message: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
   stackedButton: { marginTop: spacing.sm },
 });

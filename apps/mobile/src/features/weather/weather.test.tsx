@@ -28,15 +28,25 @@ function createScenario() {
 }
 
 describe('WeatherSection', () => {
-  test('shows seven days with the source, the age and the estimate label', async () => {
+  test('shows seven days', async () => {
     const { server, forecast, renderSection } = createScenario();
     server.setHandler(getMountainForecastEndpoint, () => ({ forecast }));
 
     await renderSection();
 
     expect(await screen.findAllByRole('radio')).toHaveLength(7);
-    expect(screen.getByText(/Test provider · updated 3\sh ago/)).toBeOnTheScreen();
-    expect(screen.getByText(/estimated from weather, not an official warning/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the source and the age', /Test provider · updated 3\sh ago/],
+    ['that the fire risk is an estimate', /estimated from weather, not an official warning/],
+  ])('shows %s', async (_description, expectedText) => {
+    const { server, forecast, renderSection } = createScenario();
+    server.setHandler(getMountainForecastEndpoint, () => ({ forecast }));
+
+    await renderSection();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('shows the figures of the pressed day', async () => {

@@ -13,7 +13,7 @@ export const ja: Translation<typeof en> = {
   },
   mountainCount_other: '{{count, number}}座',
   trailCount_other: '{{count, number}}コース',
-  distanceAway: '現在地から{{distance}}',
+  distanceAway: '{{distance}}先',
   summit: '山頂：{{name}}',
   nearLocality: '{{name}}付近',
   unknown: '不明',

@@ -57,8 +57,9 @@ interface MountainCardProps {
 
 function MountainCard({ mountain, season, userPosition, onPress }: MountainCardProps) {
   const { formatName, formatMountainFigures } = useCatalogText();
+  const cardStyle = useHasLargeText() ? styles.wideCard : styles.card;
   return (
-    <Touchable onPress={() => onPress(mountain)} style={styles.card}>
+    <Touchable onPress={() => onPress(mountain)} style={cardStyle}>
       <MountainReliefImage mountain={mountain} size="card" season={season} style={styles.image}>
         {mountain.tags.includes('top100') && <Top100Tag tone="surface" />}
       </MountainReliefImage>
@@ -74,6 +75,7 @@ function MountainCard({ mountain, season, userPosition, onPress }: MountainCardP
 
 const styles = StyleSheet.create({
   card: { width: 224 },
+  wideCard: { width: 288 },
   image: {
     height: CARD_IMAGE_HEIGHT,
     marginBottom: spacing.sm,

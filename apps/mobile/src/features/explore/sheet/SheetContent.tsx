@@ -4,7 +4,7 @@ import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../../runtime/runtime-context';
-import { Column, EmptyState, ErrorNotice, SkeletonList, Text } from '../../../ui';
+import { Column, EmptyState, ErrorNotice, SectionHeader, SkeletonList, Text } from '../../../ui';
 import { useCatalogState } from '../../catalog/hooks';
 import type { MountainLookup } from '../../catalog/mountain-lookup';
 import { MountainSection } from '../../catalog/MountainSection';
@@ -99,22 +99,22 @@ function FilterResults({
 }: ListProps & { onClear: () => void }) {
   const { t } = useTranslation(['explore', 'catalog']);
   const nearbyMountains = useNearbyMountains(mountains, center);
+  const title = t('catalog:mountainCount', { count: mountains.mountainCount });
   const action = { label: t('filters.clear'), onPress: onClear };
 
   if (nearbyMountains.length === 0) {
     return (
-      <EmptyState
-        title={t('filters.noMatchTitle')}
-        message={t('filters.noMatchMessage')}
-        action={action}
-      />
+      <Column>
+        <SectionHeader title={title} action={action} />
+        <EmptyState title={t('filters.noMatchTitle')} message={t('filters.noMatchMessage')} />
+      </Column>
     );
   }
   return (
     <Column gap="md">
       <MountainSection
         hasImages
-        title={t('catalog:mountainCount', { count: mountains.mountainCount })}
+        title={title}
         action={action}
         mountains={nearbyMountains}
         userPosition={userPosition}

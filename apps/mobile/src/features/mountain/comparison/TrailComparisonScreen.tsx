@@ -13,6 +13,8 @@ import { ComparisonTable } from './ComparisonTable';
 
 const COLUMN_COUNT = 2;
 const THUMBNAIL_HEIGHT = 112;
+/** Keeps a word as long as "Bukhansanseong" whole in half of a 360 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.2;
 
 /** Returns the trails of `trailIds`, completed with other trails to COLUMN_COUNT. */
 function selectTrails(
@@ -88,7 +90,7 @@ function ColumnHeader({ trail, alternatives, onChange }: ColumnHeaderProps) {
     <Column flex={1} justify="space-between">
       <Column gap="sm">
         <TrailThumbnail trail={trail} width={width} height={THUMBNAIL_HEIGHT} />
-        <Text role="heading" variant="rowTitle">
+        <Text role="heading" variant="rowTitle" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {formatName(trail)}
         </Text>
       </Column>

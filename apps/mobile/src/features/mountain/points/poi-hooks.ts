@@ -12,7 +12,7 @@ export function isRoadAccessible({ type }: Poi): boolean {
   return type === 'trailhead' || type === 'parking' || type === 'transit';
 }
 
-/** A point without a name is called by its type. */
+/** Falls back to the type's name for an unnamed point. */
 export function useFormatPoiName(): (poi: Poi) => string {
   const { t } = useTranslation('mountain');
   const { formatName } = useCatalogText();

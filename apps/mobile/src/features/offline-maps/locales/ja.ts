@@ -34,7 +34,7 @@ export const ja: Translation<typeof en> = {
     delete: '地図を削除',
   },
   phases: {
-    saved: '圏外でも使えます',
+    saved: '圏外で利用可',
     downloading: 'ダウンロード中',
     updating: '更新中',
     queued: '順番待ち',
@@ -44,7 +44,7 @@ export const ja: Translation<typeof en> = {
     failed: '保存に失敗',
   },
   hints: {
-    notUsable: 'この地図はまだ圏外では使えません。',
+    notUsable: 'まだ圏外では使えません。',
     previousMapUsable: 'その間も、保存済みの地図は使えます。',
     downloading: '{{size}}を取得しました。終わるまでアプリを開いたままにしてください。',
     queued: '進行中のダウンロードが終わると始まります。',
@@ -60,7 +60,7 @@ export const ja: Translation<typeof en> = {
   },
   empty: {
     title: '圏外の山にも地図を',
-    message: '出発前に山を開いて、ダウンロードボタンを押しておきましょう。',
+    message: '出発前に山のページを開いて、地図を保存しましょう。',
     action: '山を探す',
   },
   list: { title: '山の一覧', add: '追加', manage: '{{name}}を管理' },
@@ -68,7 +68,7 @@ export const ja: Translation<typeof en> = {
   cache: {
     title: '最近見た範囲',
     description: '表示した範囲はしばらく保存され、古いものから自動で削除されます。',
-    clear: 'キャッシュを削除',
+    clear: '削除する',
     confirmTitle: 'キャッシュを削除しますか？',
     confirmMessage: '保存した山は残ります。ほかの範囲を見るには、再び通信が必要です。',
     confirm: '削除',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
-import { Button, Card, Column, Row, Stat, StatRow, Text } from '../../../ui';
+import { Button, Card, Column, Row, Stat, StatRow, Text, useHasLargeText } from '../../../ui';
 import type { StorageUsage } from '../map-cache';
 
 interface StorageCardProps {
@@ -17,16 +17,20 @@ function useFormatSize() {
 export function StorageCard({ usage }: StorageCardProps) {
   const { t } = useTranslation('offlineMaps');
   const formatSize = useFormatSize();
+  // Large text fits two figures in a row, and CacheCard repeats this one.
+  const hasCacheFigure = !useHasLargeText();
 
   return (
     <Card variant="brand">
       <StatRow>
         <Stat label={t('storage.saved')} value={formatSize(usage?.savedByteCount)} color="accent" />
-        <Stat
-          label={t('storage.cache')}
-          value={formatSize(usage?.cacheByteCount)}
-          color="onBrand"
-        />
+        {hasCacheFigure && (
+          <Stat
+            label={t('storage.cache')}
+            value={formatSize(usage?.cacheByteCount)}
+            color="onBrand"
+          />
+        )}
         <Stat label={t('storage.free')} value={formatSize(usage?.freeByteCount)} color="onBrand" />
       </StatRow>
     </Card>

@@ -2,7 +2,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { Card, Column, ModalSheet, Notice, radii, spacing, Tag, Text } from '../../../ui';
+import {
+  Card,
+  Column,
+  ModalSheet,
+  Notice,
+  radii,
+  spacing,
+  Tag,
+  Text,
+  useHasLargeText,
+} from '../../../ui';
 import { useCatalogText } from '../../catalog/use-catalog-text';
 import { MountainReliefImage } from '../../terrain/ReliefImage';
 import { estimateRemainingByteCount } from '../download/download-progress';
@@ -26,6 +36,7 @@ export function OfflineMapSheet({ mountain, onClose }: OfflineMapSheetProps) {
   const status = useMapStatus(mountain.id);
   const { detail, estimatedByteCount, hasElevation } = useMapPreview(mountain, status);
   const isNew = !status.savedMap && !status.download;
+  const imageStyle = [styles.image, useHasLargeText() && styles.shortImage];
 
   return (
     <ModalSheet
@@ -36,7 +47,7 @@ export function OfflineMapSheet({ mountain, onClose }: OfflineMapSheetProps) {
         <SheetButtons mountain={mountain} status={status} estimatedByteCount={estimatedByteCount} />
       }
     >
-      <MountainReliefImage mountain={mountain} size="card" style={styles.image}>
+      <MountainReliefImage mountain={mountain} size="card" style={imageStyle}>
         <Tag tone="imageOverlay" label={formatName(mountain)} />
       </MountainReliefImage>
       {isNew ? (
@@ -89,4 +100,5 @@ function StatusCard({ status, estimatedByteCount = 0 }: StatusCardProps) {
 
 const styles = StyleSheet.create({
   image: { height: 132, justifyContent: 'flex-end', padding: spacing.md, borderRadius: radii.card },
+  shortImage: { height: 88 },
 });

@@ -28,7 +28,7 @@ export const ko: Translation<typeof en> = {
     summit: '해발 {{elevation}}, {{mountain}} 정상이에요.',
     loopEnd: '출발한 곳으로 돌아왔어요.',
     end: '해발 {{elevation}}에서 코스가 끝나요.',
-    namedPoint: '{{sentence}} {{name}}입니다.',
+    namedPoint: '{{sentence}} {{name}} 근처예요.',
     points: {
       viewpoint: '전망대가 있어요.',
       spring: '샘터가 있어요.',

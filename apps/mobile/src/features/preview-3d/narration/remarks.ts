@@ -36,7 +36,7 @@ interface Remark {
 }
 
 /** Describes the summit or highest point, and the end of the trail. */
-function listGoalRemarks(
+function listDestinationRemarks(
   { trail, mountain, profile }: NarrationSource,
   { t, formatter }: Wording,
 ): Remark[] {
@@ -91,7 +91,7 @@ function listPointRemarks(
   );
 }
 
-/** Returns everything that could be said along the trail, the most important first. */
+/** Returns every candidate remark, the most important first. */
 export function listRemarks(source: NarrationSource, wording: Wording): Remark[] {
   const { t, formatter } = wording;
   const stretches = findNotableStretches(source.profile);
@@ -111,7 +111,7 @@ export function listRemarks(source: NarrationSource, wording: Wording): Remark[]
   }
 
   return [
-    ...listGoalRemarks(source, wording),
+    ...listDestinationRemarks(source, wording),
     ...describeStretch('climb'),
     ...describeStretch('descent'),
     ...listPointRemarks(source, wording),

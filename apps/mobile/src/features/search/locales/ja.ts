@@ -11,7 +11,7 @@ export const ja: Translation<typeof en> = {
   clearRecent: '消去',
   suggestions: '有名な山',
   noResults: {
-    title: '「{{query}}」が見つかりません',
+    title: '「{{query}}」は該当なし',
     message: 'つづりを確認するか、かなや現地の名前でお試しください。',
   },
   trailsOffline: 'オフラインのため、山のみ検索できます。',

@@ -12,7 +12,7 @@ export const ko: Translation<typeof en> = {
   suggestions: '이름난 산',
   noResults: {
     title: '‘{{query}}’ 검색 결과가 없어요',
-    message: '철자를 확인하거나 초성(ㅂㅎㅅ)으로 검색해 보세요.',
+    message: '철자를 확인하거나 ㅂㅎㅅ처럼 초성으로 검색해 보세요.',
   },
   trailsOffline: '오프라인에서는 산만 검색할 수 있어요.',
 };

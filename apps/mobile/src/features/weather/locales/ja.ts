@@ -33,19 +33,19 @@ export const ja: Translation<typeof en> = {
   strongWind: '強風 最大{{speed}}',
   shelters_other: '周辺の山小屋 {{count}}か所',
   noShelters: '山小屋の登録なし',
-  sheltersUnknown: '山小屋の情報：この地域では提供されていません',
+  sheltersUnknown: '山小屋の情報：この地域は対象外です',
   sample: 'サンプル',
   source: {
     summit: '山頂の予報 · {{sourceName}}提供 · 更新：{{age}}',
     area: '{{sourceName}}提供 · 更新：{{age}}',
-    sample: 'サンプルです（実際の予報ではありません）· 更新：{{age}}',
+    sample: '実際の予報ではないサンプル · 更新：{{age}}',
   },
   guidance: '出発前に現地の天気、通行規制、公式情報を確認してください。',
   estimateAndGuidance:
     '山火事リスクは気象条件からの推定で、公式の警報ではありません。出発前に通行規制と公式情報を確認してください。',
   missing: {
     notCovered: {
-      title: 'この地域では提供されていません',
+      title: 'この地域は対象外です',
       message: '天気と山火事リスクは現地の予報をご確認ください。',
     },
     offline: {
