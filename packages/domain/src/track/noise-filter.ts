@@ -27,63 +27,53 @@ const MIN_INDEPENDENT_ERROR_M = 0.8;
 /** The weight of a fix in the running means of position errors. */
 const ERROR_WEIGHT = 0.01;
 
+function hasSimilarAltitude(fix: Fix | undefined, altM: number): boolean {
+  const differenceM = (fix?.altM ?? Infinity) - altM;
+  return differenceM >= -MAX_ALTITUDE_NOISE_M && differenceM <= MAX_ALTITUDE_NOISE_M;
+}
+
 /** A spike is further from the median of its neighbors than noise and terrain can explain. */
-function hasAltitudeSpike(fix: Fix, neighbors: readonly Fix[]): boolean {
+function isAltitudeSpike(altM: number, neighbors: readonly Fix[], index: number): boolean {
+  // Three similar altitudes out of five enclose the median, which then need not be computed.
+  const hasSimilarNeighbors =
+    hasSimilarAltitude(neighbors[index - 1], altM) &&
+    hasSimilarAltitude(neighbors[index + 1], altM);
+  if (hasSimilarNeighbors) return false;
+
   const measuredFixes = neighbors.filter((neighbor) => neighbor.altM !== null);
-  if (fix.altM === null || measuredFixes.length < 3) return false;
+  if (measuredFixes.length < 3) return false;
   const medianAltM = computeMedian(measuredFixes.map((neighbor) => neighbor.altM!));
   const medianFix = measuredFixes.find((neighbor) => neighbor.altM === medianAltM)!;
-  const spreadM = computeMedian(measuredFixes.map(({ altM }) => Math.abs(altM! - medianAltM)));
+  const spreadM = computeMedian(measuredFixes.map((fix) => Math.abs(fix.altM! - medianAltM)));
   const terrainM = Math.max(
     2 * spreadM,
-    MAX_TERRAIN_SLOPE * computePlanarDistanceM(fix, medianFix),
+    MAX_TERRAIN_SLOPE * computePlanarDistanceM(neighbors[index]!, medianFix),
   );
-  return Math.abs(fix.altM - medianAltM) > MAX_ALTITUDE_NOISE_M + terrainM;
+  return Math.abs(altM - medianAltM) > MAX_ALTITUDE_NOISE_M + terrainM;
 }
 
 /** Returns how far `fix` is above the line between its neighbors, or 0 when that is unknown. */
 function computeResidualM(before: Fix, fix: Fix, after: Fix): number {
-  if (before.altM === null || fix.altM === null || after.altM === null) return 0;
-  const fraction = (fix.t - before.t) / (after.t - before.t);
-  return fix.altM - before.altM - (after.altM - before.altM) * fraction;
+  const { t: startTime, altM: startAltM } = before;
+  const { t: endTime, altM: endAltM } = after;
+  const { t, altM } = fix;
+  if (startAltM === null || altM === null || endAltM === null) return 0;
+  return altM - startAltM - (endAltM - startAltM) * ((t - startTime) / (endTime - startTime));
 }
 
-function hasOscillatingAltitude(fixes: readonly Fix[]): boolean {
-  const residualM = computeResidualM(fixes[1]!, fixes[2]!, fixes[3]!);
-  return (
-    isOscillation(
-      residualM,
-      computeResidualM(fixes[0]!, fixes[1]!, fixes[2]!),
-      MIN_OSCILLATION_M,
-    ) ||
-    isOscillation(residualM, computeResidualM(fixes[2]!, fixes[3]!, fixes[4]!), MIN_OSCILLATION_M)
-  );
-}
-
-/** Sums the altitudes that are within MAX_ALTITUDE_NOISE_M of `centerAltM`. */
-function sumSimilarAltitudes(centerAltM: number, fixes: readonly Fix[]) {
+/** Altitudes further than MAX_ALTITUDE_NOISE_M from `centerAltM` are left out of the mean. */
+function computeMeanAltM(centerAltM: number, fixes: readonly Fix[]): number {
   const minAltM = centerAltM - MAX_ALTITUDE_NOISE_M;
   const maxAltM = centerAltM + MAX_ALTITUDE_NOISE_M;
   let sumM = 0;
   let count = 0;
-  for (let index = 0; index < fixes.length; index++) {
+  for (let index = 0; index < WINDOW_LENGTH; index++) {
     const { altM } = fixes[index]!;
     if (altM === null || altM < minAltM || altM > maxAltM) continue;
     sumM += altM;
     count++;
   }
-  return { sumM, count };
-}
-
-/** `windowMs` is 0 where no mean may be taken. */
-function filterAltitude(fix: Fix, neighbors: readonly Fix[], windowMs: number): Fix {
-  if (fix.altM === null) return fix;
-  const { sumM, count } = sumSimilarAltitudes(fix.altM, neighbors);
-  if (count < neighbors.length && hasAltitudeSpike(fix, neighbors)) {
-    return replaceAltitude(fix, null, false);
-  }
-  if (windowMs === 0 || !hasOscillatingAltitude(neighbors)) return fix;
-  return replaceAltitude(fix, windowMs <= MAX_ALTITUDE_WINDOW_MS ? sumM / count : fix.altM, true);
+  return sumM / count;
 }
 
 /**
@@ -94,6 +84,8 @@ export class NoiseFilter extends WindowStage<Fix, Fix> {
   /** The running mean errors of a fix, as predicted by its inner and by its outer neighbors. */
   private innerErrorM = 0;
   private outerErrorM = 0;
+  private lastResidualM = 0;
+  private wasOscillating = false;
 
   constructor() {
     super(NEIGHBOR_RADIUS);
@@ -108,11 +100,31 @@ export class NoiseFilter extends WindowStage<Fix, Fix> {
     const last = neighbors[neighbors.length - 1]!;
     // A one-sided mean would shift the ends of a track. A track without times is not averaged.
     const windowMs = neighbors.length < WINDOW_LENGTH ? 0 : last.t - first.t;
-    const fix = filterAltitude(neighbors[index]!, neighbors, windowMs);
+    const isOscillating = this.detectOscillation(neighbors);
+
+    let fix = neighbors[index]!;
+    const { altM } = fix;
+    if (altM !== null && isAltitudeSpike(altM, neighbors, index)) {
+      fix = replaceAltitude(fix, null, false);
+    } else if (altM !== null && isOscillating && windowMs > 0) {
+      const isDense = windowMs <= MAX_ALTITUDE_WINDOW_MS;
+      fix = replaceAltitude(fix, isDense ? computeMeanAltM(altM, neighbors) : altM, true);
+    }
 
     const isOnFoot = first.partStartedAt === null && last.partStartedAt === null;
     if (!isOnFoot || windowMs === 0 || windowMs > MAX_POSITION_WINDOW_MS) return fix;
     return this.filterPosition(fix, neighbors);
+  }
+
+  /** Adds the residual of the newest three fixes, and compares the latest three residuals. */
+  private detectOscillation(fixes: readonly Fix[]): boolean {
+    const { length } = fixes;
+    if (length < 3) return false;
+    const residualM = computeResidualM(fixes[length - 3]!, fixes[length - 2]!, fixes[length - 1]!);
+    const { wasOscillating } = this;
+    this.wasOscillating = isOscillation(this.lastResidualM, residualM, MIN_OSCILLATION_M);
+    this.lastResidualM = residualM;
+    return wasOscillating || this.wasOscillating;
   }
 
   private filterPosition(fix: Fix, fixes: readonly Fix[]): Fix {

@@ -31,7 +31,8 @@ function smoothAltitude(vertices: readonly Fix[], index: number): number | null 
   const vertex = vertices[index]!;
   let weightSum = vertex.altM === null ? 0 : 1;
   let weightedSumM = vertex.altM ?? 0;
-  for (let offset = 1; vertices[index - offset] && vertices[index + offset]; offset++) {
+  const pairCount = Math.min(index, vertices.length - 1 - index);
+  for (let offset = 1; offset <= pairCount; offset++) {
     const before = vertices[index - offset]!;
     const after = vertices[index + offset]!;
     const beforeM = computePlanarDistanceM(before, vertex);
@@ -44,20 +45,22 @@ function smoothAltitude(vertices: readonly Fix[], index: number): number | null 
   return weightSum === 0 ? null : weightedSumM / weightSum;
 }
 
-function getDurationSec(vertices: readonly Fix[], index: number): number {
-  return (vertices[index]!.t - vertices[index - 1]!.t) / SECOND_MS;
+/** Returns the speeds of the steps that are in the same part as the one that ends at `vertex`. */
+function listSpeedsMps(vertex: Fix, vertices: readonly Fix[]): number[] {
+  const speedsMps: number[] = [];
+  for (let index = 1; index < vertices.length; index++) {
+    const from = vertices[index - 1]!;
+    const to = vertices[index]!;
+    if (to.partStartedAt !== vertex.partStartedAt) continue;
+    speedsMps.push(computePlanarDistanceM(from, to) / ((to.t - from.t) / SECOND_MS));
+  }
+  return speedsMps;
 }
 
 function computeMovingSec(vertices: readonly Fix[], index: number, distanceM: number): number {
-  const durationSec = getDurationSec(vertices, index);
+  const durationSec = (vertices[index]!.t - vertices[index - 1]!.t) / SECOND_MS;
   if (durationSec === 0) return 0;
-  const speedsMps: number[] = [];
-  for (let stepIndex = 1; stepIndex < vertices.length; stepIndex++) {
-    if (vertices[stepIndex]!.partStartedAt !== vertices[index]!.partStartedAt) continue;
-    const stepM = computePlanarDistanceM(vertices[stepIndex - 1]!, vertices[stepIndex]!);
-    speedsMps.push(stepM / getDurationSec(vertices, stepIndex));
-  }
-  const typicalSpeedMps = computeMedian(speedsMps);
+  const typicalSpeedMps = computeMedian(listSpeedsMps(vertices[index]!, vertices));
   const haltSpeedMps = Math.max(MIN_MOVING_SPEED_MPS, HALT_SPEED_RATIO * typicalSpeedMps);
   if (distanceM / durationSec >= haltSpeedMps) return durationSec;
   return distanceM / Math.max(MIN_SPEED_AROUND_HALT_MPS, typicalSpeedMps);
