@@ -1,14 +1,7 @@
-import type { LatLon } from '../geo';
-
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** Returns the nearest of eight compass points for a `bearingDeg` in [0, 360). */
 export function getCompassPoint(bearingDeg: number): (typeof COMPASS_POINTS)[number] {
   const sectorDeg = 360 / COMPASS_POINTS.length;
   return COMPASS_POINTS[Math.round(bearingDeg / sectorDeg) % COMPASS_POINTS.length]!;
-}
-
-/** Returns signed decimal degrees to about 1 m, which any map application accepts. */
-export function formatDecimalDegrees({ lat, lon }: LatLon): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

@@ -107,18 +107,30 @@ test('keeps the SOS when its withdrawal is not confirmed', async () => {
   expect(phone.ownSos.status).toBe('sent');
 });
 
-test('shows two SOS alerts in their order, and names the next sender', async () => {
-  const phone = new CrewPhone();
-  const fromUserId = randomUUID();
-  phone.crew.members.push({ userId: fromUserId, displayName: 'Hiker C' });
-  phone.alerts = [phone.buildAlert({ fromUserId, sequenceNumber: 2 }), phone.buildAlert()];
-  await renderCrewTab(phone, <CrewAlertHost isCrewTabSelected />);
-  expect(screen.getByText('Hiker C also sent an SOS.')).toBeOnTheScreen();
+describe('with two SOS alerts', () => {
+  async function renderTwoAlerts() {
+    const phone = new CrewPhone();
+    const fromUserId = randomUUID();
+    phone.crew.members.push({ userId: fromUserId, displayName: 'Hiker C' });
+    phone.alerts = [phone.buildAlert({ fromUserId, sequenceNumber: 2 }), phone.buildAlert()];
+    await renderCrewTab(phone, <CrewAlertHost isCrewTabSelected />);
+    return phone;
+  }
 
-  await pressButton('Confirm and see next');
-  await act(() => phone.waitUntilIdle());
+  test('names the second sender on the first alert', async () => {
+    await renderTwoAlerts();
 
-  expect(screen.getByText('SOS from Hiker C')).toBeOnTheScreen();
+    expect(screen.getByText('Hiker C also sent an SOS.')).toBeOnTheScreen();
+  });
+
+  test('shows the second alert after the first is confirmed', async () => {
+    const phone = await renderTwoAlerts();
+
+    await pressButton('Confirm and see next');
+    await act(() => phone.waitUntilIdle());
+
+    expect(screen.getByText('SOS from Hiker C')).toBeOnTheScreen();
+  });
 });
 
 test('does not claim on other tabs to be sharing while offline', async () => {

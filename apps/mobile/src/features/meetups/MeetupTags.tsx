@@ -23,7 +23,7 @@ const STATUS_APPEARANCES = {
   spots: { icon: UserPlus, tone: 'neutral' },
 } as const;
 
-/** Returns the one fact that matters most to the user. `spots` means that they can ask to join. */
+/** Returns the status with the highest priority for the user. `spots` means that they can ask to join. */
 export function getMeetupStatus(meetup: Meetup): keyof typeof STATUS_APPEARANCES {
   const { phase, role, hasStarted, participantCount, capacity } = meetup;
   if (phase === 'canceled' || phase === 'past') return phase;

@@ -3,24 +3,13 @@ import type { RouteRun } from '@hiking/terrain/route';
 import { useMemo } from 'react';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 
-const DEFAULT_SIZE = 72;
+export const THUMBNAIL_SIZE = { width: 72, height: 72 };
 
-interface OutlineThumbnailProps {
-  /** See `encodeOutline`. */
-  outline: readonly number[];
-  width?: number;
-  height?: number;
-}
-
+/** `outline` is a result of `encodeOutline`. */
 export function useOutlineRuns(outline: readonly number[]): RouteRun[] {
   return useMemo(() => [{ style: 'planned', positions: decodeOutline(outline) }], [outline]);
 }
 
-export function OutlineThumbnail({
-  outline,
-  width = DEFAULT_SIZE,
-  height = DEFAULT_SIZE,
-}: OutlineThumbnailProps) {
-  const runs = useOutlineRuns(outline);
-  return <RouteThumbnail runs={runs} width={width} height={height} />;
+export function OutlineThumbnail({ outline }: { outline: readonly number[] }) {
+  return <RouteThumbnail {...THUMBNAIL_SIZE} runs={useOutlineRuns(outline)} />;
 }

@@ -26,7 +26,7 @@ function LabeledValue({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** What to read out to a rescuer. `nowMs` must be on the clock that dates `fix`. */
+/** The coordinates and the national point number. `nowMs` must be on the clock that dates `fix`. */
 export function LocationCard({ fix, nowMs }: { fix: CrewFix | null; nowMs: number }) {
   const { t } = useTranslation('crew');
   const { formatDistance, formatRelativeTime, formatTime } = useFormatter();

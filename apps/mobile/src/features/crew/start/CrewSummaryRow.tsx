@@ -1,24 +1,16 @@
-import type { CrewSummary, RouteSummary } from '@hiking/api/crews';
+import type { CrewSummary } from '@hiking/api/crews';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import { ListRow, radii, RidgeIllustration, Text } from '../../../ui';
 import { joinDetails, useCatalogText } from '../../catalog/use-catalog-text';
-import { OutlineThumbnail } from '../../shared-records/OutlineThumbnail';
-
-const THUMBNAIL_SIZE = 72;
-
-interface CrewPictureProps {
-  crew: { id: string; route: RouteSummary | null };
-  width: number;
-  height: number;
-}
+import { OutlineThumbnail, THUMBNAIL_SIZE } from '../../shared-records/OutlineThumbnail';
 
 /** The crew's route, or else a ridge that is generated from its id. */
-export function CrewPicture({ crew, ...size }: CrewPictureProps) {
-  if (crew.route) return <OutlineThumbnail outline={crew.route.outline} {...size} />;
+function CrewThumbnail({ crew }: { crew: CrewSummary }) {
+  if (crew.route) return <OutlineThumbnail outline={crew.route.outline} />;
   return (
-    <View style={[styles.frame, size]}>
+    <View style={[styles.frame, THUMBNAIL_SIZE]}>
       <RidgeIllustration seed={crew.id} season="summer" />
     </View>
   );
@@ -40,7 +32,7 @@ export function CrewSummaryRow({ crew, ...rowProps }: CrewSummaryRowProps) {
       {...rowProps}
       title={name}
       subtitle={joinDetails([formatFullDate(createdAt), t('memberCount', { count: memberCount })])}
-      leading={<CrewPicture crew={crew} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />}
+      leading={<CrewThumbnail crew={crew} />}
     >
       {route && (
         <Text variant="label" weight="medium" numberOfLines={1}>

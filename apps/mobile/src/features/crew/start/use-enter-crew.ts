@@ -8,7 +8,7 @@ import { useOpenTab } from '../../../navigation/use-open-tab';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { useDescribeError } from '../../../ui';
 
-const MIN_SHOWN_WAIT_SEC = 60;
+const MIN_DISPLAYED_RETRY_AFTER_SEC = 60;
 
 /** Runs a request that creates or joins a crew, and then opens the Crew tab. */
 export function useEnterCrew<Input>(request: (input: Input) => Promise<CrewSnapshot>) {
@@ -32,7 +32,7 @@ export function useEnterCrew<Input>(request: (input: Input) => Promise<CrewSnaps
         code === 'alreadyInCrew' ||
         code === 'rateLimited'
       ) {
-        const duration = formatDuration(Math.max(retryAfterSec, MIN_SHOWN_WAIT_SEC));
+        const duration = formatDuration(Math.max(retryAfterSec, MIN_DISPLAYED_RETRY_AFTER_SEC));
         return t(`errors.${code}`, { maxCount: MAX_CREW_SIZE, duration });
       }
     }

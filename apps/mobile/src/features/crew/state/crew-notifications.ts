@@ -9,7 +9,7 @@ import type { CrewDependencies } from './dependencies';
 
 const SOS_VIBRATION_INTERVAL_MS = 20 * SECOND_MS;
 
-/** Vibrates and notifies for what must not be missed while the phone is in a pocket. */
+/** Vibrates and notifies for an incoming SOS, a failed own SOS and the end of the membership. */
 export function startCrewNotifications(
   dependencies: CrewDependencies & { alerts: AlertSender },
 ): Unsubscribe {

@@ -44,7 +44,7 @@ function findUnsentSos({ snapshot, unstoredSos }: CrewState, outbox: OutboxState
   return isAccepted ? undefined : entry;
 }
 
-/** Derives the user's SOS from the outbox and the server's alerts, so that it cannot disagree. */
+/** Derives the user's SOS from the outbox and the server's alerts. It has no state of its own. */
 export function findOwnSos(state: CrewState, outbox: OutboxState, userId: string): OwnSos | null {
   if (!state.isLoaded) return null;
   const crew = state.snapshot?.crew;

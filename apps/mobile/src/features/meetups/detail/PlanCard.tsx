@@ -32,7 +32,7 @@ function ForecastLine({ meetup: { date, mountain, timeZone } }: { meetup: Meetup
   );
 }
 
-/** When and where. */
+/** The start time, the meeting point and the mountain. */
 export function PlanCard({ meetup }: { meetup: Meetup }) {
   const { t } = useTranslation('meetups');
   const navigation = useNavigation();

@@ -41,7 +41,7 @@ export function MeetupForm({
     else if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
-  // An effect leaves the screen after the render that has switched off the question above.
+  // onSaved navigates, so it must follow the render that disables usePreventRemove.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (savedMeetup) handleSaved(savedMeetup);

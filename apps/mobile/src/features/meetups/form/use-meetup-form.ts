@@ -84,10 +84,10 @@ export function useMeetupForm({ meetup, initialMountain = meetup?.mountain }: Me
     mode: 'onChange',
   });
 
-  // The start of a meetup that is under way may stay as it is.
+  // An unchanged localStart is valid even when it is in the past.
   const localStart = useWatch({ control, name: 'localStart' });
-  const isStartKept = meetup !== undefined && localStart === defaultValues.localStart;
-  const startProblem = isStartKept ? null : findStartProblem(localStart, timeZone, nowMs);
+  const isStartUnchanged = meetup !== undefined && localStart === defaultValues.localStart;
+  const startProblem = isStartUnchanged ? null : findStartProblem(localStart, timeZone, nowMs);
 
   function selectTrail(selectedTrail: Meetup['trail']): void {
     setTrail(selectedTrail);

@@ -97,15 +97,25 @@ describe('receiving', () => {
 });
 
 describe('history', () => {
-  test('opens with one page, and reads older ones from the phone while offline', async () => {
+  async function relaunchOfflineWithTwoPages() {
     const phone = await launchPhone(new FakeThreadServer(150));
     await phone.thread.loadOlderPage();
     await phone.thread.markRead();
     phone.server.isReachable = false;
+    return phone.relaunchApp();
+  }
 
-    const { listMessages, server, thread } = await phone.relaunchApp();
+  test('loads one page at launch', async () => {
+    const { listMessages } = await relaunchOfflineWithTwoPages();
+
     expect(listMessages()).toHaveLength(MESSAGE_PAGE_SIZE);
+  });
+
+  test('reads an older page from the database while offline', async () => {
+    const { listMessages, server, thread } = await relaunchOfflineWithTwoPages();
+
     await thread.loadOlderPage();
+
     expect(listMessages()).toEqual(server.messages);
   });
 
