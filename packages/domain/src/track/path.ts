@@ -3,13 +3,30 @@ import type { PathPoint } from './types';
 
 const MAX_PROFILE_BUCKET_COUNT = 150;
 
+/** Less walking than this before or after a ride is the way to or from the vehicle. */
+const MAX_APPROACH_M = 200;
+
 export interface ProfilePoint extends LatLon {
   distanceM: number;
   elevM: number;
 }
 
-/** Returns the vertices that start or end a counted step. */
-function selectOnFootPoints(path: readonly PathPoint[]): PathPoint[] {
+/** Removes the rides to and from the hike, with the wait before and after them. */
+function trimRides(path: readonly PathPoint[]): readonly PathPoint[] {
+  const totalM = path.at(-1)?.distanceM ?? 0;
+  if (totalM <= 2 * MAX_APPROACH_M) return path;
+  const startIndex = path.findLastIndex(
+    (point) => point.excluded && point.distanceM < MAX_APPROACH_M,
+  );
+  const endIndex = path.findIndex(
+    (point) => point.excluded && point.distanceM > totalM - MAX_APPROACH_M,
+  );
+  return path.slice(Math.max(0, startIndex), endIndex === -1 ? path.length : endIndex);
+}
+
+/** Returns the vertices of the hike that start or end a counted step. */
+function selectOnFootPoints(wholePath: readonly PathPoint[]): PathPoint[] {
+  const path = trimRides(wholePath);
   return path.filter((point, index) => {
     const next = path[index + 1];
     const startsCountedStep = next?.segmentIndex === point.segmentIndex && !next.excluded;

@@ -6,6 +6,7 @@ import {
   buildTrackPoints,
   TRACK_STARTED_AT,
 } from '../../test/track-builder';
+import { computeDistanceM, toLatLon } from '../geo';
 import {
   analyzeTrack,
   buildElevationProfile,
@@ -213,6 +214,15 @@ describe('path', () => {
       walkedPoints[0].lat,
       walkedPoints.at(-1).lat,
     ]);
+  });
+
+  test('toPolyline omits the steps before the first drive and after the last', () => {
+    const steps = { durationSec: 60, speedMps: 1 };
+
+    const polyline = toPolyline(buildPath([steps, DRIVE, CLIMB, DRIVE, steps]));
+
+    const [start, end] = [polyline[0], polyline.at(-1)].map(toLatLon);
+    expect(computeDistanceM(start, end)).toBeCloseTo(1000);
   });
 
   test('buildElevationProfile thins a long path and keeps its highest point', () => {
