@@ -1,5 +1,6 @@
 import { NetworkError } from '@hiking/api/errors';
 import { CLOSE_CODES, defineChannelKind, PING_INTERVAL_MS } from '@hiking/api/realtime';
+import { POSITION_UPLOAD_INTERVAL_MS } from '@hiking/domain/crew';
 import * as v from 'valibot';
 import { addCleanup } from '../../../test/cleanup';
 import { createTestServices } from '../../../test/test-services';
@@ -111,6 +112,17 @@ test.each([
     expect(socket.isClosed).toBe(isClosed);
   },
 );
+
+test('sends no ping between two position uploads', async () => {
+  const { advanceTime, client, socket } = await connectClient();
+  const result = client.sendCommand(testChannel, CHANNEL_ID, 'command');
+  socket.emitFrame({ type: 'commandResult', commandId: 1 });
+  await result;
+
+  advanceTime(POSITION_UPLOAD_INTERVAL_MS);
+
+  expect(socket.sentFrames).not.toContainEqual({ type: 'ping' });
+});
 
 test('stops reconnecting when the server refuses the session', async () => {
   const { advanceTime, session, socket, sockets } = await connectClient();

@@ -13,6 +13,8 @@ import type { Socket } from '../../platform/socket';
 import { DeadlineTimer } from './deadline-timer';
 
 export const RESPONSE_TIMEOUT_MS = 20 * SECOND_MS;
+/** Exceeds the interval of position uploads, whose results already show that the socket works. */
+const PING_DELAY_AFTER_COMMAND_MS = 45 * SECOND_MS;
 
 const frameTextSchema = v.pipe(v.string(), v.parseJson(), serverFrameSchema);
 
@@ -105,7 +107,7 @@ export class RealtimeConnection {
         return this.schedulePing();
       case 'commandResult': {
         const { commandId, error } = frame;
-        this.schedulePing();
+        this.schedulePing(PING_DELAY_AFTER_COMMAND_MS);
         return this.settleCommand(
           commandId,
           error && new ApiError(error.code, error.message, error),
@@ -124,8 +126,8 @@ export class RealtimeConnection {
     else command?.resolve();
   }
 
-  private schedulePing(): void {
-    this.heartbeatTimer.schedule(PING_INTERVAL_MS, () => this.sendPing());
+  private schedulePing(delayMs = PING_INTERVAL_MS): void {
+    this.heartbeatTimer.schedule(delayMs, () => this.sendPing());
   }
 
   private startResponseTimeout(timer: DeadlineTimer): void {
