@@ -89,5 +89,8 @@ test('a deletion in the app removes the account and signs out', async ({ hiker }
 
   await hiker.tapButton('OK');
   await expect(hiker.getButton('Continue with e-mail')).toBeVisible();
-  expect(await getAccountStatus(hiker.account)).toEqual({ isDeleted: true });
+  expect(await getAccountStatus(hiker.account)).toEqual({
+    isDeleted: true,
+    hasDeletionRecord: true,
+  });
 });
