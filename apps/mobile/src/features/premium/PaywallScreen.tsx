@@ -53,7 +53,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
     >
       <Column gap="xs">
         <Tag tone="accent" icon={Sparkles} label={t('name')} />
-        <Text role="heading" variant="title" aria-live="polite">
+        <Text role="heading" variant={hasLargeText ? 'heading' : 'title'} aria-live="polite">
           {t(isPremium ? 'member.title' : 'offer.title')}
         </Text>
         {!isPremium && !reachedLimit && <Text color="textSecondary">{t('offer.message')}</Text>}
