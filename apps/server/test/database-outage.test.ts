@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getHealthEndpoint } from '@hiking/api/health';
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { openDatabase } from '../src/database/open-database';
@@ -116,21 +117,48 @@ test('stores a message once when its transaction is terminated and it is sent ag
   ]);
 });
 
-test('runs a job after the connections of its runner were terminated', async ({ server }) => {
+describe('a job runner', () => {
   const job = defineJob({
     name: 'slowJob',
     runner: 'slow',
     maxAttempts: 1,
     payloadSchema: v.object({}),
   });
-  const handleJob = vi.fn();
-  const runners = await startJobRunners({ ...server, logger: server.app.log }, [
-    createJobHandler(job, handleJob),
-  ]);
-  onTestFinished(runners.stop);
 
-  await terminateConnections(server);
-  await enqueueJob(server.database, job, {});
+  async function startRunner(server, handleJob) {
+    const runners = await startJobRunners({ ...server, logger: server.app.log }, [
+      createJobHandler(job, handleJob),
+    ]);
+    onTestFinished(runners.stop);
+  }
 
-  await expect.poll(() => handleJob).toHaveBeenCalled();
+  async function listUnlockedJobErrors({ database }) {
+    const { rows } = await sql`
+      select last_error from graphile_worker.jobs where locked_by is null
+    `.execute(database);
+    return rows.map(({ lastError }) => lastError);
+  }
+
+  test('runs a job after its connections were terminated', async ({ server }) => {
+    const handleJob = vi.fn();
+    await startRunner(server, handleJob);
+
+    await terminateConnections(server);
+    await enqueueJob(server.database, job, {});
+
+    await expect.poll(() => handleJob).toHaveBeenCalled();
+  });
+
+  test('unlocks a job that failed during an outage when the outage ends', async ({ server }) => {
+    await startRunner(server, async () => {
+      await startOutage(server);
+      throw new Error('Query failed');
+    });
+    await enqueueJob(server.database, job, {});
+    await expect.poll(() => server.logLines.join()).toContain('waiting for PostgreSQL');
+
+    await endOutage(server);
+
+    await expect.poll(() => listUnlockedJobErrors(server)).toContain('Query failed');
+  });
 });

@@ -15,9 +15,9 @@ export async function recordHeartbeat(database: Database, runnerId: string): Pro
 }
 
 /**
- * graphile-worker keeps a job locked for 4 hours when its process is killed, or when it ends while
- * PostgreSQL is unreachable. This unlocks the jobs of each runner that has neither started a job
- * nor recorded a heartbeat within HEARTBEAT_TIMEOUT. The interrupted run counts as an attempt.
+ * graphile-worker keeps a job locked for 4 hours when its process is killed. This unlocks the jobs
+ * of each runner that has neither started a job nor recorded a heartbeat within HEARTBEAT_TIMEOUT.
+ * The interrupted run counts as an attempt.
  */
 export async function unlockAbandonedJobs(database: Database): Promise<void> {
   await sql`

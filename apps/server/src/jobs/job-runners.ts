@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   Logger as JobLogger,
   parseCronItems,
@@ -6,7 +7,7 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { BaseConfig } from '../config';
-import { createPool, type Database } from '../database/database';
+import { createPool, pingDatabase, type Database } from '../database/database';
 import type { Logger } from '../http/logging';
 import type { JobHandler, JobRunnerName } from './job';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './job-recovery';
@@ -14,6 +15,7 @@ import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './j
 const CONCURRENCY_BY_RUNNER: Record<JobRunnerName, number> = { urgent: 16, standard: 4, slow: 1 };
 // One connection listens for new jobs; the others only lock and complete them.
 const RUNNER_POOL_SIZE = 4;
+const PING_INTERVAL_MS = 1000;
 
 interface JobRunnerDependencies {
   config: BaseConfig;
@@ -26,7 +28,22 @@ interface JobRunners {
   stop(): Promise<void>;
 }
 
-function createTask({ database, logger }: JobRunnerDependencies, { runJob }: JobHandler): Task {
+async function waitForDatabase(
+  { database, logger }: JobRunnerDependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      return await pingDatabase(database);
+    } catch (error) {
+      logger.warn({ err: error }, 'job result is waiting for PostgreSQL');
+      await delay(PING_INTERVAL_MS);
+    }
+  }
+}
+
+function createTask(dependencies: JobRunnerDependencies, { runJob }: JobHandler): Task {
+  const { database, logger } = dependencies;
   return async (payload, { job, abortSignal }) => {
     const heartbeatTimer = setInterval(() => {
       recordHeartbeat(database, job.locked_by!).catch((error: unknown) =>
@@ -37,6 +54,8 @@ function createTask({ database, logger }: JobRunnerDependencies, { runJob }: Job
       await runJob(payload, { signal: abortSignal });
     } finally {
       clearInterval(heartbeatTimer);
+      // graphile-worker writes the result once, and a failed write leaves the job locked.
+      await waitForDatabase(dependencies, abortSignal);
     }
   };
 }
