@@ -32,6 +32,7 @@ import { RecordLoader } from './RecordLoader';
 import { SummitCard } from './SummitCard';
 import { useRecordTrack, type RecordTrack } from './use-record-track';
 import { useViewActions } from './use-view-actions';
+import { HeroViewButtons, InlineViewButtons } from './ViewButtons';
 
 const HERO_FRACTION_OF_WINDOW = 0.35;
 /** On a lower hero, buttons would cover the route. */
@@ -80,7 +81,9 @@ function RecordSummary({ record }: { record: HikeRecord }) {
     <HeroScreen
       title={record.title}
       hero={
-        <RecordHero record={record} track={track} actions={hasHeroButtons ? viewActions : []} />
+        <RecordHero record={record} track={track}>
+          {hasHeroButtons && <HeroViewButtons {...viewActions} />}
+        </RecordHero>
       }
       heroHeight={heroHeight}
       actions={
@@ -96,13 +99,7 @@ function RecordSummary({ record }: { record: HikeRecord }) {
       <RecordHeading record={record} onRename={renameRecord} />
       <BackupFailureNotice recordId={record.id} />
       <MainFigures record={record} />
-      {!hasHeroButtons && viewActions.length > 0 && (
-        <Row canWrap gap="sm">
-          {viewActions.map((action) => (
-            <Button key={action.label} {...action} flex={1} size="small" variant="secondary" />
-          ))}
-        </Row>
-      )}
+      {!hasHeroButtons && <InlineViewButtons {...viewActions} />}
       <SummitCard record={record} />
       {/* Its animation plays once, so it precedes the chart, which would push it off the screen. */}
       <BadgeCelebration recordId={record.id} />

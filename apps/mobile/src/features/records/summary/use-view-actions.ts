@@ -6,11 +6,13 @@ import type { Action } from '../../../ui';
 import { useVideoAction } from '../../video/use-video-action';
 import type { RecordTrack } from './use-record-track';
 
-/** Returns the actions that open the record's map and its video, where it has them. */
-export function useViewActions(
-  record: HikeRecord,
-  track: RecordTrack | undefined,
-): Required<Action>[] {
+/** Each is null while the record has nothing for it to open. */
+export interface ViewActions {
+  mapAction: Required<Action> | null;
+  videoAction: Required<Action> | null;
+}
+
+export function useViewActions(record: HikeRecord, track: RecordTrack | undefined): ViewActions {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const videoAction = useVideoAction(record);
@@ -19,5 +21,5 @@ export function useViewActions(
     label: t('actions.openMap'),
     onPress: () => navigation.navigate('RecordMap', { recordId: record.id }),
   };
-  return [track?.bounds ? mapAction : null, videoAction].filter((action) => action !== null);
+  return { mapAction: track?.bounds ? mapAction : null, videoAction };
 }
