@@ -112,7 +112,10 @@ test('failures during a hike without a route', async ({ hiker }) => {
   await hiker.runInSimulator(({ backgroundTask }) => delete backgroundTask.start);
   const { polyline } = await goToTrailhead(hiker);
   await hiker.tapButton(t('recording:actions.start'));
-  await hiker.walkPolyline(polyline.slice(0, polyline.length / 3), { speedMps: 8 });
+  const rideEnd = offsetPosition(toLatLon(polyline[0]), 999, 0);
+  await hiker.walkPolyline([polyline[0], [rideEnd.lat, rideEnd.lon, polyline[0][2]]], {
+    speedMps: 8,
+  });
   // A further fix at the same position would end the ride.
   await hiker.runInSimulator(({ locationProvider }) =>
     locationProvider.store.setState({ position: null }),
@@ -121,8 +124,6 @@ test('failures during a hike without a route', async ({ hiker }) => {
   await hiker.setAccuracy(120);
   await hiker.advanceTime(MINUTE_MS);
   await hiker.setPosition(toLatLon(polyline[0]));
-  await expandSheet(hiker);
-  await captureScreen(hiker, 'recording-all-figures-weak-gps');
 
   await hiker.runInSimulator(({ databases }) => {
     for (const adapter of databases.adapterByName.values()) {
@@ -131,6 +132,8 @@ test('failures during a hike without a route', async ({ hiker }) => {
   });
   await hiker.page.getByRole('alert').waitFor();
   await captureScreen(hiker, 'recording-storage-full');
+  await expandSheet(hiker);
+  await captureScreen(hiker, 'recording-all-figures-weak-gps');
 });
 
 test('location denied', async ({ createHiker }) => {

@@ -4,7 +4,7 @@ export const en = {
   compassPoints: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
   hint: {
     action: 'Compass help',
-    message: 'Names not lining up? Drag them, or wave your phone in a figure 8.',
+    message: 'Drag the names to line them up, or wave your phone in a figure 8.',
   },
   alignment: { message: 'Aligned by hand', reset: 'Reset' },
   status: {

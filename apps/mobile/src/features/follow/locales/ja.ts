@@ -17,13 +17,13 @@ export const ja: Translation<typeof en> = {
   lateArrival: {
     title: '到着が日没後になりそうです',
     notification: '今のペースでは{{time}}に到着します。日没は{{sunset}}です。',
-    summary: '日没（{{sunset}}）後に到着する見込み',
+    summary: '日没（{{sunset}}）後に到着',
   },
   lateReturn: {
     title: '下山が日没後になりそうです',
     notification:
       '今のペースで山頂まで往復すると、下山は{{time}}になります。日没は{{sunset}}です。',
-    summary: '下山は日没後の{{time}}の見込み',
+    summary: '日没後の{{time}}に下山',
   },
   returnTime: '下山予定 {{time}}',
   backToStart: {

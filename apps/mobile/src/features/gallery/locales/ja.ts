@@ -9,7 +9,7 @@ export const ja: Translation<typeof en> = {
   backup: { sent: 'バックアップ済み', pending: 'バックアップ待ち', rejected: 'バックアップ失敗' },
   deletion: {
     action: '写真を削除',
-    title: 'この写真を削除しますか？',
+    title: '写真を削除しますか？',
     message: 'すべての端末から削除されます。すでに共有した写真は残ります。',
   },
 };

@@ -78,10 +78,10 @@ export const ja: Translation<typeof en> = {
     save: '山行を保存',
     discard: '破棄',
     emptyTitle: 'まだ記録がありません',
-    emptyMessage: '現在地を取得できていないため、保存できる軌跡がありません。',
+    emptyMessage: '現在地が未取得のため、保存できる軌跡がありません。',
   },
   discardDialog: {
-    title: 'この山行を破棄しますか？',
+    title: '山行を破棄しますか？',
     message: '軌跡と登頂記録は削除され、元に戻せません。',
   },
   recoveryDialog: {

@@ -34,7 +34,7 @@ export const ja: Translation<typeof en> = {
   },
   rename: { label: 'タイトル', invalid: 'タイトルを{{maxLength}}文字以内で入力してください。' },
   deletion: {
-    title: 'この記録を削除しますか？',
+    title: '記録を削除しますか？',
     message: '「{{title}}」を端末とバックアップから削除します。元に戻すことはできません。',
   },
   list: {
@@ -50,7 +50,7 @@ export const ja: Translation<typeof en> = {
     emptyMessage: '山行を記録すると、歩いた道と登った山がここに並びます。',
     startHike: '記録をはじめる',
     importPastHikes: '過去の山行を読み込む',
-    offline: 'オフラインです。接続が戻ると自動でバックアップします。',
+    offline: 'オフラインです。再接続後にバックアップします。',
     failedBackups_other: '{{count}}件の記録をバックアップできませんでした。',
     pendingBackups:
       'バックアップは残り{{pendingCount}}件です。完了までアプリを開いたままにしてください。',
@@ -58,7 +58,7 @@ export const ja: Translation<typeof en> = {
   },
   totals: { distance: '累計距離', hikes: '山行', summits: '登った山', climb: '登り合計' },
   summary: {
-    deleted: 'この記録は削除されました',
+    deleted: '削除された記録です',
     imported: '読み込んだ記録',
     route: 'ルート',
     details: '詳細データ',
