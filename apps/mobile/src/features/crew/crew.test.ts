@@ -96,6 +96,25 @@ describe('sharing', () => {
   });
 });
 
+describe('an own position that appears after sharing has stopped', () => {
+  test.each([
+    ['is deleted when it matches a failed upload', 100, 2],
+    ['is kept when it has other coordinates', 300, 1],
+  ])('%s', async (_title, northM, expectedDeletionCount) => {
+    const phone = await launchSharingPhone();
+    phone.server.isReachable = false;
+    await phone.emitFixesAtDistances([100]);
+    await phone.setConsent(false);
+    phone.server.isReachable = true;
+    await phone.account.outbox.resume();
+
+    phone.addMemberPosition(0, northM, phone.account.userId);
+    await phone.refreshCrew();
+
+    expect(phone.listBodies(deletePositionEndpoint)).toHaveLength(expectedDeletionCount);
+  });
+});
+
 describe('a fix off the route after a restart and a gap', () => {
   async function emitFixAfterGap() {
     const phone = await launchSharingPhone();

@@ -62,6 +62,7 @@ export class PositionSharer {
       crewStore.store.subscribe(({ snapshot }, previous) => {
         if (snapshot?.crew.id !== previous.snapshot?.crew.id) this.fixSelector = new FixSelector();
         this.updateSharing();
+        this.uploader.deleteLatePosition(snapshot, previous.snapshot);
       }),
       outbox.store.subscribe(() => this.updateSharing()),
       sync.connectionListeners.add(() => {

@@ -4,6 +4,8 @@ import {
   reportPositionEndpoint,
   toFixReport,
 } from '@hiking/api/crew-events';
+import type { CrewSnapshot } from '@hiking/api/crews';
+import type { LatLon } from '@hiking/domain/geo';
 import type { OutboxOperation } from '../../../sync/outbox-entry';
 import type { CrewSync } from './crew-sync';
 import type { CrewDependencies } from './dependencies';
@@ -14,11 +16,16 @@ const uploadPositionOperation: OutboxOperation<{ crewId: string }> = {
   isReplacing: true,
 };
 
+const MAX_UNACKNOWLEDGED_POSITION_COUNT = 20;
+
 /**
  * Makes the server's position equal to the phone's: the latest fix, or none when sharing is off.
  * The outbox entry holds no position, so an upload that waited for a signal is never outdated.
  */
 export class PositionUploader {
+  /** The latest uploads that failed, which the server may still receive. */
+  private unacknowledgedPositions: LatLon[] = [];
+
   constructor(
     private readonly dependencies: CrewDependencies & { sync: CrewSync },
     private readonly isSharing: () => boolean,
@@ -42,6 +49,22 @@ export class PositionUploader {
       .catch(() => undefined);
   }
 
+  /**
+   * Repeats the deletion when a failed upload has reached the server after it. The coordinates
+   * distinguish that upload from those of another phone of the account.
+   */
+  deleteLatePosition(snapshot: CrewSnapshot | null, previousSnapshot: CrewSnapshot | null): void {
+    const isOwn = ({ userId }: { userId: string }) => userId === this.dependencies.userId;
+    const position = snapshot?.positions.find(isOwn);
+    if (this.isSharing() || position === undefined) return;
+
+    const isNew = position.t !== previousSnapshot?.positions.find(isOwn)?.t;
+    const isFromThisPhone = this.unacknowledgedPositions.some(
+      ({ lat, lon }) => lat === position.lat && lon === position.lon,
+    );
+    if (isNew && isFromThisPhone) void this.enqueueUpload();
+  }
+
   private async uploadPosition(crewId: string): Promise<void> {
     const { api, clock, crewStore, deviceInfo, realtime } = this.dependencies;
     const battery = await deviceInfo.getBatteryState().catch(() => ({ levelPercent: null }));
@@ -58,8 +81,14 @@ export class PositionUploader {
       batteryPercent: battery.levelPercent === null ? null : Math.round(battery.levelPercent),
       progress: tracking?.progress ?? null,
     };
-    if (realtime.isSubscribed(crewChannel, crewId))
-      await realtime.sendCommand(crewChannel, crewId, body);
-    else await api.request(reportPositionEndpoint, { params, body });
+    try {
+      if (realtime.isSubscribed(crewChannel, crewId))
+        await realtime.sendCommand(crewChannel, crewId, body);
+      else await api.request(reportPositionEndpoint, { params, body });
+    } catch (error) {
+      const positions = [...this.unacknowledgedPositions, ownFix];
+      this.unacknowledgedPositions = positions.slice(-MAX_UNACKNOWLEDGED_POSITION_COUNT);
+      throw error;
+    }
   }
 }
