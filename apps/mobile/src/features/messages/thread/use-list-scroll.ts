@@ -52,6 +52,15 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
     ref.current?.scrollToEnd({ animated: false });
   }
 
+  /** FlashList scrolls with estimated row heights, and measures the rows only once it shows them. */
+  async function onLoad(): Promise<void> {
+    if (initialScrollIndex === undefined) return;
+    await ref.current?.scrollToIndex({ index: initialScrollIndex, animated: false });
+    const offset = ref.current?.getLayout(initialScrollIndex)?.y;
+    if (offset === undefined) return;
+    ref.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+  }
+
   /** FlashList's own autoscroll misses a message that closely follows a tall one. */
   function onContentSizeChange(): void {
     if (isFollowingRef.current && lastItem?.id !== initialLastId) scrollToEnd();
@@ -67,6 +76,7 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
     listProps: {
       ref,
       initialScrollIndex,
+      onLoad,
       onScroll,
       onContentSizeChange,
       maintainVisibleContentPosition: CONTENT_POSITION_OPTIONS,
