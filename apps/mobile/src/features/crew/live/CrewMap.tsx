@@ -21,7 +21,7 @@ const MAX_CLUSTER_ZOOM = 16;
 const NO_REACHED_SUMMITS: readonly string[] = [];
 
 // These clear MapControls, which is a row at the bottom, or a column at the right of a short screen.
-const FIT_MARGIN = { bottom: 76 };
+const FIT_MARGIN = { top: 44, bottom: 76 };
 const SHORT_SCREEN_FIT_MARGIN = { top: 16, right: 80, bottom: 32, left: 24 };
 
 interface CrewMapProps {

@@ -30,7 +30,7 @@ function SharingProblemNotice() {
   return <Notice icon={LocateOff} tone="warning" message={t(`sharing.${problem}`)} />;
 }
 
-/** Says which flags cannot be given, because "OK" would otherwise promise too much. */
+/** Names the flags that cannot be computed, which the status `ok` then does not rule out. */
 function UnavailableFlagsNotice({ crew }: { crew: Crew }) {
   const { t } = useTranslation('crew');
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type { LatLon } from '@hiking/domain/geo';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, FloatingHeader, MapSheet, MenuButton, sizes } from '../../../ui';
+import { Column, FloatingHeader, MapSheet, MenuButton, sizes, spacing } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
 import { useForegroundFixes, useMembers } from '../hooks';
 import { SosFooter } from '../sos/SosFooter';
@@ -35,10 +35,12 @@ function CrewHeader({ crew }: { crew: Crew }) {
 
 export function LiveCrewView({ crew }: { crew: Crew }) {
   const members = useMembers();
-  const sheet = useSheetLayout(members);
+  const headerBottom = useSafeAreaInsets().top + sizes.header;
   const controls = useMeasuredSize();
+  const controlsHeight = (controls.measuredSize?.height ?? 0) + spacing.lg;
+  const sheet = useSheetLayout(members, headerBottom + controlsHeight);
   const camera = useCrewCamera(members, {
-    top: useSafeAreaInsets().top + sizes.header,
+    top: headerBottom,
     bottom: sheet.coveredHeight,
   });
   const [selectedUserId, selectMember] = useState<string | null>(null);

@@ -2,8 +2,8 @@ import type { LatLon } from '@hiking/domain/geo';
 import { projectToView } from '../../map/camera-math';
 import type { MemberView } from '../state/member-views';
 
-/** In points. Markers that are closer than this cover each other's initials. */
-const CLUSTER_RADIUS = 24;
+/** About the diameter of a marker, in points. */
+const CLUSTER_RADIUS = 32;
 const ZERO_SIZE = { width: 0, height: 0 };
 
 export interface MemberCluster {

@@ -70,7 +70,7 @@ export function useCrewMarkers(
       id: userId,
       position,
       anchor: { x: 0.5, y: 0.5 },
-      radius: MEMBER_MARKER_RADIUS,
+      radius: otherMemberCount > 0 ? undefined : MEMBER_MARKER_RADIUS,
       content: <MemberMarker cluster={cluster} />,
       contentKey: JSON.stringify([scheme, status, name, otherMemberCount]),
       zIndex: status === 'sos' ? SOS_Z_INDEX : MAX_MEMBER_Z_INDEX - rank,

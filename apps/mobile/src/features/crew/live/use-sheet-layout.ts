@@ -9,15 +9,20 @@ const RESTING_FRACTION = 0.5;
 const SHORT_SCREEN_RESTING_FRACTION = 0.45;
 const RESTING_SNAP_INDEX = 1;
 
-/** Sizes the member sheet, and lowers it when it would hide the sender of a new SOS. */
-export function useSheetLayout(members: readonly MemberView[]) {
+/**
+ * Sizes the member sheet so that `minMapHeight` stays uncovered at rest, and lowers it when it would
+ * hide the sender of a new SOS.
+ */
+export function useSheetLayout(members: readonly MemberView[], minMapHeight: number) {
   const windowSize = useWindowDimensions();
   const { measuredSize, onLayout } = useMeasuredSize();
   const ref = useRef<MapSheetHandle>(null);
   const [height, setHeight] = useState<number | null>(null);
   const fraction = useIsShortScreen() ? SHORT_SCREEN_RESTING_FRACTION : RESTING_FRACTION;
-  const restingHeight = Math.round((measuredSize ?? windowSize).height * fraction);
+  const parentHeight = (measuredSize ?? windowSize).height;
   const collapsedHeight = useCollapsedSheetHeight();
+  const preferredHeight = Math.min(parentHeight * fraction, parentHeight - minMapHeight);
+  const restingHeight = Math.max(Math.floor(preferredHeight), collapsedHeight + 1);
   const snapPoints = useMemo(
     () => [collapsedHeight, restingHeight, '100%'],
     [collapsedHeight, restingHeight],
