@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { deleteMessageEndpoint } from '@hiking/api/messages';
 import { createAccount } from '../support/account';
 import { findMountain } from '../support/catalog';
@@ -10,6 +11,9 @@ import {
 } from '../support/chat';
 import { createCrew } from '../support/crews';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests, stallRequests } from './support/requests';
+
+const THREAD_URL_PATTERN = '**/api/threads/**';
 
 const TEXTS_BY_LANGUAGE = {
   en: [
@@ -43,6 +47,24 @@ async function fetchReliefImage(phone) {
   return Buffer.from(await response.arrayBuffer());
 }
 
+async function captureUnreadMessages(phone, author, crewId, texts) {
+  const { t } = phone;
+  await phone.relaunchApp();
+  for (const text of texts) await postMessage(author, crewId, text);
+  await phone.openTab(t('common:navigation.crew'));
+  await phone.tapButton(t('common:actions.notNow'));
+  await phone.tapButton(
+    `${t('crew:chat.title')}, ${t('crew:chat.unread', { count: texts.length })}`,
+  );
+  await captureScreen(phone, 'chat-unread');
+  await expect(phone.getText(t('messages:newMessages'))).toBeInViewport({ ratio: 0.9 });
+}
+
+async function captureUnknownThread(phone, screenName) {
+  await phone.openScreen('CrewChat', { crewId: randomUUID() });
+  await captureScreen(phone, screenName);
+}
+
 test('chat', async ({ createPhone, phoneOptions }) => {
   const texts = TEXTS_BY_LANGUAGE[phoneOptions.language];
   const account = await createAccount(phoneOptions);
@@ -72,8 +94,9 @@ test('chat', async ({ createPhone, phoneOptions }) => {
     await uploadPhoto(members[1], await fetchReliefImage(phone)),
   );
   const { id: messageId } = await postMessage(members[1], crewId, texts[3]);
-  await expect(phone.getText(texts[3])).toBeInViewport();
+  await expect(phone.getText(texts[3])).toBeVisible();
   await captureScreen(phone, 'chat-messages');
+  await expect(phone.getText(texts[3])).toBeInViewport({ ratio: 0.9 });
 
   await phone.tapButton(`Sample hiker 3: ${t('messages:photo')}`);
   await captureScreen(phone, 'chat-photo-viewer');
@@ -89,9 +112,23 @@ test('chat', async ({ createPhone, phoneOptions }) => {
 
   await phone.tapButton(`Hiker B: ${texts[2]}`);
   await captureScreen(phone, 'chat-actions');
+  await phone.tapButton(t('moderation:report.action'));
+  await captureScreen(phone, 'chat-report');
+  await phone.tapButton(t('common:actions.close'));
+  await phone.tapButton(`Hiker B: ${texts[2]}`);
   await phone.tapButton(t('moderation:block.action', { name: 'Hiker B' }));
   await captureScreen(phone, 'chat-block');
   await phone.tapButton(t('moderation:block.confirm'));
   await phone.openScreen('BlockedUsers');
   await captureScreen(phone, 'chat-blocked-users');
+  await phone.tapButton(t('moderation:blocked.unblock'));
+  await captureScreen(phone, 'chat-blocked-users-empty');
+
+  await captureUnreadMessages(phone, members[1], crewId, [...texts, ...texts, ...texts]);
+
+  await captureUnknownThread(phone, 'chat-unavailable');
+  await failRequests(phone, THREAD_URL_PATTERN);
+  await captureUnknownThread(phone, 'chat-error');
+  await stallRequests(phone, THREAD_URL_PATTERN);
+  await captureUnknownThread(phone, 'chat-loading');
 });

@@ -1,14 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { acknowledgeAlertEndpoint, withdrawSosEndpoint } from '@hiking/api/crew-events';
-import { getActiveCrewEndpoint } from '@hiking/api/crews';
+import { endCrewEndpoint, getActiveCrewEndpoint } from '@hiking/api/crews';
 import { offsetPosition, toLatLon } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { createRoute, getPointAtDistance } from '@hiking/domain/route';
 import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { createAccount } from '../support/account';
 import { findTrail } from '../support/catalog';
-import { joinCrew, reportPosition, sendAlert } from '../support/crews';
+import { createCrew, joinCrew, reportPosition, sendAlert } from '../support/crews';
 import { buildGpxFile, getRecordRow, importGpxFiles } from '../support/records';
-import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests, stallRequests } from './support/requests';
 
 const TRAIL_OPTIONS = {
   mountainName: MOUNTAIN_NAME,
@@ -33,6 +35,7 @@ async function captureCreation(hiker) {
   await hiker.tapButton(hiker.t('common:actions.back'));
   await hiker.tapButton(hiker.t('crew:start.create'));
   await hiker.page.getByLabel(hiker.t('crew:create.nameLabel')).fill('Saturday club');
+  await captureScreen(hiker, 'crew-create');
   await hiker.tapButton(hiker.t('crew:create.action'));
   await captureScreen(hiker, 'crew-consent');
   await hiker.tapButton(hiker.t('crew:sharing.consent.label'));
@@ -43,6 +46,9 @@ async function captureRouteChoice(hiker, { mountain, trail }) {
   const { lang } = hiker.account.user;
   await hiker.tapButton(hiker.t('crew:menu'));
   await hiker.tapButton(hiker.t('crew:route.set'));
+  await hiker.page.getByRole('radio', { name: hiker.t('crew:route.records') }).click();
+  await captureScreen(hiker, 'crew-route-no-records');
+  await hiker.page.getByRole('radio', { name: hiker.t('crew:route.trails') }).click();
   await hiker.page.getByRole('textbox').fill(MOUNTAIN_NAME);
   await getRecordRow(hiker, getLocalizedName(mountain, lang)).first().click();
   await captureScreen(hiker, 'crew-route');
@@ -98,11 +104,22 @@ async function captureOwnSos(hiker, crew, member) {
   await hiker.tapButton(hiker.t('crew:sos.withdrawal.label'));
 }
 
+async function captureLargeCrew(hiker, crew, trail) {
+  await hiker.tapButton(hiker.t('common:actions.dismiss'));
+  for (const [index, letter] of [...'FGHIJKLM'].entries()) {
+    const account = await createAccount({ displayName: `Hiker ${letter}` });
+    await joinCrew(account, crew);
+    await reportPosition(account, crew, getTrailPosition(trail, 0.7 + index * 0.015));
+  }
+  await expect(hiker.getText(hiker.t('crew:status.noPosition'))).toHaveCount(0);
+  await captureScreen(hiker, 'crew-large');
+}
+
 async function captureMemories(hiker, trail) {
   await hiker.tapButton(hiker.t('crew:menu'));
   await captureScreen(hiker, 'crew-menu');
   await hiker.tapButton(hiker.t('crew:actions.end.label'));
-  await hiker.getText(hiker.t('crew:actions.end.title')).waitFor();
+  await captureScreen(hiker, 'crew-end');
   await hiker.tapButton(hiker.t('crew:actions.end.label'));
   await hiker.getButton(hiker.t('crew:start.create')).waitFor();
 
@@ -118,7 +135,17 @@ async function captureMemories(hiker, trail) {
   await hiker.tapButton(hiker.t('sharedRecords:share'));
   await captureScreen(hiker, 'crew-share-hike');
   await getRecordRow(hiker, 'Morning hike').click();
+  await captureScreen(hiker, 'crew-memory-hikes');
+  await hiker.tapButton(hiker.t('common:actions.back'));
+  await getRecordRow(hiker, 'Saturday club').click();
   await captureScreen(hiker, 'crew-memory');
+
+  await hiker.setOnline(false);
+  await hiker.relaunchApp();
+  await hiker.openTab(hiker.t('common:navigation.crew'));
+  await captureScreen(hiker, 'crew-start-offline');
+  await getRecordRow(hiker, 'Saturday club').click();
+  await captureScreen(hiker, 'crew-memory-offline');
 }
 
 test('a crew from its creation to its memories', async ({ hiker }) => {
@@ -136,7 +163,44 @@ test('a crew from its creation to its memories', async ({ hiker }) => {
   await captureScreen(hiker, 'crew-member');
   await hiker.tapButton(hiker.t('common:actions.close'));
 
+  await hiker.openTab(hiker.t('common:navigation.records'));
+  await captureScreen(hiker, 'crew-bar');
+  await hiker.openTab(hiker.t('common:navigation.crew'));
+
   await captureOwnSos(hiker, crew, member);
   await captureIncomingAlerts(hiker, crew, member);
+  await captureLargeCrew(hiker, crew, trail);
   await captureMemories(hiker, trail);
+});
+
+test('the failure states of a crew member', async ({ createPhone, phoneOptions }) => {
+  const leader = await createAccount({ displayName: 'Hiker B' });
+  const account = await createAccount(phoneOptions);
+  const { id: crewId } = await createCrew(leader, [account]);
+  const phone = await createPhone({ account });
+  const { t } = phone;
+  await phone.setPosition((await findTrail(phone, TRAIL_OPTIONS)).trail.trailhead);
+  await phone.openTab(t('common:navigation.crew'));
+  await phone.tapButton(t('crew:sharing.consent.label'));
+
+  await phone.setPermission('notifications', 'blocked');
+  await captureScreen(phone, 'crew-notifications-off');
+  await phone.setPermission('location', 'blocked');
+  await captureScreen(phone, 'crew-location-denied');
+
+  await phone.tapButton(t('crew:sos.send'));
+  await phone.getText(t('crew:sos.sent.message')).waitFor();
+  await leader.api.request(endCrewEndpoint, { params: { crewId } });
+  await captureScreen(phone, 'crew-sos-not-delivered');
+  await stallRequests(phone, /\/api\/crews/);
+  await phone.tapButton(t('crew:sos.withdraw'));
+  await captureScreen(phone, 'crew-start-denied');
+
+  await phone.openScreen('CrewMemory', { crewId: randomUUID() });
+  await captureScreen(phone, 'crew-memory-loading');
+  await failRequests(phone, /\/api\/crews/);
+  await phone.setPermission('location', 'granted');
+  await phone.relaunchApp();
+  await phone.openTab(t('common:navigation.crew'));
+  await captureScreen(phone, 'crew-start-error');
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   cancelMeetupEndpoint,
   startMeetupCrewEndpoint,
@@ -14,9 +15,18 @@ import {
   getFutureDate,
   getFutureStart,
   openField,
+  pickLibraryPhotos,
   sendJoinRequest,
 } from '../support/meetups';
 import { captureScreen, MOUNTAIN_NAME, test as screenshotTest } from './support/fixtures';
+import { failRequests, stallRequests } from './support/requests';
+
+const LIST_URL_PATTERN = /\/api\/meetups\?/;
+const TITLE_BY_LANGUAGE = {
+  en: 'Weekend ridge walk',
+  ko: '주말 능선 산행',
+  ja: '週末の稜線ハイク',
+};
 
 const test = screenshotTest.extend({
   /** Deleting the accounts keeps their meetups out of the next run, which reuses the database. */
@@ -56,6 +66,7 @@ async function captureForm(hiker, mountainId) {
   await scrollDown(hiker, 2000);
   await captureScreen(hiker, 'meetups-form-end');
   await hiker.tapButton(t('common:actions.back'));
+  await captureScreen(hiker, 'meetups-form-discard');
   await hiker.tapButton(t('meetups:form.discard.confirm'));
 }
 
@@ -67,6 +78,43 @@ async function captureMemory(hiker) {
   await captureScreen(hiker, 'meetups-memory-album');
   await hiker.openScreen('Album', { threadId: PAST_SAMPLE.id });
   await captureScreen(hiker, 'meetups-album');
+}
+
+async function captureHostScreens(hiker, meetupId) {
+  const { t } = hiker;
+  await hiker.openScreen('MeetupDetail', { meetupId });
+  await captureScreen(hiker, 'meetups-detail-host');
+  await hiker.tapButton(t('common:actions.share'));
+  await captureScreen(hiker, 'meetups-share');
+  await hiker.tapButton(t('common:actions.close'));
+  await hiker.openScreen('MeetupComments', { meetupId });
+  await captureScreen(hiker, 'meetups-comments');
+
+  await hiker.openScreen('Album', { threadId: meetupId });
+  await captureScreen(hiker, 'meetups-album-empty');
+  await hiker.setOnline(false);
+  await hiker.tapButton(t('albums:add'));
+  await hiker.tapButton(t('moderation:terms.accept'));
+  await pickLibraryPhotos(hiker, ['seagreen', 'orange']);
+  await captureScreen(hiker, 'meetups-album-offline');
+  await hiker.setOnline(true);
+}
+
+async function captureFailureStates(hiker) {
+  await hiker.setPermission('location', 'blocked');
+  await selectTab(hiker, 'nearby');
+  await captureScreen(hiker, 'meetups-list-denied');
+  await hiker.openScreen('MeetupDetail', { meetupId: randomUUID() });
+  await captureScreen(hiker, 'meetups-detail-unavailable');
+
+  await hiker.setPermission('location', 'granted');
+  await hiker.relaunchApp();
+  await stallRequests(hiker, LIST_URL_PATTERN);
+  await hiker.openScreen('Meetups');
+  await captureScreen(hiker, 'meetups-list-loading');
+  await failRequests(hiker, LIST_URL_PATTERN);
+  await selectTab(hiker, 'nearby');
+  await captureScreen(hiker, 'meetups-list-error');
 }
 
 async function captureInvitation(hiker, host, trail) {
@@ -84,7 +132,7 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   await captureInvitation(hiker, hikerD, trail);
 
   const content = {
-    title: t('meetups:form.titlePlaceholder'),
+    title: TITLE_BY_LANGUAGE[account.user.lang],
     description: t('meetups:form.descriptionPlaceholder'),
     meetingPoint: t('meetups:form.meetingPointPlaceholder'),
   };
@@ -126,8 +174,7 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   await hiker.page.getByRole('button', { name: '↑' }).first().waitFor();
   await hiker.getButton(t('meetups:mountain.create')).scrollIntoViewIfNeeded();
   await captureScreen(hiker, 'meetups-mountain-section');
-  await hiker.openScreen('MeetupDetail', { meetupId: ownMeetup.id });
-  await captureScreen(hiker, 'meetups-detail-host');
+  await captureHostScreens(hiker, ownMeetup.id);
 
   await hikerB.api.request(cancelMeetupEndpoint, { params: { meetupId: otherMeetup.id } });
   await hiker.openScreen('MeetupDetail', { meetupId: otherMeetup.id });
@@ -139,4 +186,6 @@ test('meetups', async ({ hiker, otherAccounts: [hikerB, hikerC, hikerD] }) => {
   await hiker.setOnline(false);
   await selectTab(hiker, 'past');
   await captureScreen(hiker, 'meetups-list-offline');
+  await hiker.setOnline(true);
+  await captureFailureStates(hiker);
 });
