@@ -28,7 +28,7 @@ export const ja: Translation<typeof en> = {
       name: 'AR山ファインダー',
       benefit: '見える山の名前がわかる',
       freeLimit: '無料は{{limit}}回まで',
-      limitReached: '無料お試し{{limit}}回は使用済み',
+      limitReached: '無料{{limit}}回は使用済みです',
       remaining: '無料お試し {{limit}}回中あと{{remainingCount}}回',
     },
   },
