@@ -1,5 +1,5 @@
 import { computePlanarDistanceM } from '../geo/planar';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { SECOND_MS } from '../time';
 import type { Fix } from './fix';
 import type { Emit, Stage } from './stage';
 
@@ -18,9 +18,6 @@ const MIN_BURST_SPEED_MPS = 4;
 
 /** The longest halt, such as a bus stop, that does not end a part. */
 const MAX_HALT_MS = 120 * SECOND_MS;
-
-/** The longest stretch between walking and vehicle speed, such as a cycled climb, inside a part. */
-const MAX_SLOW_RIDE_MS = 30 * MINUTE_MS;
 
 /** Samples that have left both windows are removed in batches, once the first is this old. */
 const MAX_SAMPLE_AGE_MS = 2 * VEHICLE_WINDOW_MS;
@@ -71,10 +68,9 @@ export class VehicleDetector implements Stage<Fix, ClassifiedFix> {
   private samples: SpeedSample[] = [];
   /** The index in `samples` at which the speed window starts. */
   private speedWindowIndex = 0;
-  /** The possible start of a part, or a possible halt or slow ride inside the current one. */
+  /** The possible start of a part, or a possible halt inside the current one. */
   private undecided: SpeedSample[] = [];
   private part: { startedAt: number; endedAt: number } | null = null;
-  private lastAboveWalkingSpeedAt = -Infinity;
 
   push(fix: Fix, emit: Emit<ClassifiedFix>): void {
     const sample = this.measureSample(fix);
@@ -83,12 +79,11 @@ export class VehicleDetector implements Stage<Fix, ClassifiedFix> {
     if (isWalking) return emit(sample);
 
     this.undecided.push(sample);
-    if (isAboveWalkingSpeed(sample)) this.lastAboveWalkingSpeedAt = fix.t;
     if (this.isAtVehicleSpeed(sample)) {
       const startedAt = this.part?.startedAt ?? this.undecided[0]!.stepStartedAt;
       this.part = { startedAt, endedAt: fix.t };
       this.releaseFixes(this.undecided.length, emit);
-    } else if (!this.canPartContinue(fix.t)) {
+    } else if (this.part === null || fix.t - this.part.endedAt > MAX_HALT_MS) {
       this.part = null;
       this.releaseFixes(findPossiblePartStart(this.undecided, fix.t), emit);
     }
@@ -158,14 +153,6 @@ export class VehicleDetector implements Stage<Fix, ClassifiedFix> {
     if (this.part !== null) return meanSpeedMps > VEHICLE_SPEED_MPS;
     const durationMs = t - this.undecided[0]!.stepStartedAt;
     return meanSpeedMps > VEHICLE_SPEED_MPS && durationMs >= VEHICLE_WINDOW_MS;
-  }
-
-  private canPartContinue(t: number): boolean {
-    return (
-      this.part !== null &&
-      t - this.lastAboveWalkingSpeedAt <= MAX_HALT_MS &&
-      t - this.part.endedAt <= MAX_SLOW_RIDE_MS
-    );
   }
 
   /** Emits the first `count` undecided fixes, inside the current part if there is one. */
