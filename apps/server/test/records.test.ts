@@ -318,3 +318,20 @@ test('recalculates records of an older rule version, skipping one whose track is
 
   expect((await hiker.listChanges(cursor)).records).toEqual([records[0]]);
 });
+
+test.for([{ isRetired: true }, { summitSupported: false }])(
+  'keeps a reached summit in a recalculation after a catalog import sets %o',
+  async (change, { server }) => {
+    const { database, services } = server;
+    const hiker = await signInHiker(server);
+    const { lat, lon } = POINTS.at(-1);
+    const summit = buildMountain({ lat, lon });
+    await insertCatalog(database, { mountains: [summit] });
+    const recordId = await hiker.createRecord();
+    await database.updateTable('mountains').set(change).execute();
+
+    await services.records.recalculateRecord(await findRecord(database, hiker.user.id, recordId));
+
+    expect((await hiker.listChanges()).records).toMatchObject([{ summitIds: [summit.id] }]);
+  },
+);

@@ -56,7 +56,12 @@ export class RecordService {
       ? null
       : {
           onFootRanges,
-          ...(await this.measurer.measureTrack(userId, recordId, { ...record, onFootRanges })),
+          ...(await this.measurer.measureTrack(
+            userId,
+            recordId,
+            { ...record, onFootRanges },
+            record.summitIds,
+          )),
         };
 
     await writeChange(database, userId, async (transaction, changeNumber) => {
@@ -76,7 +81,7 @@ export class RecordService {
   /** Has no effect when `record` was changed or deleted after it was read. */
   async recalculateRecord(record: StoredRecord): Promise<void> {
     const { id, userId } = record;
-    const measurement = await this.measurer.measureTrack(userId, id, record);
+    const measurement = await this.measurer.measureTrack(userId, id, record, record.summitIds);
     await writeChange(this.dependencies.database, userId, async (transaction, changeNumber) => {
       const currentRecord = await repository.findRecord(transaction, userId, id);
       if (currentRecord?.changeNumber !== record.changeNumber) return;

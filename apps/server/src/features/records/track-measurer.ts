@@ -1,10 +1,10 @@
 import { ApiError } from '@hiking/api/errors';
-import { expandBounds } from '@hiking/domain/geo';
+import { expandBounds, type Bounds } from '@hiking/domain/geo';
 import type { TrackContext } from '@hiking/domain/record';
 import { SUMMIT_RADIUS_M } from '@hiking/domain/summit';
 import type { Database } from '../../database/database';
 import { createWorkerPool } from '../../workers/worker-pool';
-import { listSupportedSummits } from '../catalog/repository';
+import { listMountainsByIds, listSupportedSummits } from '../catalog/repository';
 import type { MediaStore } from '../media/media-store';
 import type { TrackMeasurement, TrackTask, TrackTaskResult } from './track-measurement.worker';
 
@@ -28,19 +28,32 @@ export function createTrackMeasurer({
     throw new ApiError('invalidRequest', `The uploaded track is invalid: ${result.contentError}`);
   }
 
+  async function listCandidateSummits(bounds: Bounds, reachedSummitIds: readonly string[]) {
+    const supportedSummits = await listSupportedSummits(
+      database,
+      expandBounds(bounds, SUMMIT_RADIUS_M),
+    );
+    const summits = [
+      ...(await listMountainsByIds(database, reachedSummitIds)),
+      ...supportedSummits.filter(({ id }) => !reachedSummitIds.includes(id)),
+    ];
+    return summits.map(({ id, lat, lon }) => ({ id, lat, lon }));
+  }
+
   return {
-    /** Throws notFound when the user has not uploaded the track. */
+    /**
+     * `reachedSummitIds` remain candidates after a catalog import has stopped supporting them.
+     * Throws notFound when the user has not uploaded the track.
+     */
     async measureTrack(
       userId: string,
       recordId: string,
       context: TrackContext,
+      reachedSummitIds: readonly string[] = [],
     ): Promise<TrackMeasurement> {
       const { filePath } = await mediaStore.getMedia(userId, recordId);
       const { bounds } = await runTask({ filePath });
-      const mountains = bounds
-        ? await listSupportedSummits(database, expandBounds(bounds, SUMMIT_RADIUS_M))
-        : [];
-      const summits = mountains.map(({ id, lat, lon }) => ({ id, lat, lon }));
+      const summits = bounds ? await listCandidateSummits(bounds, reachedSummitIds) : [];
       const { measurement } = await runTask({ filePath, measure: { context, summits } });
       return measurement!;
     },
