@@ -21,6 +21,7 @@ import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../../platform/services';
 import type { Unsubscribe } from '../../platform/subscription';
+import { subscribeToReconnection } from '../../runtime/sync-triggers';
 import { CatalogStorage } from './catalog-storage';
 import { MountainLookup } from './mountain-lookup';
 
@@ -65,9 +66,7 @@ export class Catalog {
   /** Loads the phone's index, and checks for a new version now and after each reconnection. */
   start(): Unsubscribe {
     void this.updateIndex();
-    return this.dependencies.networkMonitor.subscribe((isOnline) => {
-      if (isOnline) void this.updateIndex();
-    });
+    return subscribeToReconnection(this.dependencies.networkMonitor, () => void this.updateIndex());
   }
 
   /** Waits for the phone's index, or for the running download when the phone has none. */

@@ -1,6 +1,6 @@
 import type { RecordChanges } from '@hiking/api/records';
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import { readSnapshot, type Database } from '../../database/database';
 
 export const MAX_CHANGES_PER_PAGE = 200;
 
@@ -89,8 +89,5 @@ export function listChanges(
   userId: string,
   cursor: number,
 ): Promise<RecordChanges> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((snapshot) => readChanges(snapshot, userId, cursor));
+  return readSnapshot(database, (snapshot) => readChanges(snapshot, userId, cursor));
 }

@@ -3,6 +3,7 @@ import { getActiveCrewEndpoint, getCrewRouteEndpoint, type CrewSnapshot } from '
 import { hasErrorCode } from '@hiking/api/errors';
 import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { ListenerSet, type Unsubscribe } from '../../../platform/subscription';
+import { subscribeToReconnection } from '../../../runtime/sync-triggers';
 import { coalesceRuns } from '../../../sync/coalesce-runs';
 import {
   applyDeparture,
@@ -47,9 +48,7 @@ export class CrewSync {
       crewStore.store.subscribe(({ snapshot }, previous) => {
         if (snapshot?.crew.id !== previous.snapshot?.crew.id) this.followCrew(crewStore.crewId);
       }),
-      networkMonitor.subscribe((isOnline) => {
-        if (isOnline) void this.refreshCrew();
-      }),
+      subscribeToReconnection(networkMonitor, () => void this.refreshCrew()),
       () => this.followCrew(null),
     ];
     void this.refreshCrew();

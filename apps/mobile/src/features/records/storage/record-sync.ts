@@ -14,6 +14,7 @@ import type { AccountDatabase } from '../../../database/account-database';
 import type { Transaction } from '../../../database/transaction';
 import type { NetworkMonitor } from '../../../platform/network-monitor';
 import type { Unsubscribe } from '../../../platform/subscription';
+import { subscribeToReconnection } from '../../../runtime/sync-triggers';
 import { createChangePuller, type ChangePuller } from '../../../sync/change-puller';
 import { coalesceRuns } from '../../../sync/coalesce-runs';
 import type { Outbox } from '../../../sync/outbox';
@@ -89,9 +90,10 @@ export class RecordSync {
   start(): Unsubscribe {
     this.isStarted = true;
     void this.synchronize();
-    const unsubscribe = this.dependencies.networkMonitor.subscribe((isOnline) => {
-      if (isOnline) void this.synchronize();
-    });
+    const unsubscribe = subscribeToReconnection(
+      this.dependencies.networkMonitor,
+      () => void this.synchronize(),
+    );
     return () => {
       this.isStarted = false;
       clearTimeout(this.retryTimer);
