@@ -1,3 +1,4 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import type { SunTimes } from '@hiking/domain/sun';
 import type { DayForecast } from '@hiking/domain/weather';
 import type { FireRisk } from '@hiking/domain/wildfire';
@@ -18,7 +19,6 @@ import {
   type IconComponent,
 } from '../../ui';
 
-const UNKNOWN_VALUE = '–';
 const COLOR_BY_FIRE_RISK: Partial<Record<FireRisk, ColorName>> = {
   moderate: 'warning',
   high: 'danger',

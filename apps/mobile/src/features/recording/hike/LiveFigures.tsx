@@ -1,3 +1,4 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,6 @@ import type { LocationStatus } from '../../location/use-current-position';
 import { useElapsedSec, useRecorderState } from '../use-recorder';
 import { DaylightTag, GpsTag, useIsFixCurrent } from './ConditionTags';
 import { useHikeLayout } from './use-hike-layout';
-
-const UNKNOWN_VALUE = '–';
 
 function formatOptional(value: number | null | undefined, format: (value: number) => string) {
   return typeof value === 'number' ? format(value) : UNKNOWN_VALUE;

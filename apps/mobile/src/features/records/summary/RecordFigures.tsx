@@ -1,11 +1,10 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import { getWalkingDurationSec, isRoute, type HikeRecord } from '@hiking/domain/record';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
 import { Card, Column, Divider, Row, SectionHeader, spacing, Stat, StatRow } from '../../../ui';
 import { RecordEndpoints } from './RecordEndpoints';
-
-const UNKNOWN_VALUE = '–';
 
 export function MainFigures({ record }: { record: HikeRecord }) {
   const { t } = useTranslation('records');

@@ -1,12 +1,6 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import {
-  drawFigureRow,
-  drawPeakEmblem,
-  fillRoundedRect,
-  MARGIN,
-  UNKNOWN_VALUE,
-  type Panel,
-} from './panel';
+import { drawFigureRow, drawPeakEmblem, fillRoundedRect, MARGIN, type Panel } from './panel';
 import { COLORS, drawText, fitText } from './text';
 import { VIDEO_SIZE, type VideoPlan } from './video-plan';
 

@@ -1,7 +1,8 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import { sampleSeries } from '@hiking/terrain/math';
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { fillCircle, strokeLines } from '../../relief/draw-route';
-import { drawFigureRow, fillRoundedRect, MARGIN, UNKNOWN_VALUE, type Panel } from './panel';
+import { drawFigureRow, fillRoundedRect, MARGIN, type Panel } from './panel';
 import { COLORS } from './text';
 import { getSampleAt, VIDEO_SIZE, type VideoPlan } from './video-plan';
 

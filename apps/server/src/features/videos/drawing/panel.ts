@@ -3,7 +3,6 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import { drawQuantity, drawText } from './text';
 
 export const MARGIN = 48;
-export const UNKNOWN_VALUE = '–';
 
 const FADE_DURATION_SEC = 0.35;
 /** The start of each figure, and the end of the last, as fractions of the row's width. */
