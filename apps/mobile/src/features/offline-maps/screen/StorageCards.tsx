@@ -1,3 +1,4 @@
+import { UNKNOWN_VALUE } from '@hiking/domain/format';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../i18n';
 import { Button, Card, Column, Row, Stat, StatRow, Text, useHasLargeText } from '../../../ui';
@@ -11,7 +12,7 @@ interface StorageCardProps {
 function useFormatSize() {
   const { formatByteCount } = useFormatter();
   return (byteCount: number | undefined) =>
-    byteCount === undefined ? '–' : formatByteCount(byteCount);
+    byteCount === undefined ? UNKNOWN_VALUE : formatByteCount(byteCount);
 }
 
 export function StorageCard({ usage }: StorageCardProps) {
