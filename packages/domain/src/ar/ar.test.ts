@@ -6,6 +6,7 @@ import { computeDistanceM, offsetPosition, RADIANS_PER_DEGREE } from '../geo';
 import {
   computeDeclinationDeg,
   computeFocalLength,
+  computeLabelLength,
   computeLabelSeparationDeg,
   computePhotoRollDeg,
   computeSightLine,
@@ -272,5 +273,16 @@ describe('layOutLabels', () => {
     const layout = smoothBaseline({ anchors, baselineY: 400 }, { anchors, baselineY: 300 }, 16);
 
     expect(layout.baselineY).toBeCloseTo(384, 0);
+  });
+});
+
+describe('computeLabelLength', () => {
+  test('shortens a label that would exceed availableHeight', () => {
+    // 159 * sin(60°) + 44 * cos(60°) = 159.7
+    expect(computeLabelLength(160)).toBe(159);
+  });
+
+  test('keeps the minimum length when availableHeight is 0', () => {
+    expect(computeLabelLength(0)).toBe(130);
   });
 });

@@ -8,6 +8,9 @@ import { computeFocalLength, projectDirection, type Direction, type ViewSize } f
 export const LABEL_SLANT_DEG = 60;
 export const LABEL_THICKNESS = 44;
 export const LABEL_SPACING = LABEL_THICKNESS / Math.sin(LABEL_SLANT_DEG * RADIANS_PER_DEGREE);
+export const MAX_LABEL_LENGTH = 200;
+/** The length that a label's elevation and distance need. */
+const MIN_LABEL_LENGTH = 130;
 
 /** The extra spacing that a new label needs, so that one at the limit does not flicker. */
 const SPACING_HYSTERESIS = 2;
@@ -35,6 +38,14 @@ export interface LabelLayout {
 /** Returns the difference in bearing at which two labels fit side by side in a level view. */
 export function computeLabelSeparationDeg(size: ViewSize): number {
   return (LABEL_SPACING + 2 * SPACING_HYSTERESIS) / computeFocalLength(size) / RADIANS_PER_DEGREE;
+}
+
+/** Returns the length at which a label rises by `availableHeight`, within the length limits. */
+export function computeLabelLength(availableHeight: number): number {
+  'worklet';
+  const slantRad = LABEL_SLANT_DEG * RADIANS_PER_DEGREE;
+  const length = (availableHeight - LABEL_THICKNESS * Math.cos(slantRad)) / Math.sin(slantRad);
+  return Math.min(MAX_LABEL_LENGTH, Math.max(MIN_LABEL_LENGTH, Math.floor(length)));
 }
 
 /** `targets` are in order of priority: the later of two labels that would overlap is omitted. */

@@ -11,6 +11,7 @@ import {
   FloatingHeader,
   IconButton,
   ScreenStatusBar,
+  sizes,
   spacing,
   themes,
 } from '../../ui';
@@ -32,6 +33,7 @@ const CAMERA_START_TIMEOUT_MS = 1.5 * SECOND_MS;
 function LabelOverlay({ viewfinder }: { viewfinder: Viewfinder }) {
   const { alignment, declinationDeg, dragGesture, orientation, peaks, setCompassStatus, size } =
     viewfinder;
+  const headerHeight = useSafeAreaInsets().top + sizes.header;
   return (
     <>
       <OrientationTracker
@@ -42,7 +44,12 @@ function LabelOverlay({ viewfinder }: { viewfinder: Viewfinder }) {
       />
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <LiveLabels peaks={peaks} orientation={orientation} size={size} />
+          <LiveLabels
+            peaks={peaks}
+            orientation={orientation}
+            size={size}
+            headerHeight={headerHeight}
+          />
         </View>
       </GestureDetector>
     </>

@@ -1,4 +1,5 @@
 import {
+  computeLabelLength,
   layOutLabels,
   selectRotationDeg,
   smoothBaseline,
@@ -26,11 +27,14 @@ const OFFSCREEN_TRANSFORM = [{ translateX: -1000 }, { translateY: 0 }];
 
 interface LayoutProps {
   layout: SharedValue<LabelLayout>;
+  /** Labels are shortened to end below this y coordinate. */
+  topInset: number;
 }
 
 const MovingLabel = memo(function MovingLabel({
   peak,
   layout,
+  topInset,
 }: LayoutProps & { peak: SightedPeak }) {
   const openMountain = useOpenMountain();
   const peakId = peak.id;
@@ -43,16 +47,27 @@ const MovingLabel = memo(function MovingLabel({
       transform: [{ translateX: anchor.x }, { translateY: baselineY }],
     };
   });
+  const lengthStyle = useAnimatedStyle(() => ({
+    width: computeLabelLength(layout.value.baselineY - topInset),
+  }));
 
   return (
     <Animated.View testID={`peak/${peakId}`} style={[styles.label, positionStyle]}>
-      <PeakLabel peak={peak} onPress={() => openMountain(peak.mountain)} />
+      <PeakLabel
+        peak={peak}
+        lengthStyle={lengthStyle}
+        onPress={() => openMountain(peak.mountain)}
+      />
     </Animated.View>
   );
 });
 
 /** Renders again only when a label enters or leaves `layout`. */
-function PlacedLabels({ peaks, layout }: LayoutProps & { peaks: readonly SightedPeak[] }) {
+function PlacedLabels({
+  peaks,
+  layout,
+  topInset,
+}: LayoutProps & { peaks: readonly SightedPeak[] }) {
   const [placedIds, setPlacedIds] = useState<string[]>([]);
   useAnimatedReaction(
     () => layout.value.anchors.map(({ id }) => id),
@@ -63,17 +78,19 @@ function PlacedLabels({ peaks, layout }: LayoutProps & { peaks: readonly Sighted
 
   return peaks
     .filter(({ id }) => placedIds.includes(id))
-    .map((peak) => <MovingLabel key={peak.id} peak={peak} layout={layout} />);
+    .map((peak) => <MovingLabel key={peak.id} peak={peak} layout={layout} topInset={topInset} />);
 }
 
 interface LiveLabelsProps {
   peaks: readonly SightedPeak[];
   orientation: SharedValue<CameraOrientation | null>;
   size: ViewSize;
+  /** The height of the status bar and the header, which are above the labels only in portrait. */
+  headerHeight: number;
 }
 
 /** Labels that follow `orientation` on the UI thread, and turn with a phone held sideways. */
-export function LiveLabels({ peaks, orientation, size }: LiveLabelsProps) {
+export function LiveLabels({ peaks, orientation, size, headerHeight }: LiveLabelsProps) {
   const layout = useSharedValue<LabelLayout>({ anchors: [], baselineY: 0 });
   const [rotationDeg, setRotationDeg] = useState(0);
   const layerSize = rotationDeg % 180 === 0 ? size : { width: size.height, height: size.width };
@@ -100,7 +117,11 @@ export function LiveLabels({ peaks, orientation, size }: LiveLabelsProps) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.viewport]}>
       <View style={[styles.layer, layerSize, { transform: [{ rotate: `${-rotationDeg}deg` }] }]}>
-        <PlacedLabels peaks={peaks} layout={layout} />
+        <PlacedLabels
+          peaks={peaks}
+          layout={layout}
+          topInset={rotationDeg === 0 ? headerHeight : 0}
+        />
       </View>
     </View>
   );

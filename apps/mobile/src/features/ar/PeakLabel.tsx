@@ -1,24 +1,31 @@
-import { LABEL_SLANT_DEG, LABEL_THICKNESS, type SightedPeak } from '@hiking/domain/ar';
+import {
+  LABEL_SLANT_DEG,
+  LABEL_THICKNESS,
+  MAX_LABEL_LENGTH,
+  type SightedPeak,
+} from '@hiking/domain/ar';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useFormatter } from '../../i18n';
 import { Icon, radii, Row, Text, themes, Touchable } from '../../ui';
 import { joinDetails, useCatalogText } from '../catalog/use-catalog-text';
 
-const MAX_LABEL_LENGTH = 200;
 const DOT_RADIUS = 4;
 
 interface PeakLabelProps {
   peak: SightedPeak;
   /** Enlarges every dimension, for a photo. */
   scale?: number;
+  /** Overrides the `width` at which the name is truncated. */
+  lengthStyle?: AnimatedStyle<ViewStyle>;
   onPress?: () => void;
 }
 
 /** Fills a narrow parent that spans from the baseline down to the summit. */
-export function PeakLabel({ peak, scale = 1, onPress }: PeakLabelProps) {
+export function PeakLabel({ peak, scale = 1, lengthStyle, onPress }: PeakLabelProps) {
   const { t } = useTranslation('ar');
   const { formatDistance, formatElevation } = useFormatter();
   const { isOccluded, mountain } = peak;
@@ -35,7 +42,7 @@ export function PeakLabel({ peak, scale = 1, onPress }: PeakLabelProps) {
     <>
       <View style={styles.leaderLine} />
       <View style={styles.dot} />
-      <View style={styles.strip}>
+      <Animated.View pointerEvents="box-none" style={[styles.strip, lengthStyle]}>
         <Touchable
           aria-label={joinDetails([name, figures, isOccluded && t('occluded')])}
           onPress={onPress}
@@ -63,7 +70,7 @@ export function PeakLabel({ peak, scale = 1, onPress }: PeakLabelProps) {
             </Row>
           </View>
         </Touchable>
-      </View>
+      </Animated.View>
     </>
   );
 }
@@ -105,7 +112,6 @@ function createStyles(scale: number, isOccluded: boolean) {
       flexDirection: 'row',
       transformOrigin: 'left bottom',
       transform: [{ rotate: `${-LABEL_SLANT_DEG}deg` }],
-      pointerEvents: 'box-none',
     },
     touchTarget: { flexShrink: 1, justifyContent: 'flex-end' },
     plate: {

@@ -27,8 +27,8 @@ export const ja: Translation<typeof en> = {
       message: '山名を表示するには、端末の設定でオンにしてください。',
     },
     noCatalog: {
-      title: '山のデータがまだありません',
-      message: '一度接続してダウンロードすると、オフラインでも使えます。',
+      title: '山のデータがありません',
+      message: '一度ネットに接続すれば、圏外でも使えます。',
     },
     noPeaks: {
       title: '近くに山がありません',
