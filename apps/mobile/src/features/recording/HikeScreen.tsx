@@ -77,6 +77,7 @@ function HikeView() {
               onButtonsLayout={buttons.onLayout}
             />
           }
+          headerHeight={headerHeight}
           onHeightChange={setSheetHeight}
         />
       </Column>

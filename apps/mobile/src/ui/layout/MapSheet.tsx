@@ -3,7 +3,7 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -27,6 +27,8 @@ interface MapSheetProps {
   initialIndex?: number;
   /** Map controls that follow the top edge. They are hidden when they would reach the header. */
   accessory?: ReactNode;
+  /** The bottom edge of a header that neither the accessory nor the fitted content may cover. */
+  headerBottom?: number;
   /** Set it when an ActionBar below the sheet's parent covers the bottom inset. */
   hasFooter?: boolean;
   /** When false, `children` supply their own bottom-sheet scrollable and margins. */
@@ -48,6 +50,7 @@ export function MapSheet({
   fitsContent = snapPoints === undefined,
   initialIndex = 0,
   accessory,
+  headerBottom,
   hasFooter,
   isScrollable = true,
   onHeightChange,
@@ -56,20 +59,21 @@ export function MapSheet({
   const insets = useSafeAreaInsets();
   const topInset = insets.top + sizes.header;
   const paddingBottom = spacing.lg + (hasFooter ? 0 : insets.bottom);
-  const parentHeight = useRef(0);
+  const minTop = Math.max(topInset, headerBottom ?? 0);
+  const [parentHeight, setParentHeight] = useState(0);
   const sheetTop = useSharedValue(0);
   const accessoryHeight = useSharedValue(0);
   const accessoryStyle = useAnimatedStyle(() => {
     const top = sheetTop.value - accessoryHeight.value;
     // Without room above the sheet, the accessory moves behind it.
-    return top < topInset
+    return top < minTop
       ? { opacity: 0, transform: [{ translateY: sheetTop.value }] }
       : { opacity: 1, transform: [{ translateY: top }] };
   });
 
   return (
     <View
-      onLayout={({ nativeEvent }) => (parentHeight.current = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height)}
       style={[StyleSheet.absoluteFill, styles.container]}
     >
       <Animated.View
@@ -87,14 +91,13 @@ export function MapSheet({
         index={initialIndex}
         snapPoints={snapPoints}
         enableDynamicSizing={fitsContent}
+        maxDynamicContentSize={parentHeight > minTop ? parentHeight - minTop : undefined}
         topInset={topInset}
         activeOffsetY={DRAG_THRESHOLD_Y}
         animatedPosition={sheetTop}
         handleComponent={AccessibleHandle}
         backgroundComponent={SheetBackground}
-        onChange={(_index, position) =>
-          onHeightChange?.(parentHeight.current - topInset - position)
-        }
+        onChange={(_index, position) => onHeightChange?.(parentHeight - topInset - position)}
       >
         {isScrollable ? (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
-import { Column, MapSheet, Row, Text } from '../../../ui';
+import { Column, MapSheet, Row, spacing, Text } from '../../../ui';
 import type { LocationStatus } from '../../location/use-current-position';
 import { useRecorderState } from '../use-recorder';
 import { DaylightTag, GpsTag } from './ConditionTags';
@@ -14,11 +14,18 @@ const ESTIMATED_CONTENT_HEIGHT = 148;
 interface HikeSheetProps {
   locationStatus: LocationStatus;
   accessory: ReactNode;
+  /** The expanded sheet stops below the header, so that its warnings stay visible. */
+  headerHeight: number;
   onHeightChange: (height: number) => void;
 }
 
 /** The first snap point shows the main figures, and the second one all figures. */
-export function HikeSheet({ locationStatus, accessory, onHeightChange }: HikeSheetProps) {
+export function HikeSheet({
+  locationStatus,
+  accessory,
+  headerHeight,
+  onHeightChange,
+}: HikeSheetProps) {
   const hasHike = useRecorderState().recordId !== null;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
@@ -40,6 +47,7 @@ export function HikeSheet({ locationStatus, accessory, onHeightChange }: HikeShe
       key="figures"
       hasFooter
       fitsContent
+      headerBottom={headerHeight + spacing.sm}
       snapPoints={[contentHeight + SHEET_CHROME_HEIGHT]}
       accessory={accessory}
     >
