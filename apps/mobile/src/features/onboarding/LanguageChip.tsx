@@ -4,7 +4,7 @@ import { Chip, useOverlays } from '../../ui';
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '../preferences/language-names';
 import { usePreferences, useUpdatePreferences } from '../preferences/use-preferences';
 
-export function LanguageChip() {
+export function LanguageChip({ variant }: { variant?: 'floating' }) {
   const { t } = useTranslation('settings');
   const { language } = usePreferences();
   const updatePreferences = useUpdatePreferences();
@@ -17,7 +17,7 @@ export function LanguageChip() {
 
   return (
     <Chip
-      variant="floating"
+      variant={variant}
       icon={Globe}
       label={LANGUAGE_NAMES[language]}
       hasMenu

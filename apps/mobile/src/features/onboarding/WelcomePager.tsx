@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,7 +25,8 @@ const PAGES = [
   { name: 'summit', Panorama: SummitPanorama },
 ] as const;
 
-export function WelcomePager() {
+/** `accessory` shares a row with the page indicators. */
+export function WelcomePager({ accessory }: { accessory?: ReactNode }) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
@@ -65,23 +66,26 @@ export function WelcomePager() {
           </View>
         ))}
       </ScrollView>
-      <Row role="tablist" justify="center">
-        {PAGES.map(({ name }, pageIndex) => (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={t(`welcome.${name}.title`)}
-            aria-selected={pageIndex === selectedIndex}
-            onPress={() =>
-              scrollView.current?.scrollTo({ x: pageIndex * width, animated: !isMotionReduced })
-            }
-            style={styles.indicatorTarget}
-          >
-            <View
-              style={[styles.indicator, pageIndex === selectedIndex && styles.selectedIndicator]}
-            />
-          </Touchable>
-        ))}
+      <Row justify={accessory ? 'space-between' : 'center'} style={styles.indicatorRow}>
+        <Row role="tablist">
+          {PAGES.map(({ name }, pageIndex) => (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={t(`welcome.${name}.title`)}
+              aria-selected={pageIndex === selectedIndex}
+              onPress={() =>
+                scrollView.current?.scrollTo({ x: pageIndex * width, animated: !isMotionReduced })
+              }
+              style={styles.indicatorTarget}
+            >
+              <View
+                style={[styles.indicator, pageIndex === selectedIndex && styles.selectedIndicator]}
+              />
+            </Touchable>
+          ))}
+        </Row>
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </Row>
     </>
   );
@@ -99,6 +103,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
+  indicatorRow: { paddingHorizontal: spacing.lg },
+  accessory: { paddingVertical: spacing.sm },
   indicatorTarget: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

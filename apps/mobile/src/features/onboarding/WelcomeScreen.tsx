@@ -31,17 +31,20 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   return (
     <Column flex={1} style={{ paddingBottom: insets.bottom }}>
       <ScrollView bounces={false} contentContainerStyle={styles.introduction}>
-        <WelcomePager />
-        <FloatingHeader
-          leading={
-            <View style={styles.appName}>
-              <Text variant="rowTitle" maxFontSizeMultiplier={1}>
-                {t('common:appName')}
-              </Text>
-            </View>
-          }
-          actions={<LanguageChip />}
-        />
+        {/* Large text crops the panorama's sky, which is the background of the header. */}
+        <WelcomePager accessory={hasLargeText && <LanguageChip />} />
+        {!hasLargeText && (
+          <FloatingHeader
+            leading={
+              <View style={styles.appName}>
+                <Text variant="rowTitle" maxFontSizeMultiplier={1}>
+                  {t('common:appName')}
+                </Text>
+              </View>
+            }
+            actions={<LanguageChip variant="floating" />}
+          />
+        )}
       </ScrollView>
       <View style={styles.actions}>
         <Button
