@@ -2,9 +2,9 @@ import type { HikeRecord } from '@hiking/domain/record';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, spacing, TrailIllustration } from '../../ui';
-import { ShareVideoButton } from '../video/ShareVideoButton';
 import { useRecordVideo } from '../video/use-record-video';
 import { VideoCard } from '../video/VideoCard';
+import { VideoFooter } from '../video/VideoFooter';
 import { VideoPlayer } from '../video/VideoPlayer';
 import { SharePane } from './SharePane';
 
@@ -20,7 +20,7 @@ export function VideoPane({ record }: { record: HikeRecord }) {
     );
   }
   return (
-    <SharePane footer={<ShareVideoButton record={record} video={video} />}>
+    <SharePane footer={<VideoFooter record={record} video={video} />}>
       <View style={styles.player}>
         <VideoPlayer record={record} video={video} />
       </View>

@@ -2,9 +2,9 @@ import type { HikeRecord } from '@hiking/domain/record';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CloseButton, Screen, ScreenStatusBar, ThemeContext, themes } from '../../ui';
 import { RecordLoader } from '../records/summary/RecordLoader';
-import { ShareVideoButton } from './ShareVideoButton';
 import { useRecordVideo } from './use-record-video';
 import { VideoCard } from './VideoCard';
+import { VideoFooter } from './VideoFooter';
 import { VideoPlayer } from './VideoPlayer';
 
 function HikeVideo({ record }: { record: HikeRecord }) {
@@ -14,7 +14,7 @@ function HikeVideo({ record }: { record: HikeRecord }) {
     <Screen
       title={record.title}
       leading={<CloseButton />}
-      footer={isReady && <ShareVideoButton record={record} video={video} />}
+      footer={isReady && <VideoFooter record={record} video={video} />}
     >
       {isReady ? <VideoPlayer record={record} video={video} /> : <VideoCard record={record} />}
     </Screen>

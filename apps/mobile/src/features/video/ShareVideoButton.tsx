@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../ui';
 import { useShareVideo, type ReadyVideoProps } from './use-record-video';
 
-type ShareVideoButtonProps = ReadyVideoProps & Pick<ButtonProps, 'size' | 'variant'>;
+type ShareVideoButtonProps = ReadyVideoProps & Pick<ButtonProps, 'flex' | 'size' | 'variant'>;
 
 export function ShareVideoButton({ record, video, ...buttonProps }: ShareVideoButtonProps) {
   const { t } = useTranslation('video');

@@ -5,6 +5,7 @@ import { FakeApiServer } from '../../../test/fakes/api-server';
 import { renderSignedIn } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { pressButton } from '../../../test/user-actions';
+import { VideoPane } from '../sharing/VideoPane';
 import { createVideoStore } from './video-store';
 import { VideoCard } from './VideoCard';
 import { VideoPlayer } from './VideoPlayer';
@@ -40,6 +41,14 @@ test.each([
   await pressButton(buttonName);
 
   expect(await screen.findByText(/Your video is being made/)).toBeVisible();
+});
+
+test('warns below the player that the video is outdated', async () => {
+  await renderWithVideo({ ...READY_VIDEO, isOutdated: true }, <VideoPane record={RECORD} />);
+
+  await screen.findByTestId('video');
+
+  expect(screen.getByText(/This video is out of date/)).toBeVisible();
 });
 
 test('offers no retry for a hike that is too short', async () => {

@@ -17,7 +17,7 @@ export const ja: Translation<typeof en> = {
     none: 'このルートを空からたどる短い動画を作れます。',
     queued: '動画を作成しています。この画面を閉じてもかまいません。',
     ready: 'プライバシー保護のため、最初と最後の{{distance}}は映りません。',
-    outdated: '動画の内容が古くなっています。共有する前に作り直してください。',
+    outdated: '古い動画です。共有する前に作り直してください。',
     renderError: '動画を作成できませんでした。',
     encoderMissing: '現在サーバーで動画を作成できません。後でもう一度お試しください。',
     trackTooShort: '最初と最後の{{distance}}を隠すと、動画にするには短すぎます。',

@@ -17,7 +17,7 @@ export const ko: Translation<typeof en> = {
     none: '하늘에서 이 길을 따라가는 짧은 영상을 만들어 보세요.',
     queued: '영상을 만들고 있어요. 화면을 나가도 괜찮아요.',
     ready: '사생활 보호를 위해 처음과 마지막 {{distance}} 구간은 가렸어요.',
-    outdated: '영상을 만든 뒤에 바뀐 내용이 있어요. 새로 만들어 공유해 보세요.',
+    outdated: '예전에 만든 영상이에요. 공유하기 전에 새로 만들어 주세요.',
     renderError: '영상을 만들지 못했어요.',
     encoderMissing: '지금은 서버에서 영상을 만들 수 없어요. 나중에 다시 시도해 주세요.',
     trackTooShort: '처음과 마지막 {{distance}} 구간을 가리면 영상으로 만들기에 너무 짧아요.',
