@@ -30,6 +30,7 @@ export const en = {
   samePosition: 'Mountains at this spot',
   seasonalPicks: '{{season}} picks',
   seasonalPicksNearUser: '{{season}} near you',
+  indexFailed: 'Mountains didn’t load',
   nearby: 'Around this area',
   collections: 'Collections',
   top100: 'Korea’s 100 famous mountains',

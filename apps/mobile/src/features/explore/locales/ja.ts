@@ -33,6 +33,7 @@ export const ja: Translation<typeof en> = {
   samePosition: 'この地点の山',
   seasonalPicks: '{{season}}の名山',
   seasonalPicksNearUser: '近くの{{season}}',
+  indexFailed: '山の情報を取得できません',
   nearby: 'このエリアの山',
   collections: '特集',
   top100: '韓国の100名山',

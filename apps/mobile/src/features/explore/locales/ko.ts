@@ -34,6 +34,7 @@ export const ko: Translation<typeof en> = {
   samePosition: '이 지점의 산',
   seasonalPicks: '{{season}} 추천 산',
   seasonalPicksNearUser: '내 주변 {{season}} 명산',
+  indexFailed: '산 정보를 받지 못했어요',
   nearby: '이 지역의 산',
   collections: '모아 보기',
   top100: '한국의 100대 명산',

@@ -2,9 +2,18 @@ import type { Mountain } from '@hiking/domain/catalog';
 import { isFilterActive, type MountainFilter } from '@hiking/domain/filter';
 import { computeDistanceM, type LatLon } from '@hiking/domain/geo';
 import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useAppRuntime } from '../../../runtime/runtime-context';
-import { Column, EmptyState, ErrorNotice, SectionHeader, SkeletonList, Text } from '../../../ui';
+import {
+  Column,
+  EmptyState,
+  Notice,
+  SectionHeader,
+  SkeletonList,
+  Text,
+  useDescribeError,
+} from '../../../ui';
 import { useCatalogState } from '../../catalog/hooks';
 import type { MountainLookup } from '../../catalog/mountain-lookup';
 import { MountainSection } from '../../catalog/MountainSection';
@@ -37,16 +46,31 @@ export function SheetContent({
   onClearFilter,
   ...listProps
 }: SheetContentProps) {
-  const { catalog } = useAppRuntime();
   const catalogState = useCatalogState();
 
   if (catalogState.mountains === null && catalogState.updateError !== null) {
-    return <ErrorNotice error={catalogState.updateError} onRetry={() => catalog.updateIndex()} />;
+    return <IndexFailure error={catalogState.updateError} />;
   }
   if (mountains === null) return <SkeletonList rowCount={3} />;
   if (isFilterActive(filter))
     return <FilterResults {...listProps} mountains={mountains} onClear={onClearFilter} />;
   return <Suggestions {...listProps} mountains={mountains} isExpanded={isExpanded} />;
+}
+
+/** The retry is in the heading, because a collapsed sheet shows nothing else. */
+function IndexFailure({ error }: { error: unknown }) {
+  const { t } = useTranslation(['explore', 'common']);
+  const { catalog } = useAppRuntime();
+  const describeError = useDescribeError();
+  return (
+    <Column gap="md">
+      <SectionHeader
+        title={t('indexFailed')}
+        action={{ label: t('common:actions.retry'), onPress: () => catalog.updateIndex() }}
+      />
+      <Notice {...describeError(error)} icon={CloudOff} tone="warning" />
+    </Column>
+  );
 }
 
 /** Starts with the seasonal picks, or with the nearby mountains where no pick is near. */
