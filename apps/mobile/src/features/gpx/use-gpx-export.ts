@@ -6,6 +6,10 @@ import { useAccountRuntime } from '../../runtime/runtime-context';
 import { useOverlays } from '../../ui';
 import type { GpxExporter, NamedPolyline } from './gpx-exporter';
 
+function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve()));
+}
+
 /** Each function opens the share sheet or shows the failure; none rejects. */
 export function useGpxExport() {
   const { t } = useTranslation('gpx');
@@ -28,7 +32,10 @@ export function useGpxExport() {
     isExporting,
     exportRecord: (record: HikeRecord) => waitForExport(gpxExporter.exportRecord(record)),
     exportTrail: (trail: NamedPolyline) => waitForExport(gpxExporter.exportTrail(trail)),
-    exportArchive: (...parameters: Parameters<GpxExporter['exportArchive']>) =>
-      waitForExport(gpxExporter.exportArchive(...parameters)),
+    // The exporter checks `signal` only between records, and a track download can take minutes.
+    exportArchive: (...[records, options]: Parameters<GpxExporter['exportArchive']>) =>
+      waitForExport(
+        Promise.race([gpxExporter.exportArchive(records, options), waitForAbort(options.signal)]),
+      ),
   };
 }

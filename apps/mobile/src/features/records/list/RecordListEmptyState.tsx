@@ -17,7 +17,7 @@ export function RecordListEmptyState() {
   return (
     <EmptyState
       illustration={<EmptyRecordsIllustration />}
-      title={t('list.emptyTitle')}
+      title={t(pullStatus === 'failed' ? 'list.emptyPhoneTitle' : 'list.emptyTitle')}
       message={t('list.emptyMessage')}
       action={{ label: t('list.startHike'), onPress: () => openTab('Hike') }}
       secondaryAction={{ label: t('list.importPastHikes'), icon: FileDown, onPress: pickGpxFiles }}

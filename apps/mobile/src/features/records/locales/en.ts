@@ -46,6 +46,7 @@ export const en = {
     summitReached: 'Reached a summit',
     recordMenu: 'Options for {{title}}',
     emptyTitle: 'No hikes yet',
+    emptyPhoneTitle: 'No hikes on this phone',
     emptyMessage: 'Record a hike and it will appear here with its route and summits.',
     startHike: 'Start a hike',
     importPastHikes: 'Import past hikes',

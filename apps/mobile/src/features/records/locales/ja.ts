@@ -47,6 +47,7 @@ export const ja: Translation<typeof en> = {
     summitReached: '登頂',
     recordMenu: '{{title}}のメニュー',
     emptyTitle: 'まだ記録がありません',
+    emptyPhoneTitle: '端末に記録がありません',
     emptyMessage: '山行を記録すると、歩いた道と登った山がここに並びます。',
     startHike: '記録をはじめる',
     importPastHikes: '過去の山行を読み込む',

@@ -47,6 +47,7 @@ export const ko: Translation<typeof en> = {
     summitReached: '정상 도착',
     recordMenu: '{{title}} 메뉴',
     emptyTitle: '아직 산행 기록이 없어요',
+    emptyPhoneTitle: '휴대폰에 기록이 없어요',
     emptyMessage: '산행을 기록하면 걸은 길과 오른 정상이 여기에 쌓여요.',
     startHike: '산행 시작하기',
     importPastHikes: '지난 산행 가져오기',
