@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice, radii, sizes, Skeleton, Text, useIsOnline } from '../../ui';
@@ -22,7 +23,7 @@ export function OfferActions({ paywall }: { paywall: Paywall }) {
   if (offerQuery.isLoadingError) {
     return (
       <Notice
-        icon={WifiOff}
+        icon={TriangleAlert}
         tone="warning"
         message={t('offer.unavailable', { store })}
         action={{ label: t('common:actions.retry'), onPress: offerQuery.refetch }}

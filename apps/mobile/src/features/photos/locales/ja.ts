@@ -18,7 +18,7 @@ export const ja: Translation<typeof en> = {
     errors: {
       permissionDenied: '写真を撮るには、端末の設定でカメラへのアクセスを許可してください。',
       cameraUnavailable: 'カメラを使用できません。ライブラリから写真を選んでください。',
-      unreadable: 'この写真は開けませんでした。別の写真をお試しください。',
+      unreadable: 'この写真は開けません。別の写真をお試しください。',
     },
   },
 };

@@ -5,7 +5,7 @@ export const en = {
   privacy: {
     title: 'Hide start and finish',
     endsHidden: 'Hides {{distance}} at each end.',
-    allHidden: 'This route is so short that all of it is hidden.',
+    allHidden: 'Hides all of this short route.',
     visible: 'Anyone can see where you set off.',
   },
   card: {

@@ -8,7 +8,7 @@ export const ja: Translation<typeof en> = {
   privacy: {
     title: 'スタートとゴールを隠す',
     endsHidden: '両端の{{distance}}を隠します。',
-    allHidden: 'ルートが短いため、すべて隠れます。',
+    allHidden: '短いため、全体が隠れます。',
     visible: '出発した場所が誰にでもわかります。',
   },
   card: {
