@@ -6,6 +6,9 @@ import { findTrail } from '../support/catalog';
 import { addVirtualAuthenticator } from '../support/passkeys';
 import { fillField, requestSignInCode } from '../support/sign-in';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+import { refuseRequests } from './support/requests';
+
+const PURCHASE_URL = '**/api/purchases';
 
 async function buySubscription(phone, nextOutcome) {
   await phone.runInSimulator(
@@ -13,6 +16,13 @@ async function buySubscription(phone, nextOutcome) {
     { nextOutcome },
   );
   await phone.tapButton(/\$0\.00/);
+}
+
+async function captureRestoreOutcome(phone, outcome, name) {
+  await phone.tapButton(phone.t('premium:restore'));
+  await phone.getText(phone.t(`premium:outcomes.${outcome}.title`)).waitFor();
+  await captureScreen(phone, name);
+  await phone.tapButton(phone.t('actions.ok'));
 }
 
 async function signInSecondPhone({ api, user }) {
@@ -44,6 +54,26 @@ test('paywall', async ({ hiker }) => {
   }
   await buySubscription(hiker, 'purchased');
   await captureScreen(hiker, 'paywall-member');
+});
+
+test('paywall after a store or server failure', async ({ hiker }) => {
+  const { t } = hiker;
+  await hiker.runInSimulator(({ purchaseService }) => {
+    purchaseService.fetchOffer = () => Promise.reject(new Error('The store has no account'));
+  });
+  await hiker.openScreen('Paywall');
+  await captureScreen(hiker, 'paywall-no-price');
+  await hiker.runInSimulator(({ purchaseService }) => delete purchaseService.fetchOffer);
+  await hiker.tapButton(t('actions.retry'));
+
+  await captureRestoreOutcome(hiker, 'notFound', 'paywall-not-found');
+  await hiker.runInSimulator(({ purchaseService }) => purchaseService.addSubscription());
+  await refuseRequests(hiker, PURCHASE_URL, 500, 'internal');
+  await captureRestoreOutcome(hiker, 'unconfirmed', 'paywall-unconfirmed');
+  await refuseRequests(hiker, PURCHASE_URL, 409, 'conflict');
+  await captureRestoreOutcome(hiker, 'otherAccount', 'paywall-other-account');
+  await refuseRequests(hiker, PURCHASE_URL, 422, 'purchaseInvalid');
+  await captureRestoreOutcome(hiker, 'refused', 'paywall-refused');
 });
 
 test('account', async ({ hiker }) => {

@@ -1,5 +1,7 @@
 import { findMountain, openMountain, openTrail } from '../support/catalog';
+import { relaunchWithoutFiles } from './support/device';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests, stallRequests } from './support/requests';
 
 async function dragToTop({ page }, locator) {
   const { x, y } = await locator.boundingBox();
@@ -25,6 +27,16 @@ test('map home', async ({ hiker }) => {
 
   await dragToTop(hiker, page.getByRole('heading').first());
   await captureScreen(hiker, 'explore-map-home-sheet');
+});
+
+test('map home without the mountain index', async ({ hiker }) => {
+  await failRequests(hiker, '**/api/catalog/index');
+  await relaunchWithoutFiles(hiker);
+  await captureScreen(hiker, 'explore-map-index-error');
+
+  await stallRequests(hiker, '**/api/catalog/index');
+  await hiker.tapButton(hiker.t('common:actions.retry'));
+  await captureScreen(hiker, 'explore-map-index-loading');
 });
 
 test('map filters', async ({ hiker }) => {

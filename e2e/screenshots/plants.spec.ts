@@ -1,7 +1,9 @@
 import { preventUnitBreaks } from '@hiking/domain/format';
 import { findTrail } from '../support/catalog';
 import { collectPlant, scanPlant, setCameraPhoto } from '../support/plants';
+import { setCameraAvailable } from './support/device';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests } from './support/requests';
 
 const IDENTIFICATION_URL = '**/api/plant-identifications';
 
@@ -98,4 +100,25 @@ test('plants', async ({ hiker }) => {
   await captureScreen(hiker, 'plants-detail');
   await hiker.tapButton(t('plants:details.addNote'));
   await captureScreen(hiker, 'plants-edit');
+});
+
+test('plant failures', async ({ hiker }) => {
+  const { page, t } = hiker;
+  await failRequests(hiker, '**/api/plant-changes*');
+  await hiker.relaunchApp();
+  await hiker.openTab(t('common:navigation.plants'));
+  await captureScreen(hiker, 'plants-sync-failed');
+
+  await setCameraAvailable(hiker, false);
+  await hiker.tapButton(t('plants:actions.scan'));
+  await captureScreen(hiker, 'plants-camera-failed');
+
+  await setCameraAvailable(hiker, true);
+  await setCameraPhoto(hiker);
+  await hiker.tapButton(t('common:actions.retry'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await hiker.tapButton(t('photos:chooser.library'));
+  const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a JPEG') };
+  await (await fileChooser).setFiles(file);
+  await captureScreen(hiker, 'plants-unreadable-photo');
 });

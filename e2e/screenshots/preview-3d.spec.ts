@@ -1,3 +1,4 @@
+import { consumeUseEndpoint } from '@hiking/api/quotas';
 import { openTrail } from '../support/catalog';
 import { openPreview, scrubToFraction } from '../support/trail-preview';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
@@ -44,4 +45,15 @@ test('3D preview that the phone shades', async ({ hiker }) => {
   await hiker.tapButton(hiker.t('preview3d:controls.play'));
   await hiker.getButton(hiker.t('preview3d:controls.replay')).waitFor();
   await captureScreen(hiker, 'preview-3d-phone-shaded');
+});
+
+test('3D preview at the free limit', async ({ hiker }) => {
+  for (let useCount = 0; useCount < 3; useCount++) {
+    const body = { feature: 'preview3d', useId: crypto.randomUUID() };
+    await hiker.account.api.request(consumeUseEndpoint, { body });
+  }
+  await openTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  await hiker.tapButton(hiker.t('preview3d:open'));
+  await hiker.getButton(hiker.t('premium:restore')).waitFor();
+  await captureScreen(hiker, 'preview-3d-limit');
 });

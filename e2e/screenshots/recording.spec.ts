@@ -26,10 +26,10 @@ async function walkHalfOfTrail(hiker, trail) {
   return trail.polyline.slice(middleIndex);
 }
 
-async function expandSheet({ page, t }) {
+async function dragSheet({ page, t }, targetY) {
   await page.getByLabel(t('common:actions.resizeSheet')).filter({ visible: true }).last().hover();
   await page.mouse.down();
-  await page.mouse.move(180, 100, { steps: 10 });
+  await page.mouse.move(180, targetY, { steps: 10 });
   await page.mouse.up();
 }
 
@@ -85,6 +85,9 @@ test('warnings during a hike', async ({ hiker }) => {
   await hiker.walkPolyline([point, [lat, lon, point[2]]]);
   await hiker.advanceTime(MINUTE_MS);
   await captureScreen(hiker, 'recording-off-route');
+  await dragSheet(hiker, 100);
+  await captureScreen(hiker, 'recording-all-figures-off-route');
+  await dragSheet(hiker, 630);
 
   await hiker.runInSimulator(({ locationProvider }) =>
     locationProvider.store.setState({ isEnabled: false }),
@@ -132,7 +135,7 @@ test('failures during a hike without a route', async ({ hiker }) => {
   });
   await hiker.page.getByRole('alert').waitFor();
   await captureScreen(hiker, 'recording-storage-full');
-  await expandSheet(hiker);
+  await dragSheet(hiker, 100);
   await captureScreen(hiker, 'recording-all-figures-weak-gps');
 });
 

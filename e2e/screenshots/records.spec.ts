@@ -3,14 +3,28 @@ import { getLocalizedName } from '@hiking/domain/locale';
 import { buildSwitchbackLegs, buildTrackPoints } from '@hiking/domain/test/track-builder';
 import { findTrail } from '../support/catalog';
 import { buildFile, buildGpxFile, buildWalk, getRecordRow, pickGpxFiles } from '../support/records';
+import { relaunchWithoutFiles } from './support/device';
 import { captureScreen, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests, stallRequests } from './support/requests';
 
 const UPLOAD_URL = '**/api/media/*/uploads';
+const DOWNLOAD_URL = '**/api/media/*';
+const CHANGES_URL = '**/api/record-changes*';
 const REJECTION = { error: { code: 'payloadTooLarge', message: 'The storage quota is used' } };
 
 async function scrollBy({ page }, distance) {
   await page.mouse.move(180, 450);
   await page.mouse.wheel(0, distance);
+}
+
+function stallFileRead({ page }, fileName) {
+  return page.evaluate((stalledName) => {
+    File.prototype.arrayBuffer = function () {
+      return this.name === stalledName
+        ? new Promise(() => {})
+        : Blob.prototype.arrayBuffer.call(this);
+    };
+  }, fileName);
 }
 
 test('records', async ({ hiker }) => {
@@ -101,4 +115,52 @@ test('records', async ({ hiker }) => {
 
   await hiker.openScreen('RecordSummary', { recordId: crypto.randomUUID() });
   await captureScreen(hiker, 'records-deleted');
+});
+
+test('records that cannot be loaded', async ({ hiker }) => {
+  const recordsTab = hiker.t('common:navigation.records');
+  await stallRequests(hiker, CHANGES_URL);
+  await hiker.relaunchApp();
+  await hiker.openTab(recordsTab);
+  await captureScreen(hiker, 'records-loading');
+
+  await failRequests(hiker, CHANGES_URL);
+  await hiker.relaunchApp();
+  await hiker.openTab(recordsTab);
+  await captureScreen(hiker, 'records-pull-error');
+
+  await hiker.runInSimulator(({ databases }) => {
+    for (const adapter of databases.adapterByName.values()) {
+      adapter.query = (_query, callback) => callback({ error: new Error('disk I/O error') });
+      adapter.count = adapter.query;
+    }
+  });
+  await hiker.openScreen('RecordSummary', { recordId: crypto.randomUUID() });
+  await captureScreen(hiker, 'records-summary-error');
+});
+
+test('record transfers in progress', async ({ hiker }) => {
+  const { t } = hiker;
+  const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  const title = t('records:defaultTitle.morning');
+  const hikeFile = await buildGpxFile(title, buildWalk(trail.polyline, '2026-10-17T07:27+09:00'));
+  const stalledFile = { ...hikeFile, name: '2026-10-24.gpx' };
+  await stallFileRead(hiker, stalledFile.name);
+  await pickGpxFiles(hiker, [hikeFile, stalledFile, hikeFile]);
+  await hiker.getText(stalledFile.name).waitFor();
+  await captureScreen(hiker, 'records-import-progress');
+
+  await stallRequests(hiker, DOWNLOAD_URL);
+  await relaunchWithoutFiles(hiker);
+  await hiker.openTab(t('common:navigation.records'));
+  await getRecordRow(hiker, title).click();
+  await hiker
+    .getText(t('video:title'))
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await captureScreen(hiker, 'records-summary-loading');
+  await hiker.tapButton(t('common:actions.back'));
+  await hiker.tapButton(t('common:actions.more'));
+  await hiker.getText(t('gpx:export.all')).click();
+  await captureScreen(hiker, 'records-export-progress');
 });

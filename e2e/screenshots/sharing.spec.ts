@@ -1,9 +1,9 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { consumeUseEndpoint } from '@hiking/api/quotas';
-import { offsetPosition } from '@hiking/domain/geo';
+import { computeDistanceM, offsetPosition } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
-import { findTrail } from '../support/catalog';
+import { findMountain, findTrail } from '../support/catalog';
 import { buildGpxFile, buildWalk, getRecordRow, importGpxFiles } from '../support/records';
 import {
   chooseProofPhoto,
@@ -13,7 +13,9 @@ import {
   shareImage,
 } from '../support/sharing';
 import { REPOSITORY_DIRECTORY } from '../support/stack';
+import { relaunchWithoutFiles, setCameraAvailable } from './support/device';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
+import { failRequests } from './support/requests';
 
 /** Keeps the shared file itself beside the screenshots. */
 async function captureSharedImage(phone, buttonKey, name) {
@@ -26,6 +28,14 @@ function setLocationEnabled(phone, isEnabled) {
     ({ locationProvider }, state) => locationProvider.store.setState(state),
     { isEnabled },
   );
+}
+
+function getViewpoint(mountain) {
+  return { ...offsetPosition(mountain, -2600, 1700), altM: 420 };
+}
+
+function waitForCard({ page }) {
+  return expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0, { timeout: 60_000 });
 }
 
 async function captureArStates(hiker) {
@@ -49,7 +59,7 @@ async function captureArStates(hiker) {
 /** Returns a JPEG of the camera's view. */
 async function captureArFinder(hiker, mountain) {
   const { page, t } = hiker;
-  await faceMountain(hiker, { ...offsetPosition(mountain, -2600, 1700), altM: 420 }, mountain);
+  await faceMountain(hiker, getViewpoint(mountain), mountain);
   await page.getByTestId(`peak/${mountain.id}`).waitFor();
   await captureScreen(hiker, 'ar-finder');
   const cameraImageUrl = await page
@@ -64,7 +74,8 @@ async function captureArFinder(hiker, mountain) {
   await hiker.tapButton(t('common:actions.done'));
   await hiker.tapButton(t('common:actions.dismiss'));
   await setOrientation(hiker, { headingDeg: 66, pitchDeg: 4, compassErrorDeg: 4 });
-  await dragHorizontally(hiker, 50);
+  // The drag starts below the skyline, because a browser turns a drag on a label into a click.
+  await dragHorizontally(hiker, 50, page.viewportSize().height * 0.62);
   await captureScreen(hiker, 'ar-aligned');
   await hiker.tapButton(t('ar:peakList'));
   await captureScreen(hiker, 'ar-peak-list');
@@ -105,9 +116,7 @@ async function captureCards(hiker) {
     await hiker.page.getByRole('radio', { name: label }).click();
     for (const design of ['relief', 'map', 'poster']) {
       await hiker.tapButton(hiker.t(`sharing:card.designs.${design}`));
-      await expect(hiker.page.locator('[aria-busy="true"]:visible')).toHaveCount(0, {
-        timeout: 60_000,
-      });
+      await waitForCard(hiker);
       await captureScreen(hiker, `sharing-${design}-${format}`);
       if (format === 'post')
         await captureSharedImage(hiker, 'sharing:card.share', `sharing-image-${design}`);
@@ -155,4 +164,36 @@ test('sharing and the AR finder', async ({ hiker }) => {
   await hiker.page.getByRole('radio', { name: hiker.t('sharing:tabs.video') }).click();
   await captureScreen(hiker, 'sharing-video');
   await captureProofPhoto(hiker, jpeg);
+});
+
+test('AR finder failures', async ({ hiker }) => {
+  const mountain = await findMountain(hiker, MOUNTAIN_NAME);
+  await failRequests(hiker, '**/api/catalog/index');
+  await relaunchWithoutFiles(hiker);
+  await hiker.openScreen('ArFinder');
+  await faceMountain(hiker, getViewpoint(mountain), mountain);
+  await hiker.getText(hiker.t('ar:status.noCatalog.title')).waitFor();
+  await captureScreen(hiker, 'ar-no-catalog');
+
+  await setCameraAvailable(hiker, false);
+  await captureScreen(hiker, 'ar-camera-failed');
+});
+
+test('sharing a hike that is too short to show', async ({ hiker }) => {
+  const { page, t } = hiker;
+  const { trail } = await findTrail(hiker, { mountainName: MOUNTAIN_NAME });
+  const points = buildWalk(trail.polyline, '2026-10-17T07:27+09:00');
+  const endIndex = points.findIndex((point) => computeDistanceM(points[0], point) > 300);
+  const title = t('records:defaultTitle.morning');
+  await importGpxFiles(hiker, [await buildGpxFile(title, points.slice(0, endIndex))]);
+  await page.route('**/api/records/*/video', (route) =>
+    route.fulfill({ json: { videoState: 'failed', failure: 'trackTooShort' } }),
+  );
+
+  await getRecordRow(hiker, title).click();
+  await hiker.tapButton(t('common:actions.share'));
+  await waitForCard(hiker);
+  await captureScreen(hiker, 'sharing-route-hidden');
+  await page.getByRole('radio', { name: t('sharing:tabs.video') }).click();
+  await captureScreen(hiker, 'sharing-video-too-short');
 });

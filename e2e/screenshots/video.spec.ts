@@ -46,13 +46,21 @@ test('hike video', async ({ hiker }) => {
   await captureScreen(hiker, 'video-player');
   await hiker.tapButton(t('common:actions.close'));
 
-  await page.route(VIDEO_URL_PATTERN, async (route) =>
-    route.fulfill({ json: { ...(await (await route.fetch()).json()), isOutdated: true } }),
-  );
   await hiker.tapButton(t('common:actions.share'));
   await page.getByRole('radio', { name: t('sharing:tabs.video') }).click();
   await seekVideo(hiker, 13);
   await captureScreen(hiker, 'video-share');
+
+  await page.route(VIDEO_URL_PATTERN, async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), isOutdated: true } }),
+  );
+  await page.getByRole('radio', { name: t('sharing:tabs.proof') }).click();
+  await page.getByRole('radio', { name: t('sharing:tabs.video') }).click();
+  await seekVideo(hiker, 13);
+  await captureScreen(hiker, 'video-outdated-share');
   await hiker.tapButton(t('common:actions.back'));
   await captureCard(hiker, 'video-outdated', t('video:states.outdated'));
+  await videoButton.click();
+  await seekVideo(hiker, 8);
+  await captureScreen(hiker, 'video-outdated-player');
 });

@@ -25,9 +25,9 @@ export async function faceMountain(phone, position, mountain) {
   await setOrientation(phone, { headingDeg: computeBearingDeg(position, mountain) });
 }
 
-export async function dragHorizontally({ page }, distance) {
-  await page.mouse.move(120, 130);
+export async function dragHorizontally({ page }, distance, y = 130) {
+  await page.mouse.move(120, y);
   await page.mouse.down();
-  await page.mouse.move(120 + distance, 130, { steps: 20 });
+  await page.mouse.move(120 + distance, y, { steps: 20 });
   await page.mouse.up();
 }

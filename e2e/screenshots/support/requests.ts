@@ -3,7 +3,11 @@ export function stallRequests({ page, pendingRequests }, urlPattern) {
   return page.route(urlPattern, (route) => pendingRequests.delete(route.request()));
 }
 
-export function failRequests({ page }, urlPattern) {
-  const json = { error: { code: 'internal', message: 'Injected failure' } };
-  return page.route(urlPattern, (route) => route.fulfill({ status: 500, json }));
+export function failRequests(phone, urlPattern) {
+  return refuseRequests(phone, urlPattern, 500, 'internal');
+}
+
+export function refuseRequests({ page }, urlPattern, status, code) {
+  const json = { error: { code, message: 'Injected failure' } };
+  return page.route(urlPattern, (route) => route.fulfill({ status, json }));
 }

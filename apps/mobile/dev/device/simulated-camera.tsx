@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { CameraViewProps } from '../../src/platform/camera-view';
 import { PhotoError } from '../../src/platform/photo-picker';
@@ -27,14 +27,21 @@ export function createSimulatedCamera(
   orientation: SimulatedOrientation,
   locationProvider: SimulatedLocationProvider,
 ) {
-  const store = createStore<{ sceneUrl: string | null }>(() => ({ sceneUrl: null }));
+  const store = createStore<{ sceneUrl: string | null; isAvailable: boolean }>(() => ({
+    sceneUrl: null,
+    isAvailable: true,
+  }));
 
-  function CameraView({ ref }: CameraViewProps) {
-    const { sceneUrl } = useStore(store);
+  function CameraView({ ref, onError }: CameraViewProps) {
+    const { sceneUrl, isAvailable } = useStore(store);
     const { position } = useStore(locationProvider.store);
     const { headingDeg, pitchDeg } = useStore(orientation.store);
     const imageRef = useRef<HTMLImageElement>(null);
     const canvasRef = useRef<HTMLCanvasElement>(null);
+
+    useEffect(() => {
+      if (!isAvailable) onError?.();
+    }, [isAvailable, onError]);
 
     useImperativeHandle(ref, () => ({
       async capturePhoto(options) {

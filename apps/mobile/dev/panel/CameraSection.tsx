@@ -11,7 +11,7 @@ const ANGLE_CONTROLS = [
 
 export function CameraSection({ simulator }: { simulator: Simulator }) {
   const { camera, orientation } = simulator;
-  const { sceneUrl } = useStore(camera.store);
+  const { sceneUrl, isAvailable } = useStore(camera.store);
   const orientationState = useStore(orientation.store);
 
   async function chooseScene(): Promise<void> {
@@ -38,6 +38,11 @@ export function CameraSection({ simulator }: { simulator: Simulator }) {
         label="Has a compass"
         isChecked={orientationState.hasCompass}
         onChange={(hasCompass) => orientation.store.setState({ hasCompass })}
+      />
+      <CheckboxControl
+        label="Camera is available"
+        isChecked={isAvailable}
+        onChange={(isChecked) => camera.store.setState({ isAvailable: isChecked })}
       />
       <button onClick={chooseScene}>Choose a camera image</button>
       {sceneUrl !== null && (
