@@ -8,6 +8,7 @@ import {
   ErrorNotice,
   ListRow,
   SkeletonList,
+  type ButtonProps,
 } from '../../ui';
 import { joinDetails } from '../catalog/use-catalog-text';
 import { usePagedRows } from '../mountain/use-paged-rows';
@@ -18,6 +19,7 @@ interface RecordPickerProps {
   isEligible: (record: HikeRecord) => boolean;
   emptyTitle: string;
   emptyMessage: string;
+  emptyAction?: ButtonProps;
   onSelect: (record: HikeRecord) => void;
 }
 
@@ -26,6 +28,7 @@ export function RecordPicker({
   isEligible,
   emptyTitle,
   emptyMessage,
+  emptyAction,
   onSelect,
 }: RecordPickerProps) {
   const { formatDistance, formatFullDate } = useFormatter();
@@ -43,6 +46,7 @@ export function RecordPicker({
         illustration={<EmptyRecordsIllustration />}
         title={emptyTitle}
         message={emptyMessage}
+        action={emptyAction}
       />
     );
   }

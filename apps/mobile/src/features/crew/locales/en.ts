@@ -118,7 +118,7 @@ export const en = {
     noTrails: 'No trails on this mountain yet',
     noTrailsMessage: 'Choose another mountain, or use a GPX file.',
     noRecords: 'No routes of your own yet',
-    noRecordsMessage: 'Import a GPX file on the Records tab, and it will appear here.',
+    noRecordsMessage: 'Your hikes and imported GPX files appear here.',
   },
   actions: {
     sosWarning: 'An SOS is still active in this crew.',

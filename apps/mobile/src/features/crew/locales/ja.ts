@@ -119,7 +119,7 @@ export const ja: Translation<typeof en> = {
     noTrails: 'この山にはまだコースがありません',
     noTrailsMessage: '別の山を選ぶか、GPXファイルを使ってください。',
     noRecords: '記録がまだありません',
-    noRecordsMessage: '記録タブでGPXファイルを読み込むと、ここに表示されます。',
+    noRecordsMessage: '自分の記録や読み込んだGPXファイルがここに表示されます。',
   },
   actions: {
     sosWarning: 'このクルーには、取り消されていないSOSがあります。',

@@ -118,7 +118,7 @@ export const ko: Translation<typeof en> = {
     noTrails: '이 산에는 아직 코스가 없어요',
     noTrailsMessage: '다른 산을 고르거나 GPX 파일을 사용하세요.',
     noRecords: '아직 내 코스가 없어요',
-    noRecordsMessage: '기록 탭에서 GPX 파일을 가져오면 여기에 나타나요.',
+    noRecordsMessage: '내 산행 기록과 가져온 GPX 파일이 여기에 나타나요.',
   },
   actions: {
     sosWarning: '이 크루에 해제되지 않은 SOS가 있어요.',

@@ -3,11 +3,13 @@ import { simplifyCrewRoute } from '@hiking/domain/crew';
 import type { HikeRecord } from '@hiking/domain/record';
 import { toPolyline } from '@hiking/domain/track';
 import { useMutation } from '@tanstack/react-query';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useAccountRuntime } from '../../../runtime/runtime-context';
 import { Button, Screen, SegmentedControl, useOverlays } from '../../../ui';
+import { usePickGpxFiles } from '../../gpx/use-gpx-import';
 import type { TrackStore } from '../../records/storage/track-store';
 import { analyzeRecordTrack } from '../../records/storage/track-summarizer';
 import { RecordPicker } from '../../shared-records/RecordPicker';
@@ -21,9 +23,10 @@ async function loadTrackSource(trackStore: TrackStore, record: HikeRecord): Prom
 
 /** The leader chooses a catalog trail, or one of their own hikes and imported GPX routes. */
 export function CrewRouteScreen({ navigation, route: { params } }: RootScreenProps<'CrewRoute'>) {
-  const { t } = useTranslation('crew');
+  const { t } = useTranslation(['crew', 'records']);
   const { api, crew, records } = useAccountRuntime();
   const { showError } = useOverlays();
+  const pickGpxFiles = usePickGpxFiles();
   const hasRoute = Boolean(useCrew(params.crewId).crew?.route);
   const [sourceType, setSourceType] = useState<RouteSource['type']>('trail');
   const { mutate, isPending } = useMutation({
@@ -66,6 +69,11 @@ export function CrewRouteScreen({ navigation, route: { params } }: RootScreenPro
           isEligible={(record) => record.distanceM > 0}
           emptyTitle={t('route.noRecords')}
           emptyMessage={t('route.noRecordsMessage')}
+          emptyAction={{
+            label: t('records:actions.import'),
+            icon: FileDown,
+            onPress: pickGpxFiles,
+          }}
           onSelect={(record) => saveRoute(loadTrackSource(records.trackStore, record))}
         />
       )}
