@@ -11,7 +11,7 @@ import {
 } from '../support/chat';
 import { createCrew } from '../support/crews';
 import { captureScreen, expect, MOUNTAIN_NAME, test } from './support/fixtures';
-import { failRequests, stallRequests } from './support/requests';
+import { failRequests, refuseRequests, stallRequests } from './support/requests';
 
 const THREAD_URL_PATTERN = '**/api/threads/**';
 
@@ -125,6 +125,11 @@ test('chat', async ({ createPhone, phoneOptions }) => {
   await captureScreen(phone, 'chat-blocked-users-empty');
 
   await captureUnreadMessages(phone, members[1], crewId, [...texts, ...texts, ...texts]);
+
+  await refuseRequests(phone, /\/messages\//, 403, 'forbidden');
+  await sendFromComposer(phone, texts[0]);
+  await phone.getText(t('messages:status.rejected')).waitFor();
+  await captureScreen(phone, 'chat-rejected');
 
   await captureUnknownThread(phone, 'chat-unavailable');
   await failRequests(phone, THREAD_URL_PATTERN);

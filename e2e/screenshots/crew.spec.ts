@@ -4,7 +4,7 @@ import { endCrewEndpoint, getActiveCrewEndpoint } from '@hiking/api/crews';
 import { offsetPosition, toLatLon } from '@hiking/domain/geo';
 import { getLocalizedName } from '@hiking/domain/locale';
 import { createRoute, getPointAtDistance } from '@hiking/domain/route';
-import { MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@hiking/domain/time';
 import { createAccount } from '../support/account';
 import { findTrail } from '../support/catalog';
 import { createCrew, joinCrew, reportPosition, sendAlert } from '../support/crews';
@@ -203,4 +203,36 @@ test('the failure states of a crew member', async ({ createPhone, phoneOptions }
   await phone.relaunchApp();
   await phone.openTab(t('common:navigation.crew'));
   await captureScreen(phone, 'crew-start-error');
+});
+
+test('a visitor with two SOS alerts and an expired PIN', async ({ createPhone, phoneOptions }) => {
+  const account = await createAccount(phoneOptions);
+  const members = [
+    await createAccount({ displayName: 'Hiker B' }),
+    await createAccount({ displayName: 'Hiker C' }),
+  ];
+  const crew = await createCrew(account, members);
+  const phone = await createPhone({ account });
+  const { t } = phone;
+  const { trail } = await findTrail(phone, TRAIL_OPTIONS);
+  await phone.runInSimulator(({ deviceInfo }) => deviceInfo.store.setState({ regionCode: 'JP' }));
+  await phone.setPosition(trail.trailhead);
+  await phone.openTab(t('common:navigation.crew'));
+  await phone.tapButton(t('crew:sharing.consent.label'));
+
+  for (const [index, member] of members.entries()) {
+    const position = getTrailPosition(trail, 0.3 + index * 0.2);
+    await reportPosition(member, crew, position);
+    await sendAlert(member, crew, 'sos', position);
+  }
+  await captureScreen(phone, 'crew-visitor-first-sos');
+  await phone.tapButton(t('crew:incoming.acknowledge'));
+  await captureScreen(phone, 'crew-visitor-second-sos');
+  await phone.tapButton(t('crew:incoming.acknowledge'));
+  await captureScreen(phone, 'crew-visitor-map');
+
+  await phone.setOnline(false);
+  await phone.advanceTime(DAY_MS);
+  await phone.getText(t('crew:pin.expired')).waitFor();
+  await captureScreen(phone, 'crew-visitor-pin-expired');
 });

@@ -62,6 +62,7 @@ test('map offline', async ({ hiker }) => {
   await captureScreen(hiker, 'explore-map-offline');
   await hiker.tapButton(t('search:placeholder'));
   await hiker.page.getByRole('textbox').fill(MOUNTAIN_NAME);
+  await hiker.page.getByRole('heading', { name: t('search:mountains'), exact: true }).waitFor();
   await captureScreen(hiker, 'explore-search-offline');
 });
 

@@ -19,7 +19,7 @@ import {
   sendJoinRequest,
 } from '../support/meetups';
 import { captureScreen, MOUNTAIN_NAME, test as screenshotTest } from './support/fixtures';
-import { failRequests, stallRequests } from './support/requests';
+import { failRequests, refuseRequests, stallRequests } from './support/requests';
 
 const LIST_URL_PATTERN = /\/api\/meetups\?/;
 const TITLE_BY_LANGUAGE = {
@@ -87,6 +87,8 @@ async function captureHostScreens(hiker, meetupId) {
   await hiker.tapButton(t('common:actions.share'));
   await captureScreen(hiker, 'meetups-share');
   await hiker.tapButton(t('common:actions.close'));
+  await hiker.openScreen('EditMeetup', { meetupId });
+  await captureScreen(hiker, 'meetups-form-edit');
   await hiker.openScreen('MeetupComments', { meetupId });
   await captureScreen(hiker, 'meetups-comments');
 
@@ -97,7 +99,10 @@ async function captureHostScreens(hiker, meetupId) {
   await hiker.tapButton(t('moderation:terms.accept'));
   await pickLibraryPhotos(hiker, ['seagreen', 'orange']);
   await captureScreen(hiker, 'meetups-album-offline');
+  await refuseRequests(hiker, /\/album\//, 403, 'forbidden');
   await hiker.setOnline(true);
+  await hiker.getText(t('albums:failed', { count: 2 })).waitFor();
+  await captureScreen(hiker, 'meetups-album-rejected');
 }
 
 async function captureFailureStates(hiker) {
