@@ -39,6 +39,7 @@ export { Screen } from './layout/Screen';
 export { ScreenStatusBar } from './layout/ScreenStatusBar';
 export { Column, Row } from './layout/Stack';
 export { useHasLargeText } from './layout/use-has-large-text';
+export { useIsShortScreen } from './layout/use-is-short-screen';
 export type { SheetAction } from './overlays/ActionSheet';
 export { Dialog } from './overlays/Dialog';
 export { ModalSheet } from './overlays/ModalSheet';

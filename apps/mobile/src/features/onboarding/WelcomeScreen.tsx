@@ -14,6 +14,7 @@ import {
   spacing,
   Text,
   useHasLargeText,
+  useIsShortScreen,
 } from '../../ui';
 import { AccountDeletedDialog } from '../account/AccountDeletedDialog';
 import { usePasskeySignIn } from '../account/use-passkeys';
@@ -25,15 +26,16 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
+  const isShortScreen = useIsShortScreen();
   const { passkeyAuthenticator } = useServices();
   const passkeySignIn = usePasskeySignIn();
 
   return (
     <Column flex={1} style={{ paddingBottom: insets.bottom }}>
       <ScrollView bounces={false} contentContainerStyle={styles.introduction}>
-        {/* Large text crops the panorama's sky, which is the background of the header. */}
-        <WelcomePager accessory={hasLargeText && <LanguageChip />} />
-        {!hasLargeText && (
+        {/* A short screen crops the panorama's sky, which is the background of the header. */}
+        <WelcomePager accessory={isShortScreen && <LanguageChip />} />
+        {!isShortScreen && (
           <FloatingHeader
             leading={
               <View style={styles.appName}>

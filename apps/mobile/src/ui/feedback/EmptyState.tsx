@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { VIGNETTE_HEIGHT } from '../illustrations/Vignette';
-import { useHasLargeText } from '../layout/use-has-large-text';
+import { useIsShortScreen } from '../layout/use-is-short-screen';
 import { spacing } from '../theme';
 
 const MIN_ILLUSTRATION_SCALE = 0.4;
@@ -24,12 +24,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
-  // With large text, a full-size illustration would move the actions out of view.
-  const hasLargeText = useHasLargeText();
+  // On a short screen, a full-size illustration would move the actions out of view.
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.container}>
-      {hasLargeText && illustration ? (
+      {isShortScreen && illustration ? (
         <FittedIllustration>{illustration}</FittedIllustration>
       ) : (
         illustration

@@ -3,6 +3,7 @@ import { projectOntoRoute } from '@hiking/domain/route';
 import { useMemo, useState } from 'react';
 import type { MapSize } from '../../../platform/map-camera';
 import type { MapViewport } from '../../../platform/map-view';
+import { useIsShortScreen } from '../../../ui';
 import { toPlannedRun } from '../../catalog/trail-geometry';
 import { TopoMap } from '../../map/TopoMap';
 import { useMapArtwork } from '../../map/use-map-artwork';
@@ -12,7 +13,6 @@ import type { MemberView } from '../state/member-views';
 import type { MemberCluster } from './member-clusters';
 import type { CrewCamera } from './use-crew-camera';
 import { useCrewMarkers } from './use-crew-markers';
-import { useIsShortScreen } from './use-is-short-screen';
 
 /** Peaks further from the route are omitted, so that they do not obscure the members' markers. */
 const MAX_SUMMIT_OFFSET_M = 300;

@@ -11,9 +11,9 @@ import {
   IconButton,
   Row,
   spacing,
+  useIsShortScreen,
   useOverlays,
 } from '../../../ui';
-import { useIsShortScreen } from './use-is-short-screen';
 
 function SharePositionButton({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation('crew');

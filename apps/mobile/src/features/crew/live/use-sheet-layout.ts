@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useCollapsedSheetHeight, type MapSheetHandle } from '../../../ui';
+import { useCollapsedSheetHeight, useIsShortScreen, type MapSheetHandle } from '../../../ui';
 import { useMeasuredSize } from '../../map/use-measured-size';
 import type { MemberView } from '../state/member-views';
-import { useIsShortScreen } from './use-is-short-screen';
 
 const RESTING_FRACTION = 0.5;
 const SHORT_SCREEN_RESTING_FRACTION = 0.45;

@@ -20,12 +20,12 @@ import {
   themes,
   useAnnouncement,
   useHasLargeText,
+  useIsShortScreen,
   useOverlays,
 } from '../../../ui';
 import { ModalLayer } from '../../../ui/overlays/ModalLayer';
 import { joinDetails } from '../../catalog/use-catalog-text';
 import { useCrewState, useForegroundFixes, useMembers, useServerTimeMs } from '../hooks';
-import { useIsShortScreen } from '../live/use-is-short-screen';
 import { findMemberName } from '../state/crew-state';
 import { CallButtons } from './CallButtons';
 import { DirectionCard } from './DirectionCard';

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsShortScreen } from '../../../ui';
 
 // Window sizes in points at a font scale of 1.
-const MIN_REGULAR_HEIGHT = 720;
 const MIN_COMPACT_HEIGHT = 600;
 const MIN_COMPACT_WIDTH = 330;
 
@@ -10,8 +10,9 @@ export type HikeLayout = 'regular' | 'compact' | 'minimal';
 
 export function useHikeLayout(): HikeLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   if (width / fontScale < MIN_COMPACT_WIDTH || height / fontScale < MIN_COMPACT_HEIGHT) {
     return 'minimal';
   }
-  return height / fontScale < MIN_REGULAR_HEIGHT ? 'compact' : 'regular';
+  return isShortScreen ? 'compact' : 'regular';
 }

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_TALL_SCREEN_HEIGHT = 720;
 
-/** True where the full set of overlays would leave too little of the map visible. */
+/** Returns true when the screen is too short for the regular layouts at the system's text size. */
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_TALL_SCREEN_HEIGHT;
