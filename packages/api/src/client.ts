@@ -7,7 +7,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 
 export type FetchFunction = (url: string, init?: RequestInit) => Promise<Response>;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   fetch: FetchFunction;
   getSessionToken: () => string | null;

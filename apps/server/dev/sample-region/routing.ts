@@ -2,7 +2,7 @@ import TinyQueue from 'tinyqueue';
 import { CELL_COUNT, NEIGHBOR_STEPS } from './lattice';
 
 /** Returns the cost per meter of entering `cell` at `grade` (rise over run). */
-export type CostFunction = (cell: number, grade: number) => number;
+type CostFunction = (cell: number, grade: number) => number;
 
 /** Returns the cells of the cheapest route over land, by Dijkstra's algorithm. */
 export function findRoute(

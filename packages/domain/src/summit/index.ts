@@ -9,11 +9,11 @@ export const MAX_SUMMIT_ACCURACY_M = 50;
 const SUMMIT_RADIUS_DEG = SUMMIT_RADIUS_M / METERS_PER_DEGREE;
 
 /** A summit that is supported for automatic completion. */
-export interface Summit extends LatLon {
+interface Summit extends LatLon {
   id: string;
 }
 
-export interface SummitVisit {
+interface SummitVisit {
   summitId: string;
   t: number | null;
 }

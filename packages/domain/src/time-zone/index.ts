@@ -18,7 +18,7 @@ const SUBSTITUTE_BY_TIME_ZONE = new Map([
 ]);
 
 /** A wall-clock time. `month` is 1 to 12, and `weekday` is 0 (Sunday) to 6. */
-export interface LocalDateParts {
+interface LocalDateParts {
   year: number;
   month: number;
   day: number;
