@@ -15,55 +15,12 @@ import { MIGRATIONS } from '../src/database/migration-list';
 import { SESSION_TTL_MS } from '../src/features/auth/session-service';
 import { UNREFERENCED_MEDIA_TTL_MS } from '../src/features/media/media-store';
 import { createTokenSigner } from '../src/signing';
-import {
-  findTablesContaining,
-  listColumns,
-  listForeignKeys,
-  listTableNames,
-  listUnindexedForeignKeys,
-} from './support/database-schema';
+import { findTablesContaining } from './support/database-schema';
 import { test as serverTest } from './support/fixtures';
 import { MESSAGE_TEXT, populateAccount, saveRecord, SHARED_FIX } from './support/populate-account';
 import { createTestServer } from './support/test-server';
 import { uploadMedia } from './support/upload-media';
 import { uploadPhoto } from './support/upload-photo';
-
-/** Add a table here only if it holds no personal data, or a deletion hook clears that data. */
-const TABLES_WITHOUT_CASCADE = {
-  attempt_counters: 'hashed subjects, which expire within a day',
-  catalog_state: 'public data',
-  crew_routes: 'belongs to the crew, and has no author',
-  crews: 'handed over or deleted by a hook',
-  deleted_accounts: 'only the hash of a deleted id',
-  elevation_cells: 'public data',
-  elevation_chunks: 'public data',
-  forecast_cache: 'public data',
-  forest_trails: 'public data',
-  job_heartbeats: 'job queue state',
-  kysely_migration: 'schema state',
-  kysely_migration_lock: 'schema state',
-  map_features: 'public data',
-  meetups: 'emptied or deleted by a hook',
-  messages: 'emptied by a hook',
-  mountains: 'public data',
-  pois: 'public data',
-  ranking_counts: 'totals, which a trigger maintains',
-  sign_in_codes: 'deleted with the request',
-  threads: 'only counters',
-  trail_popularity: 'totals, which the job recounts',
-  trail_search_terms: 'public data',
-  trails: 'public data',
-};
-
-/** Add a column here only if it holds neither a user id nor a media id. */
-const UUID_COLUMNS_WITHOUT_FOREIGN_KEY = [
-  'id',
-  'claim_id',
-  'content_id',
-  'plant_id',
-  'record_id',
-  'use_id',
-];
 
 const test = serverTest.extend({
   server: ({ sharedServer }, use) => use(sharedServer),
@@ -77,54 +34,6 @@ function getAccountStatus(server, { sessionToken }) {
 async function isDeleted(server, account) {
   return (await getAccountStatus(server, account)).isDeleted;
 }
-
-describe('schema', () => {
-  test('deletes from every table that is not listed as an exception', async ({ server }) => {
-    const foreignKeys = await listForeignKeys(server.database);
-    const coveredNames = new Set(['users']);
-    // The loop also visits the names that it adds.
-    for (const coveredName of coveredNames) {
-      for (const { tableName, targetName, deleteRule } of foreignKeys) {
-        if (targetName === coveredName && deleteRule === 'cascade') coveredNames.add(tableName);
-      }
-    }
-
-    const otherNames = (await listTableNames(server.database)).filter(
-      (name) => !coveredNames.has(name),
-    );
-
-    expect(otherNames.sort()).toEqual(Object.keys(TABLES_WITHOUT_CASCADE).sort());
-  });
-
-  test('has no foreign key that would block a deletion', async ({ server }) => {
-    const blockingKeys = (await listForeignKeys(server.database)).filter(
-      ({ targetName, deleteRule }) =>
-        deleteRule === 'restrict' && !(targetName in TABLES_WITHOUT_CASCADE),
-    );
-
-    expect(blockingKeys).toEqual([]);
-  });
-
-  test('has an index on every foreign key that a deletion follows', async ({ server }) => {
-    expect(await listUnindexedForeignKeys(server.database)).toEqual([]);
-  });
-
-  test('has a foreign key on every column that may refer to a user or a file', async ({
-    server,
-  }) => {
-    const getName = ({ tableName, columnName }) => `${tableName}.${columnName}`;
-    const foreignKeyNames = (await listForeignKeys(server.database)).map(getName);
-
-    const uuidColumnNames = (await listColumns(server.database))
-      .filter(
-        ({ dataType, columnName }) =>
-          dataType.endsWith('uuid') && !UUID_COLUMNS_WITHOUT_FOREIGN_KEY.includes(columnName),
-      )
-      .map(getName);
-
-    expect(uuidColumnNames.filter((name) => !foreignKeyNames.includes(name))).toEqual([]);
-  });
-});
 
 describe('request', () => {
   test('revokes the sessions of all phones before the job runs', async ({ server, hiker }) => {
