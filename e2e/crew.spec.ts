@@ -39,6 +39,9 @@ test('shows both hikers on the map within 30 s of joining by PIN', async ({ crea
     expect(leader.page.getByLabel('Position of Hiker B')).toBeVisible({ timeout: 30_000 }),
     expect(member.page.getByLabel('Position of Hiker A')).toBeVisible({ timeout: 30_000 }),
   ]);
+  // A trial click fails when the sheet covers the marker.
+  await leader.page.getByLabel('Position of Hiker B').click({ trial: true });
+  await member.page.getByLabel('Position of Hiker A').click({ trial: true });
   await expect(getMemberRow(leader, 'Hiker B')).toContainText('400 m away');
 });
 

@@ -3,9 +3,9 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLineHeight } from '../content/Text';
@@ -61,6 +61,8 @@ export function MapSheet({
   const paddingBottom = spacing.lg + (hasFooter ? 0 : insets.bottom);
   const minTop = Math.max(topInset, headerBottom ?? 0);
   const [parentHeight, setParentHeight] = useState(0);
+  // BottomSheet calls the `onChange` of the render in which its animation started.
+  const parentHeightRef = useRef(0);
   const sheetTop = useSharedValue(0);
   const accessoryHeight = useSharedValue(0);
   const accessoryStyle = useAnimatedStyle(() => {
@@ -71,11 +73,13 @@ export function MapSheet({
       : { opacity: 1, transform: [{ translateY: top }] };
   });
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    parentHeightRef.current = layout.height;
+    setParentHeight(layout.height);
+  }
+
   return (
-    <View
-      onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height)}
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
+    <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.container]}>
       <Animated.View
         onLayout={({ nativeEvent }) => accessoryHeight.set(nativeEvent.layout.height)}
         pointerEvents="box-none"
@@ -97,7 +101,9 @@ export function MapSheet({
         animatedPosition={sheetTop}
         handleComponent={AccessibleHandle}
         backgroundComponent={SheetBackground}
-        onChange={(_index, position) => onHeightChange?.(parentHeight - topInset - position)}
+        onChange={(_index, position) =>
+          onHeightChange?.(parentHeightRef.current - topInset - position)
+        }
       >
         {isScrollable ? (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
