@@ -9,6 +9,7 @@ const END_THRESHOLD = 0.25;
 const END_TOLERANCE = 2;
 /** With fewer unread items, the first of them is visible from the end of the list. */
 const MIN_UNREAD_COUNT_TO_SCROLL = 8;
+const MAX_SCROLL_ATTEMPT_COUNT = 4;
 
 const CONTENT_POSITION_OPTIONS = {
   startRenderingFromBottom: true,
@@ -30,7 +31,7 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
   const isFollowingRef = useRef(initialScrollIndex === undefined);
   const lastItem = items.at(-1);
   const [initialLastId] = useState(lastItem?.id);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isAtEnd, setIsAtEnd] = useState(initialScrollIndex === undefined);
   const [lastSeenId, setLastSeenId] = useState(lastItem?.id);
   if (isAtEnd && lastSeenId !== lastItem?.id) setLastSeenId(lastItem?.id);
 
@@ -55,10 +56,12 @@ export function useListScroll(items: readonly ThreadItem[], firstUnreadId: strin
   /** FlashList scrolls with estimated row heights, and measures the rows only once it shows them. */
   async function onLoad(): Promise<void> {
     if (initialScrollIndex === undefined) return;
-    await ref.current?.scrollToIndex({ index: initialScrollIndex, animated: false });
-    const offset = ref.current?.getLayout(initialScrollIndex)?.y;
-    if (offset === undefined) return;
-    ref.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+    const getOffset = () => ref.current?.getLayout(initialScrollIndex)?.y;
+    for (let attemptIndex = 0; attemptIndex < MAX_SCROLL_ATTEMPT_COUNT; attemptIndex++) {
+      const previousOffset = getOffset();
+      await ref.current?.scrollToIndex({ index: initialScrollIndex, animated: false });
+      if (getOffset() === previousOffset) return;
+    }
   }
 
   /** FlashList's own autoscroll misses a message that closely follows a tall one. */
