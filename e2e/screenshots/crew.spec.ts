@@ -226,7 +226,7 @@ test('a visitor with two SOS alerts and an expired PIN', async ({ createPhone, p
     await sendAlert(member, crew, 'sos', position);
   }
   await captureScreen(phone, 'crew-visitor-first-sos');
-  await phone.tapButton(t('crew:incoming.acknowledge'));
+  await phone.tapButton(t('crew:incoming.showNext'));
   await captureScreen(phone, 'crew-visitor-second-sos');
   await phone.tapButton(t('crew:incoming.acknowledge'));
   await captureScreen(phone, 'crew-visitor-map');

@@ -76,6 +76,9 @@ export function CrewSheetContent({
     useAccountRuntime().outbox.store,
     (state) => listUnsentWithdrawals(state).length > 0,
   );
+  // Above the list, the notice would move the sender of an SOS out of view.
+  const flagsNotice = <UnavailableFlagsNotice crew={crew} />;
+  const hasSos = members.some(({ sos }) => sos);
 
   return (
     <Column gap="sm">
@@ -87,7 +90,7 @@ export function CrewSheetContent({
       <SharingProblemNotice />
       <NotificationsOffNotice message={t('notificationsOff')} />
       {members.length === 1 && <InvitationNotice crew={crew} />}
-      <UnavailableFlagsNotice crew={crew} />
+      {!hasSos && flagsNotice}
       <StatusSummary members={members} />
       <Column>
         {members.map((member) => (
@@ -100,6 +103,7 @@ export function CrewSheetContent({
           />
         ))}
       </Column>
+      {hasSos && flagsNotice}
     </Column>
   );
 }
