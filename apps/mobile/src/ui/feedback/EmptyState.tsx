@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { VIGNETTE_HEIGHT } from '../illustrations/Vignette';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { useIsShortScreen } from '../layout/use-is-short-screen';
 import { spacing } from '../theme';
 
 const MIN_ILLUSTRATION_SCALE = 0.4;
+/** With large text, no height is reserved. */
+const RESERVED_ILLUSTRATION_HEIGHT = 0.6 * VIGNETTE_HEIGHT;
 
 interface EmptyStateProps {
   /** Omit it where the state replaces only a section of a screen. */
@@ -57,10 +60,11 @@ export function EmptyState({
 /** Scales `children` to the height that its siblings leave, and omits them when that is too small. */
 function FittedIllustration({ children }: { children: ReactNode }) {
   const [scale, setScale] = useState(0);
+  const minHeight = useHasLargeText() ? 0 : RESERVED_ILLUSTRATION_HEIGHT;
   return (
     <View
       onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.height / VIGNETTE_HEIGHT)}
-      style={styles.illustrationFrame}
+      style={[styles.illustrationFrame, { minHeight }]}
     >
       {scale >= MIN_ILLUSTRATION_SCALE && (
         <View style={[styles.illustration, { transform: [{ scale }] }]}>{children}</View>
