@@ -5,6 +5,7 @@ import {
   withdrawJoinRequestEndpoint,
 } from '@hiking/api/meetups';
 import { deleteAccountEndpoint } from '@hiking/api/users';
+import { preventUnitBreaks } from '@hiking/domain/format';
 import { HOUR_MS } from '@hiking/domain/time';
 import { PAST_SAMPLE } from '../../apps/server/dev/sample-meetups/samples';
 import { createAccount } from '../support/account';
@@ -101,7 +102,7 @@ async function captureHostScreens(hiker, meetupId) {
   await captureScreen(hiker, 'meetups-album-offline');
   await refuseRequests(hiker, /\/album\//, 403, 'forbidden');
   await hiker.setOnline(true);
-  await hiker.getText(t('albums:failed', { count: 2 })).waitFor();
+  await hiker.getText(preventUnitBreaks(t('albums:failed', { count: 2 }))).waitFor();
   await captureScreen(hiker, 'meetups-album-rejected');
 }
 
