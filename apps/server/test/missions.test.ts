@@ -227,7 +227,8 @@ describe('badges', () => {
       buildPoints({ legs: [{ ...WALK, bearingDeg: 180 }], dayOffset: -1 }),
     );
     await hiker.getOverview();
-    await replaceCatalog(catalogServer, { mountains: [{ ...MOUNTAIN, summitSupported: false }] });
+    const movedMountain = { ...MOUNTAIN, ...offsetPosition(MOUNTAIN, 1000, 0) };
+    await replaceCatalog(catalogServer, { mountains: [movedMountain] });
 
     await hiker.recalculateHike(recordId);
     await hiker.deleteHike(otherId);
