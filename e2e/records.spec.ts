@@ -69,7 +69,7 @@ test('a record deleted offline stays deleted after a relaunch and a reconnection
 
   await hiker.relaunchApp();
   await hiker.openTab('Records');
-  await expect(hiker.getText('No hikes yet')).toBeVisible();
+  await expect(hiker.getText('No hikes on this phone')).toBeVisible();
 
   await hiker.setOnline(true);
   await expect.poll(() => listServerRecords(hiker)).toEqual([]);
