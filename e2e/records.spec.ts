@@ -65,7 +65,8 @@ test('a record deleted offline stays deleted after a relaunch and a reconnection
     .getByRole('dialog', { name: 'Delete this record?' })
     .getByRole('button', { name: 'Delete' })
     .click();
-  await expect(hiker.getText('No hikes yet')).toBeVisible();
+  // The title depends on whether going offline interrupted a pull.
+  await expect(hiker.getText(/^No hikes (yet|on this phone)$/)).toBeVisible();
 
   await hiker.relaunchApp();
   await hiker.openTab('Records');
